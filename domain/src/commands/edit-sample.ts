@@ -1,0 +1,84 @@
+import type { Payload } from '../command-shapes';
+import { checkTemperature, parseReason, parseText } from '../fields';
+import type { Ledger } from '../ledger';
+import type { Sample, Time } from '../records';
+import { inField, Refusal } from '../refusals';
+import { checkCollectionTime, instantOf, showTime } from '../times';
+import { checkAction } from '../tube-actions';
+import { checkChildrenFit, checkVolume } from '../volumes';
+import { checkSomethingChanged, editedValue } from './edits';
+
+function parentOf(ledger: Ledger, sample: Sample): Sample | null {
+  return sample.parentSampleId === null ? null : ledger.get('sample', sample.parentSampleId);
+}
+
+function checkVolumeInLineage(ledger: Ledger, sample: Sample, volumeMl: number): void {
+  checkChildrenFit(volumeMl, ledger.world.samplesWith('parentSampleId', sample.id));
+  const parent = parentOf(ledger, sample);
+  if (!parent) return;
+  const siblings = ledger.world.samplesWith('parentSampleId', parent.id);
+  checkChildrenFit(parent.volumeMl, [
+    ...siblings.filter(({ id }) => id !== sample.id),
+    { volumeMl },
+  ]);
+}
+
+function checkTimeInLineage(ledger: Ledger, sample: Sample, time: Time): void {
+  const parent = parentOf(ledger, sample);
+  if (parent && instantOf(time) < instantOf(parent.collectedAt)) {
+    throw new Refusal('before_parent', { time: showTime(parent.collectedAt) }, 'collectedAt');
+  }
+  const earlierChild = ledger.world
+    .samplesWith('parentSampleId', sample.id)
+    .find((child) => instantOf(child.collectedAt) < instantOf(time));
+  if (earlierChild) {
+    throw new Refusal(
+      'after_children',
+      { time: showTime(earlierChild.collectedAt) },
+      'collectedAt',
+    );
+  }
+}
+
+export function editSample(ledger: Ledger, payload: Payload<'sample.edit'>): void {
+  const reason = inField('reason', () => parseReason(payload.reason));
+  const sample = ledger.get('sample', payload.sampleId);
+  checkAction('edit', sample, ledger.context.actor, ledger.world.reference);
+
+  const { changes } = payload;
+  const volume = editedValue('volumeMl', sample.volumeMl, changes.volumeMl, checkVolume);
+  const time = editedValue('collectedAt', sample.collectedAt, changes.collectedAt, (value) =>
+    checkCollectionTime(value, ledger.now),
+  );
+  const celsius = editedValue(
+    'storageTempC',
+    sample.storageTempC,
+    changes.storageTempC,
+    checkTemperature,
+  );
+  const comments = editedValue('comments', sample.comments, changes.comments, (value) =>
+    parseText(value ?? ''),
+  );
+  checkSomethingChanged(volume, time, celsius, comments);
+
+  const edit = { action: 'update', reason } as const;
+  if (volume !== undefined) {
+    checkVolumeInLineage(ledger, sample, volume);
+    ledger.change('sample', sample.id, { ...edit, field: 'volumeMl', to: volume });
+  }
+  if (time !== undefined) {
+    checkTimeInLineage(ledger, sample, time);
+    const isDraw = sample.parentSampleId === null;
+    const alsoSet = isDraw ? { drawnAt: time } : undefined;
+    ledger.change('sample', sample.id, { ...edit, field: 'collectedAt', to: time, alsoSet });
+    for (const tube of isDraw ? ledger.world.descendantsOf(sample.id) : []) {
+      ledger.change('sample', tube.id, { ...edit, field: 'drawnAt', to: time });
+    }
+  }
+  if (celsius !== undefined) {
+    ledger.change('sample', sample.id, { ...edit, field: 'storageTempC', to: celsius });
+  }
+  if (comments !== undefined) {
+    ledger.change('sample', sample.id, { ...edit, field: 'comments', to: comments });
+  }
+}

@@ -1,0 +1,49 @@
+// What all edits share: each field carries the value that its author saw.
+import { inField, Refusal } from '../refusals';
+import { instantOf, isTime, showTime } from '../times';
+import { toAuditValue } from '../trail';
+
+const FIELD_NAMES = {
+  subjectNumber: 'subject number',
+  qrCode: 'code',
+  yearOfBirth: 'year of birth',
+  volumeMl: 'volume',
+  collectedAt: 'time',
+  storageTempC: 'storage temperature',
+  comments: 'comments',
+} as const;
+
+export type EditableField = keyof typeof FIELD_NAMES;
+type Value = string | number | null;
+
+/** Empty text equals no value, and a time equals the same instant at another offset. */
+export function isSameValue(field: EditableField, one: Value, other: Value): boolean {
+  if (field === 'collectedAt' && isTime(String(one)) && isTime(String(other))) {
+    return instantOf(String(one)) === instantOf(String(other));
+  }
+  return toAuditValue(one) === toAuditValue(other);
+}
+
+/** The cleaned new value of a field, or undefined if the edit leaves it as it is. */
+export function editedValue<Given extends Value, Clean extends Value>(
+  field: EditableField,
+  current: Value,
+  change: { from: Given; to: Given } | undefined,
+  clean: (value: Given) => Clean,
+): Clean | undefined {
+  if (!change || isSameValue(field, change.from, change.to)) return undefined;
+  const to = inField(field, () => clean(change.to));
+  if (!isSameValue(field, change.from, current)) {
+    const shown = field === 'collectedAt' ? showTime(String(current)) : toAuditValue(current);
+    throw new Refusal(
+      'edit_stale',
+      { field: FIELD_NAMES[field], current: shown ?? 'nothing' },
+      field,
+    );
+  }
+  return isSameValue(field, current, to) ? undefined : to;
+}
+
+export function checkSomethingChanged(...values: unknown[]): void {
+  if (values.every((value) => value === undefined)) throw new Refusal('nothing_changed');
+}

@@ -1,0 +1,83 @@
+import type { Payload } from '../command-shapes';
+import { parseReason, parseText } from '../fields';
+import type { Ledger } from '../ledger';
+import type { Sample, Signature } from '../records';
+import { inField, Refusal } from '../refusals';
+import { whyNot } from '../tube-actions';
+import { unpack } from './shipments';
+
+function signatureOf({ context }: Ledger): Signature {
+  return {
+    userId: context.actor.id,
+    name: context.actor.displayName,
+    signedAt: context.correctedTime,
+    meaning: 'invalidation',
+    passwordCheckedBy: context.passwordCheckedBy,
+  };
+}
+
+/** The tube cannot become Invalid any more, but no lab may test it or its children unknowingly. */
+function warnLab(ledger: Ledger, shipped: Sample, reason: string): void {
+  for (const tube of [shipped, ...ledger.world.descendantsOf(shipped.id)]) {
+    if (tube.lateInvalidation !== null || tube.status === 'Invalid') continue;
+    const alsoSet = { signature: signatureOf(ledger) };
+    ledger.change('sample', tube.id, {
+      action: 'update',
+      field: 'lateInvalidation',
+      to: reason,
+      alsoSet,
+      reason,
+    });
+  }
+}
+
+/** Returns, rather than throws, the refusal for a shipped tube, so that its warning is kept. */
+export function invalidateSample(
+  ledger: Ledger,
+  payload: Payload<'sample.invalidate'>,
+): Refusal | void {
+  const { invalidReason, descendantIds = [] } = payload;
+  const parse = invalidReason === 'other' ? parseReason : parseText;
+  const invalidText = inField('text', () => parse(payload.text ?? '')) || null;
+  const reason = invalidText ? `${invalidReason}: ${invalidText}` : invalidReason;
+
+  const sample = ledger.get('sample', payload.sampleId);
+  const descendants = ledger.world.descendantsOf(sample.id);
+  const chosen = descendants.filter(
+    ({ id, siteId }) => descendantIds.includes(id) && siteId === ledger.siteId,
+  );
+  const refusal = whyNot('invalidate', sample, ledger.context.actor, ledger.world.reference);
+  if (refusal?.code === 'tube_shipped' && sample.siteId === ledger.siteId) {
+    warnLab(ledger, sample, reason);
+    return refusal;
+  }
+  if (refusal) throw refusal;
+  if (descendantIds.some((id) => ledger.world.find(id) && !chosen.some((tube) => tube.id === id))) {
+    throw new Refusal('not_descendant', { code: sample.tubeQr });
+  }
+
+  const alsoSet = { invalidReason, invalidText, signature: signatureOf(ledger) };
+  for (const tube of [sample, ...chosen]) {
+    if (tube.status === 'Invalid') continue;
+    if (tube.destinationSiteId !== null) {
+      warnLab(ledger, tube, reason);
+      continue;
+    }
+    if (tube.shipmentId !== null) unpack(ledger, tube, reason);
+    ledger.change('sample', tube.id, {
+      action: 'invalidate',
+      field: 'status',
+      to: 'Invalid',
+      alsoSet,
+      reason,
+    });
+  }
+  for (const tube of descendants.filter(({ parentInvalid }) => !parentInvalid)) {
+    ledger.change('sample', tube.id, {
+      action: 'update',
+      field: 'parentInvalid',
+      to: true,
+      reason,
+    });
+  }
+}

@@ -1,0 +1,106 @@
+// The two ways that a tube comes to be: drawn from a subject, or prepared from another tube.
+import { codeKey, parseCode } from '../codes';
+import type { Payload } from '../command-shapes';
+import { checkTemperature, parseText } from '../fields';
+import type { Ledger } from '../ledger';
+import type { Sample, SampleType } from '../records';
+import { attempt, inField, Refusal } from '../refusals';
+import { asUnusedCode, checkActive } from '../scans';
+import { checkCollectionTime, instantOf } from '../times';
+import { checkAction } from '../tube-actions';
+import { checkChildrenFit, checkVolume } from '../volumes';
+
+type Contents = Pick<Sample, 'tubeQr' | 'volumeMl' | 'storageTempC'>;
+type GivenContents = Omit<Payload<'sample.prepare'>['children'][number], 'sampleId'>;
+
+function checkType(ledger: Ledger, id: string, category: SampleType['category']): void {
+  const { sampleTypes } = ledger.world.reference;
+  if (sampleTypes.some((type) => type.id === id && type.category === category)) return;
+  throw new Refusal('unknown_type', { category }, 'sampleTypeId');
+}
+
+function checkContents(ledger: Ledger, studyId: string, tube: GivenContents): Contents {
+  return {
+    volumeMl: inField('volumeMl', () => checkVolume(tube.volumeMl)),
+    storageTempC: inField('storageTempC', () => checkTemperature(tube.storageTempC ?? null)),
+    tubeQr: inField('tubeQr', () => asUnusedCode('sample', studyId)(ledger, tube.tubeQr).code),
+  };
+}
+
+export function collectSample(ledger: Ledger, payload: Payload<'sample.collect'>): void {
+  const { sampleTypeId } = payload;
+  checkType(ledger, sampleTypeId, 'collection');
+  const collectedAt = inField('collectedAt', () =>
+    checkCollectionTime(payload.collectedAt, ledger.now),
+  );
+  const comments = inField('comments', () => parseText(payload.comments ?? ''));
+  const subject = ledger.get('subject', payload.subjectId);
+  const { tubeQr, volumeMl, storageTempC } = checkContents(ledger, subject.studyId, payload);
+
+  const savedBeforeWithdrawal =
+    ledger.context.afterTheFact &&
+    subject.withdrawnAt !== null &&
+    ledger.now < instantOf(subject.withdrawnAt);
+  if (!savedBeforeWithdrawal) inField('subjectId', () => checkActive(subject));
+
+  ledger.create('sample', payload.sampleId, {
+    tubeQr,
+    subjectId: subject.id,
+    studyId: subject.studyId,
+    subjectNumber: subject.subjectNumber,
+    siteId: ledger.siteId,
+    parentSampleId: null,
+    sampleTypeId,
+    collectedAt,
+    drawnAt: collectedAt,
+    volumeMl,
+    storageTempC,
+    comments,
+    status: 'Collected',
+  });
+}
+
+export function prepareSample(ledger: Ledger, payload: Payload<'sample.prepare'>): void {
+  const { sampleTypeId, children } = payload;
+  const { actor, correctedTime } = ledger.context;
+  checkType(ledger, sampleTypeId, 'preparation');
+  if (children.length === 0) throw new Refusal('no_children');
+  const parent = ledger.get('sample', payload.parentSampleId);
+  checkAction('prepare', parent, actor, ledger.world.reference);
+
+  const typedKeys = (payload.manualEntry ?? []).map((raw) =>
+    attempt(() => codeKey(parseCode(raw))),
+  );
+  const noteFor = (...codes: string[]): string | null =>
+    codes.some((code) => typedKeys.includes(codeKey(code))) ? ledger.note : null;
+  // A parent may be dated a few minutes ahead, and no child precedes it.
+  const collectedAt =
+    ledger.now < instantOf(parent.collectedAt) ? parent.collectedAt : correctedTime;
+
+  const usedKeys = new Set<string>();
+  for (const child of children) {
+    const contents = checkContents(ledger, parent.studyId, child);
+    const code = contents.tubeQr;
+    if (usedKeys.has(codeKey(code))) throw new Refusal('code_repeated', { code }, 'tubeQr');
+    usedKeys.add(codeKey(code));
+    const initial = {
+      ...contents,
+      subjectId: parent.subjectId,
+      studyId: parent.studyId,
+      subjectNumber: parent.subjectNumber,
+      siteId: ledger.siteId,
+      parentSampleId: parent.id,
+      sampleTypeId,
+      collectedAt,
+      drawnAt: parent.drawnAt,
+      comments: '',
+      status: 'Prepared',
+      parentInvalid: parent.parentInvalid,
+      lateInvalidation: parent.lateInvalidation,
+    } as const;
+    ledger.create('sample', child.sampleId, initial, { note: noteFor(code, parent.tubeQr) });
+  }
+  checkChildrenFit(parent.volumeMl, children);
+  const note = noteFor(parent.tubeQr);
+  ledger.change('sample', parent.id, { action: 'update', field: 'status', to: 'Processed', note });
+}

@@ -1,0 +1,18 @@
+export * from './codes';
+export * from './command-shapes';
+export { isSameValue, type EditableField } from './commands/edits';
+export { destinationsFor } from './commands/shipments';
+export * from './decide';
+export * from './fields';
+export * from './ledger';
+export * from './load-world';
+export * from './records';
+export * from './refusals';
+export * from './resolve';
+export * from './scans';
+export * from './times';
+export { applyEntry } from './trail';
+export * from './tube-actions';
+export * from './volumes';
+export * from './wire';
+export * from './world';

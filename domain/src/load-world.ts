@@ -1,0 +1,121 @@
+// Works out which records a set of commands concerns, and asks a database for them in bulk.
+import { codeKey, parseCode, shipmentCodeOf } from './codes';
+import type { Command } from './command-shapes';
+import { parseSubjectNumber, subjectNumberKey } from './fields';
+import { ENTITIES } from './records';
+import type { Entity, Records, Reference, Sample, Subject, Tagged } from './records';
+import { attempt, Refusal } from './refusals';
+import { World, type SampleLink } from './world';
+
+/** Look-ups across all the sites that a database holds. No list is ever empty. */
+export interface RecordSource {
+  byId<E extends Entity>(entity: E, ids: string[]): Promise<Records[E][]>;
+  byCodeKey(keys: string[]): Promise<Tagged[]>;
+  byNumberKey(keys: string[]): Promise<Subject[]>;
+  samplesWith(link: SampleLink, ids: string[]): Promise<Sample[]>;
+}
+
+class Needs {
+  readonly ids = {
+    subject: new Set<string>(),
+    sample: new Set<string>(),
+    shipment: new Set<string>(),
+  };
+  readonly codeKeys = new Set<string>();
+  readonly numbers: string[] = [];
+  readonly lineages: string[] = [];
+  readonly tubesOfSubjects: string[] = [];
+  readonly tubesOfShipments: string[] = [];
+
+  // A malformed value needs no look-up: its command is refused before it is used.
+  code(raw: string | undefined): void {
+    const code = raw === undefined ? null : attempt(() => parseCode(raw));
+    if (typeof code === 'string') this.codeKeys.add(codeKey(code));
+  }
+
+  number(raw: string | undefined): void {
+    const number = raw === undefined ? null : attempt(() => parseSubjectNumber(raw));
+    if (number !== null && !(number instanceof Refusal)) this.numbers.push(number);
+  }
+
+  add({ name, payload }: Command): void {
+    if ('subjectId' in payload) this.ids.subject.add(payload.subjectId);
+    if ('sampleId' in payload) this.ids.sample.add(payload.sampleId);
+    if ('shipmentId' in payload) this.ids.shipment.add(payload.shipmentId);
+    switch (name) {
+      case 'subject.create':
+        this.code(payload.qrCode);
+        return this.number(payload.subjectNumber);
+      case 'subject.edit':
+        if (payload.changes.subjectNumber) this.tubesOfSubjects.push(payload.subjectId);
+        this.code(payload.changes.qrCode?.to);
+        return this.number(payload.changes.subjectNumber?.to);
+      case 'sample.collect':
+        return this.code(payload.tubeQr);
+      case 'sample.edit':
+      case 'sample.invalidate':
+        return void this.lineages.push(payload.sampleId);
+      case 'sample.prepare':
+        this.ids.sample.add(payload.parentSampleId);
+        return payload.children.forEach((child) => {
+          this.ids.sample.add(child.sampleId);
+          this.code(child.tubeQr);
+        });
+      case 'shipment.create':
+        return this.code(shipmentCodeOf(payload.shipmentId));
+      case 'shipment.cancel':
+      case 'shipment.send':
+      case 'shipment.receive':
+        return void this.tubesOfShipments.push(payload.shipmentId);
+    }
+  }
+}
+
+export async function loadWorld(
+  source: RecordSource,
+  reference: Reference,
+  commands: readonly Command[],
+): Promise<World> {
+  const needs = new Needs();
+  for (const command of commands) needs.add(command);
+
+  const world = new World(reference);
+  const load = async <E extends Entity>(
+    entity: E,
+    keys: Iterable<string>,
+    query: (keys: string[]) => Promise<Records[E][]>,
+  ): Promise<Records[E][]> => {
+    const list = [...new Set(keys)];
+    const records = list.length > 0 ? await query(list) : [];
+    for (const record of records) world.put({ entity, record } as Tagged);
+    return records;
+  };
+  const loadLinked = (link: SampleLink, ids: string[]): Promise<Sample[]> =>
+    load('sample', ids, (list) => source.samplesWith(link, list));
+
+  for (const entity of ENTITIES) {
+    await load(entity, needs.ids[entity], (ids) => source.byId(entity, ids));
+  }
+  await loadLinked('subjectId', needs.tubesOfSubjects);
+  await loadLinked('shipmentId', needs.tubesOfShipments);
+
+  const parentIds = needs.lineages.flatMap((id) => {
+    const found = world.find(id);
+    return found?.entity === 'sample' ? (found.record.parentSampleId ?? []) : [];
+  });
+  await load('sample', parentIds, (ids) => source.byId('sample', ids));
+  await loadLinked('parentSampleId', parentIds);
+  for (let generation = needs.lineages; generation.length > 0;) {
+    generation = (await loadLinked('parentSampleId', generation)).map((child) => child.id);
+  }
+
+  // An edit names no study, so a number is looked up in each.
+  const numberKeys = needs.numbers.flatMap((subjectNumber) =>
+    reference.studies.map(({ id }) => subjectNumberKey({ studyId: id, subjectNumber })),
+  );
+  await load('subject', numberKeys, (keys) => source.byNumberKey(keys));
+  if (needs.codeKeys.size > 0) {
+    for (const owner of await source.byCodeKey([...needs.codeKeys])) world.put(owner);
+  }
+  return world;
+}

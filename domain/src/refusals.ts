@@ -1,0 +1,130 @@
+// Every way of saying no: a stable code and its one English text.
+
+/** The input could never be right. */
+const REJECTIONS = {
+  code_malformed: 'Invalid code: a code has 6 to 40 letters, digits and hyphens.',
+  code_check_failed: 'Invalid code: the last character does not match. Check it or scan again.',
+  code_unknown_prefix: '{{code}} belongs to no study. Check that this is a study label.',
+  code_other_study: 'This label is for study {{study}}. Use one that starts with {{prefix}}.',
+  code_is_subject: "This is a subject's code. Scan a {{expected}} instead.",
+  code_is_tube: "This is a tube's code. Scan a {{expected}} instead.",
+  code_is_shipment: "This is a shipment's code. Scan a {{expected}} instead.",
+  code_repeated: '{{code}} is already in this list.',
+  volume_required: 'Enter the volume in mL.',
+  volume_not_number: 'Enter the volume as one number, such as 2.5.',
+  volume_too_precise: 'Use at most two decimals and no thousands separator, such as 2.55.',
+  volume_out_of_range: 'Enter a volume from 0.01 to 50 mL.',
+  temperature_invalid: 'Enter a whole number from -196 to 60.',
+  time_malformed: 'Enter a real date and time.',
+  time_of_day_malformed: 'Enter the time as HH:mm, such as 09:30.',
+  time_in_future: 'This time is in the future. Enter when the sample was taken.',
+  time_too_old: 'Enter a time in the year 2000 or later.',
+  time_skipped: 'That time did not exist: the clocks went forward. Enter the time they showed.',
+  year_implausible: 'Enter a year from 1900 to {{latest}}.',
+  text_too_long: 'Use at most {{limit}} characters.',
+  text_unreadable: 'The text has a character that cannot be stored. Type it again.',
+  reason_required: 'Give a reason.',
+  subject_number_required: 'Enter the subject number.',
+  courier_required: 'Enter the courier reference.',
+  nothing_changed: 'Nothing has changed.',
+  no_children: 'Scan at least one new tube.',
+  unknown_study: 'Choose a study from the list.',
+  unknown_type: 'Choose a {{category}} type from the list.',
+  unknown_destination: 'Choose another lab as the destination.',
+  not_descendant: 'Only tubes prepared from {{code}} can be invalidated with it.',
+  technicians_only: 'Only a laboratory technician can do this.',
+  destination_only: 'Only a technician at the destination can receive this shipment.',
+  console_only: 'Administrators work in the database console, not in the app.',
+  not_correctable: 'This item cannot be changed. Set it aside and do it again.',
+  operation_malformed: 'The operation is malformed: {{problem}}',
+  operation_id_reused: 'This operation id was already used with other content.',
+  proof_invalid: 'The server could not confirm who saved this.',
+} as const;
+
+/** The shared data stands against it. */
+const CONFLICTS = {
+  code_taken: 'Code already assigned to {{owner}}.',
+  code_replaced: 'This card of subject {{subject}} was replaced. Scan the new one.',
+  subject_unknown: 'No subject at this site has the code {{code}}.',
+  tube_unknown: 'No tube at this site has the code {{code}}.',
+  shipment_unknown: 'No shipment from or to this site has the code {{code}}.',
+  unknown_record: 'This depends on a {{entity}} that the server does not have for this site.',
+  unknown_operation: 'The server has no such refused item for this site.',
+  id_taken: 'A {{entity}} with this id already exists.',
+  subject_number_taken: 'Subject number {{number}} is already used in this study.',
+  subject_withdrawn: 'Subject {{subject}} has withdrawn and accepts no new collections.',
+  already_withdrawn: 'Subject {{subject}} has already withdrawn.',
+  edit_stale: 'Someone else changed the {{field}} to {{current}}.',
+  tube_invalid: '{{code}} is Invalid, which is final.',
+  tube_shipped: '{{code}} has already been shipped.',
+  tube_processed: '{{code}} has already been processed into other tubes.',
+  tube_in_shipment: '{{code}} is already in shipment {{shipment}}.',
+  tube_not_in_shipment: '{{code}} is not in this shipment.',
+  children_exceed_parent:
+    "The prepared tubes total {{total}} mL, more than their parent's volume of {{parent}} mL.",
+  before_parent: 'A tube cannot be dated before its parent ({{time}}).',
+  after_children: 'A tube cannot be dated after those prepared from it ({{time}}).',
+  shipment_not_open: 'This shipment is {{status}}, not Open.',
+  shipment_not_sent: 'This shipment is {{status}}, so it cannot be received.',
+  shipment_empty: 'Scan at least one tube before sending.',
+  shipment_not_empty: 'Remove every tube before cancelling.',
+  shipment_changed: 'The tubes on the server are not those on this screen. Check the list again.',
+  needs_attention: '{{code}} needs attention. Resolve that first, from Home.',
+  already_resolved: 'This item has already been resolved.',
+  sign_in_ended: "This was saved after its author's sign-in had ended.",
+} as const;
+
+/** Said of a whole request. */
+const REQUEST_ERRORS = {
+  wrong_credentials: 'The e-mail address or password is wrong.',
+  wrong_password: 'The password is wrong.',
+  locked: 'Too many wrong passwords. Sign-in is locked for 15 minutes.',
+  too_many_failures: 'Too many failed sign-ins from this network. Try again in a minute.',
+  session_ended: 'Your session has ended. Sign in again.',
+  request_malformed: 'The request is malformed: {{problem}}',
+  request_too_large: 'The request is too large: {{problem}}',
+  not_found: 'There is nothing at this address.',
+  server_error: 'The server failed. Nothing is lost; try again shortly.',
+  connection_required: 'Connection required. Try again when you have signal.',
+} as const;
+
+export const REFUSAL_TEXTS = { ...REJECTIONS, ...CONFLICTS, ...REQUEST_ERRORS } as const;
+
+export type RefusalCode = keyof typeof REFUSAL_TEXTS;
+export type RefusalValues = Readonly<Record<string, string | number>>;
+
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+  readonly values: RefusalValues;
+  /** The payload field that a form should show this beside. */
+  field: string | undefined;
+
+  constructor(code: RefusalCode, values: RefusalValues = {}, field?: string) {
+    super(REFUSAL_TEXTS[code].replace(/{{(\w+)}}/g, (_, name: string) => String(values[name])));
+    this.code = code;
+    this.values = values;
+    this.field = field;
+  }
+
+  get status(): 'conflict' | 'rejected' {
+    return this.code in CONFLICTS ? 'conflict' : 'rejected';
+  }
+}
+
+/** Runs a rule and returns its refusal instead of throwing it. */
+export function attempt<T>(rule: () => T): T | Refusal {
+  try {
+    return rule();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+/** Runs a rule and ties its refusal to a field. */
+export function inField<T>(field: string, rule: () => T): T {
+  const result = attempt(rule);
+  if (!(result instanceof Refusal)) return result;
+  result.field = field;
+  throw result;
+}

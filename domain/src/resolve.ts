@@ -1,0 +1,102 @@
+// The ways out for a refused operation: replay it with a correction, or set it aside.
+import { ONLINE_ONLY, parseCommand, targetOf, type Payload } from './command-shapes';
+import { decide, refused, type Decision, type DirectCommand } from './decide';
+import { parseReason } from './fields';
+import { auditEntry, type Context } from './ledger';
+import { attempt, inField, Refusal } from './refusals';
+import { toAuditValue } from './trail';
+import { canonicalJson } from './wire';
+import type { World } from './world';
+
+export interface RefusedOperation {
+  readonly name: string;
+  readonly payload: unknown;
+  /** Null when the server could not confirm its author; whoever resolves it then takes it over. */
+  readonly context: Context | null;
+}
+
+type Resolution = Payload<'operation.resolve'>;
+
+/** The command to replay, or null when the operation is set aside. */
+export function correctedCommand(
+  original: RefusedOperation,
+  { correction }: Resolution,
+): DirectCommand | null {
+  if (!correction) return null;
+  const command = parseCommand(original.name, { ...Object(original.payload), ...correction });
+  // A signature covers exactly what its signer saw, and only its signer can give it.
+  const altersSignature =
+    command.name === 'sample.invalidate' &&
+    (Object.keys(correction).length > 0 || !original.context);
+  if (
+    command.name === 'operation.resolve' ||
+    command.name.startsWith('session.') ||
+    ONLINE_ONLY.includes(command.name) ||
+    altersSignature
+  ) {
+    throw new Refusal('not_correctable');
+  }
+  return command;
+}
+
+/** The replay is credited to its author, and the correction to whoever made it. */
+export function decideResolution(
+  world: World,
+  resolution: Resolution,
+  context: Context,
+  original: RefusedOperation,
+): Decision {
+  const outcome = attempt((): Decision => {
+    if (context.actor.role === 'admin') throw new Refusal('console_only');
+    const reason = inField('reason', () => parseReason(resolution.reason));
+    const command = correctedCommand(original, resolution);
+    const action = 'resolve';
+    if (!command) {
+      const recordId = resolution.refusedOperationId;
+      const facts = { entity: 'operation', recordId, action, note: 'set aside', reason } as const;
+      return { refusal: null, records: [], entries: [auditEntry(context, facts)] };
+    }
+
+    const { operationId, serverTime } = context;
+    const author = {
+      ...(original.context ?? context),
+      operationId,
+      serverTime,
+      afterTheFact: true,
+    };
+    const replay = decide(world, command, author);
+    const target = replay.records.find(({ record }) => record.id === targetOf(command));
+    if (replay.refusal || !target) return replay;
+
+    const [before, after] = [Object(original.payload), Object(command.payload)];
+    const fields = Object.keys(resolution.correction ?? {}).filter(
+      (field) =>
+        field !== 'manualEntry' &&
+        Object.hasOwn(after, field) &&
+        canonicalJson(before[field]) !== canonicalJson(after[field]),
+    );
+    const corrections = (fields.length > 0 ? fields : [null]).map((field) =>
+      auditEntry(context, {
+        entity: target.entity,
+        recordId: target.record.id,
+        recordVersion: target.record.version,
+        action,
+        field,
+        oldValue: field && storable(before[field]),
+        newValue: field && storable(after[field]),
+        reason,
+        note: original.context ? null : 'taken over from an unconfirmed author',
+      }),
+    );
+    return { ...replay, entries: [...replay.entries, ...corrections] };
+  });
+  return outcome instanceof Refusal ? refused(outcome) : outcome;
+}
+
+/** A refused value may be any JSON, with characters that no database takes. */
+function storable(value: unknown): string | null {
+  const text =
+    typeof value === 'object' && value !== null ? canonicalJson(value) : toAuditValue(value);
+  // eslint-disable-next-line no-control-regex
+  return text?.replace(/[\x00\ud800-\udfff]/gu, '\ufffd') ?? null;
+}

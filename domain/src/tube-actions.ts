@@ -1,0 +1,43 @@
+// What may be done with a tube in each status.
+import { shipmentCodeOf } from './codes';
+import type { Actor, Reference, Sample } from './records';
+import { Refusal } from './refusals';
+
+export type TubeAction = 'edit' | 'invalidate' | 'prepare' | 'ship';
+
+/** Null when the action is allowed. */
+export function whyNot(
+  action: TubeAction,
+  sample: Sample,
+  actor: Actor,
+  { sites }: Reference,
+): Refusal | null {
+  const code = sample.tubeQr;
+  if (action === 'prepare' && actor.role !== 'lab_tech') return new Refusal('technicians_only');
+  if (sample.status === 'Invalid') return new Refusal('tube_invalid', { code });
+  const usesTheTube = action === 'prepare' || action === 'ship';
+  if (usesTheTube && sample.status === 'Processed') return new Refusal('tube_processed', { code });
+  if (sample.destinationSiteId !== null) {
+    const isAtPreparationLab =
+      sample.status === 'Received' &&
+      sample.destinationSiteId === actor.siteId &&
+      sites.some(({ id, kind }) => id === actor.siteId && kind === 'prep_lab');
+    return action === 'prepare' && isAtPreparationLab
+      ? null
+      : new Refusal('tube_shipped', { code });
+  }
+  if (usesTheTube && sample.shipmentId !== null) {
+    return new Refusal('tube_in_shipment', { code, shipment: shipmentCodeOf(sample.shipmentId) });
+  }
+  return null;
+}
+
+export function checkAction(...facts: Parameters<typeof whyNot>): void {
+  const refusal = whyNot(...facts);
+  if (refusal) throw refusal;
+}
+
+/** Only these two statuses can be packed, so a tube's origin says which one it returns to. */
+export function unpackedStatus(sample: Sample): 'Collected' | 'Prepared' {
+  return sample.parentSampleId === null ? 'Collected' : 'Prepared';
+}
