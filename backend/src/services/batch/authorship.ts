@@ -1,0 +1,53 @@
+// Whose operation this is. Phones are shared, so the bearer of the token need not be its author.
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import {
+  CLOCK_TOLERANCE_MINUTES,
+  EARLIEST_MS,
+  instantOf,
+  MINUTE_MS,
+  offsetOf,
+  Refusal,
+  signedText,
+  timeAt,
+  type Operation,
+  type Time,
+} from '@csc/domain';
+import type { Session } from './ports';
+
+const PROOF = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.([0-9a-f]{64})$/;
+const TOLERANCE_MS = CLOCK_TOLERANCE_MINUTES * MINUTE_MS;
+
+export function claimedSessionId({ proof }: Operation): string | undefined {
+  return PROOF.exec(proof ?? '')?.[1];
+}
+
+export function authorOf(
+  operation: Operation,
+  content: string,
+  caller: Session,
+  sessions: ReadonlyMap<string, Session>,
+): Session {
+  const { proof, userId } = operation;
+  if (!proof && !caller.proofRequired && (userId ?? caller.actor.id) === caller.actor.id)
+    return caller;
+
+  const [, sessionId = '', mac = ''] = PROOF.exec(proof ?? '') ?? [];
+  const session = sessions.get(sessionId);
+  if (session && session.actor.id === userId && session.actor.siteId === caller.actor.siteId) {
+    const expected = createHmac('sha256', session.proofKey).update(signedText(operation, content));
+    if (timingSafeEqual(expected.digest(), Buffer.from(mac, 'hex'))) return session;
+  }
+  throw new Refusal('proof_invalid');
+}
+
+/** The device's time less its known error, and never later than the server's own clock. */
+export function correctedTimeOf({ deviceTime, clockOffsetMs }: Operation, now: number): Time {
+  const instant = Math.min(instantOf(deviceTime) + Math.round(clockOffsetMs ?? 0), now);
+  if (instant < EARLIEST_MS) throw new Refusal('time_too_old');
+  return timeAt(instant, offsetOf(deviceTime));
+}
+
+export function isWithinSignIn(session: Session, instant: number): boolean {
+  const end = Math.min(session.expiresAt, session.endedAt ?? Infinity);
+  return instant >= session.startedAt - TOLERANCE_MS && instant <= end + TOLERANCE_MS;
+}

@@ -1,0 +1,79 @@
+// What deciding a batch asks of a database, and what it hands back to be stored.
+import type {
+  Actor,
+  AuditEntry,
+  Context,
+  OperationResult,
+  RecordSource,
+  Reference,
+  Tagged,
+} from '@csc/domain';
+
+/** One sign-in, with the role and site that its user had then. It is kept after it ends. */
+export interface Session {
+  readonly id: string;
+  readonly actor: Actor;
+  readonly deviceId: string;
+  readonly proofKey: string;
+  /** The app asks for this, so that nobody can slip an unsigned operation into its outbox. */
+  readonly proofRequired: boolean;
+  readonly startedAt: number;
+  readonly expiresAt: number;
+  readonly endedAt: number | null;
+}
+
+/** Issued for a password that the server checked, and not yet spent. */
+export interface Receipt {
+  readonly id: string;
+  readonly userId: string;
+  readonly issuedAt: number;
+}
+
+export interface KeptRefusal {
+  readonly result: OperationResult;
+  /** The operation as it came, as JSON. */
+  readonly operation: string;
+  /** Null when its author could not be confirmed. */
+  readonly context: Context | null;
+  readonly resolvedBy: string | null;
+}
+
+export interface Verdict {
+  readonly id: string;
+  readonly siteId: string;
+  /** 32 hex digits. */
+  readonly fingerprint: string;
+  readonly refusal: KeptRefusal | null;
+}
+
+/** No list is ever empty. */
+export interface BatchSource extends RecordSource {
+  reference(): Promise<Reference>;
+  verdicts(ids: string[]): Promise<Verdict[]>;
+  sessions(ids: string[]): Promise<Session[]>;
+  receipts(ids: string[]): Promise<Receipt[]>;
+  /** Oldest first. */
+  entryIdsOf(recordIds: string[]): Promise<string[]>;
+}
+
+/** The ids of what a site gets to see, with entries in the order in which they were recorded. */
+export interface FeedItems {
+  readonly subject: string[];
+  readonly sample: string[];
+  readonly shipment: string[];
+  readonly entries: string[];
+}
+
+/** To be stored in one transaction, holding the lock of every site in `feeds`. */
+export interface BatchWrites {
+  readonly created: readonly Tagged[];
+  readonly changed: readonly Tagged[];
+  readonly newCodes: readonly { key: string; recordId: string; entity: Tagged['entity'] }[];
+  readonly entries: readonly AuditEntry[];
+  readonly newVerdicts: readonly Verdict[];
+  /** A refusal that was not final, or that has now been resolved. */
+  readonly changedVerdicts: readonly Verdict[];
+  readonly spentReceiptIds: readonly string[];
+  readonly endedSessions: readonly { id: string; at: number }[];
+  readonly feeds: ReadonlyMap<string, FeedItems>;
+}

@@ -1,0 +1,132 @@
+// Parses a batch, and loads all that deciding it needs in a few queries.
+import { hash } from 'node:crypto';
+import {
+  attempt,
+  canonicalJson,
+  commandNameOf,
+  contentOf,
+  correctedCommand,
+  loadWorld,
+  ONLINE_ONLY,
+  OPERATION,
+  parseCommand,
+  parseShape,
+  Refusal,
+  uuid,
+  type Command,
+  type Operation,
+  type RefusedOperation,
+  type World,
+} from '@csc/domain';
+import { claimedSessionId } from './authorship';
+import type { BatchSource, KeptRefusal, Receipt, Session, Verdict } from './ports';
+
+/** How operations came: queued on a phone, or as a call that the caller makes right now. */
+export type Channel = 'outbox' | 'endpoint';
+
+export interface Item {
+  readonly raw: unknown;
+  /** Null when the operation has no usable id to keep a verdict under. */
+  readonly id: string | null;
+  readonly content: string;
+  readonly fingerprint: string;
+  readonly operation: Operation | Refusal;
+  readonly command: Command | Refusal;
+}
+
+export interface Batch {
+  readonly items: readonly Item[];
+  readonly world: World;
+  readonly verdicts: Map<string, Verdict>;
+  readonly sessions: Map<string, Session>;
+  readonly receipts: Map<string, Receipt>;
+}
+
+function idIn(value: unknown): string | null {
+  const id = attempt(() => parseShape(uuid, value));
+  return id instanceof Refusal ? null : id;
+}
+
+function commandOf(operation: Operation, channel: Channel): Command {
+  const name = commandNameOf(operation);
+  if (channel === 'outbox' && ONLINE_ONLY.includes(name)) {
+    throw new Refusal('operation_malformed', { problem: `${operation.op} has its own endpoint.` });
+  }
+  return parseCommand(name, operation.payload);
+}
+
+function readItem(raw: unknown, channel: Channel): Item {
+  const operation = attempt(() => parseShape(OPERATION, raw));
+  const isMalformed = operation instanceof Refusal;
+  const content = isMalformed ? canonicalJson(raw ?? null) : contentOf(operation);
+  return {
+    raw,
+    id: isMalformed ? idIn(Object(raw).id) : operation.id,
+    content,
+    fingerprint: hash('sha256', content).slice(0, 32),
+    operation,
+    command: isMalformed ? operation : attempt(() => commandOf(operation, channel)),
+  };
+}
+
+export function originalOf(kept: Pick<KeptRefusal, 'operation' | 'context'>): RefusedOperation {
+  const { entity, op, payload } = Object(JSON.parse(kept.operation));
+  const isNamed = typeof entity === 'string' && typeof op === 'string';
+  return { name: isNamed ? commandNameOf({ entity, op }) : '', payload, context: kept.context };
+}
+
+async function loadById<T extends { id: string }>(
+  ids: (string | null | undefined)[],
+  query: (ids: string[]) => Promise<T[]>,
+): Promise<Map<string, T>> {
+  const wanted = [...new Set(ids)].filter((id) => typeof id === 'string');
+  const rows = wanted.length > 0 ? await query(wanted) : [];
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function receiptIdOf(command: Command): string | null {
+  return command.name === 'sample.invalidate' ? idIn(command.payload.passwordReceipt) : null;
+}
+
+export async function readBatch(
+  source: BatchSource,
+  caller: Session,
+  raws: readonly unknown[],
+  channel: Channel,
+): Promise<Batch> {
+  const items = raws.map((raw) => readItem(raw, channel));
+  const commands = items.flatMap(({ command }) => (command instanceof Refusal ? [] : command));
+  const resolutions = commands.flatMap(({ name, payload }) =>
+    name === 'operation.resolve' ? payload : [],
+  );
+
+  const verdicts = await loadById(
+    [
+      ...items.map(({ id }) => id),
+      ...resolutions.map(({ refusedOperationId }) => refusedOperationId),
+    ],
+    (ids) => source.verdicts(ids),
+  );
+  const replays = resolutions.flatMap((resolution) => {
+    const id = resolution.refusedOperationId;
+    // The refused operation may be in this very batch.
+    const kept = verdicts.get(id)?.refusal ?? {
+      operation: canonicalJson(items.find((item) => item.id === id)?.raw ?? null),
+      context: null,
+    };
+    const replay = attempt(() => correctedCommand(originalOf(kept), resolution));
+    return replay instanceof Refusal ? [] : (replay ?? []);
+  });
+
+  const sessionIds = items.map(({ operation }) =>
+    operation instanceof Refusal ? null : claimedSessionId(operation),
+  );
+  const sessions = await loadById(
+    sessionIds.filter((id) => id !== caller.id),
+    (ids) => source.sessions(ids),
+  );
+  sessions.set(caller.id, caller);
+  const receipts = await loadById(commands.map(receiptIdOf), (ids) => source.receipts(ids));
+  const world = await loadWorld(source, await source.reference(), [...commands, ...replays]);
+  return { items, world, verdicts, sessions, receipts };
+}
