@@ -1,0 +1,50 @@
+import type { ExpoConfig } from 'expo/config';
+
+const appId = 'org.clinicalsamplecollection.app';
+
+const config: ExpoConfig = {
+  name: 'Clinical Sample Collection',
+  slug: 'clinical-sample-collection',
+  scheme: 'clinicalsamples',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: appId },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#0F82FF' },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera reads the QR codes of subjects, tubes and shipments.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 240, backgroundColor: '#0F82FF' },
+    ],
+    // Debug builds override this, so that a development phone reaches the demo over HTTP.
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    './plugins/withoutDatabaseBackup',
+  ],
+  experiments: { typedRoutes: true },
+  extra: { apiUrl: process.env.API_URL },
+};
+
+export default config;

@@ -1,0 +1,77 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
+import { Text } from './Text';
+import { useInFront } from './useInFront';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  footer?: ReactNode;
+}
+
+/**
+ * Slides up over the screen, and hides while that screen is locked or covered. Its children
+ * unmount meanwhile, so what the user typed belongs in the component that renders the Sheet.
+ */
+export function Sheet({ visible, title, onClose, children, footer }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!useInFront() || !visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top }}>
+          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="min-h-8 grow" />
+          <SlideUp>
+            <View
+              className="shrink rounded-t-sheet bg-page"
+              style={{ paddingBottom: insets.bottom }}
+            >
+              <View className="flex-row items-center gap-2 pl-gutter pr-3 pt-3">
+                <Text role="heading" variant="heading" color="accent" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('close')} onPress={onClose} />
+              </View>
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                <View className="gap-4 px-gutter pb-gutter pt-2">{children}</View>
+              </ScrollView>
+              {footer ? (
+                <View className="gap-3 border-t border-line px-gutter py-3">{footer}</View>
+              ) : null}
+            </View>
+          </SlideUp>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+// Modal's own slide would drag the scrim up with the sheet.
+function SlideUp({ children }: { children: ReactNode }): ReactElement {
+  const [translateY] = useState(() => new Animated.Value(240));
+  useEffect(() => {
+    const slide = Animated.timing(translateY, {
+      toValue: 0,
+      duration: 160,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    slide.start();
+    return () => slide.stop();
+  }, [translateY]);
+  return (
+    <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>{children}</Animated.View>
+  );
+}

@@ -1,0 +1,72 @@
+import clsx from 'clsx';
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Field, fieldBox, type FieldProps } from './Field';
+import { Text } from './Text';
+import { usePalette } from './usePalette';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  /** Shows how many characters are left. Longer text is kept, for the form's rules to refuse. */
+  limit?: number;
+  /** A unit such as "mL", or an IconButton. */
+  right?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  limit,
+  right,
+  ...input
+}: TextFieldProps): ReactElement {
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} className={className} noteId={noteId}>
+      <View className={fieldBox(error, focused)}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? noteId : undefined}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={usePalette().quiet}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={clsx(
+            'min-w-0 flex-1 rounded-box px-4 py-3 font-regular text-label text-ink',
+            input.multiline ? 'min-h-24' : 'min-h-field',
+          )}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+        />
+        {typeof right === 'string' ? (
+          <Text color="quiet" className="px-3">
+            {right}
+          </Text>
+        ) : (
+          right
+        )}
+      </View>
+      {limit !== undefined && <CharactersLeft count={limit - [...(input.value ?? '')].length} />}
+    </Field>
+  );
+}
+
+function CharactersLeft({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text variant="small" color={count < 0 ? 'error' : 'quiet'} className="text-right">
+      {t(count < 0 ? 'charactersOver' : 'charactersLeft', { count: Math.abs(count) })}
+    </Text>
+  );
+}

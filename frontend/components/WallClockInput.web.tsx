@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { fieldBox } from './Field';
+import type { PickerProps } from './pickers';
+
+export function WallClockInput({
+  label,
+  error,
+  value,
+  maximum,
+  onChange,
+  withTime,
+}: PickerProps & { withTime: boolean }): ReactElement {
+  return (
+    <input
+      type={withTime ? 'datetime-local' : 'date'}
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      value={value}
+      max={maximum}
+      onChange={(event) => onChange(event.target.value)}
+      style={{ colorScheme: 'light dark' }}
+      className={`${fieldBox(error)} min-h-field w-full min-w-0 px-4 font-regular text-label text-ink`}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { object, string } from 'yup';
+import TabsLayout from '@/app/(tabs)/_layout';
+import { announcements } from '@/test/device';
+import {
+  Button,
+  Choices,
+  Concealed,
+  DateTimePicker,
+  FormTextField,
+  QrCode,
+  Screen,
+  Sheet,
+} from '.';
+import { Appearance } from './Appearance';
+
+function ReasonSheet() {
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(object({ reason: string().required('Give a reason.') })),
+  });
+  return (
+    <Sheet visible title="Edit" onClose={() => {}}>
+      <FormTextField control={control} name="reason" label="Reason" limit={10} />
+      <Button label="Save" onPress={handleSubmit(() => {})} />
+    </Sheet>
+  );
+}
+
+test('a missing answer is shown beside its field and spoken', async () => {
+  render(<ReasonSheet />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByRole('alert')).toHaveTextContent('Give a reason.');
+  expect(announcements).toEqual(['Give a reason.']);
+});
+
+test('text over the limit is kept and counted', () => {
+  render(<ReasonSheet />);
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Misread tube');
+  expect(screen.getByDisplayValue('Misread tube')).toBeOnTheScreen();
+  expect(screen.getByText('2 characters too many')).toBeOnTheScreen();
+});
+
+test('a sheet hides while the app is locked and returns with what was typed', () => {
+  const app = (locked) => (
+    <Concealed value={locked}>
+      <ReasonSheet />
+    </Concealed>
+  );
+  render(app(false));
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Misread');
+  screen.rerender(app(true));
+  expect(screen.queryByLabelText('Reason')).toBeNull();
+  screen.rerender(app(false));
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Misread');
+});
+
+test('a busy button ignores presses', () => {
+  const save = jest.fn();
+  render(<Button busy label="Save" onPress={save} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
+  expect(save).not.toHaveBeenCalled();
+});
+
+test('choosing one option clears the other', () => {
+  function Types() {
+    const [value, setValue] = useState('Blood');
+    const options = ['Blood', 'Urine'].map((label) => ({ label, value: label }));
+    return <Choices label="Type" options={options} value={value} onChange={setValue} />;
+  }
+  render(<Types />);
+  fireEvent.press(screen.getByRole('radio', { name: 'Urine' }));
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Urine');
+});
+
+test('the time picker hands back the time on its wheels, whatever the zone', () => {
+  const onChange = jest.fn();
+  render(<DateTimePicker label="Time" value="2026-03-29T01:05" onChange={onChange} />);
+  fireEvent.press(screen.getByText('29 Mar 2026 01:05'));
+  fireEvent(screen.getByTestId('picker-wheels'), 'change', {
+    nativeEvent: { timestamp: Date.UTC(2026, 2, 29, 2, 30) },
+  });
+  expect(onChange).toHaveBeenCalledWith('2026-03-29T02:30');
+});
+
+test('the tab bar starts on Home and opens the tab that is pressed', () => {
+  renderRouter(
+    {
+      _layout: TabsLayout,
+      index: () => null,
+      scan: () => (
+        <Screen title="Scan Code">
+          <QrCode code="TUB-000001O" />
+        </Screen>
+      ),
+    },
+    { wrapper: Appearance },
+  );
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Home');
+  fireEvent.press(screen.getByRole('tab', { name: 'Scan' }));
+  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Scan');
+  expect(screen.getByRole('heading', { name: 'Scan Code' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('QR code TUB-000001O')).toBeOnTheScreen();
+});

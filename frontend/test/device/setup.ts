@@ -1,0 +1,29 @@
+// Replaces the phone's hardware, and gives each test a fresh install.
+import { configure } from '@testing-library/react-native';
+import '@/i18n';
+import { resetDevice } from '.';
+
+jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('expo-crypto', () => require('./crypto'));
+jest.mock('expo-camera', () => require('./camera'));
+jest.mock('expo-haptics', () => require('./haptics'));
+jest.mock('expo-secure-store', () => require('./secureStore'));
+jest.mock('@react-native-community/netinfo', () => require('./netinfo'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+configure({ asyncUtilTimeout: 15_000 });
+beforeEach(resetDevice);

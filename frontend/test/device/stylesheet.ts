@@ -1,0 +1,2 @@
+// Stands for global.css. Styles are checked in the browser tests.
+export {};
