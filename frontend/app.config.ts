@@ -10,7 +10,13 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId },
+  ios: {
+    bundleIdentifier: appId,
+    // HTTPS only, except to a demo on the local network.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: appId,
     allowBackup: false,

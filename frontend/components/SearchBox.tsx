@@ -23,7 +23,7 @@ export function SearchBox({
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row overflow-hidden rounded-full border border-outline bg-card">
+    <View className="flex-row overflow-hidden rounded-full border border-outline bg-card web:focus-within:border-accent">
       <View className="justify-center pl-4">
         <Icon name="search" color="quiet" size={20} />
       </View>
@@ -37,7 +37,7 @@ export function SearchBox({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-field min-w-0 flex-1 rounded-full px-2 font-regular text-body text-ink"
+        className="min-h-field min-w-0 flex-1 px-2 font-regular text-body text-ink web:outline-none"
       />
       {value ? (
         <IconButton

@@ -36,7 +36,7 @@ export function TextField({
           placeholderTextColor={usePalette().quiet}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 rounded-box px-4 py-3 font-regular text-label text-ink',
+            'min-w-0 flex-1 rounded-box px-4 py-3 font-regular text-label text-ink web:outline-none',
             input.multiline ? 'min-h-24' : 'min-h-field',
           )}
           {...input}

@@ -18,8 +18,9 @@ export function WallClockInput({
       value={value}
       max={maximum}
       onChange={(event) => onChange(event.target.value)}
-      style={{ colorScheme: 'light dark' }}
-      className={`${fieldBox(error)} min-h-field w-full min-w-0 px-4 font-regular text-label text-ink`}
+      // The browser's input cannot wrap, so its text grows only as far as it fits.
+      style={{ colorScheme: 'light dark', fontSize: 'min(1.125rem, 5vw)' }}
+      className={`${fieldBox(error)} min-h-field w-full min-w-0 px-4 font-regular text-ink`}
     />
   );
 }

@@ -23,7 +23,7 @@ const corners = [
 ];
 
 interface Props {
-  /** Called for each code read, again and again while it stays in view. */
+  /** Called again and again while a code is in view. Android reads one code a frame; others, all. */
   onCode: (raw: string) => void;
   /** False releases the camera. */
   active?: boolean;
