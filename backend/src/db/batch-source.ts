@@ -1,0 +1,91 @@
+// The look-ups that deciding a batch needs.
+import { ENTITIES, type Entity, type Records, type Reference, type Tagged } from '@csc/domain';
+import { sql } from 'kysely';
+import type { BatchSource } from '../services/batch/ports';
+import { sessionFrom } from './accounts';
+import { anyOf } from './bulk';
+import { RECORD_TABLES, type Database } from './tables';
+
+const LINK_COLUMNS = {
+  subjectId: 'subject_id',
+  parentSampleId: 'parent_sample_id',
+  shipmentId: 'shipment_id',
+} as const;
+
+export async function referenceOf(db: Database): Promise<Reference> {
+  return (await db.selectFrom('reference_lists').select('lists').executeTakeFirstOrThrow()).lists;
+}
+
+export function batchSourceOf(db: Database): BatchSource {
+  async function recordsWhere<E extends Entity>(
+    entity: E,
+    column: string,
+    keys: string[],
+    type: 'uuid' | 'text' = 'uuid',
+  ): Promise<Records[E][]> {
+    const { rows } = await sql<{ body: Records[E] }>`
+      select body from ${sql.id(RECORD_TABLES[entity])}
+      where ${sql.id(column)} = ${anyOf(type, keys)}`.execute(db);
+    return rows.map(({ body }) => body);
+  }
+
+  return {
+    reference: () => referenceOf(db),
+    byId: (entity, ids) => recordsWhere(entity, 'id', ids),
+    byNumberKey: (keys) => recordsWhere('subject', 'number_key', keys, 'text'),
+    samplesWith: (link, ids) => recordsWhere('sample', LINK_COLUMNS[link], ids),
+
+    async byCodeKey(keys) {
+      const codes = await db
+        .selectFrom('codes')
+        .selectAll()
+        .where('key', '=', anyOf('text', keys))
+        .execute();
+      const owners: Tagged[] = [];
+      for (const entity of ENTITIES) {
+        const ids = codes.filter((code) => code.entity === entity).map((code) => code.record_id);
+        const records = ids.length > 0 ? await recordsWhere(entity, 'id', ids) : [];
+        for (const record of records) owners.push({ entity, record } as Tagged);
+      }
+      return owners;
+    },
+
+    async verdicts(ids) {
+      const rows = await db
+        .selectFrom('operations')
+        .selectAll()
+        .where('id', '=', anyOf('uuid', ids))
+        .execute();
+      return rows.map(({ id, site_id, fingerprint, result, operation, context, resolved_by }) => ({
+        id,
+        siteId: site_id,
+        fingerprint,
+        refusal:
+          result && operation ? { result, operation, context, resolvedBy: resolved_by } : null,
+      }));
+    },
+
+    async sessions(ids) {
+      const query = db.selectFrom('sessions').selectAll().where('id', '=', anyOf('uuid', ids));
+      return (await query.execute()).map(sessionFrom);
+    },
+
+    async receipts(ids) {
+      const rows = await db
+        .selectFrom('password_receipts')
+        .selectAll()
+        .where('id', '=', anyOf('uuid', ids))
+        .where('spent', '=', false)
+        .execute();
+      return rows.map((row) => ({ id: row.id, userId: row.user_id, issuedAt: +row.issued_at }));
+    },
+
+    async entryIdsOf(recordIds) {
+      const { rows } = await sql<{ id: string }>`
+        select id from audit_entries
+        where record_id = ${anyOf('text', recordIds)} and entity in ('sample', 'shipment')
+        order by sequence`.execute(db);
+      return rows.map(({ id }) => id);
+    },
+  };
+}

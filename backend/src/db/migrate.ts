@@ -1,0 +1,19 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import { accounts } from './migrations/001-accounts';
+import { records } from './migrations/002-records';
+import { feeds } from './migrations/003-feeds';
+import type { Database } from './tables';
+
+/** Applied in the order of their names. One that has been released never changes. */
+const SCRIPTS = { '001-accounts': accounts, '002-records': records, '003-feeds': feeds };
+
+/** Kysely holds an advisory lock meanwhile, so servers may start together. */
+export async function migrate(db: Database): Promise<void> {
+  const migrations: Record<string, Migration> = {};
+  for (const [name, script] of Object.entries(SCRIPTS)) {
+    migrations[name] = { up: async (tx) => void (await sql.raw(script).execute(tx)) };
+  }
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,60 @@
+// The tables that are queried through Kysely's builder. The migrations say what the columns mean.
+import type { Context, OperationResult, Reference, Role, SampleType, Site } from '@csc/domain';
+import type { Generated, Kysely } from 'kysely';
+
+export interface Tables {
+  installation: { is_demo: boolean; generated_demo_password: string | null };
+  reference_lists: { lists: Reference };
+  studies: {
+    id: string;
+    code: string;
+    name: string;
+    subject_qr_prefix: string;
+    tube_qr_prefix: string;
+  };
+  sites: Site;
+  sample_types: Omit<SampleType, 'defaultVolumeMl'> & { default_volume_ml: number };
+  users: {
+    id: string;
+    email: string;
+    display_name: string;
+    role: Role;
+    site_id: string;
+    active: Generated<boolean>;
+    password_hash: string;
+  };
+  lockouts: { email: string; failures: Generated<number>; locked_until: Date | null };
+  sessions: {
+    id: string;
+    token_hash: string;
+    user_id: string;
+    display_name: string;
+    role: Role;
+    site_id: string;
+    device_id: string;
+    proof_key: string;
+    proof_required: boolean;
+    started_at: Date;
+    expires_at: Date;
+    ended_at: Date | null;
+  };
+  password_receipts: { id: string; user_id: string; issued_at: Date; spent: Generated<boolean> };
+  codes: { key: string; entity: string; record_id: string };
+  operations: {
+    id: string;
+    site_id: string;
+    fingerprint: string;
+    result: OperationResult | null;
+    operation: string | null;
+    context: Context | null;
+    resolved_by: string | null;
+  };
+}
+
+export type Database = Kysely<Tables>;
+
+export const RECORD_TABLES = {
+  subject: 'subjects',
+  sample: 'samples',
+  shipment: 'shipments',
+} as const;

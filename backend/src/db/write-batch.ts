@@ -1,0 +1,93 @@
+// Stores what a batch decided, with one statement for each table.
+import { ENTITIES, subjectNumberKey } from '@csc/domain';
+import type { AuditEntry, Entity, Records, Tagged } from '@csc/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { BatchWrites, Verdict } from '../services/batch/ports';
+import { slicesOf } from '../services/changes';
+import { anyOf, arrayOf, insertAll, updateAll, type Columns } from './bulk';
+import { RECORD_TABLES, type Database } from './tables';
+
+const jsonOrNull = (value: unknown): string | null => (value ? JSON.stringify(value) : null);
+
+const WHOLE: Columns<{ id: string }> = { id: ['uuid', ({ id }) => id], body: ['json', jsonOrNull] };
+
+const RECORD_COLUMNS: { [E in Entity]: Columns<Records[E]> } = {
+  subject: { ...WHOLE, number_key: ['text', subjectNumberKey] },
+  sample: {
+    ...WHOLE,
+    subject_id: ['uuid', (sample) => sample.subjectId],
+    parent_sample_id: ['uuid', (sample) => sample.parentSampleId],
+    shipment_id: ['uuid', (sample) => sample.shipmentId],
+  },
+  shipment: WHOLE,
+};
+
+const CODE_COLUMNS: Columns<BatchWrites['newCodes'][number]> = {
+  key: ['text', (code) => code.key],
+  entity: ['text', (code) => code.entity],
+  record_id: ['uuid', (code) => code.recordId],
+};
+
+const VERDICT_COLUMNS: Columns<Verdict> = {
+  id: ['uuid', (verdict) => verdict.id],
+  site_id: ['text', (verdict) => verdict.siteId],
+  fingerprint: ['text', (verdict) => verdict.fingerprint],
+  result: ['json', ({ refusal }) => jsonOrNull(refusal?.result)],
+  operation: ['text', ({ refusal }) => refusal?.operation ?? null],
+  context: ['json', ({ refusal }) => jsonOrNull(refusal?.context)],
+  resolved_by: ['uuid', ({ refusal }) => refusal?.resolvedBy ?? null],
+};
+
+function entryColumns(siteId: string | null): Columns<AuditEntry> {
+  return {
+    ...WHOLE,
+    site_id: ['text', () => siteId],
+    entity: ['text', (entry) => entry.entity],
+    record_id: ['text', (entry) => entry.recordId],
+  };
+}
+
+function recordStatements<E extends Entity>(entity: E, writes: BatchWrites): RawBuilder<unknown>[] {
+  const among = (list: readonly Tagged[]): Records[E][] =>
+    list.filter((tagged) => tagged.entity === entity).map(({ record }) => record as Records[E]);
+  const [table, columns] = [RECORD_TABLES[entity], RECORD_COLUMNS[entity]];
+  // Changes come first, as one may free a subject number for a new subject.
+  return [
+    ...updateAll(table, columns, among(writes.changed)),
+    ...insertAll(table, columns, among(writes.created)),
+  ];
+}
+
+function feedStatements({ feeds }: BatchWrites): RawBuilder<unknown>[] {
+  return [...feeds].flatMap(([siteId, items]) =>
+    slicesOf(items).map(({ subject, sample, shipment, entries }) => {
+      const lists = [subject, sample, shipment, entries].map((ids) => arrayOf('uuid', ids));
+      return sql`select append_to_feed(${siteId}, ${sql.join(lists)})`;
+    }),
+  );
+}
+
+export function endingOfSession(id: string, at: number): RawBuilder<unknown> {
+  return sql`update sessions set ended_at = least(ended_at, ${new Date(at)}) where id = ${id}`;
+}
+
+export async function writeBatch(
+  db: Database,
+  writes: BatchWrites,
+  siteId: string | null,
+): Promise<void> {
+  const statements = [
+    ...insertAll('codes', CODE_COLUMNS, writes.newCodes),
+    ...ENTITIES.flatMap((entity) => recordStatements(entity, writes)),
+    ...insertAll('audit_entries', entryColumns(siteId), writes.entries),
+    ...insertAll('operations', VERDICT_COLUMNS, writes.newVerdicts),
+    ...updateAll('operations', VERDICT_COLUMNS, writes.changedVerdicts),
+    ...feedStatements(writes),
+    ...writes.endedSessions.map(({ id, at }) => endingOfSession(id, at)),
+  ];
+  if (writes.spentReceiptIds.length > 0) {
+    const spent = anyOf('uuid', writes.spentReceiptIds);
+    statements.push(sql`update password_receipts set spent = true where id = ${spent}`);
+  }
+  for (const statement of statements) await statement.execute(db);
+}

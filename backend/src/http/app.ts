@@ -1,0 +1,83 @@
+// The endpoints, the OpenAPI page and the web build, on Fastify.
+import { constants } from 'node:zlib';
+import { MOST_BODY_BYTES, SERVER_TIME_HEADER } from '@csc/domain';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { sqlStore } from '../db/sql-store';
+import type { Database } from '../db/tables';
+import { answerTo } from '../routes/answer';
+import { ENDPOINTS } from '../routes/endpoints';
+import { passwordMatches } from '../services/bcrypt';
+import { FailureLimit } from '../services/failure-limit';
+import type { Services } from '../services/services';
+import { onClientError, onError, send } from './errors';
+import { SECURITY_HEADERS } from './security-headers';
+import { addWebApp } from './web-app';
+
+type Params = Record<string, unknown>;
+
+export interface AppOptions {
+  readonly db: Database;
+  /** The directory of the app's web build. */
+  readonly webRoot: string;
+  readonly now?: () => number;
+  /** The addresses of the proxies whose X-Forwarded-For is believed. */
+  readonly trustProxy?: string;
+}
+
+function addEndpoints(app: FastifyInstance, services: Services): void {
+  // The endpoints read their own bodies, as they do in the stand-in.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+  for (const endpoint of ENDPOINTS) {
+    app.route<{ Params: Params; Querystring: Params; Body: Buffer | undefined }>({
+      method: endpoint.method,
+      url: endpoint.path,
+      async handler({ query, params, headers, body, ip }, reply) {
+        const answer = await answerTo(endpoint, {
+          services,
+          params: { ...query, ...params },
+          authorization: headers.authorization,
+          contentEncoding: headers['content-encoding'],
+          body,
+          address: ip,
+        });
+        return send(reply, answer);
+      },
+    });
+  }
+}
+
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { db, webRoot, now = Date.now, trustProxy } = options;
+  const app = Fastify({
+    bodyLimit: MOST_BODY_BYTES,
+    trustProxy,
+    // While stopping, a request on an open connection is still served in full.
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) =>
+      onError(error, request, reply.header(SERVER_TIME_HEADER, now())),
+    clientErrorHandler: (error, socket) => onClientError(error, socket, now()),
+  });
+  app.setErrorHandler(onError);
+  app.addHook('onSend', (_, reply, payload, done) => {
+    reply.header(SERVER_TIME_HEADER, now());
+    done(null, payload);
+  });
+  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 },
+    globalDecompression: false,
+  });
+
+  addEndpoints(app, {
+    store: sqlStore(db),
+    now,
+    passwordMatches,
+    failureLimit: new FailureLimit(),
+  });
+  await addWebApp(app, webRoot);
+  return app;
+}

@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { signIn, signOut, verifyPassword } from '../services/sessions';
+import { SIGNED_IN } from './answer-shapes';
+import { DEVICE, DIRECT_CALL } from './call-fields';
+import { bodyOf, signedInPost, type Endpoint } from './endpoint';
+
+const password = v.pipe(v.string(), v.maxLength(1000));
+
+const CREDENTIALS = v.object({
+  email: v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxLength(254),
+    v.check((email) => !/[\p{Cc}\p{Cs}]/u.test(email), 'a character that no address has'),
+    v.toLowerCase(),
+  ),
+  password,
+  ...DEVICE,
+  proofRequired: v.pipe(
+    v.nullish(v.boolean()),
+    v.description('If true, this token carries only operations that have a valid `proof`.'),
+  ),
+});
+
+export const AUTH_ENDPOINTS: Endpoint[] = [
+  {
+    method: 'POST',
+    path: '/auth/sign-in',
+    summary: 'Start a session of 12 hours',
+    description: 'The fifth wrong password in a row locks the address for 15 minutes.',
+    needsToken: false,
+    request: CREDENTIALS,
+    answer: SIGNED_IN,
+    refusals: ['wrong_credentials', 'locked', 'too_many_failures'],
+    handle: (call) => signIn(call.services, bodyOf(call, CREDENTIALS), call.address),
+  },
+  signedInPost(
+    {
+      path: '/auth/verify-password',
+      summary: 'Check a re-entered password',
+      description:
+        'A wrong one counts toward the lock, and leaves the session alive. The receipt goes into ' +
+        'one invalidation, within ten minutes, to show that the server checked its password.',
+      request: v.object({
+        password,
+        purpose: v.nullish(v.picklist(['unlock', 'invalidate'])),
+        ...DEVICE,
+      }),
+      answer: v.object({ receipt: v.string() }),
+      refusals: ['wrong_password', 'locked'],
+    },
+    ({ services }, caller, body) => verifyPassword(services, caller, body),
+  ),
+  signedInPost(
+    {
+      path: '/auth/sign-out',
+      summary: 'End the session',
+      request: v.fallback(v.object(DIRECT_CALL), {}),
+      refusals: [],
+    },
+    ({ services }, caller, body) => signOut(services, caller, body),
+  ),
+];

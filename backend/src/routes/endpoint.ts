@@ -1,0 +1,60 @@
+// An endpoint, free of any framework: Fastify and the stand-in mount the same ones.
+import { parseShape, type RefusalCode } from '@csc/domain';
+import type * as v from 'valibot';
+import type { Session } from '../services/batch/ports';
+import type { Services } from '../services/services';
+import { callerOf } from '../services/sessions';
+import { readBody } from './read-body';
+
+export interface Call {
+  readonly services: Services;
+  /** The path's parameters and the query's. */
+  readonly params: Readonly<Record<string, unknown>>;
+  readonly authorization: string | undefined;
+  readonly contentEncoding: string | undefined;
+  readonly body: Buffer | undefined;
+  readonly address: string;
+}
+
+interface Description {
+  readonly method: 'GET' | 'POST';
+  /** With `:name` for a parameter. */
+  readonly path: string;
+  readonly summary: string;
+  readonly description?: string;
+  readonly query?: Readonly<Record<string, string>>;
+  /** For the OpenAPI page. Without it, success is a 204. */
+  readonly answer?: v.GenericSchema;
+  readonly refusals: readonly RefusalCode[];
+}
+
+export interface Endpoint extends Description {
+  readonly needsToken: boolean;
+  readonly request?: v.GenericSchema;
+  /** A string is taken to be JSON already. */
+  handle(call: Call): Promise<object | string | void>;
+}
+
+export function tokenOf({ authorization }: Call): string {
+  return /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
+}
+
+export function bodyOf<S extends v.GenericSchema>(call: Call, shape: S): v.InferOutput<S> {
+  return parseShape(shape, readBody(call.body, call.contentEncoding), 'request_malformed');
+}
+
+/** A POST by a signed-in user, whose token is checked before the body is read. */
+export function signedInPost<S extends v.GenericSchema>(
+  description: Omit<Description, 'method'> & { request: S },
+  handle: (call: Call, caller: Session, body: v.InferOutput<S>) => Promise<object | void>,
+): Endpoint {
+  return {
+    ...description,
+    method: 'POST',
+    needsToken: true,
+    async handle(call) {
+      const caller = await callerOf(call.services, tokenOf(call));
+      return handle(call, caller, bodyOf(call, description.request));
+    },
+  };
+}

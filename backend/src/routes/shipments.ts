@@ -1,0 +1,46 @@
+import { MOST_TUBES_IN_LIST, Refusal, uuid } from '@csc/domain';
+import * as v from 'valibot';
+import { handOver } from '../services/shipments';
+import { SHIPMENT } from './answer-shapes';
+import { DIRECT_CALL } from './call-fields';
+import { signedInPost, type Call, type Endpoint } from './endpoint';
+
+const HANDOVER = {
+  ...DIRECT_CALL,
+  sampleIds: v.pipe(
+    v.nullish(v.pipe(v.array(uuid), v.maxLength(MOST_TUBES_IN_LIST))),
+    v.description('The tubes that the user saw. Any difference is a conflict.'),
+  ),
+  note: v.nullish(v.string()),
+  manualEntry: v.nullish(v.union([v.boolean(), v.array(v.string())])),
+};
+const EITHER_REFUSAL = ['unknown_record', 'console_only', 'shipment_changed'] as const;
+
+function shipmentIdOf({ params }: Call): string {
+  const id = v.safeParse(uuid, params.id);
+  if (!id.success) throw new Refusal('unknown_record', { entity: 'shipment' });
+  return id.output;
+}
+
+export const SHIPMENT_ENDPOINTS: Endpoint[] = [
+  signedInPost(
+    {
+      path: '/shipments/:id/send',
+      summary: 'Close and send an Open shipment',
+      request: v.object({ courierRef: v.string(), ...HANDOVER }),
+      answer: SHIPMENT,
+      refusals: [...EITHER_REFUSAL, 'courier_required', 'shipment_not_open', 'shipment_empty'],
+    },
+    (call, caller, body) => handOver(call.services, caller, 'send', shipmentIdOf(call), body),
+  ),
+  signedInPost(
+    {
+      path: '/shipments/:id/receive',
+      summary: 'Receive a Sent shipment at its destination',
+      request: v.object(HANDOVER),
+      answer: SHIPMENT,
+      refusals: [...EITHER_REFUSAL, 'destination_only', 'shipment_not_sent'],
+    },
+    (call, caller, body) => handOver(call.services, caller, 'receive', shipmentIdOf(call), body),
+  ),
+];

@@ -1,0 +1,44 @@
+import { MOST_OPERATIONS, Refusal } from '@csc/domain';
+import * as v from 'valibot';
+import { changesSince } from '../services/changes';
+import { runOperations } from '../services/operations';
+import { CHANGES, RESULTS } from './answer-shapes';
+import { signedInPost, tokenOf, type Endpoint } from './endpoint';
+
+/** Each is parsed on its own, so that a malformed one is rejected alone. */
+export const ANY_OPERATION = v.unknown();
+
+export const SYNC_ENDPOINTS: Endpoint[] = [
+  signedInPost(
+    {
+      path: '/sync/outbox',
+      summary: `Upload up to ${MOST_OPERATIONS} operations`,
+      description:
+        'They are decided in order, and each gets its own result. A resend gets the first ' +
+        'verdict and changes nothing, except after `unknown_record`, which is decided again.',
+      request: v.object({ operations: v.array(ANY_OPERATION) }),
+      answer: RESULTS,
+      refusals: [],
+    },
+    async ({ services }, caller, { operations }) => {
+      if (operations.length > MOST_OPERATIONS) {
+        const problem = `a batch holds at most ${MOST_OPERATIONS} operations.`;
+        throw new Refusal('request_too_large', { problem });
+      }
+      return { results: await runOperations(services, caller, operations, 'outbox') };
+    },
+  ),
+  {
+    method: 'GET',
+    path: '/sync/changes',
+    summary: "Download a page of what the user's site may see",
+    description:
+      'Ask again with `cursor` while `hasMore`. The reference lists are filled on the first page ' +
+      'and whenever one changes. `restarted` says that `since` was not from this database.',
+    needsToken: true,
+    query: { since: 'The `cursor` of the last page. Leave it out to start from the beginning.' },
+    answer: CHANGES,
+    refusals: [],
+    handle: (call) => changesSince(call.services, tokenOf(call), String(call.params.since ?? '')),
+  },
+];

@@ -1,0 +1,64 @@
+// A site's feed: slices of the ids that it may see, each numbered by the count of ids so far.
+import { Refusal } from '@csc/domain';
+import type { FeedItems } from './batch/ports';
+import type { Services } from './services';
+import { hashOfToken } from './sessions';
+import type { Cursor, FeedPage } from './store';
+
+const PAGE_ITEMS = 2000;
+const SLICE_ITEMS = 1000;
+const CURSOR = /^(\d{1,15})\.([0-9a-f]{0,32})\.([0-9a-f]{32})$/;
+const BEGINNING: Cursor = { position: 0, token: '', referenceVersion: '' };
+const NO_ITEMS = { subjects: '', samples: '', shipments: '', shipmentItems: '', auditEntries: '' };
+
+/** Records come before their entries, and no slice is larger than a page. */
+export function slicesOf(items: FeedItems): FeedItems[] {
+  const slices: FeedItems[] = [];
+  let count = 0;
+  for (const kind of ['subject', 'shipment', 'sample', 'entries'] as const) {
+    for (const id of items[kind]) {
+      if (count++ % SLICE_ITEMS === 0) {
+        slices.push({ subject: [], sample: [], shipment: [], entries: [] });
+      }
+      slices.at(-1)?.[kind].push(id);
+    }
+  }
+  return slices;
+}
+
+function textOf({ position, token, referenceVersion }: Cursor): string {
+  return `${position}.${token}.${referenceVersion}`;
+}
+
+function cursorIn(text: string): Cursor {
+  const [, position, token = '', referenceVersion = ''] = CURSOR.exec(text) ?? [];
+  return position ? { position: Number(position), token, referenceVersion } : BEGINNING;
+}
+
+function jsonOf(page: FeedPage, restarted: boolean): string {
+  const { cursor, reference, remaining, resumed, ...lists } = page;
+  const rest = JSON.stringify({
+    ...(reference ?? { studies: [], sites: [], sampleTypes: [] }),
+    cursor: textOf(cursor),
+    hasMore: remaining > 0,
+    remaining,
+    restarted,
+  });
+  const members = Object.entries(lists).map(([name, items]) => `"${name}":[${items}],`);
+  return `{${members.join('')}${rest.slice(1)}`;
+}
+
+/** The JSON of a `ChangesPage`. With nothing new, it costs one query, the token's check included. */
+export async function changesSince(
+  { store, now }: Services,
+  token: string,
+  since: string,
+): Promise<string> {
+  const head = await store.feedHead(hashOfToken(token), now());
+  if (!head) throw new Refusal('session_ended');
+  const page =
+    since === textOf(head)
+      ? { ...NO_ITEMS, reference: null, resumed: true, cursor: head, remaining: 0 }
+      : await store.feedPage(head.siteId, cursorIn(since), PAGE_ITEMS);
+  return jsonOf(page, since !== '' && !page.resumed);
+}

@@ -1,0 +1,117 @@
+// One count of wrong passwords for each address, wherever they were typed, and its audit entries.
+import { randomUUID } from 'node:crypto';
+import {
+  auditEntry,
+  LOCKOUT_MS,
+  MOST_WRONG_PASSWORDS,
+  offsetOf,
+  Refusal,
+  timeAt,
+  type Actor,
+  type Operation,
+} from '@csc/domain';
+import type { Services } from './services';
+import type { Account, Lockout, Transaction } from './store';
+
+export interface PasswordAttempt {
+  readonly email: string;
+  readonly password: string;
+  readonly purpose: 'sign_in' | 'unlock' | 'invalidate';
+  readonly device: Pick<Operation, 'deviceId' | 'deviceTime'>;
+}
+
+const CLEAR: Lockout = { failures: 0, lockedUntil: null };
+
+function lockoutAfter(before: Lockout, isRight: boolean, now: number): Lockout {
+  if (before.lockedUntil !== null && now < before.lockedUntil) return before;
+  if (isRight) return CLEAR;
+  const failures = (before.lockedUntil === null ? before.failures : 0) + 1;
+  return { failures, lockedUntil: failures >= MOST_WRONG_PASSWORDS ? now + LOCKOUT_MS : null };
+}
+
+function refusalOf({ purpose }: PasswordAttempt, { failures, lockedUntil }: Lockout): Refusal {
+  if (lockedUntil !== null) {
+    return new Refusal('locked', { retryAt: new Date(lockedUntil).toISOString() });
+  }
+  return purpose === 'sign_in'
+    ? new Refusal('wrong_credentials')
+    : new Refusal('wrong_password', { failures });
+}
+
+function strangerAt(email: string): Actor {
+  // What is not an address may be a password typed into the wrong field.
+  const displayName = /^\S+@\S+\.[a-z]{2,}$/.test(email) ? email : 'Not an e-mail address';
+  return { id: 'unknown', displayName, role: 'site_staff', siteId: '' };
+}
+
+function audit(
+  tx: Transaction,
+  { email, purpose, device }: PasswordAttempt,
+  account: Account | undefined,
+  action: 'sign_in' | 'sign_in_failed',
+  now: number,
+): Promise<void> {
+  const actor = account?.user ?? strangerAt(email);
+  const entry = auditEntry(
+    {
+      operationId: randomUUID(),
+      actor,
+      deviceId: device.deviceId,
+      deviceTime: device.deviceTime,
+      correctedTime: timeAt(now, offsetOf(device.deviceTime)),
+      serverTime: new Date(now).toISOString(),
+      passwordCheckedBy: 'server',
+      afterTheFact: false,
+    },
+    {
+      entity: 'user',
+      recordId: actor.id,
+      action,
+      note: purpose === 'sign_in' ? null : `${purpose}, checked by the server`,
+    },
+  );
+  const items = { subject: [], sample: [], shipment: [], entries: [entry.id] };
+  const writes = {
+    created: [],
+    changed: [],
+    newCodes: [],
+    entries: [entry],
+    newVerdicts: [],
+    changedVerdicts: [],
+    spentReceiptIds: [],
+    endedSessions: [],
+    feeds: new Map(account ? [[actor.siteId, items]] : []),
+  };
+  return tx.write(writes, account ? actor.siteId : null);
+}
+
+/** Runs `grant` in the transaction that accepts the password, or throws the refusal. */
+export async function checkPassword<T>(
+  services: Services,
+  attempt: PasswordAttempt,
+  grant: (tx: Transaction, account: Account, now: number) => Promise<T>,
+): Promise<T> {
+  const { store } = services;
+  const { email } = attempt;
+  const compared = await store.account(email);
+  // The slow comparison holds no lock, so whatever it relied on is read again afterwards.
+  const matches = await services.passwordMatches(attempt.password, compared?.passwordHash);
+
+  const outcome = await store.transaction(compared ? [compared.user.siteId] : [], async (tx) => {
+    const before = await tx.lockout(email);
+    const account = await tx.account(email);
+    const now = services.now();
+    const isRight = matches && !!account?.active && account.passwordHash === compared?.passwordHash;
+    const lockout = lockoutAfter(before, isRight, now);
+    await tx.saveLockout(email, lockout);
+    if (!isRight || lockout.lockedUntil !== null) {
+      await audit(tx, attempt, account, 'sign_in_failed', now);
+      return refusalOf(attempt, lockout);
+    }
+    // An invalidation's own entry carries the signature.
+    if (attempt.purpose !== 'invalidate') await audit(tx, attempt, account, 'sign_in', now);
+    return grant(tx, account, now);
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}

@@ -1,0 +1,34 @@
+import { shipmentCodeOf, type Shipment } from '@csc/domain';
+import type { Session } from './batch/ports';
+import { runDirectly, type DirectCall } from './operations';
+import type { Services } from './services';
+
+interface Handover extends DirectCall {
+  readonly courierRef?: string;
+  readonly sampleIds?: string[] | null;
+  readonly note?: string | null;
+  readonly manualEntry?: boolean | string[] | null;
+}
+
+/** Sends or receives a shipment, and gives it as it then stands. */
+export async function handOver(
+  services: Services,
+  caller: Session,
+  op: 'send' | 'receive',
+  shipmentId: string,
+  call: Handover,
+): Promise<Shipment | undefined> {
+  const payload = {
+    shipmentId,
+    courierRef: call.courierRef,
+    sampleIds: call.sampleIds?.toSorted(),
+    note: call.note,
+    manualEntry: call.manualEntry === true ? [shipmentCodeOf(shipmentId)] : call.manualEntry || [],
+  };
+  const refusal = await runDirectly(services, caller, { entity: 'shipment', op, payload }, call);
+  if (refusal) throw refusal;
+  const [shipment] = await services.store.transaction([], (tx) =>
+    tx.byId('shipment', [shipmentId]),
+  );
+  return shipment;
+}

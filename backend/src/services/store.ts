@@ -1,0 +1,67 @@
+// What the services ask of a database. PostgreSQL and the stand-in's maps both provide it.
+import type { Reference, User } from '@csc/domain';
+import type { BatchSource, BatchWrites, Receipt, Session } from './batch/ports';
+
+export interface Account {
+  readonly user: User;
+  readonly siteName: string;
+  readonly active: boolean;
+  readonly passwordHash: string;
+}
+
+/** Kept for each address that was tried, whether or not an account has it. */
+export interface Lockout {
+  readonly failures: number;
+  readonly lockedUntil: number | null;
+}
+
+/** A place in a site's feed. The random token tells it from the same place in another database. */
+export interface FeedMark {
+  readonly position: number;
+  readonly token: string;
+}
+
+export interface Cursor extends FeedMark {
+  readonly referenceVersion: string;
+}
+
+/** Each list is its items' JSON joined by commas, so that a pull parses nothing. */
+export interface FeedPage {
+  readonly subjects: string;
+  readonly samples: string;
+  readonly shipments: string;
+  readonly shipmentItems: string;
+  readonly auditEntries: string;
+  /** Null when the cursor's version is current. */
+  readonly reference: Reference | null;
+  /** False when the feed has no such mark, and the page starts from the beginning. */
+  readonly resumed: boolean;
+  readonly cursor: Cursor;
+  readonly remaining: number;
+}
+
+export interface Transaction extends BatchSource {
+  /** `siteId` is where the action took place. */
+  write(writes: BatchWrites, siteId: string | null): Promise<void>;
+  /** Holds the account still until the transaction ends. */
+  account(email: string): Promise<Account | undefined>;
+  /** Holds the address's row until the transaction ends. */
+  lockout(email: string): Promise<Lockout>;
+  saveLockout(email: string, lockout: Lockout): Promise<void>;
+  startSession(session: Session, tokenHash: string): Promise<void>;
+  issueReceipt(receipt: Receipt): Promise<void>;
+}
+
+export interface Store {
+  ping(): Promise<void>;
+  account(email: string): Promise<Account | undefined>;
+  emailOf(userId: string): Promise<string>;
+  liveSession(tokenHash: string, now: number): Promise<Session | undefined>;
+  endSession(id: string, at: number): Promise<void>;
+  /** The end of the feed of a live session's site. */
+  feedHead(tokenHash: string, now: number): Promise<(Cursor & { siteId: string }) | undefined>;
+  /** Whole slices after the cursor, up to `mostItems` in all, from one snapshot. */
+  feedPage(siteId: string, after: Cursor, mostItems: number): Promise<FeedPage>;
+  /** Locks the sites in id order. Work that loses a race is undone and run again. */
+  transaction<T>(siteIds: readonly string[], work: (tx: Transaction) => Promise<T>): Promise<T>;
+}
