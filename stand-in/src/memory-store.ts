@@ -1,0 +1,61 @@
+// The server's store, over maps.
+import { DEMO_USERS, demoSiteName } from '@csc/backend/demo/data';
+import type { Session } from '@csc/backend/services/batch/ports';
+import type { Account, Lockout, Store, Transaction } from '@csc/backend/services/store';
+import { Feeds } from './feeds';
+import type { Tables } from './tables';
+
+/** Every account has this password, which stands in for its own hash. */
+export function memoryStore(tables: Tables, password: string): Store {
+  const feeds = new Feeds();
+  const lockouts = new Map<string, Lockout>();
+  const sessionIds = new Map<string, string>();
+
+  async function account(email: string): Promise<Account | undefined> {
+    const user = DEMO_USERS.find((user) => user.email === email);
+    return (
+      user && { user, siteName: demoSiteName(user.siteId), active: true, passwordHash: password }
+    );
+  }
+
+  async function liveSession(tokenHash: string, now: number): Promise<Session | undefined> {
+    const session = tables.sessionsById.get(sessionIds.get(tokenHash) ?? '');
+    return session?.endedAt === null && now < session.expiresAt ? session : undefined;
+  }
+
+  const writing: Omit<Transaction, keyof Tables> = {
+    account,
+    lockout: async (email) => lockouts.get(email) ?? { failures: 0, lockedUntil: null },
+    saveLockout: async (email, lockout) => void lockouts.set(email, lockout),
+    issueReceipt: async (receipt) => void tables.unspentReceipts.set(receipt.id, receipt),
+    async startSession(session, tokenHash) {
+      tables.sessionsById.set(session.id, session);
+      sessionIds.set(tokenHash, session.id);
+    },
+    async write(writes) {
+      tables.apply(writes);
+      for (const [siteId, items] of writes.feeds) feeds.append(siteId, items);
+    },
+  };
+  const transaction: Transaction = Object.assign(Object.create(tables) as Tables, writing);
+
+  let lastWork: Promise<unknown> = Promise.resolve();
+  return {
+    account,
+    liveSession,
+    ping: async () => {},
+    emailOf: async (userId) => DEMO_USERS.find(({ id }) => id === userId)?.email ?? '',
+    endSession: async (id, at) => tables.endSession(id, at),
+    feedPage: async (siteId, after, mostItems) => feeds.page(tables, siteId, after, mostItems),
+    async feedHead(tokenHash, now) {
+      const siteId = (await liveSession(tokenHash, now))?.actor.siteId;
+      return siteId === undefined ? undefined : { ...feeds.head(siteId), siteId };
+    },
+    // One at a time, so no race is ever lost and nothing needs undoing.
+    transaction(_, work) {
+      const result = lastWork.then(() => work(transaction));
+      lastWork = result.catch(() => {});
+      return result;
+    },
+  };
+}
