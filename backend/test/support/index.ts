@@ -1,0 +1,3 @@
+// For any suite or benchmark: nothing here needs Vitest.
+export { createDatabase, startPostgres } from './postgres';
+export { startServer, TEST_PASSWORD } from './server';

@@ -1,0 +1,6 @@
+import { checkNode, installIfNeeded, npm } from './prepare.mjs';
+
+checkNode();
+installIfNeeded();
+npm(['run', 'test:node']);
+npm(['test', '-w', 'frontend']);
