@@ -38,12 +38,18 @@ class Needs {
     if (number !== null && !(number instanceof Refusal)) this.numbers.push(number);
   }
 
+  /** A new record's id must be free among records of every kind, as the trail goes by id alone. */
+  newId(id: string): void {
+    for (const entity of ENTITIES) this.ids[entity].add(id);
+  }
+
   add({ name, payload }: Command): void {
     if ('subjectId' in payload) this.ids.subject.add(payload.subjectId);
     if ('sampleId' in payload) this.ids.sample.add(payload.sampleId);
     if ('shipmentId' in payload) this.ids.shipment.add(payload.shipmentId);
     switch (name) {
       case 'subject.create':
+        this.newId(payload.subjectId);
         this.code(payload.qrCode);
         return this.number(payload.subjectNumber);
       case 'subject.edit':
@@ -51,6 +57,7 @@ class Needs {
         this.code(payload.changes.qrCode?.to);
         return this.number(payload.changes.subjectNumber?.to);
       case 'sample.collect':
+        this.newId(payload.sampleId);
         return this.code(payload.tubeQr);
       case 'sample.edit':
       case 'sample.invalidate':
@@ -58,10 +65,11 @@ class Needs {
       case 'sample.prepare':
         this.ids.sample.add(payload.parentSampleId);
         return payload.children.forEach((child) => {
-          this.ids.sample.add(child.sampleId);
+          this.newId(child.sampleId);
           this.code(child.tubeQr);
         });
       case 'shipment.create':
+        this.newId(payload.shipmentId);
         return this.code(shipmentCodeOf(payload.shipmentId));
       case 'shipment.cancel':
       case 'shipment.send':

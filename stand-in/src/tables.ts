@@ -58,9 +58,7 @@ export class Tables implements BatchSource {
   async entryIdsOf(recordIds: string[]): Promise<string[]> {
     const wanted = new Set(recordIds);
     return [...this.entries.values()]
-      .filter(
-        ({ entity, recordId }) => ['sample', 'shipment'].includes(entity) && wanted.has(recordId),
-      )
+      .filter(({ entity, recordId }) => entity !== 'operation' && wanted.has(recordId))
       .map(({ id }) => id);
   }
 

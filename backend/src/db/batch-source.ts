@@ -83,7 +83,7 @@ export function batchSourceOf(db: Database): BatchSource {
     async entryIdsOf(recordIds) {
       const { rows } = await sql<{ id: string }>`
         select id from audit_entries
-        where record_id = ${anyOf('text', recordIds)} and entity in ('sample', 'shipment')
+        where record_id = ${anyOf('text', recordIds)} and entity <> 'operation'
         order by sequence`.execute(db);
       return rows.map(({ id }) => id);
     },

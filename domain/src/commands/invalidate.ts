@@ -17,8 +17,9 @@ function signatureOf({ context }: Ledger): Signature {
 }
 
 /** The tube cannot become Invalid any more, but no lab may test it or its children unknowingly. */
-function warnLab(ledger: Ledger, shipped: Sample, reason: string): void {
-  for (const tube of [shipped, ...ledger.world.descendantsOf(shipped.id)]) {
+function warnLab(ledger: Ledger, shipped: Sample[], reason: string): void {
+  const tubes = shipped.flatMap((tube) => [tube, ...ledger.world.descendantsOf(tube.id)]);
+  for (const tube of new Set(tubes)) {
     if (tube.lateInvalidation !== null || tube.status === 'Invalid') continue;
     const alsoSet = { signature: signatureOf(ledger) };
     ledger.change('sample', tube.id, {
@@ -48,7 +49,7 @@ export function invalidateSample(
   );
   const refusal = whyNot('invalidate', sample, ledger.context.actor, ledger.world.reference);
   if (refusal?.code === 'tube_shipped' && sample.siteId === ledger.siteId) {
-    warnLab(ledger, sample, reason);
+    warnLab(ledger, [sample], reason);
     return refusal;
   }
   if (refusal) throw refusal;
@@ -57,12 +58,10 @@ export function invalidateSample(
   }
 
   const alsoSet = { invalidReason, invalidText, signature: signatureOf(ledger) };
+  const shipped = chosen.filter(({ destinationSiteId }) => destinationSiteId !== null);
+  warnLab(ledger, shipped, reason);
   for (const tube of [sample, ...chosen]) {
-    if (tube.status === 'Invalid') continue;
-    if (tube.destinationSiteId !== null) {
-      warnLab(ledger, tube, reason);
-      continue;
-    }
+    if (tube.status === 'Invalid' || shipped.includes(tube)) continue;
     if (tube.shipmentId !== null) unpack(ledger, tube, reason);
     ledger.change('sample', tube.id, {
       action: 'invalidate',
