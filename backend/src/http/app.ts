@@ -12,6 +12,7 @@ import { passwordMatches } from '../services/bcrypt';
 import { FailureLimit } from '../services/failure-limit';
 import type { Services } from '../services/services';
 import { onClientError, onError, send } from './errors';
+import { addOpenApiPage } from './openapi';
 import { SECURITY_HEADERS } from './security-headers';
 import { addWebApp } from './web-app';
 
@@ -78,6 +79,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     passwordMatches,
     failureLimit: new FailureLimit(),
   });
+  await addOpenApiPage(app);
   await addWebApp(app, webRoot);
   return app;
 }
