@@ -1,0 +1,97 @@
+// The only code that talks to the server.
+import { Refusal, REFUSAL_TEXTS, SERVER_TIME_HEADER, type ErrorBody } from '@csc/domain';
+import { gzipSync, strToU8 } from 'fflate';
+import type { Clock } from './clock';
+import type { Device } from './device/ports';
+
+const TIMEOUT_MS = 15_000;
+const WORTH_COMPRESSING = 4096;
+
+/** The server's own answer, other than success. */
+export class ServerRefusal extends Refusal {
+  readonly httpStatus: number;
+  readonly retryAt: string | undefined;
+
+  constructor(httpStatus: number, body: ErrorBody) {
+    super(httpStatus < 500 && body.code in REFUSAL_TEXTS ? body.code : 'server_error', body.values);
+    if (httpStatus < 500) this.message = body.message;
+    this.httpStatus = httpStatus;
+    this.retryAt = body.retryAt;
+  }
+}
+
+/** No answer came from our server. The request may or may not have reached it. */
+export class NoAnswer extends Refusal {
+  readonly timedOut: boolean;
+
+  constructor(timedOut: boolean) {
+    super('connection_required');
+    this.timedOut = timedOut;
+  }
+}
+
+/** True when the server gave no verdict, so that asking again may work. */
+export function isUndecided(error: unknown): boolean {
+  return error instanceof NoAnswer || (error instanceof ServerRefusal && error.httpStatus >= 500);
+}
+
+export class Api {
+  private readonly device: Device;
+  private readonly clock: Clock;
+  private readonly token: string | undefined;
+
+  constructor(device: Device, clock: Clock, token?: string) {
+    this.device = device;
+    this.clock = clock;
+    this.token = token;
+  }
+
+  get<Answer>(path: string): Promise<Answer> {
+    return this.call(path, 'GET', {});
+  }
+
+  post<Answer>(path: string, body: object): Promise<Answer> {
+    return this.postJson(path, JSON.stringify(body));
+  }
+
+  postJson<Answer>(path: string, json: string): Promise<Answer> {
+    const headers = { 'content-type': 'application/json' };
+    if (json.length < WORTH_COMPRESSING) return this.call(path, 'POST', headers, json);
+    const body = gzipSync(strToU8(json), { level: 1 }) as Uint8Array<ArrayBuffer>;
+    return this.call(path, 'POST', { ...headers, 'content-encoding': 'gzip' }, body);
+  }
+
+  private async call<Answer>(
+    path: string,
+    method: string,
+    ownHeaders: Record<string, string>,
+    body?: BodyInit,
+  ): Promise<Answer> {
+    const headers = this.token
+      ? { ...ownHeaders, authorization: `Bearer ${this.token}` }
+      : ownHeaders;
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    try {
+      const response = await this.device.fetch(this.device.apiUrl + path, {
+        method,
+        headers,
+        body,
+        signal: timeout.signal,
+      });
+      const serverNow = Number(response.headers.get(SERVER_TIME_HEADER));
+      if (response.status === 413 && !serverNow)
+        throw new Refusal('request_too_large', { problem: 'a proxy refused it.' });
+      // A portal's or a proxy's page, whatever its status, is not the server speaking.
+      if (!serverNow) throw new NoAnswer(false);
+      this.clock.learn(serverNow);
+      const answer = response.status === 204 ? null : await response.json();
+      if (!response.ok) throw new ServerRefusal(response.status, answer);
+      return answer;
+    } catch (error) {
+      throw error instanceof Refusal ? error : new NoAnswer(timeout.signal.aborted);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}

@@ -1,0 +1,101 @@
+// The phone's schema. A released step is never changed; a new version appends one.
+
+const forbid = (event: 'update' | 'delete', table: string): string => `
+  create trigger ${table}_no_${event} before ${event} on ${table}
+  begin select raise(abort, '${table} allows no ${event}'); end;`;
+
+const field = (column: string, name: string): string =>
+  `${column} text as (body ->> '${name}') stored`;
+
+const recordTable = (name: string, columns: string): string => `
+  create table ${name} (
+    id text primary key,
+    ${columns},
+    set_aside integer not null default 0,
+    -- Which server history last sent it; null while only this phone has it.
+    generation integer,
+    -- 1 while body, the record as shown, holds changes that the server has not sent back.
+    proposed integer not null,
+    server_body text,
+    body text not null
+  );
+  create index ${name}_proposed on ${name} (proposed) where proposed;
+  ${forbid('delete', name)}`;
+
+const FIRST = `
+  ${recordTable(
+    'subjects',
+    `${field('subject_number', 'subjectNumber')} collate nocase, ${field('status', 'status')}`,
+  )}
+  create index subjects_by_number on subjects (subject_number, set_aside);
+
+  -- Every code and number that a subject has had, in the form in which they are compared.
+  create table subject_keys (key text, subject_id text, primary key (key, subject_id)) without rowid;
+
+  ${recordTable(
+    'samples',
+    `code_key text as (replace(body ->> 'tubeQr', '-', '')) stored,
+    ${field('subject_id', 'subjectId')},
+    ${field('subject_number', 'subjectNumber')} collate nocase,
+    ${field('parent_id', 'parentSampleId')},
+    ${field('shipment_id', 'shipmentId')},
+    ${field('type_id', 'sampleTypeId')},
+    ${field('status', 'status')},
+    day text as (substr(body ->> 'collectedAt', 1, 10)) stored,
+    collected_at real as (unixepoch(body ->> 'collectedAt', 'subsec')) stored`,
+  )}
+  create index samples_by_code on samples (code_key);
+  create index samples_by_subject on samples (subject_id);
+  create index samples_by_parent on samples (parent_id) where parent_id is not null;
+  create index samples_by_shipment on samples (shipment_id) where shipment_id is not null;
+  create index samples_by_time
+    on samples (collected_at, code_key, subject_number, status, type_id, day, set_aside);
+
+  ${recordTable(
+    'shipments',
+    `code_key text as (replace(body ->> 'qrCode', '-', '')) stored, ${field('status', 'status')}`,
+  )}
+  create index shipments_by_code on shipments (code_key);
+
+  -- The rowid is the server's order.
+  create table server_entries (record_id text not null, id text not null, body text not null);
+  create unique index server_entries_by_record on server_entries (record_id, id);
+  ${forbid('update', 'server_entries')} ${forbid('delete', 'server_entries')}
+
+  create table local_entries (
+    record_id text not null, id text not null, operation_id text not null, body text not null
+  );
+  create index local_entries_by_record on local_entries (record_id);
+  create index local_entries_by_operation on local_entries (operation_id);
+  ${forbid('update', 'local_entries')} ${forbid('delete', 'local_entries')}
+
+  create table outbox (
+    seq integer primary key autoincrement,
+    id text not null unique,
+    name text not null,
+    record_id text,
+    state text not null,
+    attempts integer not null default 0,
+    last_error text,
+    resolved_by text,
+    correction text,
+    author text not null,
+    operation text not null
+  );
+  create index outbox_by_state on outbox (state);
+  create trigger outbox_keeps_work before delete on outbox
+  when old.state in ('pending', 'failed', 'waiting')
+  begin select raise(abort, 'unsent work allows no delete'); end;
+
+  -- Each record that an unsent or refused operation is about or changes.
+  create view unsettled (record_id, state) as
+    select e.record_id, o.state from outbox o join local_entries e on e.operation_id = o.id
+    where o.state in ('pending', 'failed', 'waiting') and o.resolved_by is null
+    union all
+    select record_id, state from outbox
+    where state = 'failed' and resolved_by is null and record_id is not null;
+
+  create table meta (key text primary key, value text not null) without rowid;
+`;
+
+export const MIGRATIONS: readonly string[] = [FIRST];

@@ -1,0 +1,32 @@
+import type { Device } from '../device/ports';
+import { Database } from './database';
+import { MIGRATIONS } from './migrations';
+
+/** Opens a database and brings it to the current version, each step all or nothing. */
+export async function openDatabase(
+  device: Device,
+  name: string,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<Database> {
+  const connection = await device.openDatabase(name);
+  const database = new Database(connection);
+  try {
+    await connection.execAsync(
+      'pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -48000',
+    );
+    const [row] = await database.all<{ user_version: number }>('pragma user_version');
+    const version = row?.user_version ?? 0;
+    if (version > migrations.length)
+      throw new Error('This data was saved by a newer version of the app.');
+    for (const [index, step] of migrations.entries()) {
+      if (index < version) continue;
+      await database.transaction((sql) =>
+        sql.script(`${step}; pragma user_version = ${index + 1}`),
+      );
+    }
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,94 @@
+// Reads records as the phone shows them: the server's, with this phone's unsent work on top.
+import { ENTITIES } from '@csc/domain';
+import type {
+  Entity,
+  Records,
+  RecordSource,
+  Sample,
+  SampleLink,
+  Subject,
+  Tagged,
+} from '@csc/domain';
+import { bodies, LIST, type Sql } from './database';
+
+export const TABLES = { subject: 'subjects', sample: 'samples', shipment: 'shipments' } as const;
+
+const LINKS: Record<SampleLink, string> = {
+  subjectId: 'subject_id',
+  parentSampleId: 'parent_id',
+  shipmentId: 'shipment_id',
+};
+const HAS_KEY = `id in (select subject_id from subject_keys where key in ${LIST})`;
+
+/** What the rules see: nothing that was set aside, and none of `hiddenIds`. */
+export function recordSource(sql: Sql, hiddenIds: readonly string[] = []): RecordSource {
+  // The server's records come last, so that they hold a code that a refused one also claims.
+  const select = async <R extends Records[Entity]>(
+    entity: Entity,
+    where: string,
+    values: string[],
+  ): Promise<R[]> => {
+    const query = `select body from ${TABLES[entity]} where ${where} and not set_aside order by generation`;
+    const records = await bodies<R>(sql, query, JSON.stringify(values));
+    return records.filter(({ id }) => !hiddenIds.includes(id));
+  };
+  return {
+    byId: (entity, ids) => select(entity, `id in ${LIST}`, ids),
+    byNumberKey: (keys) => select<Subject>('subject', HAS_KEY, keys),
+    samplesWith: (link, ids) => select<Sample>('sample', `${LINKS[link]} in ${LIST}`, ids),
+    async byCodeKey(keys) {
+      const owners: Tagged[] = [];
+      for (const entity of ENTITIES) {
+        const records = await select(
+          entity,
+          entity === 'subject' ? HAS_KEY : `code_key in ${LIST}`,
+          keys,
+        );
+        owners.push(...records.map((record) => ({ entity, record }) as Tagged));
+      }
+      return owners;
+    },
+  };
+}
+
+export type SyncState = 'synced' | 'pending' | 'attention' | 'setAside';
+
+export interface Shown<R> {
+  readonly record: R;
+  readonly sync: SyncState;
+}
+
+/** For `id in ${NEEDING_ATTENTION}`. */
+export const NEEDING_ATTENTION = `(select record_id from unsettled where state <> 'pending')`;
+
+/**
+ * Records with their sync state. `rest` follows `from <table> r`; to page a large table, select
+ * rowids in a subquery there, so that only the page's rows are read.
+ */
+export async function shownRecords<E extends Entity>(
+  sql: Sql,
+  entity: E,
+  rest: string,
+  ...params: (string | number | null)[]
+): Promise<Shown<Records[E]>[]> {
+  const rows = await sql.all<{ body: string; sync: SyncState }>(
+    `select body, case
+       when set_aside then 'setAside'
+       when r.id in ${NEEDING_ATTENTION} then 'attention'
+       when proposed and exists (
+         select 1 from local_entries e cross join outbox o on o.id = e.operation_id
+         where e.record_id = r.id and o.state = 'pending') then 'pending'
+       else 'synced' end as sync
+     from ${TABLES[entity]} r ${rest}`,
+    ...params,
+  );
+  return rows.map(({ body, sync }) => ({ record: JSON.parse(body), sync }));
+}
+
+export async function shownRecord<E extends Entity>(
+  sql: Sql,
+  entity: E,
+  id: string,
+): Promise<Shown<Records[E]> | null> {
+  return (await shownRecords(sql, entity, 'where id = ?', id))[0] ?? null;
+}

@@ -1,0 +1,108 @@
+// Keeps what the phone has only proposed apart from what the server has confirmed.
+import { applyEntry, codeKeysOf, ENTITIES, subjectNumberKey } from '@csc/domain';
+import type { AuditEntry, Entity, Records, Subject, Tagged } from '@csc/domain';
+import { bodies, LIST, type Sql } from './database';
+import { TABLES } from './read-records';
+
+async function indexSubjects(sql: Sql, subjects: readonly Subject[]): Promise<void> {
+  const keys = subjects.flatMap((record) =>
+    [subjectNumberKey(record), ...codeKeysOf({ entity: 'subject', record })].map((key) => [
+      key,
+      record.id,
+    ]),
+  );
+  await sql.all(
+    'insert or ignore into subject_keys select value ->> 0, value ->> 1 from json_each(?)',
+    JSON.stringify(keys),
+  );
+}
+
+/** `generation` is null for a proposal, which keeps the server's version to return to. */
+export async function storeRecords(
+  sql: Sql,
+  entity: Entity,
+  records: readonly Records[Entity][],
+  generation: number | null,
+): Promise<void> {
+  if (records.length === 0) return;
+  await sql.all(
+    `insert into ${TABLES[entity]} (id, body, generation, proposed)
+     select value ->> 'id', value, ?, ? from json_each(?) where true
+     on conflict (id) do update set
+       server_body = case when not excluded.proposed then null when proposed then server_body else body end,
+       generation = coalesce(excluded.generation, generation),
+       body = excluded.body, proposed = excluded.proposed, set_aside = 0`,
+    generation,
+    Number(generation === null),
+    JSON.stringify(records),
+  );
+  if (entity === 'subject') await indexSubjects(sql, records as Subject[]);
+}
+
+export async function propose(sql: Sql, changed: readonly Tagged[]): Promise<void> {
+  for (const entity of ENTITIES) {
+    const records = changed
+      .filter((tagged) => tagged.entity === entity)
+      .map(({ record }) => record);
+    await storeRecords(sql, entity, records, null);
+  }
+}
+
+/** Lays entries, oldest first, over the records that they belong to. */
+export async function overlay(sql: Sql, entries: readonly AuditEntry[]): Promise<void> {
+  for (const entity of ENTITIES) {
+    const own = entries.filter((entry) => entry.entity === entity && entry.action !== 'create');
+    if (own.length === 0) continue;
+    const ids = JSON.stringify(own.map(({ recordId }) => recordId));
+    const stored = await bodies<Records[Entity]>(
+      sql,
+      `select body from ${TABLES[entity]} where id in ${LIST}`,
+      ids,
+    );
+    const records = new Map(stored.map((record) => [record.id, record]));
+    for (const entry of own) {
+      const record = records.get(entry.recordId);
+      if (record) records.set(record.id, applyEntry(record, entry));
+    }
+    await storeRecords(sql, entity, [...records.values()], null);
+  }
+}
+
+/** Puts unsent work back on top of the records that a pull has just replaced. */
+export async function overlayPending(sql: Sql): Promise<void> {
+  const replaced = ENTITIES.map(
+    (entity) => `exists (select 1 from ${TABLES[entity]} where id = e.record_id and not proposed)`,
+  );
+  const entries = await bodies<AuditEntry>(
+    sql,
+    `select e.body from outbox o cross join local_entries e on e.operation_id = o.id
+     where o.state = 'pending' and o.resolved_by is null and (${replaced.join(' or ')})
+       and not exists (select 1 from server_entries s where s.record_id = e.record_id and s.id = e.id)
+     order by o.seq, e.rowid`,
+  );
+  await overlay(sql, entries);
+}
+
+/** Returns each changed record to the server's values. A record new to the server stays. */
+export async function dropProposals(sql: Sql): Promise<void> {
+  for (const entity of ENTITIES) {
+    await sql.all(
+      `update ${TABLES[entity]} set body = server_body, server_body = null, proposed = 0
+       where proposed and server_body is not null`,
+    );
+  }
+}
+
+export async function markSetAside(
+  sql: Sql,
+  ids: readonly string[],
+  isSetAside: boolean,
+): Promise<void> {
+  for (const entity of ids.length > 0 ? ENTITIES : []) {
+    await sql.all(
+      `update ${TABLES[entity]} set set_aside = ? where id in ${LIST} and generation is null`,
+      Number(isSetAside),
+      JSON.stringify(ids),
+    );
+  }
+}

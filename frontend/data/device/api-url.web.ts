@@ -1,0 +1,1 @@
+export const apiUrl: string = window.location.origin;

@@ -1,0 +1,27 @@
+// The real device, through Expo.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { apiUrl } from './api-url';
+import type { Device } from './ports';
+import { secrets } from './secrets';
+
+export const phone: Device = {
+  apiUrl,
+  fetch: (url, init) => fetch(url, init),
+  openDatabase: (name) => openDatabaseAsync(name),
+  secrets,
+  settings: AsyncStorage,
+  randomUuid: randomUUID,
+  now: () => Date.now(),
+  uptime: () => performance.now(),
+  zone: (instant) => -new Date(instant).getTimezoneOffset(),
+};
+
+/** Calls back whenever the network comes, goes or changes. Returns the way to stop. */
+export function watchNetwork(onChange: () => void): () => void {
+  // Sync itself shows whether the server answers; the library's default probe calls Google.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(onChange);
+}

@@ -1,0 +1,34 @@
+// All that the data layer asks of the device. Tests and the benchmark supply their own.
+import type { Zone } from '@csc/domain';
+
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  execAsync(sql: string): Promise<void>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Device {
+  readonly apiUrl: string;
+  readonly fetch: (url: string, init: RequestInit) => Promise<Response>;
+  readonly openDatabase: (name: string) => Promise<SqlConnection>;
+  readonly secrets: KeyValueStore;
+  readonly settings: KeyValueStore;
+  readonly randomUuid: () => string;
+  /** The clock that the user can set, in epoch milliseconds. */
+  readonly now: () => number;
+  /** Milliseconds that only go forward, though not while the phone sleeps. */
+  readonly uptime: () => number;
+  readonly zone: Zone;
+}
+
+export async function readJson<T>(store: KeyValueStore, key: string): Promise<T | null> {
+  return JSON.parse((await store.getItem(key)) ?? 'null');
+}

@@ -1,0 +1,105 @@
+// The outbox: one item for each action.
+import { commandNameOf, parseCommand, targetOf } from '@csc/domain';
+import type {
+  Actor,
+  AuditEntry,
+  Changes,
+  CommandName,
+  Operation,
+  OperationResult,
+} from '@csc/domain';
+import { bodies, type Sql } from '../database/database';
+import type { SqlValue } from '../device/ports';
+import { propose } from '../database/write-records';
+
+export type ItemState =
+  | 'pending'
+  /** The server has it. The item goes once a pull has brought its effect back. */
+  | 'accepted'
+  | 'failed'
+  /** It depends on a record that the server does not have yet. */
+  | 'waiting'
+  /** A send or receive whose answer never came; `checked` once a pull has shown the truth. */
+  | 'unanswered'
+  | 'checked';
+
+export interface OutboxItem {
+  readonly seq: number;
+  readonly id: string;
+  readonly name: CommandName;
+  readonly recordId: string | null;
+  readonly state: ItemState;
+  readonly attempts: number;
+  readonly lastError: Pick<OperationResult, 'code' | 'reason' | 'values'> | null;
+  readonly resolvedBy: string | null;
+  /** The corrections tried so far, which the next one builds on. */
+  readonly correction: Record<string, unknown> | null;
+  readonly author: Actor;
+  readonly operation: Operation;
+}
+
+export function itemsWhere(sql: Sql, where: string, ...params: SqlValue[]): Promise<OutboxItem[]> {
+  return bodies(
+    sql,
+    `select json_object('seq', seq, 'id', id, 'name', name, 'recordId', record_id, 'state', state,
+       'attempts', attempts, 'lastError', json(last_error), 'resolvedBy', resolved_by,
+       'correction', json(correction), 'author', json(author), 'operation', json(operation)) as body
+     from outbox where ${where} order by seq`,
+    ...params,
+  );
+}
+
+export async function addItem(
+  sql: Sql,
+  operation: Operation,
+  author: Actor,
+  state: ItemState,
+): Promise<void> {
+  const name = commandNameOf(operation);
+  await sql.all(
+    'insert into outbox (id, name, record_id, state, author, operation) values (?, ?, ?, ?, ?, ?)',
+    operation.id,
+    name,
+    targetOf(parseCommand(name, operation.payload)),
+    state,
+    JSON.stringify(author),
+    JSON.stringify(operation),
+  );
+}
+
+export async function storeChanges(sql: Sql, { records, entries }: Changes): Promise<void> {
+  await propose(sql, records);
+  await sql.all(
+    `insert into local_entries
+     select value ->> 'recordId', value ->> 'id', value ->> 'operationId', value from json_each(?)`,
+    JSON.stringify(entries),
+  );
+}
+
+export function entriesOf(sql: Sql, operationId: string): Promise<AuditEntry[]> {
+  return bodies(
+    sql,
+    'select body from local_entries where operation_id = ? order by rowid',
+    operationId,
+  );
+}
+
+export async function idsCreatedBy(sql: Sql, operationId: string): Promise<string[]> {
+  const entries = await entriesOf(sql, operationId);
+  return entries.filter(({ action }) => action === 'create').map(({ recordId }) => recordId);
+}
+
+export interface OutboxCounts {
+  /** Sign-outs and unlocks are queued too, but are not the user's work. */
+  readonly pending: number;
+  readonly attention: number;
+}
+
+export async function countItems(sql: Sql): Promise<OutboxCounts> {
+  const [counts] = await sql.all<OutboxCounts>(
+    `select
+       (select count(*) from outbox where state = 'pending' and name not like 'session.%') as pending,
+       (select count(*) from outbox where state in ('failed', 'waiting') and resolved_by is null) as attention`,
+  );
+  return counts as OutboxCounts;
+}

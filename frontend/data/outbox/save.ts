@@ -1,0 +1,55 @@
+// Runs a command on the phone: its records, audit entries and outbox item, in one transaction.
+import { decide, loadWorld, parseCommand, Refusal } from '@csc/domain';
+import type { Changes, DirectCommand, Operation, Reference, Sample, World } from '@csc/domain';
+import { LIST, type Sql } from '../database/database';
+import { NEEDING_ATTENTION, recordSource } from '../database/read-records';
+import { contextOf, type Author } from './author';
+import { addItem, storeChanges } from './items';
+
+/** One transaction, and who works in it. */
+export interface Desk {
+  readonly sql: Sql;
+  readonly author: Author;
+  readonly reference: Reference;
+}
+
+/** A tube whose record, or whose new subject, the server has refused must not be used or sent. */
+export async function checkSettled(sql: Sql, tubes: readonly Pick<Sample, 'id'>[]): Promise<void> {
+  const [flagged] = await sql.all<{ code: string }>(
+    `select t.body ->> 'tubeQr' as code from samples t
+     where t.id in ${LIST} and (t.id in ${NEEDING_ATTENTION} or exists (
+       select 1 from subjects s
+       where s.id = t.subject_id and s.generation is null and s.id in ${NEEDING_ATTENTION}))
+     limit 1`,
+    JSON.stringify(tubes.map(({ id }) => id)),
+  );
+  if (flagged) throw new Refusal('needs_attention', flagged);
+}
+
+function tubesUsedBy({ name, payload }: DirectCommand, world: World): Pick<Sample, 'id'>[] {
+  if (name === 'sample.prepare') return [{ id: payload.parentSampleId }];
+  if (name === 'shipment.add') return [{ id: payload.sampleId }];
+  return name === 'shipment.send' ? world.samplesWith('shipmentId', payload.shipmentId) : [];
+}
+
+/** Decides a command and stores nothing. Throws its refusal. */
+export async function rehearse(
+  { sql, author, reference }: Desk,
+  given: DirectCommand,
+): Promise<{ operation: Operation; changes: Changes }> {
+  const command = parseCommand(given.name, given.payload) as DirectCommand;
+  const operation = author.sign(command);
+  const world = await loadWorld(recordSource(sql), reference, [command]);
+  const { refusal, ...changes } = decide(world, command, contextOf(operation, author.actor));
+  if (refusal) throw refusal;
+  const tubes = tubesUsedBy(command, world);
+  if (tubes.length > 0) await checkSettled(sql, tubes);
+  return { operation, changes };
+}
+
+export async function save(desk: Desk, command: DirectCommand): Promise<Changes> {
+  const { operation, changes } = await rehearse(desk, command);
+  await storeChanges(desk.sql, changes);
+  await addItem(desk.sql, operation, desk.author.actor, 'pending');
+  return changes;
+}

@@ -1,0 +1,81 @@
+// The phone's count of an account's wrong passwords. It survives restarts and sign-outs.
+import { instantOf, LOCKOUT_MS, MOST_WRONG_PASSWORDS, Refusal } from '@csc/domain';
+import { ServerRefusal } from '../api';
+import type { Clock } from '../clock';
+import { readJson, type KeyValueStore } from '../device/ports';
+
+interface Count {
+  readonly failures: number;
+  readonly lock?: {
+    readonly until: number;
+    readonly untilAtLeastMs: number;
+    readonly byServer: boolean;
+  };
+}
+
+export class LockedOut extends Refusal {
+  readonly leftMs: number;
+
+  constructor(leftMs: number) {
+    super('locked');
+    this.leftMs = leftMs;
+  }
+}
+
+export class PasswordGuard {
+  private readonly settings: KeyValueStore;
+  private readonly clock: Clock;
+  private readonly key: string;
+
+  constructor(settings: KeyValueStore, clock: Clock, email: string) {
+    this.settings = settings;
+    this.clock = clock;
+    this.key = `wrong-passwords ${email.trim().toLowerCase()}`;
+  }
+
+  /** The server's own lock is for the server to lift, so it only binds when that cannot be asked. */
+  async checkOpen(asking: 'server' | 'phone'): Promise<void> {
+    const { lock } = await this.read();
+    if (lock && (asking === 'phone' || !lock.byServer)) throw new LockedOut(this.leftOf(lock));
+  }
+
+  passed(): Promise<void> {
+    return this.settings.removeItem(this.key);
+  }
+
+  /** Counts an error if it is about the password, and returns what to tell the user. */
+  async failed(error: unknown): Promise<unknown> {
+    if (error instanceof ServerRefusal && error.retryAt) {
+      return this.lock(instantOf(error.retryAt) - this.clock.now(), true);
+    }
+    if (
+      !(error instanceof Refusal) ||
+      !['wrong_password', 'wrong_credentials'].includes(error.code)
+    )
+      return error;
+    const count = await this.read();
+    const failures = Math.max(count.failures + 1, Number(error.values.failures ?? 0));
+    if (failures >= MOST_WRONG_PASSWORDS) return this.lock(LOCKOUT_MS, false);
+    await this.settings.setItem(this.key, JSON.stringify({ failures }));
+    return error;
+  }
+
+  private async lock(forMs: number, byServer: boolean): Promise<LockedOut> {
+    const { now, atLeastMs } = this.clock.read();
+    const lock = { until: now + forMs, untilAtLeastMs: atLeastMs + forMs, byServer };
+    await this.clock.save();
+    await this.settings.setItem(this.key, JSON.stringify({ failures: 0, lock }));
+    return new LockedOut(forMs);
+  }
+
+  // Only time that surely passed counts, so setting the clock forward shortens nothing.
+  private leftOf(lock: NonNullable<Count['lock']>): number {
+    const { atLeastMs, confirmedNow } = this.clock.read();
+    return Math.min(lock.untilAtLeastMs - atLeastMs, lock.until - confirmedNow);
+  }
+
+  private async read(): Promise<Count> {
+    const count = (await readJson<Count>(this.settings, this.key)) ?? { failures: 0 };
+    return count.lock && this.leftOf(count.lock) <= 0 ? { failures: 0 } : count;
+  }
+}

@@ -1,0 +1,140 @@
+// One sign-in while it lasts: its database, its sync and its password checks.
+import { digestOf, Refusal, type SignInAnswer } from '@csc/domain';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { Api, isUndecided } from '../api';
+import type { Clock } from '../clock';
+import type { Database } from '../database/database';
+import { readMeta, writeMeta } from '../database/meta';
+import { openDatabase } from '../database/open';
+import { readJson, type Device } from '../device/ports';
+import { authorOf } from '../outbox/author';
+import { countItems } from '../outbox/items';
+import { Queue } from '../queue';
+import { SiteData } from '../site';
+import { readPosition } from '../sync/pull';
+import { Sync } from '../sync/sync';
+import { PasswordGuard } from './password-guard';
+import { hashPassword } from './password-hash';
+
+const HASH = 'password hash';
+
+export interface Credentials extends SignInAnswer {
+  readonly apiUrl: string;
+  readonly hashSecret: string;
+}
+
+export interface Surroundings {
+  readonly device: Device;
+  readonly clock: Clock;
+  readonly deviceId: string;
+}
+
+export type PasswordPurpose = 'unlock' | 'invalidate';
+
+/** Each server and site has its own database, so a user from another site sees nothing of it. */
+export function databaseNameOf(apiUrl: string, siteId: string): string {
+  return `site-${bytesToHex(digestOf(`${apiUrl} ${siteId}`)).slice(0, 16)}.db`;
+}
+
+export class SignIn {
+  readonly site: SiteData;
+  private readonly around: Surroundings;
+  private readonly credentials: Credentials;
+  private readonly database: Database;
+  private readonly api: Api;
+  /** One check at a time, so that no wrong password goes uncounted. */
+  private readonly checks = new Queue();
+  private hashing: Promise<void> = Promise.resolve();
+
+  private constructor(
+    around: Surroundings,
+    credentials: Credentials,
+    database: Database,
+    api: Api,
+    sync: Sync,
+  ) {
+    const { device, deviceId, clock } = around;
+    this.around = around;
+    this.credentials = credentials;
+    this.database = database;
+    this.api = api;
+    this.site = new SiteData(
+      database,
+      api,
+      sync,
+      authorOf(credentials, deviceId, clock, device.randomUuid),
+    );
+  }
+
+  static async open(around: Surroundings, credentials: Credentials): Promise<SignIn> {
+    const { device, clock } = around;
+    const name = databaseNameOf(device.apiUrl, credentials.user.siteId);
+    const database = await openDatabase(device, name);
+    const api = new Api(device, clock, credentials.token);
+    const lastSyncKey = `last-sync ${name}`;
+    const sync = new Sync(database, api, clock, {
+      ...(await countItems(database)),
+      position: await readPosition(database),
+      lastSyncAt: await readJson<number>(device.settings, lastSyncKey),
+    });
+    sync.status.subscribe(({ lastSyncAt }, before) => {
+      if (lastSyncAt !== before.lastSyncAt)
+        void device.settings.setItem(lastSyncKey, String(lastSyncAt));
+    });
+    return new SignIn(around, credentials, database, api, sync);
+  }
+
+  /** In the background: the hash is slow, and only an offline check waits for it. */
+  cachePassword(password: string): void {
+    const { sessionId } = this.credentials;
+    this.hashing = this.hashOf(password)
+      .then((hash) => writeMeta(this.database, HASH, { sessionId, hash }))
+      // Without the hash, an offline check says that it needs a connection.
+      .catch(() => undefined);
+  }
+
+  /** Resolves to the server's receipt, or to null if the phone had to check. */
+  checkPassword(password: string, purpose: PasswordPurpose): Promise<string | null> {
+    const { device, clock, deviceId } = this.around;
+    const guard = new PasswordGuard(device.settings, clock, this.credentials.user.email);
+    return this.checks.run(async () => {
+      await guard.checkOpen('server');
+      try {
+        const body = { password, purpose, deviceId, deviceTime: clock.stamp().deviceTime };
+        const { receipt } = await this.api
+          .post<{ receipt: string | null }>('/auth/verify-password', body)
+          .catch(async (error) => {
+            if (!isUndecided(error)) throw error;
+            await guard.checkOpen('phone');
+            await this.checkCachedHash(password, purpose);
+            return { receipt: null };
+          });
+        await guard.passed();
+        return receipt;
+      } catch (error) {
+        throw await guard.failed(error);
+      }
+    });
+  }
+
+  async close(pushFirst: boolean): Promise<void> {
+    await this.site.sync.close(pushFirst);
+    await this.hashing;
+    await writeMeta(this.database, HASH, null).finally(() => this.database.close());
+  }
+
+  private hashOf(password: string): Promise<string> {
+    return hashPassword(password, this.credentials.hashSecret, this.credentials.sessionId);
+  }
+
+  private async checkCachedHash(password: string, purpose: PasswordPurpose): Promise<void> {
+    await this.hashing;
+    const cached = await readMeta<{ sessionId: string; hash: string }>(this.database, HASH);
+    if (cached?.sessionId !== this.credentials.sessionId) throw new Refusal('connection_required');
+    if ((await this.hashOf(password)) !== cached.hash) {
+      await this.site.save({ name: 'session.sign_in_failed', payload: { purpose } });
+      throw new Refusal('wrong_password');
+    }
+    if (purpose === 'unlock') await this.site.save({ name: 'session.unlock', payload: {} });
+  }
+}
