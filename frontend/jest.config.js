@@ -6,6 +6,8 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['**/*.test.{ts,tsx}'],
+  // These run under Vitest, against the real server.
+  testPathIgnorePatterns: ['/node_modules/', '\\.node\\.test\\.ts$'],
   setupFilesAfterEnv: ['./test/device/setup.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/device/stylesheet.ts',

@@ -1,12 +1,12 @@
 import '../global.css';
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Appearance } from '@/components/Appearance';
+import { SessionRoot } from '@/features/session/SessionRoot';
 
 export default function RootLayout(): ReactElement {
   return (
     <Appearance>
-      <Stack screenOptions={{ headerShown: false }} />
+      <SessionRoot />
     </Appearance>
   );
 }

@@ -14,6 +14,10 @@ export const common = {
   charactersOver_one: '{{count}} character too many',
   charactersOver_other: '{{count}} characters too many',
   choose: 'Choose…',
+  reason: 'Reason',
+  ownReason: 'Or write your own',
+  storageFailed:
+    'This phone’s storage failed, so nothing was saved. Free some space and try again.',
   tabs: {
     scan: 'Scan',
     samples: 'Samples',

@@ -1,3 +1,4 @@
+import { REFUSAL_TEXTS } from '@csc/domain';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { common } from '@/components/texts';
@@ -7,6 +8,7 @@ import { audit } from '@/features/audit/texts';
 import { collect } from '@/features/collect/texts';
 import { home } from '@/features/home/texts';
 import { prepare } from '@/features/prepare/texts';
+import { records } from '@/features/records/texts';
 import { samples } from '@/features/samples/texts';
 import { scanner } from '@/features/scanner/texts';
 import { session } from '@/features/session/texts';
@@ -21,6 +23,8 @@ const en = {
   common,
   home,
   prepare,
+  records,
+  refusal: REFUSAL_TEXTS,
   samples,
   scanner,
   session,

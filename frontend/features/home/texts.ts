@@ -1,1 +1,31 @@
-export const home = {} as const;
+export const home = {
+  welcome: 'Welcome,',
+  role: { site_staff: 'Site staff', lab_tech: 'Laboratory technician', admin: 'Administrator' },
+  collect: 'Collect sample',
+  samples: 'Samples',
+  subjects: 'Subjects',
+  prepare: 'Prepare sample',
+  shipments: 'Shipments',
+  pending: 'Pending sync: {{count}}',
+  lastSync: 'Last synced {{time}}',
+  neverSynced: 'Not synced yet',
+  syncNow: 'Sync now',
+  downloading: 'Downloading this site’s records: {{percent}}%',
+  offline: 'Offline',
+  offlineWhy: 'Keep working. Everything is saved on this phone and goes up when signal returns.',
+  syncFailed: 'Sync failed',
+  attention_one: '{{count}} item needs attention',
+  attention_other: '{{count}} items need attention',
+  attentionWhy: 'The server did not accept this work. Nothing is lost.',
+  review: 'Review',
+  clock: 'This phone’s clock is wrong',
+  clockAhead: 'It is {{error}} ahead. The app corrects for that; set the clock to automatic.',
+  clockBehind: 'It is {{error}} behind. The app corrects for that; set the clock to automatic.',
+  ending: 'Your session ends at {{time}}',
+  endingWhy: 'Sign out and in again while you have signal. Unsent work is kept.',
+  missing: 'The server has lost records',
+  missingWhy_one:
+    'It was restored or replaced, and lacks {{count}} record that this phone has. The record is kept here. Tell your administrator.',
+  missingWhy_other:
+    'It was restored or replaced, and lacks {{count}} records that this phone has. They are kept here. Tell your administrator.',
+} as const;

@@ -1,8 +1,0 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components';
-
-export default function HomeRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.index')} />;
-}

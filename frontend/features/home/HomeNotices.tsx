@@ -1,0 +1,74 @@
+import { CLOCK_TOLERANCE_MINUTES, HOUR_MS, MINUTE_MS, showTimeOfDay } from '@csc/domain';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components';
+import { useSession, useSignedIn, useSyncStatus } from '@/data/hooks';
+import { explain, explainRefusal } from '@/features/forms/explain';
+import { useNow } from '@/features/session/useNow';
+
+export function ClockNotice(): ReactElement | null {
+  const { t } = useTranslation('home');
+  const errorMs = useSyncStatus((status) => status.clockErrorMs);
+  if (Math.abs(errorMs) <= CLOCK_TOLERANCE_MINUTES * MINUTE_MS) return null;
+  const error = formatDistanceStrict(0, errorMs);
+  return (
+    <Notice
+      tone="warning"
+      title={t('clock')}
+      message={t(errorMs < 0 ? 'clockAhead' : 'clockBehind', { error })}
+    />
+  );
+}
+
+export function HomeNotices(): ReactElement {
+  const { t } = useTranslation('home');
+  const { clock } = useSession();
+  const { expiresAt } = useSignedIn();
+  const online = useSyncStatus((status) => status.online);
+  const problem = useSyncStatus((status) => status.problem);
+  const attention = useSyncStatus((status) => status.attention);
+  const missing = useSyncStatus((status) => status.missingOnServer);
+  const now = useNow();
+  return (
+    <>
+      {attention > 0 && (
+        <Notice
+          tone="error"
+          title={t('attention', { count: attention })}
+          message={t('attentionWhy')}
+          action={{ label: t('review'), onPress: () => router.push('/attention' as Href) }}
+        />
+      )}
+      {!online && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('offline')}
+          message={t('offlineWhy')}
+        />
+      )}
+      {online && problem && (
+        <Notice
+          tone="warning"
+          title={t('syncFailed')}
+          message={
+            problem === 'storage_failed' ? explain(problem) : explainRefusal({ code: problem })
+          }
+        />
+      )}
+      {missing > 0 && (
+        <Notice tone="error" title={t('missing')} message={t('missingWhy', { count: missing })} />
+      )}
+      {expiresAt - now < HOUR_MS && (
+        <Notice
+          tone="warning"
+          title={t('ending', { time: showTimeOfDay(clock.time(expiresAt)) })}
+          message={t('endingWhy')}
+        />
+      )}
+      <ClockNotice />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { showTime, type Sample } from '@csc/domain';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, Text } from '@/components';
+import type { Shown } from '@/data/database/read-records';
+import { Flags, StatusBadge } from './badges';
+import { openRecord } from './links';
+import { useNames } from './names';
+
+interface Props {
+  tube: Shown<Sample>;
+  /** A control at the end of the row, such as Remove. */
+  action?: ReactNode;
+}
+
+/** A tube as every list shows it. It opens the tube's detail. */
+export const TubeRow = memo(function TubeRow({ tube, action }: Props): ReactElement {
+  const { t } = useTranslation('records');
+  const names = useNames();
+  const { record, sync } = tube;
+  const facts = [
+    t('subject', { number: record.subjectNumber }),
+    names.type(record.sampleTypeId),
+    t('volume', { volume: record.volumeMl }),
+  ];
+  return (
+    <ListRow
+      title={record.tubeQr}
+      badge={<StatusBadge status={record.status} />}
+      onPress={() => openRecord('sample', record.id)}
+      action={action}
+    >
+      <Text variant="small">{facts.join(' · ')}</Text>
+      <Text variant="small" color="quiet">
+        {record.parentSampleId === null
+          ? showTime(record.collectedAt)
+          : t('preparedAndDrawn', {
+              prepared: showTime(record.collectedAt),
+              drawn: showTime(record.drawnAt),
+            })}
+      </Text>
+      <Flags sync={sync} tube={record} />
+    </ListRow>
+  );
+});

@@ -1,0 +1,10 @@
+import type { Entity } from '@csc/domain';
+import { router, type Href } from 'expo-router';
+
+export function detailOf(entity: Entity, id: string): Href {
+  return `/${entity}/${id}` as Href;
+}
+
+export function openRecord(entity: Entity, id: string): void {
+  router.push(detailOf(entity, id));
+}

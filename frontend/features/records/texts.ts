@@ -1,0 +1,28 @@
+export const records = {
+  status: {
+    Active: 'Active',
+    Withdrawn: 'Withdrawn',
+    Collected: 'Collected',
+    Prepared: 'Prepared',
+    Processed: 'Processed',
+    InShipment: 'In shipment',
+    Shipped: 'Shipped',
+    Received: 'Received',
+    Invalid: 'Invalid',
+    Open: 'Open',
+    Sent: 'Sent',
+    Cancelled: 'Cancelled',
+  },
+  sync: {
+    synced: 'Synced',
+    pending: 'Not synced yet',
+    attention: 'Needs attention',
+    setAside: 'Set aside',
+  },
+  subject: 'Subject {{number}}',
+  volume: '{{volume}} mL',
+  temperature: '{{celsius}} °C',
+  preparedAndDrawn: 'Prepared {{prepared}}\nDrawn {{drawn}}',
+  parentInvalid: 'Parent is Invalid',
+  doNotTest: 'Do not test: invalidated after sending',
+} as const;

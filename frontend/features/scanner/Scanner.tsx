@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Notice, Text } from '@/components';
+import { explain } from '@/features/forms/explain';
+import { AcceptedCode } from './AcceptedCode';
+import { CameraPane } from './CameraPane';
+import { ManualEntry } from './ManualEntry';
+import { useScanner, type ScannerRules } from './useScanner';
+
+const tones = { accepted: 'success', refused: 'error', several: 'warning' } as const;
+
+interface Props<T> extends ScannerRules<T> {
+  /** What to scan, such as "Scan the tube". */
+  prompt: string;
+}
+
+/** Camera and manual entry. It goes on scanning for as long as it is shown. */
+export function Scanner<T>({ prompt, ...rules }: Props<T>): ReactElement {
+  const { t } = useTranslation('scanner');
+  const { outcome, see, submit, scanAgain } = useScanner(rules);
+  return (
+    <View className="gap-3">
+      <Text variant="label">{prompt}</Text>
+      {outcome?.kind === 'several' && (
+        <>
+          <Notice tone="warning" title={t('several')} message={t('severalWhich')} />
+          {outcome.codes.map((code) => (
+            <Button
+              key={code}
+              variant="secondary"
+              label={code}
+              onPress={() => void submit(code, false)}
+            />
+          ))}
+          <Button compact variant="plain" label={t('scanAgain')} onPress={scanAgain} />
+        </>
+      )}
+      <CameraPane onCode={see} tone={outcome ? tones[outcome.kind] : 'neutral'} />
+      {outcome?.kind === 'accepted' && <AcceptedCode scan={outcome.scan} />}
+      {outcome?.kind === 'refused' && !outcome.scan.typed && (
+        <Notice tone="error" title={t('refused')} message={explain(outcome.error)} />
+      )}
+      <ManualEntry onSubmit={(typed) => submit(typed, true)} />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Screen, Text } from '@/components';
+import { useSession, useSignedIn } from '@/data/hooks';
+import { useAction } from '@/features/forms/useAction';
+import { PasswordField } from './PasswordField';
+import { SignOutButton } from './SignOutButton';
+import { usePasswordError } from './usePasswordError';
+
+export function LockScreen(): ReactElement {
+  const { t } = useTranslation('session');
+  const session = useSession();
+  const { user } = useSignedIn();
+  const [password, setPassword] = useState('');
+  const unlock = useAction(async () => {
+    // An empty field is a slip, and must not count toward the lockout.
+    if (password !== '') await session.unlock(password);
+  });
+  return (
+    <Screen title={t('locked')}>
+      <Text>{t('lockedWhy', { name: user.displayName })}</Text>
+      <PasswordField
+        value={password}
+        onChangeText={setPassword}
+        error={usePasswordError(unlock.error)}
+        onSubmitEditing={() => unlock.run()}
+      />
+      <Button
+        icon="lock-open-outline"
+        label={t('unlock')}
+        disabled={password === ''}
+        busy={unlock.busy}
+        onPress={unlock.run}
+      />
+      <SignOutButton />
+    </Screen>
+  );
+}

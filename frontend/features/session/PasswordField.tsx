@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, TextField, type TextFieldProps } from '@/components';
+
+export function PasswordField(props: Omit<TextFieldProps, 'label'>): ReactElement {
+  const { t } = useTranslation('session');
+  const [isShown, setShown] = useState(false);
+  return (
+    <TextField
+      label={t('password')}
+      secureTextEntry={!isShown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      // Phones are shared, so the system is not invited to remember it.
+      autoComplete="off"
+      returnKeyType="go"
+      right={
+        <IconButton
+          icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+          label={t(isShown ? 'hidePassword' : 'showPassword')}
+          onPress={() => setShown(!isShown)}
+        />
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { object, string } from 'yup';
+import { useStore } from 'zustand';
+import { Button, FormTextField, Notice, Screen, Text, Title } from '@/components';
+import { apiUrl } from '@/data/device/api-url';
+import { useSession } from '@/data/hooks';
+import { useAction } from '@/features/forms/useAction';
+import { PasswordField } from './PasswordField';
+import { usePasswordError } from './usePasswordError';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation('session');
+  const session = useSession();
+  const ending = useStore(session.state, (state) =>
+    state.phase === 'signedOut' ? state.ending : null,
+  );
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues: { email: '', password: '' },
+    resolver: yupResolver(
+      object({
+        email: string().trim().required(t('emailRequired')),
+        password: string().required(t('passwordRequired')),
+      }),
+    ),
+  });
+  const signIn = useAction(handleSubmit(({ email, password }) => session.signIn(email, password)));
+  const problem = usePasswordError(signIn.error);
+
+  return (
+    <Screen>
+      <View className="items-center gap-2 pb-6 pt-12">
+        <Title variant="display" className="text-center">
+          {t('wordmark')}
+        </Title>
+        <Text bold className="text-center">
+          {t('tagline')}
+        </Text>
+      </View>
+      {!apiUrl && <Notice tone="error" message={t('noServer')} />}
+      {ending && ending !== 'signedOut' && <Notice message={t(`ending.${ending}`)} />}
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <Controller
+        control={control}
+        name="password"
+        render={({ field, fieldState }) => (
+          <PasswordField
+            ref={field.ref}
+            value={field.value}
+            onChangeText={field.onChange}
+            error={fieldState.error?.message ?? problem}
+            onSubmitEditing={() => signIn.run()}
+          />
+        )}
+      />
+      <Button
+        className="mt-4"
+        icon="log-in-outline"
+        label={t('signIn')}
+        busy={signIn.busy}
+        onPress={signIn.run}
+      />
+      <Text variant="small" color="quiet" className="mt-auto text-center">
+        {t('version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
+    </Screen>
+  );
+}

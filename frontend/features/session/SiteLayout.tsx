@@ -1,0 +1,64 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AppState, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Concealed } from '@/components';
+import { watchNetwork } from '@/data/device/phone';
+import { SignedInContext, useSession } from '@/data/hooks';
+import type { SiteData } from '@/data/site';
+import { keepSynced } from '@/data/sync/schedule';
+import { LockScreen } from './LockScreen';
+import { ActivityWatch } from './platform';
+
+// Queries read SQLite, so the network means nothing to them and only a write makes them stale.
+const queries = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } as const;
+
+function LiveSite({ site, children }: { site: SiteData; children: ReactNode }): ReactElement {
+  const [client] = useState(() => new QueryClient({ defaultOptions: { queries } }));
+  useEffect(() => {
+    const { sync } = site;
+    const appState = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && void sync.run(),
+    );
+    const stops = [
+      keepSynced(sync),
+      watchNetwork(() => void sync.run()),
+      () => appState.remove(),
+      sync.status.subscribe(({ revision }, before) => {
+        // A first read that is still under way would otherwise finish, and count as fresh.
+        if (revision !== before.revision)
+          void client.cancelQueries().then(() => client.invalidateQueries());
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [site, client]);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}
+
+/** The signed-in part of the app. Behind the lock it is hidden but keeps what was typed. */
+export function SiteLayout(): ReactElement | null {
+  const session = useSession();
+  const state = useStore(session.state);
+  const touch = useCallback(() => session.touch(), [session]);
+  if (!('site' in state)) return null;
+
+  const isLocked = state.phase === 'locked';
+  return (
+    <SignedInContext value={state}>
+      <LiveSite key={state.expiresAt} site={state.site}>
+        <ActivityWatch onActivity={touch}>
+          <Concealed value={isLocked}>
+            <View aria-hidden={isLocked} style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="(tabs)" />
+              </Stack>
+            </View>
+          </Concealed>
+          {isLocked && <LockScreen />}
+        </ActivityWatch>
+      </LiveSite>
+    </SignedInContext>
+  );
+}

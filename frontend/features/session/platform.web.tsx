@@ -1,0 +1,24 @@
+import { useEffect, type ReactNode } from 'react';
+
+const EVENTS = ['pointerdown', 'keydown', 'wheel'];
+
+/** Listens on the document, since sheets are drawn outside the app's own element. */
+export function ActivityWatch({
+  onActivity,
+  children,
+}: {
+  onActivity: () => void;
+  children: ReactNode;
+}): ReactNode {
+  useEffect(() => {
+    const options = { capture: true, passive: true };
+    for (const name of EVENTS) document.addEventListener(name, onActivity, options);
+    return () => EVENTS.forEach((name) => document.removeEventListener(name, onActivity, options));
+  }, [onActivity]);
+  return children;
+}
+
+/** SQLite's worker does not recover from a failed start. */
+export function retryStart(): void {
+  window.location.reload();
+}
