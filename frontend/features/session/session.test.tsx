@@ -1,0 +1,56 @@
+import { MINUTE_MS } from '@csc/domain';
+import { screen } from '@testing-library/react-native';
+import {
+  launch,
+  pass,
+  press,
+  relaunch,
+  server,
+  setOnline,
+  signIn,
+  startAs,
+  type,
+} from '@/test/app';
+
+const failures = () =>
+  server.tables.auditEntries.filter(({ action }) => action === 'sign_in_failed');
+
+test('Acceptance check 2: five wrong passwords lock sign-in for 15 minutes, each audited', async () => {
+  launch();
+  for (let tries = 0; tries < 4; tries++) {
+    await signIn('staff', 'wrong');
+    await screen.findByText('The e-mail address or password is wrong.');
+  }
+  await signIn('staff', 'wrong');
+  await screen.findByText(/locked for 15 minutes/);
+  expect(failures()).toHaveLength(5);
+
+  await pass(10 * MINUTE_MS);
+  await signIn();
+  await screen.findByText(/locked for 5 minutes/);
+  await pass(5 * MINUTE_MS);
+  await signIn();
+  await screen.findByText('Welcome,');
+});
+
+test('the app locks after 15 idle minutes, stays locked over a restart, and unlocks offline', async () => {
+  await startAs();
+  await setOnline(false);
+  await pass(15 * MINUTE_MS + 10_000);
+  expect(screen.getByText('App Locked')).toBeOnTheScreen();
+  expect(screen.queryByText('Welcome,')).toBeNull();
+
+  relaunch();
+  await type('Password', 'wrong');
+  await press('Unlock');
+  await screen.findByText('The password is wrong.');
+  await type('Password', server.password);
+  await press('Unlock');
+  await screen.findByText('Welcome,');
+
+  await setOnline(true);
+  await pass(1000);
+  expect(failures()).toMatchObject([
+    { userId: 'riverside-staff', note: 'unlock, checked by the phone' },
+  ]);
+});

@@ -1,0 +1,3 @@
+import { buildWebIfStale } from './prepare.mjs';
+
+buildWebIfStale();
