@@ -1,5 +1,5 @@
 // One count of wrong passwords for each address, wherever they were typed, and its audit entries.
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import {
   auditEntry,
   LOCKOUT_MS,
@@ -20,6 +20,8 @@ export interface PasswordAttempt {
   readonly device: Pick<Operation, 'deviceId' | 'deviceTime'>;
 }
 
+/** What is not an address may be a password typed into the wrong field, and is never stored. */
+const ADDRESS = /^\S+@\S+\.[a-z]{2,}$/;
 const CLEAR: Lockout = { failures: 0, lockedUntil: null };
 
 function lockoutAfter(before: Lockout, isRight: boolean, now: number): Lockout {
@@ -39,8 +41,7 @@ function refusalOf({ purpose }: PasswordAttempt, { failures, lockedUntil }: Lock
 }
 
 function strangerAt(email: string): Actor {
-  // What is not an address may be a password typed into the wrong field.
-  const displayName = /^\S+@\S+\.[a-z]{2,}$/.test(email) ? email : 'Not an e-mail address';
+  const displayName = ADDRESS.test(email) ? email : 'Not an e-mail address';
   return { id: 'unknown', displayName, role: 'site_staff', siteId: '' };
 }
 
@@ -96,14 +97,15 @@ export async function checkPassword<T>(
   const compared = await store.account(email);
   // The slow comparison holds no lock, so whatever it relied on is read again afterwards.
   const matches = await services.passwordMatches(attempt.password, compared?.passwordHash);
+  const lockoutKey = compared || ADDRESS.test(email) ? email : hash('sha256', email);
 
   const outcome = await store.transaction(compared ? [compared.user.siteId] : [], async (tx) => {
-    const before = await tx.lockout(email);
+    const before = await tx.lockout(lockoutKey);
     const account = await tx.account(email);
     const now = services.now();
     const isRight = matches && !!account?.active && account.passwordHash === compared?.passwordHash;
     const lockout = lockoutAfter(before, isRight, now);
-    await tx.saveLockout(email, lockout);
+    await tx.saveLockout(lockoutKey, lockout);
     if (!isRight || lockout.lockedUntil !== null) {
       await audit(tx, attempt, account, 'sign_in_failed', now);
       return refusalOf(attempt, lockout);
