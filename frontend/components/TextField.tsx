@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { typeScale } from '@/constants/sizes';
 import { Field, fieldBox, type FieldProps } from './Field';
 import { Text } from './Text';
 import { usePalette } from './usePalette';
@@ -11,6 +12,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   limit?: number;
   /** A unit such as "mL", or an IconButton. */
   right?: ReactNode;
+  /** For a value that is read from a distance, such as a time. */
+  large?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -21,6 +24,7 @@ export function TextField({
   className,
   limit,
   right,
+  large,
   ...input
 }: TextFieldProps): ReactElement {
   const noteId = useId();
@@ -36,9 +40,11 @@ export function TextField({
           placeholderTextColor={usePalette().quiet}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 rounded-box px-4 py-3 font-regular text-label text-ink web:outline-none',
+            'min-w-0 flex-1 rounded-box px-4 text-ink web:outline-none',
+            large ? 'py-2 font-strong text-title' : 'py-3 font-regular text-label',
             input.multiline ? 'min-h-24' : 'min-h-field',
           )}
+          maxFontSizeMultiplier={typeScale[large ? 'title' : 'label'].maxScale}
           {...input}
           onFocus={(event) => {
             setFocused(true);

@@ -6,6 +6,7 @@ import { camera } from '@/features/scanner/cameraTexts';
 import { attention } from '@/features/attention/texts';
 import { audit } from '@/features/audit/texts';
 import { collect } from '@/features/collect/texts';
+import { forms } from '@/features/forms/texts';
 import { home } from '@/features/home/texts';
 import { prepare } from '@/features/prepare/texts';
 import { records } from '@/features/records/texts';
@@ -21,6 +22,7 @@ const en = {
   camera,
   collect,
   common,
+  forms,
   home,
   prepare,
   records,

@@ -2,7 +2,9 @@
 import { attempt, Refusal } from '@csc/domain';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { string, type StringSchema } from 'yup';
+import type { Clock } from '@/data/clock';
 import { explain } from './explain';
+import { problemWith } from './timeEntry';
 
 /** A text field that is valid when `parse` accepts it. The form keeps the text as typed. */
 export function checkedBy(parse: (typed: string) => unknown): StringSchema<string> {
@@ -14,6 +16,16 @@ export function checkedBy(parse: (typed: string) => unknown): StringSchema<strin
       return result instanceof Refusal
         ? context.createError({ message: () => explain(result) })
         : true;
+    });
+}
+
+/** The rule of a `TimeField`: one definite time, and not in the future. */
+export function checkedTime(clock: Clock): StringSchema<string> {
+  return string()
+    .defined()
+    .test((value, context) => {
+      const problem = problemWith(value, clock.zone, clock.now());
+      return problem ? context.createError({ message: () => problem }) : true;
     });
 }
 

@@ -1,0 +1,135 @@
+import { attempt, checkCollectionTime, DAY_MS, dayOf, instantOf, isTime } from '@csc/domain';
+import { Refusal, showDay, showTime, showTimeOfDay, showZone } from '@csc/domain';
+import { timeAt, offsetOf, wallTimeOf, type Time, type Zone } from '@csc/domain';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Choices, DateTimePicker, IconButton, Text, TextField } from '@/components';
+import { useSession } from '@/data/hooks';
+import type { FormFieldProps } from './fieldProps';
+import { entryOf, meaningsOf, problemWith, settle, typedIn, zoneFor } from './timeEntry';
+
+export interface TimeShortcut {
+  readonly label: string;
+  readonly time: () => Time;
+}
+
+/** Just after midnight, "23:50" lies in the future and most likely means the evening before. */
+function eveningBefore(value: string, zone: Zone, now: number): Time | null {
+  if (!isTime(value)) return null;
+  const isAhead = attempt(() => checkCollectionTime(value, now)) instanceof Refusal;
+  const earlier = timeAt(instantOf(value) - DAY_MS, offsetOf(value));
+  const time = settle(wallTimeOf(earlier), zone, value);
+  const age = now - instantOf(earlier);
+  return isAhead && isTime(time) && age >= 0 && age < DAY_MS / 2 ? time : null;
+}
+
+/**
+ * Holds a `Time`, which stays exactly as it is until the user changes it. While the entry is
+ * unfinished or ambiguous it holds other text, which `checkedTime` refuses.
+ */
+export function TimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  className,
+  shortcuts = [],
+}: FormFieldProps<Values, Output> & { shortcuts?: readonly TimeShortcut[] }): ReactElement {
+  const { t } = useTranslation('forms');
+  const { clock } = useSession();
+  const { field, fieldState } = useController({ control, name });
+  const { ref, onChange, onBlur } = field;
+  const value: string = field.value;
+  const [first] = useState(() => (isTime(value) ? value : clock.time()));
+  /** Shown in place of the tidy form until the user leaves the field. */
+  const [typing, setTyping] = useState<{ text: string; value: string } | null>(null);
+  const [isPicking, setPicking] = useState(false);
+
+  const now = clock.now();
+  const zone = zoneFor(first, clock.zone);
+  const isTyping = typing?.value === value;
+  const isSettled = isTime(value);
+  const meanings = isSettled ? [] : meaningsOf(value, zone);
+  const twins = meanings instanceof Refusal ? [] : meanings;
+  const problem = problemWith(value, zone, now);
+  const earlier = eveningBefore(value, zone, now);
+  const offers = earlier
+    ? [{ label: t('dayBefore', { time: showTime(earlier) }), time: () => earlier }]
+    : shortcuts;
+
+  return (
+    <View className={`gap-2 ${className ?? ''}`}>
+      <TextField
+        large
+        selectTextOnFocus
+        ref={ref}
+        label={label ?? t('time')}
+        hint={hint}
+        placeholder={t('timeFormat')}
+        keyboardType="number-pad"
+        maxLength={8}
+        value={isTyping ? typing.text : isSettled ? showTimeOfDay(value) : typedIn(value)}
+        error={fieldState.error?.message ?? (isTyping ? undefined : problem)}
+        onChangeText={(text) => {
+          const next = settle(entryOf(dayOf(value), text), zone, first);
+          setTyping({ text, value: next });
+          onChange(next);
+        }}
+        onBlur={() => {
+          setTyping(null);
+          onBlur();
+        }}
+        right={
+          <>
+            <View accessible className="max-w-28 items-end py-1">
+              <Text bold variant="small" className="text-right">
+                {showDay(value)}
+              </Text>
+              <Text variant="small" color="quiet">
+                {showZone(isSettled ? value : first)}
+              </Text>
+            </View>
+            <IconButton
+              icon="calendar-outline"
+              color="accent"
+              label={t('pickTime')}
+              onPress={() => setPicking(!isPicking)}
+            />
+          </>
+        }
+      />
+      {isPicking && (
+        <DateTimePicker
+          label={t('dateAndTime')}
+          value={wallTimeOf(isSettled ? value : (twins[0] ?? first))}
+          maximum={wallTimeOf(timeAt(now, zone(now)))}
+          onChange={(wall) => wall && onChange(settle(wall, zone, first))}
+        />
+      )}
+      {twins[0] && (
+        <Choices
+          label={t('whichTime', { time: showTimeOfDay(twins[0]) })}
+          options={twins.map((time, index) => ({
+            value: time,
+            label: t(index === 0 ? 'beforeChange' : 'afterChange'),
+            detail: showTime(time),
+          }))}
+          value={null}
+          onChange={onChange}
+        />
+      )}
+      {offers.map((offer) => (
+        <Button
+          key={offer.label}
+          compact
+          variant="secondary"
+          icon="time-outline"
+          label={offer.label}
+          onPress={() => onChange(offer.time())}
+        />
+      ))}
+    </View>
+  );
+}
