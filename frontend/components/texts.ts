@@ -18,6 +18,12 @@ export const common = {
   ownReason: 'Or write your own',
   storageFailed:
     'This phone’s storage failed, so nothing was saved. Free some space and try again.',
+  unsaved: {
+    title: 'Discard your work?',
+    message: 'What you entered here has not been saved.',
+    discard: 'Discard',
+    keep: 'Keep working',
+  },
   tabs: {
     scan: 'Scan',
     samples: 'Samples',

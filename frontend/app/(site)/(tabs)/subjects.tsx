@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components';
-
-export default function SubjectsRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.subjects')} />;
-}
+export { SubjectsScreen as default } from '@/features/subjects/SubjectsScreen';

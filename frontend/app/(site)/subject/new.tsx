@@ -1,0 +1,1 @@
+export { AddSubjectScreen as default } from '@/features/subjects/AddSubjectScreen';

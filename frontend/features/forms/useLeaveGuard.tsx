@@ -1,0 +1,41 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '@/components';
+
+export interface LeaveGuard {
+  /** Belongs anywhere in the screen. */
+  readonly question: ReactElement;
+  /** Navigates with no question, once the work is saved. */
+  readonly leave: (navigate: () => void) => void;
+}
+
+/** Asks before the back arrow, button or swipe takes a screen with unsaved work away. */
+export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const isSaved = useRef(false);
+  usePreventRemove(hasUnsavedWork, ({ data }) =>
+    isSaved.current ? navigation.dispatch(data.action) : setHeld(data.action),
+  );
+  return {
+    leave(navigate) {
+      isSaved.current = true;
+      navigate();
+    },
+    question: (
+      <ConfirmDialog
+        destructive
+        visible={held !== null}
+        title={t('unsaved.title')}
+        message={t('unsaved.message')}
+        confirmLabel={t('unsaved.discard')}
+        cancelLabel={t('unsaved.keep')}
+        onConfirm={() => held && navigation.dispatch(held)}
+        onCancel={() => setHeld(null)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,119 @@
+import { asUnusedCode, attempt, labelOf, parseCode, parseYearOfBirth, Refusal } from '@csc/domain';
+import type { Study } from '@csc/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { boolean, object, string } from 'yup';
+import { Button, Choices, goBack, Notice, SubScreen, Text } from '@/components';
+import { useReference, useSession, useSite } from '@/data/hooks';
+import { explain, explainRefusal } from '@/features/forms/explain';
+import { showBesideField } from '@/features/forms/rules';
+import { useAction } from '@/features/forms/useAction';
+import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
+import { useLastSyncText } from '@/features/home/SyncCard';
+import { AcceptedCode } from '@/features/scanner/AcceptedCode';
+import { Scanner } from '@/features/scanner/Scanner';
+import { typedCodes } from '@/features/scanner/typedCodes';
+import { IdentityFields, identityRules } from './IdentityFields';
+
+/** A card that was scanned on another screen, and its study; otherwise a site's only study. */
+function startFrom(raw: unknown, studies: readonly Study[]): { qrCode: string; studyId: string } {
+  const code = attempt(() => parseCode(String(raw)));
+  const label = code instanceof Refusal ? undefined : labelOf(code, studies);
+  if (label?.entity === 'subject' && label.study)
+    return { qrCode: String(code), studyId: label.study.id };
+  return { qrCode: '', studyId: (studies.length === 1 && studies[0]?.id) || '' };
+}
+
+export function AddSubjectScreen(): ReactElement {
+  const { t } = useTranslation('subjects');
+  const { clock, newId } = useSession();
+  const site = useSite();
+  const { studies } = useReference();
+  const lastSync = useLastSyncText();
+  const params = useLocalSearchParams<{ code?: string; typed?: string }>();
+  const form = useForm({
+    defaultValues: {
+      ...startFrom(params.code, studies),
+      typed: params.typed === '1',
+      subjectNumber: '',
+      yearOfBirth: '',
+    },
+    resolver: yupResolver(
+      object({
+        qrCode: string().required(t('cardRequired')),
+        typed: boolean().defined(),
+        studyId: string().required(explainRefusal({ code: 'unknown_study' })),
+        ...identityRules(clock),
+      }),
+    ),
+  });
+  const { control } = form;
+  const card = useController({ control, name: 'qrCode' });
+  const study = useController({ control, name: 'studyId' });
+  const scan = { code: card.field.value, typed: useWatch({ control, name: 'typed' }) };
+  const guard = useLeaveGuard(form.formState.isDirty);
+
+  const save = useAction(
+    form.handleSubmit(async ({ qrCode, studyId, subjectNumber, yearOfBirth }) => {
+      const payload = {
+        subjectId: newId(),
+        studyId,
+        subjectNumber,
+        qrCode,
+        yearOfBirth: parseYearOfBirth(yearOfBirth, clock.time()),
+        manualEntry: typedCodes(scan),
+      };
+      await site.save({ name: 'subject.create', payload }).then(
+        () => guard.leave(goBack),
+        (error) => showBesideField(form, error),
+      );
+    }),
+  );
+
+  return (
+    <SubScreen
+      title={t('addTitle')}
+      footer={
+        <>
+          {save.error ? <Notice tone="error" message={explain(save.error)} /> : null}
+          {card.fieldState.error?.message ? (
+            <Notice tone="error" message={card.fieldState.error.message} />
+          ) : null}
+          <Button icon="save-outline" label={t('save')} busy={save.busy} onPress={save.run} />
+        </>
+      }
+    >
+      {scan.code ? (
+        <AcceptedCode scan={scan} onRescan={() => card.field.onChange('')} />
+      ) : (
+        <Scanner
+          prompt={t('scanCard')}
+          judge={asUnusedCode('subject', study.field.value || undefined)}
+          onAccept={(label, { typed }) => {
+            form.setValue('typed', typed);
+            study.field.onChange(label.study?.id);
+            card.field.onChange(label.code);
+          }}
+        />
+      )}
+      <Choices
+        label={t('study')}
+        options={studies.map(({ id, code, name }) => ({ value: id, label: code, detail: name }))}
+        value={study.field.value}
+        error={study.fieldState.error?.message}
+        onChange={(id) => {
+          study.field.onChange(id);
+          form.clearErrors('qrCode');
+        }}
+      />
+      <IdentityFields control={control} />
+      <Text variant="small" color="quiet">
+        {t('unsyncedSubjects', { lastSync })}
+      </Text>
+      {guard.question}
+    </SubScreen>
+  );
+}

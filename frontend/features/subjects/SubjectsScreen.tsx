@@ -1,0 +1,69 @@
+import type { Subject } from '@csc/domain';
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  PagedList,
+  Screen,
+  SearchBox,
+} from '@/components';
+import type { Shown } from '@/data/database/read-records';
+import { usePagedQuery } from '@/data/hooks';
+import { explain } from '@/features/forms/explain';
+import { Flags, StatusBadge } from '@/features/records/badges';
+import { openRecord } from '@/features/records/links';
+import { useNames } from '@/features/records/names';
+import { findSubjects } from './queries';
+
+function SubjectRow({ record, sync }: Shown<Subject>): ReactElement {
+  return (
+    <ListRow
+      title={record.subjectNumber}
+      subtitle={`${useNames().study(record.studyId)} · ${record.qrCode}`}
+      badge={<StatusBadge status={record.status} />}
+      onPress={() => openRecord('subject', record.id)}
+    >
+      <Flags sync={sync} />
+    </ListRow>
+  );
+}
+
+export function SubjectsScreen(): ReactElement {
+  const { t } = useTranslation('subjects');
+  const [search, setSearch] = useState('');
+  const { rows, loading, error, retry, loadMore } = usePagedQuery(
+    ['subjects', search],
+    (sql, limit, offset) => findSubjects(sql, search, limit, offset),
+  );
+  const add = {
+    label: t('add'),
+    icon: 'person-add-outline',
+    onPress: () => router.push('/subject/new' as Href),
+  } as const;
+  const empty = search.trim() ? (
+    <EmptyState icon="search" title={t('noMatch')} message={t('noMatchWhy')} />
+  ) : (
+    <EmptyState icon="people-outline" title={t('none')} message={t('noneWhy')} />
+  );
+  return (
+    <Screen title={t('title')} scroll={false} footer={<Button {...add} />}>
+      <View className="px-gutter pb-1 pt-4">
+        <SearchBox label={t('search')} value={search} onChangeText={setSearch} />
+      </View>
+      <PagedList
+        items={rows}
+        keyOf={({ record }) => record.id}
+        renderItem={(subject) => <SubjectRow {...subject} />}
+        header={error && <ErrorState message={explain(error)} onRetry={retry} />}
+        empty={error ? undefined : empty}
+        loading={loading}
+        onLoadMore={loadMore}
+      />
+    </Screen>
+  );
+}
