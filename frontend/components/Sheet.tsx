@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
+import { SlideUp } from './SlideUp';
 import { Text } from './Text';
 import { useInFront } from './useInFront';
 
@@ -56,22 +57,5 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
         </View>
       </KeyboardAvoidingView>
     </Modal>
-  );
-}
-
-// Modal's own slide would drag the scrim up with the sheet.
-function SlideUp({ children }: { children: ReactNode }): ReactElement {
-  const [translateY] = useState(() => new Animated.Value(240));
-  useEffect(() => {
-    const slide = Animated.timing(translateY, {
-      toValue: 0,
-      duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    slide.start();
-    return () => slide.stop();
-  }, [translateY]);
-  return (
-    <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>{children}</Animated.View>
   );
 }

@@ -1,12 +1,30 @@
 // A record's audit history: what this phone has not had confirmed, above the server's own order.
 import type { AuditEntry } from '@csc/domain';
-import type { Sql } from './database/database';
+import { LIST, type Sql } from './database/database';
 
 export interface HistoryEntry {
   readonly entry: AuditEntry;
   readonly state: 'confirmed' | 'unsent' | 'refused';
   /** Why the server refused it. */
   readonly refusal: string | null;
+  /** The code or number of each tube and subject that its values name by id, if this site has it. */
+  readonly labels: Readonly<Record<string, string>>;
+}
+
+const ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+async function labelsIn(sql: Sql, entries: AuditEntry[]): Promise<HistoryEntry['labels']> {
+  const ids = entries.flatMap(
+    ({ oldValue, newValue }) => `${oldValue} ${newValue}`.match(ID) ?? [],
+  );
+  if (ids.length === 0) return {};
+  const rows = await sql.all<{ id: string; label: string }>(
+    `select id, body ->> 'tubeQr' as label from samples where id in ${LIST}
+     union all select id, subject_number from subjects where id in ${LIST}`,
+    JSON.stringify(ids),
+    JSON.stringify(ids),
+  );
+  return Object.fromEntries(rows.map(({ id, label }) => [id, label]));
 }
 
 /** Newest first, by the order of arrival and never by any phone's clock. */
@@ -16,7 +34,7 @@ export async function historyOf(
   limit: number,
   offset = 0,
 ): Promise<HistoryEntry[]> {
-  const rows = await sql.all<Omit<HistoryEntry, 'entry'> & { body: string }>(
+  const rows = await sql.all<Pick<HistoryEntry, 'state' | 'refusal'> & { body: string }>(
     `select e.body, 2 as layer, e.rowid as position,
        iif(o.state = 'failed' or o.resolved_by is not null, 'refused', 'unsent') as state,
        iif(o.state in ('failed', 'waiting'), o.last_error ->> 'reason', null) as refusal
@@ -30,5 +48,14 @@ export async function historyOf(
     limit,
     offset,
   );
-  return rows.map(({ body, state, refusal }) => ({ entry: JSON.parse(body), state, refusal }));
+  const page = rows.map(({ body, state, refusal }) => ({
+    entry: JSON.parse(body) as AuditEntry,
+    state,
+    refusal,
+  }));
+  const labels = await labelsIn(
+    sql,
+    page.map(({ entry }) => entry),
+  );
+  return page.map((item) => ({ ...item, labels }));
 }

@@ -8,6 +8,7 @@ import { watchNetwork } from '@/data/device/phone';
 import { SignedInContext, useSession } from '@/data/hooks';
 import type { SiteData } from '@/data/site';
 import { keepSynced } from '@/data/sync/schedule';
+import { isDetailRoute } from '@/features/records/links';
 import { LockScreen } from './LockScreen';
 import { ActivityWatch } from './platform';
 
@@ -51,7 +52,12 @@ export function SiteLayout(): ReactElement | null {
         <ActivityWatch onActivity={touch}>
           <Concealed value={isLocked}>
             <View aria-hidden={isLocked} style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}>
-              <Stack screenOptions={{ headerShown: false }}>
+              <Stack
+                screenOptions={({ route }) => ({
+                  headerShown: false,
+                  animation: isDetailRoute(route.name) ? 'fade' : 'default',
+                })}
+              >
                 <Stack.Screen name="(tabs)" />
               </Stack>
             </View>

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ErrorState, SectionHeading } from '@/components';
+import { historyOf } from '@/data/history';
+import { usePagedQuery } from '@/data/hooks';
+import { explain } from '@/features/forms/explain';
+import { useNames } from '@/features/records/names';
+import { EventCard } from './EventCard';
+import { eventsOf } from './events';
+
+const PAGE_SIZE = 15;
+
+/** Any record's audit history, with its heading: read-only, and newest first. */
+export function History({ recordId }: { recordId: string }): ReactElement {
+  const { t } = useTranslation('audit');
+  const { rows, loading, error, retry, loadMore } = usePagedQuery(
+    ['history', recordId],
+    (sql, limit, offset) => historyOf(sql, recordId, limit, offset),
+    PAGE_SIZE,
+  );
+  const events = eventsOf(rows, useNames());
+  // A page may end inside an action, and half an action would mislead.
+  const whole = loadMore ? events.slice(0, -1) : events;
+  return (
+    <View className="gap-2.5">
+      <SectionHeading>{t('title')}</SectionHeading>
+      {whole.length > 0 && (
+        <View role="list" aria-label={t('title')} className="gap-2.5">
+          {whole.map((event) => (
+            <EventCard key={event.entry.id} event={event} />
+          ))}
+        </View>
+      )}
+      {error && <ErrorState message={explain(error)} onRetry={retry} />}
+      {loadMore && (
+        <Button compact variant="secondary" label={t('older')} busy={loading} onPress={loadMore} />
+      )}
+    </View>
+  );
+}

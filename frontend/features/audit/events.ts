@@ -1,0 +1,92 @@
+// Turns audit entries into events: one action's entries together, in plain words.
+import type { AuditEntry, Signature } from '@csc/domain';
+import type { HistoryEntry } from '@/data/history';
+import type { Names } from '@/features/records/names';
+import type { audit } from './texts';
+import { isKnownField, showField, showInvalidReason, showValue, type Glossary } from './values';
+
+export interface Line {
+  readonly label: string;
+  /** Absent for a first value. */
+  readonly from?: string;
+  readonly to: string;
+}
+
+export interface HistoryEvent extends Omit<HistoryEntry, 'labels'> {
+  readonly kind: keyof typeof audit.action;
+  readonly lines: readonly Line[];
+  readonly reason: string | null;
+  readonly note: string | null;
+  readonly signature: Signature | null;
+}
+
+/** The rest of `alsoSet` repeats the entry's own user, time, reason or note. */
+const NEWS = ['shipmentId', 'destinationSiteId', 'courierRef'];
+
+function firstValues(values: [string, unknown][], glossary: Glossary): Line[] {
+  return values
+    .filter(
+      ([field, value]) => isKnownField(field) && value !== null && value !== '' && value !== false,
+    )
+    .map(([field, value]) => ({ label: showField(field), to: showValue(field, value, glossary) }));
+}
+
+function linesOf(
+  { action, field, oldValue, newValue, alsoSet }: AuditEntry,
+  glossary: Glossary,
+): Line[] {
+  if (action === 'create') {
+    const initial: Record<string, unknown> = JSON.parse(newValue ?? '{}');
+    const repeated = initial.parentSampleId ? ['subjectId'] : ['subjectId', 'drawnAt'];
+    return firstValues(
+      Object.entries(initial).filter(([name]) => !repeated.includes(name)),
+      glossary,
+    );
+  }
+  if (field === null) return [];
+  const to = showValue(field, newValue, glossary);
+  if (action === 'link_qr' && oldValue === null) return [{ label: showField('linkedCode'), to }];
+  const line = { label: showField(field), from: showValue(field, oldValue, glossary), to };
+  const news = Object.entries(alsoSet ?? {}).filter(([name]) => NEWS.includes(name));
+  return [line, ...firstValues(news, glossary)];
+}
+
+function kindOf({ action, field }: AuditEntry): HistoryEvent['kind'] {
+  if (action === 'resolve' && field === null) return 'sentAgain';
+  if (action !== 'update') return action;
+  if (field === 'status') return 'processed';
+  const isEcho = field === 'parentInvalid' || field === 'lateInvalidation' || field === 'drawnAt';
+  return isEcho ? field : action;
+}
+
+/** An action is named for its weightiest entry: an invalidation also unpacks its tube. */
+const WEIGHTIEST: HistoryEvent['kind'][] = ['invalidate', 'lateInvalidation', 'create', 'update'];
+
+function eventOf(group: HistoryEntry[], names: Names): HistoryEvent {
+  const { entry, state, refusal } = group[0] as HistoryEntry;
+  const entries = group.map((item) => item.entry);
+  const kinds = entries.map(kindOf);
+  const kind = WEIGHTIEST.find((one) => kinds.includes(one)) ?? kindOf(entry);
+  const reason = entries.find((one) => one.reason)?.reason ?? null;
+  const hasListedReason = ['invalidate', 'lateInvalidation', 'parentInvalid'].includes(kind);
+  return {
+    entry,
+    state,
+    refusal,
+    kind,
+    lines: group.flatMap((item) => linesOf(item.entry, { names, labels: item.labels })),
+    reason: reason && hasListedReason ? showInvalidReason(reason) : reason,
+    note: entries.find((one) => one.note)?.note ?? null,
+    signature: entries.map(({ alsoSet }) => alsoSet?.signature as Signature).find(Boolean) ?? null,
+  };
+}
+
+/** Takes and gives the newest first. A correction is its own event, apart from the work it replays. */
+export function eventsOf(history: readonly HistoryEntry[], names: Names): HistoryEvent[] {
+  const groups = new Map<string, HistoryEntry[]>();
+  for (const item of history) {
+    const key = `${item.entry.operationId} ${item.state} ${item.entry.action === 'resolve'}`;
+    groups.set(key, [item, ...(groups.get(key) ?? [])]);
+  }
+  return [...groups.values()].map((group) => eventOf(group, names));
+}
