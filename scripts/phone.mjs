@@ -17,6 +17,7 @@ function lanAddress() {
 }
 
 async function main() {
+  const expoArguments = process.argv.slice(2);
   checkNode();
   installIfNeeded();
   const address = process.env.LAN_ADDRESS || lanAddress();
@@ -28,7 +29,7 @@ async function main() {
   const apiUrl = `http://${address}:${port}`;
   console.log(`The phone will use ${apiUrl}. If it cannot reach that address, set LAN_ADDRESS.\n`);
   const cli = join(ROOT, 'node_modules/expo/bin/cli');
-  const expo = spawn(process.execPath, [cli, 'start', '--dev-client', ...process.argv.slice(2)], {
+  const expo = spawn(process.execPath, [cli, 'start', '--dev-client', ...expoArguments], {
     cwd: join(ROOT, 'frontend'),
     env: {
       ...process.env,

@@ -6,6 +6,7 @@ import { fileURLToPath } from 'url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
+const FIRST_PARENT = process.ppid;
 const NOT_SOURCE =
   /^(node_modules|dist|android|ios|test|expo-env\.d\.ts|\..*)$|\.test\.|\.tsbuildinfo$/;
 
@@ -72,8 +73,19 @@ export function buildWebIfStale() {
   writeFileSync(stamp, lastChange);
 }
 
+/** A signal sent to npm alone ends the shell in between, which does not pass it on. */
+function stopWithParent() {
+  const watch = setInterval(() => {
+    if (process.ppid === FIRST_PARENT) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 100);
+  watch.unref();
+}
+
 /** Runs the demo in this process, so that a signal reaches it directly. */
 export async function runDemo(args) {
+  stopWithParent();
   (await import('tsx/esm/api')).register();
   process.argv.splice(2, Infinity, 'demo', ...args);
   await import('../backend/src/cli/main.ts');
