@@ -12,8 +12,8 @@ const DASHES = /[\u2010-\u2015\u2212\u2e3a\u2e3b\ufe58\ufe63\uff0d]/g;
 // Checked before upper-casing, which would turn "ß" into "SS".
 const SHAPE = /^[A-Za-z0-9][A-Za-z0-9-]{4,38}[A-Za-z0-9]$/;
 const LONGEST_INPUT = 200;
-// No I, L, O or U: a shipment's code is copied by hand.
-const HANDWRITING = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+/** No I, L, O or U, for codes that are copied by hand. */
+export const HANDWRITING = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 /** The clean form of a scanned or typed code. */
 export function parseCode(raw: string): string {

@@ -1,9 +1,17 @@
 import { Command } from 'commander';
+import { consoleCommand } from './console';
 import { demoCommand } from './demo';
+import { exportCommand } from './export';
+import { labelsCommand } from './labels';
+import { serveCommand } from './serve';
 
 const program = new Command('clinical-sample-collection')
   .description('Sample collection and tracking for clinical trial sites.')
-  .addCommand(demoCommand);
+  .addCommand(demoCommand)
+  .addCommand(serveCommand)
+  .addCommand(consoleCommand)
+  .addCommand(labelsCommand)
+  .addCommand(exportCommand);
 
 try {
   await program.parseAsync();

@@ -2,10 +2,16 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { accounts } from './migrations/001-accounts';
 import { records } from './migrations/002-records';
 import { feeds } from './migrations/003-feeds';
+import { adminConsole } from './migrations/004-console';
 import type { Database } from './tables';
 
 /** Applied in the order of their names. One that has been released never changes. */
-const SCRIPTS = { '001-accounts': accounts, '002-records': records, '003-feeds': feeds };
+const SCRIPTS = {
+  '001-accounts': accounts,
+  '002-records': records,
+  '003-feeds': feeds,
+  '004-console': adminConsole,
+};
 
 /** Kysely holds an advisory lock meanwhile, so servers may start together. */
 export async function migrate(db: Database): Promise<void> {

@@ -3,7 +3,7 @@ import type { Context, OperationResult, Reference, Role, SampleType, Site } from
 import type { Generated, Kysely } from 'kysely';
 
 export interface Tables {
-  installation: { is_demo: boolean; generated_demo_password: string | null };
+  installation: { is_demo: boolean; is_real: boolean; generated_demo_password: string | null };
   reference_lists: { lists: Reference };
   studies: {
     id: string;

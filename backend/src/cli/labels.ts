@@ -1,0 +1,60 @@
+import { pipeline } from 'node:stream/promises';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+import { locate, withConsole } from '../console/reach';
+import { findStudy } from '../console/studies';
+import { writeWholeFile } from '../console/whole-file';
+import { issueCodes, LABEL_KINDS, MOST_LABELS, randomCode, type LabelKind } from '../labels/issue';
+import { layOut } from '../labels/layout';
+import { rollOf, SHEETS } from '../labels/stock';
+import { withDatabaseOption } from './database-option';
+
+interface Options {
+  readonly study: string;
+  readonly count?: number;
+  readonly sheet: keyof typeof SHEETS;
+  readonly size?: string;
+  readonly output: string;
+  readonly dataDir: string;
+}
+
+function parseCount(text: string): number {
+  const count = /^\d+$/.test(text.trim()) ? Number(text) : 0;
+  if (count >= 1 && count <= MOST_LABELS) return count;
+  throw new InvalidArgumentError(`A count is a whole number from 1 to ${MOST_LABELS}.`);
+}
+
+function parseSheet(text: string): string {
+  const name = text.trim().toLowerCase();
+  if (Object.hasOwn(SHEETS, name)) return name;
+  throw new InvalidArgumentError(`The sheets are ${Object.keys(SHEETS).join(' and ')}.`);
+}
+
+async function printLabels(kind: LabelKind, options: Options): Promise<void> {
+  const stock = options.size === undefined ? SHEETS[options.sheet] : rollOf(options.size);
+  const { count = stock.columns * stock.rows, output } = options;
+  const { labelsPdf } = await import('../labels/pdf');
+  await writeWholeFile(output, async (file) => {
+    const labels = await withConsole(locate(options.dataDir), async (db) => {
+      const study = await findStudy(db, options.study);
+      const caption = `${study.code} ${kind}`;
+      const propose = (): string => randomCode(study[`${kind}_prefix`]);
+      // A label that is too small is refused before any code is spent on it.
+      layOut({ code: propose(), caption }, stock.label);
+      const codes = await issueCodes(db, { study: study.code, kind, count }, propose);
+      return codes.map((code) => ({ code, caption }));
+    });
+    await pipeline(labelsPdf(labels, stock), file);
+  });
+  console.log(`Wrote ${output} (${kind} labels: ${count}). Print it once, at actual size.`);
+}
+
+export const labelsCommand = withDatabaseOption(
+  new Command('labels')
+    .description('issue new subject or tube codes, as a PDF of QR labels')
+    .addArgument(new Argument('<kind>', 'what the labels are for').choices(LABEL_KINDS))
+    .requiredOption('--study <code>', 'the study whose prefix the codes get')
+    .requiredOption('-o, --output <file>', 'the PDF to create')
+    .option('--count <number>', `up to ${MOST_LABELS} (default: one page)`, parseCount)
+    .option('--sheet <name>', 'a4 (Avery L7651) or letter (Avery 5160)', parseSheet, 'a4')
+    .addOption(new Option('--size <mm>', 'one label a page, such as 38x19').conflicts('sheet')),
+).action(printLabels);

@@ -1,0 +1,46 @@
+// The register of printed codes. The `labels` command proposes them, and this decides.
+import { AS_OWNER } from './foundations';
+
+export const labelFunctions = String.raw`
+create table labels (
+  key text collate "C" primary key,
+  code text not null,
+  study_id identifier not null references studies,
+  kind text not null,
+  -- The record id of the audit entry.
+  run uuid not null,
+  issued_by text not null default session_user,
+  issued_at timestamptz not null default now()
+);
+create trigger permanent before update or delete or truncate on labels
+  execute function refuse_change();
+
+-- Returns those of the candidates that were neither issued before nor in use.
+create function console.issue_labels(study text, kind text, candidates text[])
+returns setof text ${AS_OWNER} as $$
+declare
+  chosen studies := study_named(study);
+  chosen_kind text := one_of('kind', kind, 'subject', 'tube');
+  prefix text := case chosen_kind when 'tube' then chosen.tube_qr_prefix
+    else chosen.subject_qr_prefix end;
+  this_run uuid := gen_random_uuid();
+  issued text[];
+begin
+  if exists (select from unnest(candidates) code
+    where (starts_with(code, prefix) and code ~ '^[A-Z0-9-]{6,40}$') is not true) then
+    raise exception 'The % codes of study % start with %.', chosen_kind, chosen.code, prefix;
+  end if;
+  with added as (
+    insert into labels (key, code, study_id, kind, run)
+    select replace(code, '-', ''), code, chosen.id, chosen_kind, this_run
+    from unnest(candidates) code
+    where not exists (select from codes where key = replace(code, '-', ''))
+    on conflict do nothing returning code
+  )
+  select array_agg(code) into issued from added;
+  if issued is null then return; end if;
+  perform audit('labels', this_run::text, 'create', null, null, json_build_object(
+    'studyId', chosen.id, 'kind', chosen_kind, 'count', cardinality(issued))::text, null);
+  return query select unnest(issued);
+end $$;
+`;

@@ -1,0 +1,30 @@
+// What the administrator has set up, without a hash, a token or a key.
+export const setupViews = String.raw`
+create view console.studies as
+select code, name, subject_qr_prefix as subject_prefix, tube_qr_prefix as tube_prefix, id
+from public.studies order by code;
+
+create view console.sites as select name, kind, id from public.sites order by name;
+
+create view console.sample_types as
+select name, category, default_volume_ml, id from public.sample_types order by list_order;
+
+create view console.accounts as
+select u.email, u.display_name as name, u.role, site.name as site, u.active,
+  case when locked_until > now() then locked_until end as locked_until,
+  (select max(started_at) from sessions where user_id = u.id) as last_sign_in,
+  (select count(*) from sessions
+    where user_id = u.id and ended_at is null and expires_at > now()) as open_sessions,
+  u.id
+from users u join public.sites site on site.id = u.site_id left join lockouts using (email)
+order by u.email;
+
+create view console.administrators as
+select pg_get_userbyid(grantee) as name from pg_namespace, aclexplode(nspacl)
+where nspname = 'console' and privilege_type = 'USAGE' and grantee <> nspowner;
+
+create view console.issued_labels as
+select l.code, study.code as study, l.kind, exists (select from codes where key = l.key) as in_use,
+  l.issued_by, l.issued_at, l.run
+from labels l join public.studies study on study.id = l.study_id;
+`;

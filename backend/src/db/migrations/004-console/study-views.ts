@@ -1,0 +1,97 @@
+// The study's data with names beside ids. A time that a phone gave stays text, with its offset.
+export const studyViews = String.raw`
+create view console.tubes as
+select study.code as study, t."subjectNumber" as subject_number, t."tubeQr" as tube_code,
+  kind.name as sample_type, t.status, parent.body->>'tubeQr' as parent_tube_code,
+  t."drawnAt" as drawn_at,
+  case when s.parent_sample_id is not null then t."collectedAt" end as prepared_at,
+  t."volumeMl" as volume_ml, t."storageTempC" as storage_temp_c, t.comments,
+  site.name as site, author.display_name as created_by, t."createdAt" as created_at,
+  t."updatedAt" as updated_at, t.version, subject.body->>'status' as subject_status,
+  t."invalidReason" as invalid_reason, t."invalidText" as invalid_text,
+  t."parentInvalid" as parent_invalid, t."lateInvalidation" as invalidated_after_sending,
+  t.signature->>'name' as signed_by, t.signature->>'signedAt' as signed_at,
+  t.signature->>'meaning' as signature_meaning,
+  t.signature->>'passwordCheckedBy' as password_checked_by,
+  box."qrCode" as shipment_code, destination.name as destination, box."courierRef" as courier_ref,
+  box."sentAt" as sent_at, box."receivedAt" as received_at, receiver.display_name as received_by,
+  s.id, s.subject_id, s.parent_sample_id, t."sampleTypeId" as sample_type_id,
+  t."siteId" as site_id, t."createdBy" as created_by_id, t.signature->>'userId' as signed_by_id,
+  s.shipment_id, box."receivedBy" as received_by_id
+from samples s
+cross join json_to_record(s.body) t (
+  "tubeQr" text, "studyId" text, "subjectNumber" text, "siteId" text, "sampleTypeId" text,
+  "collectedAt" text, "drawnAt" text, "volumeMl" float8, "storageTempC" integer, comments text,
+  status text, "invalidReason" text, "invalidText" text, signature json, "parentInvalid" boolean,
+  "lateInvalidation" text, "createdBy" text, "createdAt" text, "updatedAt" text, version integer)
+left join public.studies study on study.id = t."studyId"
+left join public.sample_types kind on kind.id = t."sampleTypeId"
+left join public.sites site on site.id = t."siteId"
+left join users author on author.id = t."createdBy"
+left join subjects subject on subject.id = s.subject_id
+left join samples parent on parent.id = s.parent_sample_id
+left join shipments shipment on shipment.id = s.shipment_id
+left join json_to_record(shipment.body) box ("qrCode" text, "toSiteId" text, "courierRef" text,
+  "sentAt" text, "receivedAt" text, "receivedBy" text) on true
+left join public.sites destination on destination.id = box."toSiteId"
+left join users receiver on receiver.id = box."receivedBy";
+
+-- A collected tube counts as prepared when its first child was.
+create view console.turnaround as
+select study, site, subject_number, tube_code, sample_type, status, destination,
+  drawn_at::timestamptz,
+  coalesce(prepared_at::timestamptz, (
+    select min((child.body->>'collectedAt')::timestamptz) from samples child
+    where child.parent_sample_id = tubes.id
+  )) - drawn_at::timestamptz as to_preparation,
+  sent_at::timestamptz - drawn_at::timestamptz as to_sending,
+  received_at::timestamptz - drawn_at::timestamptz as to_receipt
+from console.tubes;
+
+create view console.audit_trail as
+select a.sequence, e."serverTime"::timestamptz as server_time, e."userName" as user_name, e.action,
+  a.entity, coalesce(known.name, a.record_id) as record, e.field, e."oldValue" as old_value,
+  e."newValue" as new_value, e.reason, e.note, study.code as study, site.name as site,
+  e."deviceTime" as device_time, e."correctedTime" as corrected_time,
+  e."alsoSet"#>>'{signature,name}' as signed_by, e."alsoSet"#>>'{signature,signedAt}' as signed_at,
+  e."alsoSet"#>>'{signature,meaning}' as signature_meaning,
+  e."alsoSet"#>>'{signature,passwordCheckedBy}' as password_checked_by,
+  e."alsoSet"::text as also_set, e."recordVersion" as record_version, a.id, a.record_id,
+  e."userId" as user_id, a.site_id, e."deviceId" as device_id, e."operationId" as operation_id
+from audit_entries a
+cross join json_to_record(a.body) e (
+  "serverTime" text, "userName" text, action text, field text, "oldValue" text, "newValue" text,
+  reason text, note text, "deviceTime" text, "correctedTime" text, "alsoSet" json,
+  "recordVersion" integer, "userId" text, "deviceId" text, "operationId" text)
+left join (
+  select 'sample', id::text collate "C", body->>'tubeQr', body->>'studyId' from samples
+  union all select 'subject', id::text, body->>'subjectNumber', body->>'studyId' from subjects
+  union all select 'shipment', id::text, body->>'qrCode', null from shipments
+  union all select 'user', id, email, null from users
+  union all select 'study', id, code, id from public.studies
+  union all select 'site', id, name, null from public.sites
+  union all select 'sample_type', id, name, null from public.sample_types
+  union all select distinct 'labels', run::text, kind || ' labels', study_id from labels
+) known (entity, id, name, study_id) on (known.entity, known.id) = (a.entity, a.record_id)
+left join public.studies study on study.id = known.study_id
+left join public.sites site on site.id = a.site_id;
+
+-- A refused operation may hold a NUL or half a surrogate pair, which would fail the whole view.
+create function console_parts.readable(given text) returns jsonb language sql immutable
+  return regexp_replace(given,
+    '(?<!\\)((?:\\\\)*)\\u(?:0000|d[89a-f][0-9a-f]{2})', '\1\\ufffd', 'g')::jsonb;
+
+create view console.refused_operations as
+select o.received_at, site.name as site, context#>>'{actor,displayName}' as user_name,
+  concat_ws(' ', operation->>'entity', operation->>'op') as operation,
+  result->>'status' as verdict, result->>'code' as code, result->>'reason' as reason,
+  o.resolved_by is not null as resolved,
+  case when jsonb_typeof(operation->'payload') = 'object'
+    then (operation->'payload') - 'passwordReceipt' end as payload,
+  operation->>'deviceId' as device_id, operation->>'deviceTime' as device_time, o.id, o.resolved_by
+from (
+  select id, site_id, received_at, resolved_by, console_parts.readable(result::text) as result,
+    console_parts.readable(operation) as operation, console_parts.readable(context::text) as context
+  from operations where result is not null offset 0
+) o left join public.sites site on site.id = o.site_id;
+`;

@@ -1,0 +1,72 @@
+// Where the symbol and the text go on one label. Lengths are in millimetres.
+import { symbolOf } from './qr';
+import type { Size } from './stock';
+
+export interface Label {
+  readonly code: string;
+  /** The study and what the code is for. */
+  readonly caption: string;
+}
+
+interface Writing {
+  readonly lines: readonly string[];
+  readonly fontSize: number;
+}
+
+export interface Layout {
+  readonly symbol: { x: number; y: number; side: number };
+  readonly text: Writing & { x: number; y: number };
+}
+
+/** Of the font's size. Courier's characters all have one width. */
+const CHARACTER_WIDTH = 0.6;
+export const LINE_HEIGHT = 1.15;
+
+const SMALLEST_MODULE = 0.3;
+const SMALLEST_FONT = 1.55;
+const LARGEST_FONT = 6;
+const MARGIN = 1;
+
+/** Breaks after hyphens and at spaces, and inside a word only where `width` forces it. */
+function wrap(text: string, width: number): string[] {
+  const line = new RegExp(`.{1,${width}}(?:$|(?<=-)| )|.{1,${width}}`, 'g');
+  return (text.match(line) ?? []).map((part) => part.trim());
+}
+
+function largestWriting({ code, caption }: Label, box: Size): Writing | undefined {
+  const words = `${code} ${caption}`.split(/(?<=-)| /);
+  const wholeWords = Math.min(12, Math.max(...words.map(({ length }) => length)));
+  for (let fontSize = LARGEST_FONT; fontSize >= SMALLEST_FONT; fontSize -= 0.05) {
+    const width = Math.floor(box.width / (fontSize * CHARACTER_WIDTH));
+    if (width < wholeWords) continue;
+    const lines = [...wrap(code, width), ...wrap(caption, width)];
+    if (lines.length * fontSize * LINE_HEIGHT <= box.height) return { lines, fontSize };
+  }
+  return undefined;
+}
+
+/** The text goes beside the symbol, or under it on an upright label. Throws if they do not fit. */
+export function layOut(label: Label, { width, height }: Size): Layout {
+  const isWide = width > height;
+  const [long, short] = isWide ? [width, height] : [height, width];
+  const smallest = symbolOf(label.code).side * SMALLEST_MODULE;
+  const side = Math.max(smallest, Math.min(short, long / 2));
+  const [along, across] = [long - side - MARGIN, short - 2 * MARGIN];
+  const box = isWide ? { width: along, height: across } : { width: across, height: along };
+  const writing = side <= short && largestWriting(label, box);
+  if (!writing) {
+    throw new Error(
+      `A label of ${width} x ${height} mm is too small for a QR code of ${smallest.toFixed(1)} mm and its text.`,
+    );
+  }
+
+  const centred = (short - side) / 2;
+  const { lines, fontSize } = writing;
+  if (isWide) {
+    const y = (height - lines.length * fontSize * LINE_HEIGHT) / 2;
+    return { symbol: { x: 0, y: centred, side }, text: { ...writing, x: side, y } };
+  }
+  const longest = Math.max(...lines.map(({ length }) => length));
+  const x = (width - longest * fontSize * CHARACTER_WIDTH) / 2;
+  return { symbol: { x: centred, y: 0, side }, text: { ...writing, x, y: side } };
+}
