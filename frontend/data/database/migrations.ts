@@ -22,6 +22,8 @@ const recordTable = (name: string, columns: string): string => `
   create index ${name}_proposed on ${name} (proposed) where proposed;
   ${forbid('delete', name)}`;
 
+const FILTERED = 'status, type_id, day, set_aside';
+
 const FIRST = `
   ${recordTable(
     'subjects',
@@ -37,6 +39,7 @@ const FIRST = `
     `code_key text as (replace(body ->> 'tubeQr', '-', '')) stored,
     ${field('subject_id', 'subjectId')},
     ${field('subject_number', 'subjectNumber')} collate nocase,
+    subject_key text as (upper(replace(replace(body ->> 'subjectNumber', '-', ''), ' ', ''))) stored,
     ${field('parent_id', 'parentSampleId')},
     ${field('shipment_id', 'shipmentId')},
     ${field('type_id', 'sampleTypeId')},
@@ -44,12 +47,13 @@ const FIRST = `
     day text as (substr(body ->> 'collectedAt', 1, 10)) stored,
     collected_at real as (unixepoch(body ->> 'collectedAt', 'subsec')) stored`,
   )}
-  create index samples_by_code on samples (code_key);
   create index samples_by_subject on samples (subject_id);
   create index samples_by_parent on samples (parent_id) where parent_id is not null;
   create index samples_by_shipment on samples (shipment_id) where shipment_id is not null;
-  create index samples_by_time
-    on samples (collected_at, code_key, subject_number, status, type_id, day, set_aside);
+  -- One for each order of the Samples list, with all that it filters on, so that it reads no row.
+  create index samples_by_time on samples (collected_at, code_key, subject_key, ${FILTERED});
+  create index samples_by_code on samples (code_key, subject_key, ${FILTERED});
+  create index samples_by_number on samples (subject_key, collected_at, code_key, ${FILTERED});
 
   ${recordTable(
     'shipments',
