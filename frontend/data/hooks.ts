@@ -47,9 +47,16 @@ export function useReference(): Reference {
 export function useSiteQuery<T>(
   key: readonly unknown[],
   query: (sql: Sql) => Promise<T>,
+  /** `keepPrevious` leaves the old answer up while that of a new key loads. */
+  { keepPrevious = false } = {},
 ): UseQueryResult<T> {
   const site = useSite();
-  return useQuery({ queryKey: key, queryFn: () => site.read(query), enabled: useInFront() });
+  return useQuery({
+    queryKey: key,
+    queryFn: () => site.read(query),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    enabled: useInFront(),
+  });
 }
 
 export interface Paged<Row> {

@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components';
-
-export default function SamplesRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.samples')} />;
-}
+export { SamplesScreen as default } from '@/features/samples/list/SamplesScreen';

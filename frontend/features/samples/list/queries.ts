@@ -37,13 +37,15 @@ function patternOf(typed: string): string | null {
   const parts = letters.slice(0, LONGEST_SEARCH).map((letter) => {
     if (/[a-z]/i.test(letter)) return letter.toUpperCase();
     // SQLite upper-cases only ASCII, so a key may hold any other letter in either case.
-    return /[\p{L}*?[]/u.test(letter) ? `[${letter}${letter.toLowerCase()}${letter.toUpperCase()}]` : letter;
+    return /[\p{L}*?[]/u.test(letter)
+      ? `[${letter}${letter.toLowerCase()}${letter.toUpperCase()}]`
+      : letter;
   });
   return parts.length > 0 ? `*${parts.join('')}*` : null;
 }
 
-/** The rowid of every match, in order. A tube that was set aside is found only by searching. */
-export async function findTubes(sql: Sql, search: Search): Promise<number[]> {
+/** The rowids of the matches, in order. A tube that was set aside is found only by searching. */
+export async function findTubes(sql: Sql, search: Search, limit = -1): Promise<number[]> {
   const { status, typeId, subject, day, needsAttention } = search;
   const pattern = patternOf(search.text);
   const tests = Object.entries({
@@ -62,7 +64,7 @@ export async function findTubes(sql: Sql, search: Search): Promise<number[]> {
   const source = needsAttention ? '' : `indexed by ${subject ? 'samples_by_subject' : index}`;
   const [found] = await sql.all<{ rowids: string }>(
     `select json_group_array(rowid) as rowids
-     from (select rowid from samples ${source} where ${where.join(' and ')} order by ${by})`,
+     from (select rowid from samples ${source} where ${where.join(' and ')} order by ${by} limit ${limit})`,
     ...tests.map(([, value]) => value),
     ...(pattern ? [pattern, pattern] : []),
   );
@@ -80,24 +82,33 @@ export async function hasTubes(sql: Sql): Promise<boolean> {
 }
 
 /** The first subjects whose number matches. They come from the tubes, since a lab has no subjects. */
-export async function subjectsWithTubes(sql: Sql, typed: string, limit: number): Promise<SubjectOfTube[]> {
+export async function subjectsWithTubes(
+  sql: Sql,
+  typed: string,
+  limit: number,
+): Promise<SubjectOfTube[]> {
   const pattern = patternOf(typed) ?? '*';
+  const inFull = pattern.slice(1, -1);
   const keys = await sql.all<{ key: string }>(
     `select distinct subject_key as key from samples indexed by samples_by_number
      where subject_key glob ?1 and subject_key <> ?2 and not set_aside order by subject_key limit ?3`,
     pattern,
-    pattern.slice(1, -1),
+    inFull,
     limit,
   );
   // A number typed in full comes first, however many others contain it.
-  const wanted = [pattern.slice(1, -1), ...keys.map(({ key }) => key)];
+  const wanted = [inFull, ...keys.map(({ key }) => key)];
   const tubes = await bodies<Sample>(
     sql,
     `select body from samples where rowid in (
        select min(rowid) from samples where subject_key in ${LIST} and not set_aside group by subject_id)
      order by subject_key <> ?, subject_key`,
     JSON.stringify(wanted),
-    pattern.slice(1, -1),
+    inFull,
   );
-  return tubes.map(({ subjectId, subjectNumber, studyId }) => ({ subjectId, subjectNumber, studyId }));
+  return tubes.map(({ subjectId, subjectNumber, studyId }) => ({
+    subjectId,
+    subjectNumber,
+    studyId,
+  }));
 }

@@ -1,0 +1,1 @@
+export { InvalidateScreen as default } from '@/features/samples/invalidate/InvalidateScreen';

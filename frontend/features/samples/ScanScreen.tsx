@@ -1,0 +1,31 @@
+import { asAnyRecord } from '@csc/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, useInFront } from '@/components';
+import { openRecord } from '@/features/records/links';
+import { Scanner } from '@/features/scanner/Scanner';
+import { openScannedTube } from './route';
+
+/** Opens whichever record a code belongs to. */
+export function ScanScreen(): ReactElement {
+  const { t } = useTranslation('samples');
+  const inFront = useInFront();
+  // A label still in view when its detail closes must not open it again.
+  const [opened, setOpened] = useState<string[]>([]);
+  return (
+    <Screen title={t('scan.title')}>
+      {inFront && (
+        <Scanner
+          prompt={t('scan.prompt')}
+          judge={asAnyRecord}
+          carried={opened}
+          onAccept={({ entity, record }, scan) => {
+            setOpened([scan.code]);
+            if (entity === 'sample') openScannedTube(record.id, scan);
+            else openRecord(entity, record.id);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Icon, Text } from '@/components';
+import { openTube, useTubeRoute } from '../route';
+import type { TubeFacts } from '../tube';
+import { useObstacle } from '../useObstacle';
+
+/** Edit and Invalidate are allowed in the same statuses, so one sentence says why neither is. */
+export function Actions({ tube }: { tube: TubeFacts }): ReactElement {
+  const { t } = useTranslation('samples');
+  const route = useTubeRoute();
+  const obstacle = useObstacle('edit', tube);
+  const { id, status, parentSampleId } = tube.record;
+  if (obstacle === null) {
+    return (
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          compact
+          variant="destructive"
+          icon="ban"
+          label={t('detail.invalidate')}
+          onPress={() => openTube(route, '/invalidate')}
+          className="min-h-button grow"
+        />
+        <Button
+          compact
+          icon="create-outline"
+          label={t('detail.edit')}
+          onPress={() => openTube(route, '/edit')}
+          className="min-h-button grow basis-32"
+        />
+      </View>
+    );
+  }
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <Icon name="lock-closed-outline" color="quiet" size={20} />
+        <Text variant="small" color="quiet" className="flex-1">
+          {obstacle}
+        </Text>
+      </View>
+      {status === 'Invalid' && parentSampleId === null && (
+        <Button
+          compact
+          icon="refresh"
+          label={t('detail.again')}
+          onPress={() => router.dismissTo(`/collect?again=${id}` as Href)}
+          className="min-h-button"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useFocusEffect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components';
+import { History } from '@/features/audit/History';
+import { StatusBadge, SyncBadge } from '@/features/records/badges';
+import { DetailHead, DetailScreen, MissingRecord } from '@/features/records/DetailScreen';
+import { useTubeRoute } from '../route';
+import { useSavedEdit } from '../savedEdit';
+import { useTube } from '../tube';
+import { Actions } from './Actions';
+import { Facts, Relations } from './Facts';
+import { Lineage } from './Lineage';
+import { Waiting } from './Waiting';
+import { Warnings } from './Warnings';
+
+const forgetSavedEditOnLeaving = () => (): void => useSavedEdit.setState({ sampleId: null });
+
+export function SampleScreen(): ReactElement {
+  const { t } = useTranslation(['samples', 'records']);
+  const { id } = useTubeRoute();
+  const query = useTube(id);
+  const wasJustEdited = useSavedEdit(({ sampleId }) => sampleId === id);
+  useFocusEffect(forgetSavedEditOnLeaving);
+  const tube = query.data;
+  if (!tube) {
+    return (
+      <DetailScreen kind={t('detail.kind')}>
+        <MissingRecord query={query} />
+      </DetailScreen>
+    );
+  }
+  const { record, sync } = tube;
+  return (
+    <DetailScreen
+      kind={t('detail.kind')}
+      footer={
+        <>
+          {wasJustEdited && <Notice tone="success" message={t('edit.saved')} />}
+          <Actions tube={tube} />
+        </>
+      }
+    >
+      <DetailHead
+        code={record.tubeQr}
+        title={record.tubeQr}
+        subtitle={t('records:subject', { number: record.subjectNumber })}
+      >
+        <StatusBadge status={record.status} />
+        <SyncBadge sync={sync} />
+      </DetailHead>
+      <Warnings tube={tube} />
+      <Waiting tube={record} />
+      <Facts tube={tube} />
+      <Relations tube={tube} />
+      <Lineage tube={tube} />
+      <History recordId={id} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { LONGEST_TEXT, type Sample } from '@csc/domain';
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components';
+import { ReasonField } from '@/features/forms/ReasonField';
+import { TemperatureField } from '@/features/forms/TemperatureField';
+import { TimeField } from '@/features/forms/TimeField';
+import { VolumeField } from '@/features/forms/VolumeField';
+import type { EditValues } from './useEditForm';
+
+export function EditFields({
+  tube,
+  control,
+}: {
+  tube: Sample;
+  control: Control<EditValues>;
+}): ReactElement {
+  const { t } = useTranslation('samples');
+  return (
+    <>
+      <VolumeField control={control} name="volumeMl" />
+      <TimeField
+        control={control}
+        name="collectedAt"
+        label={t(tube.parentSampleId ? 'field.preparedAt' : 'field.collectedAt')}
+      />
+      <TemperatureField control={control} name="storageTempC" hint={t('edit.optional')} />
+      <FormTextField
+        multiline
+        control={control}
+        name="comments"
+        label={t('field.comments')}
+        limit={LONGEST_TEXT}
+      />
+      <ReasonField
+        control={control}
+        name="reason"
+        usual={Object.values(t('edit.usual', { returnObjects: true }))}
+      />
+    </>
+  );
+}

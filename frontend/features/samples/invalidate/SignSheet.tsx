@@ -1,0 +1,96 @@
+import type { Payload } from '@csc/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Sheet, ValueRow } from '@/components';
+import { useSession, useSite } from '@/data/hooks';
+import { useAction } from '@/features/forms/useAction';
+import { PasswordField } from '@/features/session/PasswordField';
+import { usePasswordError } from '@/features/session/usePasswordError';
+import type { TubeFacts } from '../tube';
+import { Consequences, descendantsOf } from './Consequences';
+
+export type Invalidation = Payload<'sample.invalidate'>;
+
+interface Props {
+  tube: TubeFacts;
+  invalidation: Invalidation;
+  onSigned: () => void;
+  onClose: () => void;
+}
+
+/** The confirmation. The password lives only here, and only until it is checked. */
+export function SignSheet({ tube, invalidation, onSigned, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['samples', 'records']);
+  const session = useSession();
+  const site = useSite();
+  const { record } = tube;
+  const [password, setPassword] = useState('');
+  const [isMissing, setMissing] = useState(false);
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const { unshipped, shipped } = descendantsOf(tube);
+  // A tube that a sync adds after the tick was never agreed to, so the tick is asked again.
+  const includesUnshipped =
+    unshipped.length > 0 && unshipped.every(({ id }) => chosenIds.includes(id));
+
+  const sign = useAction(async () => {
+    setMissing(password === '');
+    if (password === '') return;
+    setPassword('');
+    const passwordReceipt = await session.checkPassword(password, 'invalidate');
+    const descendantIds = includesUnshipped ? unshipped.map(({ id }) => id) : [];
+    await site.save({
+      name: 'sample.invalidate',
+      payload: { ...invalidation, descendantIds, passwordReceipt },
+    });
+    onSigned();
+  });
+  const error = usePasswordError(sign.error);
+  const reason = t(`records:invalidReason.${invalidation.invalidReason}`);
+  return (
+    <Sheet
+      visible
+      title={t('invalidate.confirmTitle')}
+      // Closing would look like cancelling, and the signature is already on its way.
+      onClose={() => !sign.busy && onClose()}
+      footer={
+        <>
+          <PasswordField
+            value={password}
+            hint={t('invalidate.signing', { name: site.actor.displayName })}
+            error={isMissing ? t('invalidate.passwordRequired') : error}
+            onChangeText={(typed) => {
+              setPassword(typed);
+              setMissing(false);
+            }}
+            onSubmitEditing={() => sign.run()}
+          />
+          <Button
+            variant="destructive"
+            icon="ban"
+            label={t('invalidate.sign')}
+            busy={sign.busy}
+            onPress={sign.run}
+          />
+        </>
+      }
+    >
+      <Notice
+        tone="warning"
+        title={t('invalidate.final')}
+        message={t('invalidate.finalWhy', { code: record.tubeQr, subject: record.subjectNumber })}
+      />
+      <ValueRow label={t('invalidate.because')}>
+        {invalidation.text ? `${reason}: ${invalidation.text}` : reason}
+      </ValueRow>
+      <Consequences
+        tube={record}
+        unshipped={unshipped}
+        shipped={shipped}
+        includesUnshipped={includesUnshipped}
+        onInclude={(includes) =>
+          !sign.busy && setChosenIds(includes ? unshipped.map(({ id }) => id) : [])
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { DAY_MS, dayOf, offsetOf, SAMPLE_STATUSES, timeAt } from '@csc/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Checkbox, DayPicker, Field, Sheet } from '@/components';
+import { useReference, useSession } from '@/data/hooks';
+import { countFilters, type FilterProps } from './FilterChips';
+import type { Filters } from './queries';
+import { SubjectFilter } from './SubjectFilter';
+import { Toggles } from './Toggles';
+
+interface Props extends FilterProps {
+  count: number | undefined;
+  onClose: () => void;
+}
+
+/** Each choice takes effect at once, and the button says how many tubes are left. */
+export function FilterSheet({ filters, onChange, count, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['samples', 'records']);
+  const { sampleTypes } = useReference();
+  const { clock } = useSession();
+  const now = clock.time();
+  const days = [
+    { value: dayOf(now), label: t('filters.today') },
+    { value: dayOf(timeAt(clock.now() - DAY_MS, offsetOf(now))), label: t('filters.yesterday') },
+  ];
+  const set = (changed: Filters): void => onChange({ ...filters, ...changed });
+  return (
+    <Sheet
+      visible
+      title={t('filters.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('filters.show', { count })} onPress={onClose} />
+          {countFilters(filters) > 0 && (
+            <Button
+              compact
+              variant="plain"
+              label={t('filters.clear')}
+              onPress={() => onChange({})}
+            />
+          )}
+        </>
+      }
+    >
+      <Field label={t('filters.status')}>
+        <Toggles
+          options={SAMPLE_STATUSES.map((value) => ({ value, label: t(`records:status.${value}`) }))}
+          value={filters.status}
+          onChange={(status) => set({ status })}
+        />
+        <Checkbox
+          label={t('filters.attention')}
+          checked={Boolean(filters.needsAttention)}
+          onChange={(isOn) => set({ needsAttention: isOn || undefined })}
+        />
+      </Field>
+      <Field label={t('filters.type')}>
+        <Toggles
+          options={sampleTypes.map(({ id, name }) => ({ value: id, label: name }))}
+          value={filters.typeId}
+          onChange={(typeId) => set({ typeId })}
+        />
+      </Field>
+      <SubjectFilter value={filters.subject} onChange={(subject) => set({ subject })} />
+      <View className="gap-2">
+        <DayPicker
+          label={t('filters.day')}
+          value={filters.day ?? ''}
+          maximum={dayOf(now)}
+          onChange={(day) => set({ day: day || undefined })}
+        />
+        <Toggles options={days} value={filters.day} onChange={(day) => set({ day })} />
+      </View>
+    </Sheet>
+  );
+}

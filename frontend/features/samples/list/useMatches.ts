@@ -1,0 +1,43 @@
+import type { Sample } from '@csc/domain';
+import type { Shown } from '@/data/database/read-records';
+import { useSiteQuery } from '@/data/hooks';
+import { findTubes, hasTubes, tubesAt, type Search } from './queries';
+
+/** Rows are read, kept and dropped in blocks of this many. */
+export const BLOCK_SIZE = 10;
+
+export interface Matches {
+  /** Undefined until the first read ends. */
+  readonly first: readonly Shown<Sample>[] | undefined;
+  /** Of every match. Empty while they are being counted. */
+  readonly rowids: readonly number[];
+  readonly count: number | undefined;
+  readonly siteHasTubes: boolean;
+  readonly error: Error | null;
+  readonly retry: () => void;
+}
+
+const NONE: number[] = [];
+
+/** The first rows have a query of their own, so that they never wait for the count. */
+export function useMatches(search: Search): Matches {
+  const head = useSiteQuery(
+    ['samples', 'first', search],
+    async (sql) => ({
+      tubes: await tubesAt(sql, await findTubes(sql, search, BLOCK_SIZE)),
+      siteHasTubes: await hasTubes(sql),
+    }),
+    { keepPrevious: true },
+  );
+  const all = useSiteQuery(['samples', 'all', search], (sql) => findTubes(sql, search));
+  const first = head.data?.tubes;
+  const isShort = first && first.length < BLOCK_SIZE && !head.isPlaceholderData;
+  return {
+    first,
+    rowids: (!isShort && all.data) || NONE,
+    count: isShort ? first.length : all.data?.length,
+    siteHasTubes: head.data?.siteHasTubes ?? true,
+    error: head.error ?? all.error,
+    retry: () => void Promise.all([head.refetch(), all.refetch()]),
+  };
+}
