@@ -34,7 +34,7 @@ export function useEditForm(current: Sample): EditForm {
         collectedAt: string()
           .defined()
           .when([], (_, untouched, { value }) =>
-            value === seen.collectedAt ? untouched : checkedTime(clock, seen.collectedAt),
+            value === seen.collectedAt ? untouched : checkedTime(clock),
           ),
         storageTempC: checkedBy(parseTemperature),
         comments: checkedBy(parseText),

@@ -22,6 +22,8 @@ import { ORDER_NAMES, type Filters, type Order } from './queries';
 import { TubeList } from './TubeList';
 import { useMatches } from './useMatches';
 
+const asTube = asRecord('sample');
+
 export function SamplesScreen(): ReactElement {
   const { t } = useTranslation('samples');
   const [text, setText] = useState('');
@@ -100,7 +102,7 @@ export function SamplesScreen(): ReactElement {
       <Sheet visible={sheet === 'scan'} title={t('list.scan')} onClose={close}>
         <Scanner
           prompt={t('list.scanPrompt')}
-          judge={asRecord('sample')}
+          judge={asTube}
           onAccept={({ id }, scan) => {
             close();
             openScannedTube(id, scan);
