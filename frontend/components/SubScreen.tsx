@@ -17,12 +17,19 @@ export function goBack(): void {
 
 interface Props extends ScreenBodyProps {
   title: string;
+  subtitle?: string;
   onBack?: () => void;
   /** Stands at the right of the bar. */
   action?: ReactNode;
 }
 
-export function SubScreen({ title, onBack = goBack, action, ...body }: Props): ReactElement {
+export function SubScreen({
+  title,
+  subtitle,
+  onBack = goBack,
+  action,
+  ...body
+}: Props): ReactElement {
   const { t } = useTranslation();
   const inFront = useInFront();
   return (
@@ -31,9 +38,12 @@ export function SubScreen({ title, onBack = goBack, action, ...body }: Props): R
       <View className="bg-primary" style={{ paddingTop: useSafeAreaInsets().top }}>
         <View className="flex-row items-center gap-1 p-2">
           <IconButton icon="arrow-back" color="inverse" label={t('back')} onPress={onBack} />
-          <Text role="heading" variant="heading" color="inverse" className="flex-1">
-            {title}
-          </Text>
+          <View className="flex-1">
+            <Text role="heading" variant="heading" color="inverse">
+              {title}
+            </Text>
+            {subtitle ? <Text color="inverse">{subtitle}</Text> : null}
+          </View>
           {action}
         </View>
       </View>

@@ -15,6 +15,7 @@ export const forms = {
   beforeChange: 'The first, before the clocks went back',
   afterChange: 'The second, after the clocks went back',
   oldTime: 'More than 24 hours ago',
+  checkTime: 'Confirm the collection time',
   oldTimeWhy: '{{time}} was {{distance}} ago. Is that when the sample was taken?',
   oldTimeYes: 'Yes, the time is right',
   oldTimeNo: 'Change the time',

@@ -6,15 +6,15 @@ import { ConfirmDialog } from '@/components';
 import { useSession } from '@/data/hooks';
 
 interface OldTimeQuestion {
-  /** True at once for a recent time. For one more than 24 hours ago, the user's answer. */
-  readonly confirm: (time: Time) => Promise<boolean>;
+  /** True at once for a recent time. For one over 24 hours ago, or `inDoubt`, the user's answer. */
+  readonly confirm: (time: Time, inDoubt?: boolean) => Promise<boolean>;
   /** Render this; over a Sheet, inside that Sheet. */
   readonly dialog: ReactElement | null;
 }
 
 interface Asked {
   readonly time: Time;
-  readonly distance: string;
+  readonly ageMs: number;
   readonly resolve: (isRight: boolean) => void;
 }
 
@@ -27,17 +27,19 @@ export function useOldTimeQuestion(): OldTimeQuestion {
     asked?.resolve(isRight);
   };
   return {
-    async confirm(time) {
+    async confirm(time, inDoubt = false) {
       const ageMs = clock.now() - instantOf(time);
-      if (ageMs <= DAY_MS) return true;
-      const distance = formatDistanceStrict(0, ageMs);
-      return new Promise((resolve) => setAsked({ time, distance, resolve }));
+      if (ageMs <= DAY_MS && !inDoubt) return true;
+      return new Promise((resolve) => setAsked({ time, ageMs, resolve }));
     },
     dialog: asked && (
       <ConfirmDialog
         visible
-        title={t('oldTime')}
-        message={t('oldTimeWhy', { time: showTime(asked.time), distance: asked.distance })}
+        title={t(asked.ageMs > DAY_MS ? 'oldTime' : 'checkTime')}
+        message={t('oldTimeWhy', {
+          time: showTime(asked.time),
+          distance: formatDistanceStrict(0, asked.ageMs),
+        })}
         confirmLabel={t('oldTimeYes')}
         cancelLabel={t('oldTimeNo')}
         onConfirm={() => answer(true)}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
 import { useSession, useSignedIn, useSyncStatus } from '@/data/hooks';
+import { UnfinishedNotice } from '@/features/collect/UnfinishedTube';
 import { explain, explainRefusal } from '@/features/forms/explain';
 import { useNow } from '@/features/session/useNow';
 
@@ -41,6 +42,7 @@ export function HomeNotices(): ReactElement {
           action={{ label: t('review'), onPress: () => router.push('/attention' as Href) }}
         />
       )}
+      <UnfinishedNotice />
       {!online && (
         <Notice
           tone="warning"

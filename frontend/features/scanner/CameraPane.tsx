@@ -25,13 +25,19 @@ const corners = [
 interface Props {
   /** Called again and again while a code is in view. Android reads one code a frame; others, all. */
   onCode: (raw: string) => void;
+  onStart?: () => void;
   /** False releases the camera. */
   active?: boolean;
   tone?: Tone;
 }
 
 /** The framed live view. It holds the camera only while the user can see it. */
-export function CameraPane({ onCode, active = true, tone = 'neutral' }: Props): ReactElement {
+export function CameraPane({
+  onCode,
+  onStart,
+  active = true,
+  tone = 'neutral',
+}: Props): ReactElement {
   const { t } = useTranslation('camera');
   const { access, running, reportFailure, retry } = useCameraAccess(useInFront() && active);
   const [torch, setTorch] = useState(false);
@@ -44,6 +50,10 @@ export function CameraPane({ onCode, active = true, tone = 'neutral' }: Props): 
       listener.current = undefined;
     };
   }, [running, onCode]);
+
+  useLayoutEffect(() => {
+    if (running) onStart?.();
+  }, [running, onStart]);
 
   if (access === 'denied') return <CameraDenied />;
   if (access === 'failed') return <ErrorState message={t('failed')} onRetry={retry} />;

@@ -15,6 +15,8 @@ export function ManualEntry({
   const [isOpen, setOpen] = useState(false);
   const [text, setText] = useState('');
   const [error, setError] = useState<unknown>(null);
+  // A whole code that was refused stays in view, but a reader's next code must not be added to it.
+  const [spent, setSpent] = useState('');
 
   if (!isOpen) {
     return (
@@ -30,6 +32,8 @@ export function ManualEntry({
   const submit = async (): Promise<void> => {
     const outcome = await onSubmit(text);
     setError(outcome?.kind === 'refused' ? outcome.error : null);
+    const isWhole = !(attempt(() => parseCode(text)) instanceof Refusal);
+    setSpent(outcome?.kind === 'refused' && isWhole ? text : '');
     // A reader may already be typing the next code after this one.
     if (outcome?.kind !== 'refused')
       setText((now) => (now.startsWith(text) ? now.slice(text.length) : now));
@@ -48,7 +52,7 @@ export function ManualEntry({
         submitBehavior="submit"
         blurOnSubmit={false}
         onChangeText={(typed) => {
-          setText(typed);
+          setText(typed !== spent && typed.startsWith(spent) ? typed.slice(spent.length) : typed);
           setError(null);
         }}
         onBlur={() => {

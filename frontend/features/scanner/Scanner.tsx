@@ -13,12 +13,14 @@ const tones = { accepted: 'success', refused: 'error', several: 'warning' } as c
 interface Props<T> extends ScannerRules<T> {
   /** What to scan, such as "Scan the tube". */
   prompt: string;
+  /** Offers a carried code that is still in view with these words, where it may well be meant. */
+  carriedQuestion?: string;
 }
 
 /** Camera and manual entry. It goes on scanning for as long as it is shown. */
-export function Scanner<T>({ prompt, ...rules }: Props<T>): ReactElement {
+export function Scanner<T>({ prompt, carriedQuestion, ...rules }: Props<T>): ReactElement {
   const { t } = useTranslation('scanner');
-  const { outcome, see, submit, scanAgain } = useScanner(rules);
+  const { outcome, lingering, cameraStarted, see, submit, scanAgain } = useScanner(rules);
   return (
     <View className="gap-3">
       <Text variant="label">{prompt}</Text>
@@ -36,11 +38,24 @@ export function Scanner<T>({ prompt, ...rules }: Props<T>): ReactElement {
           <Button compact variant="plain" label={t('scanAgain')} onPress={scanAgain} />
         </>
       )}
-      <CameraPane onCode={see} tone={outcome ? tones[outcome.kind] : 'neutral'} />
+      <CameraPane
+        onCode={see}
+        onStart={cameraStarted}
+        tone={outcome ? tones[outcome.kind] : 'neutral'}
+      />
       {outcome?.kind === 'accepted' && <AcceptedCode scan={outcome.scan} />}
       {outcome?.kind === 'refused' && !outcome.scan.typed && (
         <Notice tone="error" title={t('refused')} message={explain(outcome.error)} />
       )}
+      {lingering && carriedQuestion ? (
+        <Notice
+          message={carriedQuestion}
+          action={{
+            label: t('useLingering', { code: lingering }),
+            onPress: () => void submit(lingering, false),
+          }}
+        />
+      ) : null}
       <ManualEntry onSubmit={(typed) => submit(typed, true)} />
     </View>
   );

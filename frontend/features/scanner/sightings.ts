@@ -13,10 +13,21 @@ function keyOf(raw: string): string {
 
 export class Sightings {
   private readonly inViewUntil = new Map<string, number>();
+  private readonly carried: Set<string>;
 
   /** `carried` were dealt with a step earlier, and may still be in view. */
-  constructor(carried: readonly string[], now: number) {
-    for (const code of carried) this.inViewUntil.set(keyOf(code), now + CAMERA_START_MS);
+  constructor(carried: readonly string[]) {
+    this.carried = new Set(carried.map(keyOf));
+  }
+
+  /** Nothing could be seen to leave while the camera was off, as it is behind the lock. */
+  cameraStarted(now: number): void {
+    for (const key of this.carried) this.inViewUntil.set(key, now + CAMERA_START_MS);
+  }
+
+  /** True for a carried code that has not been out of view since. */
+  isCarried(raw: string): boolean {
+    return this.carried.has(keyOf(raw));
   }
 
   /** True the first time that a code comes into view. */
@@ -24,6 +35,7 @@ export class Sightings {
     const key = keyOf(raw);
     const wasInView = now < (this.inViewUntil.get(key) ?? -Infinity);
     this.inViewUntil.set(key, now + LEAVES_AFTER_MS);
+    if (!wasInView) this.carried.delete(key);
     return !wasInView;
   }
 

@@ -2,6 +2,7 @@ export const scanner = {
   typeCode: 'Type the code',
   code: 'Code',
   useCode: 'Use this code',
+  useLingering: 'Use {{code}}',
   accepted: 'Accepted',
   refused: 'Not accepted',
   typed: 'Typed by hand',

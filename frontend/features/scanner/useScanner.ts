@@ -1,5 +1,6 @@
-import { attempt, parseCode, Refusal, type RefusalCode, type ScanJudge } from '@csc/domain';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { attempt, IDLE_LOCK_MS, parseCode, Refusal } from '@csc/domain';
+import type { RefusalCode, ScanJudge } from '@csc/domain';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSession, useSite } from '@/data/hooks';
 import { Queue } from '@/data/queue';
@@ -43,6 +44,9 @@ export type Outcome =
 
 export interface ScannerControls {
   readonly outcome: Outcome | null;
+  /** A carried code that the camera has seen and passed over. */
+  readonly lingering: string | null;
+  readonly cameraStarted: () => void;
   readonly see: (raw: string) => void;
   /** Judges one code that the user typed or chose. */
   readonly submit: (raw: string, typed: boolean) => Promise<Outcome | null>;
@@ -51,9 +55,11 @@ export interface ScannerControls {
 
 export function useScanner<T>(rules: ScannerRules<T>): ScannerControls {
   const session = useSession();
+  const { clock } = session;
   const site = useSite();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
-  const [sightings] = useState(() => new Sightings(rules.carried ?? [], Date.now()));
+  const [sightings] = useState(() => new Sightings(rules.carried ?? []));
+  const [lingering, setLingering] = useState<string | null>(null);
   const [queue] = useState(() => new Queue());
   const gathered = useRef<string[]>([]);
   const latest = useRef<ScannerRules<T> | null>(rules);
@@ -79,7 +85,8 @@ export function useScanner<T>(rules: ScannerRules<T>): ScannerControls {
     if (!first) return bad[0] ? { kind: 'refused', ...bad[0] } : null;
     const rivals = [...good, ...bad.filter(({ error }) => !BYSTANDERS.includes(error.code))];
     if (rivals.length > 1) return { kind: 'several', codes: rivals.map(({ scan }) => scan.code) };
-    await latest.current?.onAccept(first.value, first.scan);
+    if (!latest.current) return null;
+    await latest.current.onAccept(first.value, first.scan);
     return { kind: 'accepted', scan: first.scan };
   }
 
@@ -89,16 +96,20 @@ export function useScanner<T>(rules: ScannerRules<T>): ScannerControls {
       return { code: code instanceof Refusal ? raw : code, typed };
     });
     return queue.run(async () => {
-      // A scan is work, even with no hand on the screen.
-      session.touch();
+      // Locks the app if that is overdue.
+      if (session.idleMs() >= IDLE_LOCK_MS) session.touch();
       if (!latest.current || session.state.getState().phase !== 'active') return null;
       const next = await decideAmong(scans).catch((error): Outcome => ({
         kind: 'refused',
         scan: scans[0] as Scan,
         error,
       }));
-      if (next?.kind === 'accepted') vibrateAccepted();
-      else vibrateRefused();
+      if (next?.kind === 'accepted') {
+        // This is work, even with no hand on the screen. A stray label in view is not.
+        session.touch();
+        vibrateAccepted();
+      } else vibrateRefused();
+      setLingering(null);
       setOutcome(next);
       return next;
     });
@@ -106,9 +117,15 @@ export function useScanner<T>(rules: ScannerRules<T>): ScannerControls {
 
   return {
     outcome,
+    lingering,
+    cameraStarted: useCallback(() => sightings.cameraStarted(clock.now()), [sightings, clock]),
     submit: (raw, typed) => handle([raw], typed),
     see(raw) {
-      if (outcome?.kind === 'several' || !sightings.isNew(raw, Date.now())) return;
+      if (outcome?.kind === 'several') return;
+      if (!sightings.isNew(raw, clock.now())) {
+        if (sightings.isCarried(raw)) setLingering(raw);
+        return;
+      }
       if (gathered.current.push(raw) > 1) return;
       setTimeout(() => void handle(gathered.current.splice(0), false), TOGETHER_MS);
     },

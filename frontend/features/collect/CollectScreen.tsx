@@ -1,0 +1,77 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+import { LoadingState, Screen, useInFront } from '@/components';
+import { useSession } from '@/data/hooks';
+import { Collection, CollectionContext, useCollection } from './collection';
+import { DetailsStep } from './DetailsStep';
+import { isUnfinished } from './flow';
+import { LeaveSheet } from './LeaveSheet';
+import { askBeforeLeaving } from './leaving';
+import { RecordAgain } from './RecordAgain';
+import { SavedStep } from './SavedStep';
+import { SubjectStep } from './SubjectStep';
+import { TubeStep } from './TubeStep';
+import { useDraft } from './useDraft';
+import { useLapses } from './useLapses';
+
+export function CollectScreen(): ReactElement {
+  const { t } = useTranslation('collect');
+  const { clock } = useSession();
+  const [collection] = useState(() => new Collection(clock));
+  const draft = useDraft(collection);
+  useLapses(collection);
+  return (
+    <CollectionContext value={collection}>
+      {draft === 'loading' ? (
+        <Screen title={t('title')}>
+          <LoadingState />
+        </Screen>
+      ) : (
+        <CurrentStep isDraftLost={draft === 'failed'} />
+      )}
+    </CollectionContext>
+  );
+}
+
+function CurrentStep({ isDraftLost }: { isDraftLost: boolean }): ReactElement {
+  const { collection, flow } = useCollection();
+  const inFront = useInFront();
+  const [leavingFor, setLeavingFor] = useState<string | null>(null);
+  const { step, subject, card, tube, lastSaved } = flow;
+  const isAtWork = card !== null && isUnfinished(flow);
+
+  useEffect(() => {
+    if (inFront && isAtWork) return askBeforeLeaving(setLeavingFor);
+  }, [inFront, isAtWork]);
+
+  useEffect(() => {
+    if (!inFront || (step === 'subject' && !isAtWork)) return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (step === 'subject') setLeavingFor('index');
+      else collection.act({ type: 'wentBack' });
+      return true;
+    });
+    return () => back.remove();
+  }, [collection, inFront, step, isAtWork]);
+
+  const onStop = (): void =>
+    isUnfinished(flow) ? setLeavingFor('collect') : collection.note({ type: 'ended' });
+
+  function shown(): ReactElement {
+    if (step === 'subject' || !subject || !card) return <SubjectStep onDiscard={onStop} />;
+    const visit = { subject, card, onStop };
+    if (step === 'saved' && lastSaved) return <SavedStep {...visit} sample={lastSaved} />;
+    if (step === 'details' && tube)
+      return <DetailsStep {...visit} tube={tube} isDraftLost={isDraftLost} />;
+    return <TubeStep {...visit} />;
+  }
+
+  return (
+    <>
+      {shown()}
+      <LeaveSheet tab={leavingFor} onClose={() => setLeavingFor(null)} />
+      <RecordAgain />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { LONGEST_TEXT, type SampleType } from '@csc/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, FormTextField, Notice } from '@/components';
+import { useSession } from '@/data/hooks';
+import { explain } from '@/features/forms/explain';
+import { TemperatureField } from '@/features/forms/TemperatureField';
+import { TimeField, type TimeShortcut } from '@/features/forms/TimeField';
+import { VolumeField } from '@/features/forms/VolumeField';
+import { ClockNotice } from '@/features/home/HomeNotices';
+import { useNames } from '@/features/records/names';
+import { AcceptedCode } from '@/features/scanner/AcceptedCode';
+import type { Scan } from '@/features/scanner/useScanner';
+import { useCollection } from './collection';
+import { RecordingAs } from './RecordingAs';
+import { StepIndicator } from './StepIndicator';
+import { SubjectFrame, type Visit } from './SubjectFrame';
+import { TypePicker } from './TypePicker';
+import { useDetailsForm } from './useDetailsForm';
+import { useTubesToday } from './useTubesToday';
+
+interface Props extends Visit {
+  tube: Scan;
+  isDraftLost: boolean;
+}
+
+export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): ReactElement {
+  const { t } = useTranslation('collect');
+  const { clock } = useSession();
+  const names = useNames();
+  const { collection, flow } = useCollection();
+  const { form, save, timeQuestion } = useDetailsForm();
+  const { control } = form;
+
+  const today = useTubesToday(subject.id).data;
+  const previous = flow.lastSaved ?? today?.[0]?.record;
+  const shortcuts: TimeShortcut[] = [];
+  if (previous) shortcuts.push({ label: t('sameTime'), time: () => previous.collectedAt });
+  if (flow.mustConfirmTime) shortcuts.push({ label: t('now'), time: () => clock.time() });
+
+  function changeType(sampleType: SampleType): void {
+    if (!collection.act({ type: 'typeChosen', sampleType })) return;
+    const { volumeMl } = collection.state.getState().details;
+    form.setValue('volumeMl', volumeMl, { shouldValidate: true });
+  }
+
+  const footer = (
+    <>
+      {save.error ? (
+        <Notice tone="error" title={t('notSaved')} message={explain(save.error)} />
+      ) : null}
+      <View className="gap-1.5">
+        <Button
+          icon="save-outline"
+          label={t('save', { type: names.type(flow.typeId ?? ''), number: subject.subjectNumber })}
+          busy={save.busy}
+          onPress={save.run}
+        />
+        <RecordingAs />
+      </View>
+    </>
+  );
+  return (
+    <SubjectFrame subject={subject} onStop={onStop} footer={footer}>
+      <StepIndicator step="details" />
+      <ClockNotice />
+      {isDraftLost && <Notice tone="warning" message={t('draftFailed')} />}
+      <View className="gap-2">
+        <AcceptedCode scan={tube} onRescan={() => collection.act({ type: 'tubeDropped' })} />
+        <TypePicker compact chosenId={flow.typeId} onChoose={changeType} />
+      </View>
+      <TimeField control={control} name="collectedAt" shortcuts={shortcuts} />
+      <View className="flex-row flex-wrap gap-4">
+        <VolumeField
+          control={control}
+          name="volumeMl"
+          className="grow basis-32"
+          onChangeText={() => collection.act({ type: 'volumeTyped' })}
+        />
+        <TemperatureField
+          control={control}
+          name="storageTempC"
+          label={t('temperature')}
+          className="grow basis-48"
+        />
+      </View>
+      <FormTextField
+        multiline
+        control={control}
+        name="comments"
+        label={t('comments')}
+        limit={LONGEST_TEXT}
+      />
+      {timeQuestion}
+    </SubjectFrame>
+  );
+}

@@ -1,0 +1,52 @@
+// The running collection: its state, and the clock that decides whether a card's scan still counts.
+import { MINUTE_MS } from '@csc/domain';
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '@/data/clock';
+import { START, type Flow, type FlowEvent } from './flow';
+import { nextFlow } from './nextFlow';
+
+export const DRAFT = 'collect';
+const CARD_COUNTS_FOR_MS = 5 * MINUTE_MS;
+
+export class Collection {
+  readonly state: StoreApi<Flow> = createStore<Flow>(() => START);
+  private readonly clock: Clock;
+  private lastActionMs: number;
+
+  constructor(clock: Clock) {
+    this.clock = clock;
+    this.lastActionMs = clock.read().atMostMs;
+  }
+
+  /** Something that the user did not do, so it does not put off the five minutes. */
+  note(event: FlowEvent): void {
+    this.state.setState((flow) => nextFlow(flow, event), true);
+  }
+
+  /** Forgets the card if it is due. Timers stop while a phone sleeps, so every action asks too. */
+  lapseIfIdle(): boolean {
+    const { card, otherCard, waitingCard } = this.state.getState();
+    const isIdle = this.clock.read().atMostMs - this.lastActionMs >= CARD_COUNTS_FOR_MS;
+    if (!isIdle || !(card ?? otherCard ?? waitingCard)) return false;
+    this.note({ type: 'lapsed', lapse: 'idle' });
+    return true;
+  }
+
+  /** Something that the user did. If it comes too late it is dropped, and the answer is false. */
+  act(event: FlowEvent): boolean {
+    if (this.lapseIfIdle()) return false;
+    this.lastActionMs = this.clock.read().atMostMs;
+    this.note(event);
+    return true;
+  }
+}
+
+export const CollectionContext = createContext<Collection | null>(null);
+
+export function useCollection(): { collection: Collection; flow: Flow } {
+  const collection = use(CollectionContext);
+  if (!collection) throw new Error('This step is outside the Collect screen.');
+  return { collection, flow: useStore(collection.state) };
+}

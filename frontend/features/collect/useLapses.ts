@@ -1,0 +1,61 @@
+// Everything that can come between a card's scan and Save.
+import { asActiveSubject, Refusal } from '@csc/domain';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useInFront } from '@/components';
+import { useSession, useSite } from '@/data/hooks';
+import type { SiteData } from '@/data/site';
+import type { Collection } from './collection';
+
+const CHECK_EVERY_MS = 5000;
+
+/** A sync may have withdrawn, renumbered or re-carded the subject. */
+async function judgeCardAgain(collection: Collection, site: SiteData): Promise<void> {
+  const { card, subject } = collection.state.getState();
+  if (!card) return;
+  const holder = await site.scan(card.code, asActiveSubject);
+  if (collection.state.getState().card !== card) return;
+  if (holder instanceof Refusal) collection.note({ type: 'lapsed', lapse: holder });
+  else if (holder.id !== subject?.id) collection.note({ type: 'lapsed', lapse: 'reassigned' });
+  else if (JSON.stringify(holder) !== JSON.stringify(subject))
+    collection.note({ type: 'subjectUpdated', subject: holder });
+}
+
+export function useLapses(collection: Collection): void {
+  const session = useSession();
+  const site = useSite();
+  const navigation = useNavigation();
+  const inFront = useInFront();
+
+  useEffect(() => {
+    const stops = [
+      session.state.subscribe(({ phase }) => {
+        if (phase === 'locked') collection.note({ type: 'lapsed', lapse: 'locked' });
+      }),
+      site.sync.status.subscribe(({ revision }, before) => {
+        // If this read fails, Save still checks the subject.
+        if (revision !== before.revision) judgeCardAgain(collection, site).catch(() => undefined);
+      }),
+      // A screen opened over this one, such as a tube's detail, is still part of the visit.
+      navigation.addListener('blur', () => {
+        const tabs = navigation.getState();
+        if (tabs?.routes[tabs.index]?.name !== 'collect')
+          collection.note({ type: 'lapsed', lapse: 'left' });
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [collection, session, site, navigation]);
+
+  useEffect(() => {
+    if (!inFront) return;
+    const check = (): void => void collection.lapseIfIdle();
+    check();
+    const timer = setInterval(check, CHECK_EVERY_MS);
+    const appState = AppState.addEventListener('change', check);
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+    };
+  }, [collection, inFront]);
+}

@@ -1,0 +1,19 @@
+import { dayOf, type Sample } from '@csc/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { shownRecords, type Shown } from '@/data/database/read-records';
+import { useSession, useSiteQuery } from '@/data/hooks';
+
+/** The tubes drawn from a subject today, the last recorded first. */
+export function useTubesToday(subjectId: string): UseQueryResult<Shown<Sample>[]> {
+  const today = dayOf(useSession().clock.time());
+  return useSiteQuery(['tubes today', subjectId, today], (sql) =>
+    shownRecords(
+      sql,
+      'sample',
+      `where subject_id = ? and day = ? and parent_id is null and not set_aside
+       order by r.rowid desc`,
+      subjectId,
+      today,
+    ),
+  );
+}
