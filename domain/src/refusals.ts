@@ -10,6 +10,8 @@ const REJECTIONS = {
   code_is_tube: "This is a tube's code. Scan a {{expected}} instead.",
   code_is_shipment: "This is a shipment's code. Scan a {{expected}} instead.",
   subject_other_study: 'That subject is in another study, so these tubes cannot go to them.',
+  subject_unconfirmed:
+    'The server does not have that subject. Scan the card of the one that was registered first.',
   code_repeated: '{{code}} is already in this list.',
   volume_required: 'Enter the volume in mL.',
   volume_not_number: 'Enter the volume as one number, such as 2.5.',

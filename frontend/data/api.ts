@@ -50,6 +50,11 @@ export class Api {
     return this.call(path, 'GET', {});
   }
 
+  /** Corrects the clock, if the server can be reached. */
+  async learnTime(): Promise<void> {
+    await this.get('/health').catch(() => undefined);
+  }
+
   post<Answer>(path: string, body: object): Promise<Answer> {
     return this.postJson(path, JSON.stringify(body));
   }

@@ -33,9 +33,7 @@ export class Clock {
   async load(): Promise<void> {
     const saved = await readJson<Reading>(this.device.settings, KEY);
     if (!saved) return;
-    // Set back while the app was closed: nobody knows how long that was, so it counts as idle.
-    const wasSetBack = this.device.now() + saved.offsetMs < saved.now - JITTER_MS;
-    this.reading = { ...saved, atMostMs: saved.atMostMs + (wasSetBack ? IDLE_LOCK_MS : 0) };
+    this.reading = saved;
     this.uptime = this.device.uptime();
   }
 
@@ -49,14 +47,15 @@ export class Clock {
     const ranMs = Math.max(0, uptime - this.uptime);
     const deviceNow = this.device.now();
     const earliest = Math.round(last.now + ranMs);
-    const offsetMs =
-      deviceNow + last.offsetMs < earliest - JITTER_MS ? earliest - deviceNow : last.offsetMs;
+    const wasSetBack = deviceNow + last.offsetMs < earliest - JITTER_MS;
+    const offsetMs = wasSetBack ? earliest - deviceNow : last.offsetMs;
     const now = deviceNow + offsetMs;
     this.uptime = uptime;
     this.reading = {
       offsetMs,
       now,
-      atMostMs: last.atMostMs + now - last.now,
+      // Setting it back hides how long the phone slept, so that counts as idle.
+      atMostMs: last.atMostMs + now - last.now + (wasSetBack ? IDLE_LOCK_MS : 0),
       atLeastMs: last.atLeastMs + ranMs,
       confirmedNow: last.confirmedNow + ranMs,
     };
@@ -70,6 +69,7 @@ export class Clock {
       ...last,
       offsetMs: last.offsetMs + error,
       now: last.now + error,
+      atMostMs: last.atMostMs + Math.max(0, error),
       confirmedNow: serverNow,
     };
   }

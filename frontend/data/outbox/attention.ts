@@ -1,8 +1,9 @@
 // Which items need attention, and which others wait on them.
 import type { Sql } from '../database/database';
-import { idsCreatedBy, itemsWhere, type OutboxItem } from './items';
+import { itemsWhere, type OutboxItem } from './items';
 
 const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const UNRESOLVED = `state in ('pending', 'failed', 'waiting') and resolved_by is null`;
 
 export interface AttentionItem {
   readonly item: OutboxItem;
@@ -15,44 +16,35 @@ export function currentPayload({ operation, correction }: OutboxItem): Record<st
   return { ...Object(operation.payload), ...correction };
 }
 
-function unresolvedItems(sql: Sql): Promise<OutboxItem[]> {
-  return itemsWhere(sql, `state in ('pending', 'failed', 'waiting') and resolved_by is null`);
-}
-
-/** The items that name a record which this one, or one of those in turn, creates. */
-async function dependentsAmong(
-  sql: Sql,
-  item: OutboxItem,
-  items: OutboxItem[],
-): Promise<OutboxItem[]> {
-  const created = new Set(await idsCreatedBy(sql, item.id));
-  const dependents: OutboxItem[] = [];
-  for (const later of created.size > 0 ? items : []) {
-    if (later.seq <= item.seq || later.name === 'operation.resolve') continue;
-    const named = JSON.stringify(currentPayload(later)).match(UUIDS) ?? [];
-    if (!named.some((id) => created.has(id))) continue;
-    dependents.push(later);
-    for (const id of await idsCreatedBy(sql, later.id)) created.add(id);
+/** Each refused item, with those that name a record which it, or one of those in turn, creates. */
+async function refusedItems(sql: Sql): Promise<AttentionItem[]> {
+  const creations = await sql.all<{ recordId: string; id: string }>(
+    `select e.record_id as recordId, o.id from outbox o cross join local_entries e
+     on e.operation_id = o.id where ${UNRESOLVED} and e.body ->> 'action' = 'create'`,
+  );
+  const creatorOf = new Map(creations.map(({ recordId, id }) => [recordId, id]));
+  const refused = new Map<string, { item: OutboxItem; dependents: OutboxItem[] }>();
+  const blockersOf = new Map<string | undefined, string[]>();
+  for (const item of await itemsWhere(sql, `${UNRESOLVED} and name <> 'operation.resolve'`)) {
+    const named = JSON.stringify(currentPayload(item)).match(UUIDS) ?? [];
+    const blockers = new Set(named.flatMap((id) => blockersOf.get(creatorOf.get(id)) ?? []));
+    for (const id of blockers) refused.get(id)?.dependents.push(item);
+    if (item.state !== 'pending') {
+      refused.set(item.id, { item, dependents: [] });
+      blockers.add(item.id);
+    }
+    blockersOf.set(item.id, [...blockers]);
   }
-  return dependents;
+  return [...refused.values()];
 }
 
-/** Each refused item, with what waits on it listed under it rather than by itself. */
+/** What waits on an item is listed under it rather than by itself. */
 export async function attentionItems(sql: Sql): Promise<AttentionItem[]> {
-  const items = await unresolvedItems(sql);
-  const listed = new Set<string>();
-  const found: AttentionItem[] = [];
-  for (const item of items) {
-    if (item.state === 'pending' || listed.has(item.id)) continue;
-    const dependents = await dependentsAmong(sql, item, items);
-    for (const { id } of dependents) listed.add(id);
-    found.push({ item, dependents });
-  }
-  return found;
+  const refused = await refusedItems(sql);
+  const waiting = new Set(refused.flatMap(({ dependents }) => dependents));
+  return refused.filter(({ item }) => !waiting.has(item));
 }
 
 export async function attentionItem(sql: Sql, operationId: string): Promise<AttentionItem | null> {
-  const items = await unresolvedItems(sql);
-  const item = items.find(({ id, state }) => id === operationId && state !== 'pending');
-  return item ? { item, dependents: await dependentsAmong(sql, item, items) } : null;
+  return (await refusedItems(sql)).find(({ item }) => item.id === operationId) ?? null;
 }

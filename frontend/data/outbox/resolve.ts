@@ -1,13 +1,13 @@
 // The ways out of "Needs attention". Each queues `resolve` operations and works offline.
-import { correctedCommand, decideResolution, loadWorld, Refusal } from '@csc/domain';
-import { recordSource } from '../database/read-records';
-import { markSetAside, overlay } from '../database/write-records';
+import { correctedCommand, decide, decideResolution, loadWorld, Refusal } from '@csc/domain';
+import type { DirectCommand } from '@csc/domain';
+import { recordSource, shownRecords } from '../database/read-records';
+import { markSetAside, propose } from '../database/write-records';
 import { attentionItem, currentPayload, type AttentionItem } from './attention';
 import { contextOf } from './author';
-import { addItem, entriesOf, idsCreatedBy, storeChanges, type OutboxItem } from './items';
+import { addItem, idsCreatedBy, storeChanges, type OutboxItem } from './items';
 import type { Desk } from './save';
-
-type Correction = Record<string, unknown>;
+import type { Correction } from './ways-out';
 
 async function open({ sql }: Desk, operationId: string): Promise<AttentionItem> {
   const found = await attentionItem(sql, operationId);
@@ -51,13 +51,21 @@ async function queueResolution(
 }
 
 /** Moves an item behind the resolution that it waits for, so that they go up in that order. */
-async function requeue({ sql }: Desk, item: OutboxItem): Promise<void> {
+async function requeue(desk: Desk, item: OutboxItem, reason: string): Promise<void> {
+  const { sql, reference } = desk;
+  await sql.all('update outbox set seq = (select max(seq) + 1 from outbox) where id = ?', item.id);
+  // The reason that vouches for a registration also vouches for what the same sign-in built on it.
+  const isLate = item.lastError?.code === 'sign_in_ended';
+  if (isLate || item.correction) return replayIfPossible(desk, item, reason, {});
   if (item.state === 'failed') return;
-  await sql.all(
-    `update outbox set state = 'pending', seq = (select max(seq) + 1 from outbox) where id = ?`,
-    item.id,
-  );
-  await overlay(sql, await entriesOf(sql, item.id));
+  await sql.all(`update outbox set state = 'pending' where id = ?`, item.id);
+
+  // Decided again, so that its tubes show the subject and number that they will have on the server.
+  const command = { name: item.name, payload: item.operation.payload } as DirectCommand;
+  const source = recordSource(sql, await idsCreatedBy(sql, item.id));
+  const world = await loadWorld(source, reference, [command]);
+  const context = { ...contextOf(item.operation, item.author), afterTheFact: true };
+  await propose(sql, decide(world, command, context).records);
 }
 
 /** Replays the item with some payload fields replaced. An empty correction tries it again as it is. */
@@ -69,12 +77,23 @@ export async function correct(
 ): Promise<void> {
   const { item, dependents } = await open(desk, operationId);
   await queueResolution(desk, item, reason, correction);
-  for (const dependent of dependents) await requeue(desk, dependent);
+  for (const dependent of dependents) await requeue(desk, dependent, reason);
 }
 
 export async function setAside(desk: Desk, operationId: string, reason: string): Promise<void> {
   const { item, dependents } = await open(desk, operationId);
   for (const each of [item, ...dependents]) await queueResolution(desk, each, reason, null);
+}
+
+async function checkCanTakeTubes(
+  { sql }: Desk,
+  subjectId: string,
+  studyId: unknown,
+): Promise<void> {
+  const where = 'where id = ? and generation is not null';
+  const [subject] = await shownRecords(sql, 'subject', where, subjectId);
+  if (!subject) throw new Refusal('subject_unconfirmed');
+  if (subject.record.studyId !== studyId) throw new Refusal('subject_other_study');
 }
 
 /** "Same person": a refused registration is set aside, and its tubes go to the existing subject. */
@@ -85,34 +104,32 @@ export async function mergeIntoSubject(
   subjectId: string,
 ): Promise<void> {
   const { item, dependents } = await open(desk, operationId);
-  const [subject] = await recordSource(desk.sql).byId('subject', [subjectId]);
-  if (item.name !== 'subject.create' || !subject || subjectId === item.recordId)
-    throw new Refusal('not_correctable');
-  if (subject.studyId !== currentPayload(item).studyId) throw new Refusal('subject_other_study');
+  if (item.name !== 'subject.create') throw new Refusal('not_correctable');
+  await checkCanTakeTubes(desk, subjectId, currentPayload(item).studyId);
 
   await queueResolution(desk, item, reason, null);
   for (const dependent of dependents) {
     if (dependent.name === 'subject.edit') await queueResolution(desk, dependent, reason, null);
     else if (currentPayload(dependent).subjectId === item.recordId)
-      await redirect(desk, dependent, reason, subjectId);
-    else await requeue(desk, dependent);
+      await replayIfPossible(desk, dependent, reason, { subjectId });
+    else await requeue(desk, dependent, reason);
   }
 }
 
-/** An item with a problem of its own keeps its new subject and needs attention by itself. */
-async function redirect(
+/** An item with a problem of its own keeps the correction and needs attention by itself. */
+async function replayIfPossible(
   desk: Desk,
   item: OutboxItem,
   reason: string,
-  subjectId: string,
+  correction: Correction,
 ): Promise<void> {
   try {
-    await queueResolution(desk, item, reason, { subjectId });
+    await queueResolution(desk, item, reason, correction);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     await desk.sql.all(
       'update outbox set correction = ?, last_error = ? where id = ?',
-      JSON.stringify({ ...item.correction, subjectId }),
+      JSON.stringify({ ...item.correction, ...correction }),
       JSON.stringify({ code: error.code, reason: error.message, values: error.values }),
       item.id,
     );

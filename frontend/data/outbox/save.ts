@@ -19,7 +19,8 @@ export async function checkSettled(sql: Sql, tubes: readonly Pick<Sample, 'id'>[
     `select t.body ->> 'tubeQr' as code from samples t
      where t.id in ${LIST} and (t.id in ${NEEDING_ATTENTION} or exists (
        select 1 from subjects s
-       where s.id = t.subject_id and s.generation is null and s.id in ${NEEDING_ATTENTION}))
+       where s.id = t.subject_id and s.generation is null
+         and (s.set_aside or s.id in ${NEEDING_ATTENTION})))
      limit 1`,
     JSON.stringify(tubes.map(({ id }) => id)),
   );

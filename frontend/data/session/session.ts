@@ -52,8 +52,8 @@ export class Session {
       this.lastTouchMs = (await readJson<number>(settings, LAST_TOUCH)) ?? -Infinity;
       const credentials = await readJson<Credentials>(secrets, CREDENTIALS);
       if (credentials?.apiUrl !== apiUrl) return this.dispatch({ type: 'ended', ending: null });
-      if (this.clock.now() >= instantOf(credentials.expiresAt)) return await this.end('expired');
       this.enter(await SignIn.open(this.surroundings(), credentials), credentials);
+      await this.endIfExpired();
     } catch (error) {
       this.dispatch({ type: 'storageFailed', cause: String(error) });
     }
@@ -66,7 +66,7 @@ export class Session {
     // The server's time may show that a lock is over although the app did not run meanwhile.
     await guard.checkOpen('server').catch(async (error) => {
       if (!(error instanceof LockedOut)) throw error;
-      await api.get('/health').catch(() => undefined);
+      await api.learnTime();
       await guard.checkOpen('server');
     });
     const body = {
@@ -100,10 +100,10 @@ export class Session {
 
   /** Throws a `Refusal` (`LockedOut` once locked); otherwise gives the receipt, if there is one. */
   async checkPassword(password: string, purpose: PasswordPurpose): Promise<string | null> {
+    await this.endIfExpired();
     if (!this.current) throw new Refusal('session_ended');
     return this.current.checkPassword(password, purpose).catch(async (error) => {
-      if (error instanceof Refusal && error.code === 'session_ended')
-        await this.end('endedByServer');
+      if (error instanceof Refusal && error.code === 'session_ended') await this.endAsTold();
       throw error;
     });
   }
@@ -140,9 +140,26 @@ export class Session {
   async tick(): Promise<void> {
     const state = this.state.getState();
     if (state.phase === 'starting' || state.phase === 'unavailable') return;
-    if ('expiresAt' in state && this.clock.now() >= state.expiresAt) await this.end('expired');
-    else if (this.idleMs() >= IDLE_LOCK_MS) this.dispatch({ type: 'wentIdle' });
+    if (this.idleMs() >= IDLE_LOCK_MS) this.dispatch({ type: 'wentIdle' });
+    await this.endIfExpired();
     await this.saveTimes();
+  }
+
+  private isExpired(): boolean {
+    const state = this.state.getState();
+    return this.current !== null && 'expiresAt' in state && this.clock.now() >= state.expiresAt;
+  }
+
+  /** The clock may only have been set forward, so the app locks and asks the server the time. */
+  private async endIfExpired(): Promise<void> {
+    if (!this.isExpired()) return;
+    this.dispatch({ type: 'wentIdle' });
+    await new Api(this.device, this.clock).learnTime();
+    if (this.isExpired()) await this.end('expired');
+  }
+
+  private async endAsTold(): Promise<void> {
+    if (this.current) await this.end(this.isExpired() ? 'expired' : 'endedByServer');
   }
 
   private surroundings(): Parameters<typeof SignIn.open>[0] {
@@ -167,7 +184,7 @@ export class Session {
     const { site } = signIn;
     this.current = signIn;
     site.sync.status.subscribe(({ problem }) => {
-      if (problem === 'session_ended' && this.current === signIn) void this.end('endedByServer');
+      if (problem === 'session_ended' && this.current === signIn) void this.endAsTold();
     });
     const signedIn = { user, siteName, expiresAt: instantOf(expiresAt), site };
     this.dispatch({ type: 'opened', signedIn, isIdle: this.idleMs() >= IDLE_LOCK_MS });
@@ -179,7 +196,6 @@ export class Session {
     const erased = this.device.secrets.removeItem(CREDENTIALS);
     // Whatever fails here, the outbox keeps its items for the next sign-in.
     if (signIn) this.closing = signIn.close(ending === 'signedOut').catch(() => undefined);
-    await erased;
-    this.dispatch({ type: 'ended', ending });
+    await erased.finally(() => this.dispatch({ type: 'ended', ending }));
   }
 }

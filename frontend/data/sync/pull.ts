@@ -1,7 +1,7 @@
 // Brings the site's feed down a page at a time, each stored together with its cursor.
-import { ENTITIES, type ChangesPage, type Reference } from '@csc/domain';
+import { ENTITIES, ONLINE_ONLY, type ChangesPage, type Reference } from '@csc/domain';
 import type { Api } from '../api';
-import type { Database, Sql } from '../database/database';
+import { LIST, type Database, type Sql } from '../database/database';
 import { readMeta, writeMeta } from '../database/meta';
 import { TABLES } from '../database/read-records';
 import { dropProposals, overlayPending, storeRecords } from '../database/write-records';
@@ -45,6 +45,14 @@ async function countMissing(sql: Sql, generation: number): Promise<number> {
 /** The phone now has the effect of everything that the server accepted before this pull began. */
 async function settle(sql: Sql): Promise<void> {
   await dropProposals(sql);
+  // Unless the server has lost it since, as in a restore: then it goes up again.
+  await sql.all(
+    `update outbox set state = 'pending'
+     where state = 'accepted' and name not in ${LIST} and not exists (
+       select 1 from local_entries e cross join server_entries s
+       on s.record_id = e.record_id and s.id = e.id where e.operation_id = outbox.id)`,
+    JSON.stringify(ONLINE_ONLY),
+  );
   await sql.all(`delete from outbox where state = 'accepted'`);
   await sql.all(`update outbox set state = 'checked' where state = 'unanswered'`);
 }

@@ -33,7 +33,9 @@ async function reopen(
   if (result.code === 'already_resolved') return;
   await sql.all(
     `update outbox set resolved_by = null, last_error = ?, state = iif(?, 'pending', state)
-     where id = ? and state in ('failed', 'waiting')`,
+     where id = ? and state in ('failed', 'waiting')
+       -- The server holds another operation under this id, and keeps no refusal to resolve.
+       and last_error ->> 'code' is not 'operation_id_reused'`,
     JSON.stringify(result),
     // The server has lost the refused operation, so it has to see it again first.
     Number(result.code === 'unknown_operation'),

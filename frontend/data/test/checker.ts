@@ -1,0 +1,101 @@
+// The promises that must hold once every phone has synced.
+import { applyEntry, codeKeysOf, ENTITIES, subjectNumberKey } from '@csc/domain';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { shownRecords, TABLES } from '../database/read-records';
+import type { Phone } from './phone';
+import type { TestServer, TestSite } from './server';
+
+/** An action that a phone told its user was saved. */
+export interface SavedAction {
+  id: string;
+  name: string;
+  payload: Record<string, unknown>;
+  userId: string;
+  phone: Phone;
+}
+
+const entriesFor = (feed, id) => feed.auditEntries.filter(({ recordId }) => recordId === id);
+
+function checkServer(feed) {
+  const records = ENTITIES.flatMap((entity) =>
+    feed[TABLES[entity]].map((record) => ({ entity, record })),
+  );
+  const keys = [...records.flatMap(codeKeysOf), ...feed.subjects.map(subjectNumberKey)];
+  expect(keys, 'a code or number used twice').toEqual([...new Set(keys)]);
+  for (const { record } of records) {
+    const rebuilt = entriesFor(feed, record.id).reduce(applyEntry, undefined);
+    expect(rebuilt, 'a change without its audit entry').toEqual(record);
+  }
+  for (const { subjectId, subjectNumber } of feed.samples)
+    expect(feed.subjects, 'a tube under a wrong number').toContainEqual(
+      expect.objectContaining({ id: subjectId, subjectNumber }),
+    );
+}
+
+async function checkPhone(phone: Phone, feed) {
+  expect(phone.status, 'a phone that cannot finish').toMatchObject({ pending: 0, problem: null });
+  for (const entity of ENTITIES) {
+    const shown = await phone.site.read((sql) => shownRecords(sql, entity, ''));
+    const onServer = new Map(feed[TABLES[entity]].map((record) => [record.id, record]));
+    // A record that only the phone has must be flagged.
+    const unflagged = shown.filter(
+      ({ record, sync }) => onServer.has(record.id) || !['attention', 'setAside'].includes(sync),
+    );
+    const onPhone = new Map(unflagged.map(({ record }) => [record.id, record]));
+    expect(onPhone, 'a phone that disagrees with the server').toEqual(onServer);
+    for (const id of onPhone.keys()) {
+      const history = (await phone.history(id)).filter(({ state }) => state !== 'refused');
+      const sent = history.filter(({ state, refusal }) => state === 'confirmed' || !refusal);
+      expect(sent.map(({ entry }) => entry).reverse(), 'a history that differs').toEqual(
+        entriesFor(feed, id),
+      );
+    }
+  }
+}
+
+function fateOf(action: SavedAction, feed, resolutionId, flaggedIds: Set<string>) {
+  // An invalidation that lost to a send leaves a warning, although it is refused.
+  const effectOf = (id) =>
+    feed.auditEntries.filter(
+      (entry) =>
+        entry.operationId === id &&
+        entry.action !== 'resolve' &&
+        entry.field !== 'lateInvalidation',
+    );
+  const fates = {
+    accepted: effectOf(action.id).length > 0,
+    corrected: effectOf(resolutionId).length > 0,
+    setAside: entriesFor(feed, action.id).some(({ note }) => note === 'set aside'),
+    attention: flaggedIds.has(action.id),
+  };
+  const met = Object.keys(fates).filter((fate) => fates[fate]);
+  expect(met, `an action lost or doubled: ${action.name} ${action.id}`).toHaveLength(1);
+  for (const { userId } of [...effectOf(action.id), ...effectOf(resolutionId)])
+    expect(userId, 'an entry under the wrong user').toBe(action.userId);
+  return met[0];
+}
+
+export async function checkOutcome(
+  server: TestServer,
+  clinic: TestSite,
+  phones: Phone[],
+  saved: SavedAction[],
+) {
+  const feed = await clinic.feed();
+  const flagged = (await Promise.all(phones.map((phone) => phone.attention()))).flat();
+  const flaggedIds = new Set(
+    flagged.flatMap(({ item, dependents }) => [item, ...dependents].map(({ id }) => id)),
+  );
+  const { rows } = await sql<{ id: string; resolved_by: string }>`
+    select id, resolved_by from operations where site_id = ${clinic.id}`.execute(server.db);
+  const resolutions = new Map(rows.map((row) => [row.id, row.resolved_by]));
+
+  const outcome = { accepted: 0, corrected: 0, setAside: 0, attention: 0 };
+  for (const action of saved)
+    outcome[fateOf(action, feed, resolutions.get(action.id), flaggedIds)]++;
+  checkServer(feed);
+  for (const phone of phones) await checkPhone(phone, feed);
+  // A refused send is flagged too, although it was never saved.
+  return { ...outcome, attention: flaggedIds.size };
+}

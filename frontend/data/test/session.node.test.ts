@@ -1,0 +1,181 @@
+import { DAY_MS, HOUR_MS, instantOf, MINUTE_MS } from '@csc/domain';
+import { describe, expect, test } from 'vitest';
+import { networks } from './networks';
+import { PASSWORD } from './server';
+import { collect, register, useClinic } from './stories';
+
+const { server, clinic, phoneOf } = useClinic();
+
+async function offlinePhone(clockErrorMs = 0) {
+  const phone = await phoneOf(clinic.staff, clockErrorMs);
+  phone.network = networks.offline;
+  return phone;
+}
+
+async function phaseOf(phone) {
+  await phone.session.tick();
+  return phone.state.phase;
+}
+
+const refusalOf = (promise) => promise.then(() => 'accepted').catch(({ code }) => code);
+
+const signInEntries = async () =>
+  (await clinic.feed()).auditEntries.filter(({ recordId }) => recordId === clinic.staff.id);
+
+describe('the idle lock', () => {
+  test('it comes 15 minutes after the last touch, sleep and a restart included', async () => {
+    const phone = await offlinePhone();
+    server.wait(10 * MINUTE_MS);
+    phone.session.touch();
+    phone.sleep(14 * MINUTE_MS);
+    expect(await phaseOf(phone)).toBe('active');
+    expect((await phone.restart()).state.phase).toBe('active');
+    phone.sleep(MINUTE_MS);
+    expect((await phone.restart()).state.phase).toBe('locked');
+  });
+
+  test.each([
+    ['open', phaseOf],
+    ['closed', async (phone) => (await phone.restart()).state.phase],
+  ])('setting the clock back while the app is %s does not escape it', async (_, phaseAfter) => {
+    const phone = await offlinePhone();
+    phone.sleep(HOUR_MS);
+    phone.clockErrorMs = -2 * HOUR_MS;
+    expect(await phaseAfter(phone)).toBe('locked');
+  });
+
+  test('a sleep that the clock hid counts once the server has told the time', async () => {
+    const phone = await offlinePhone();
+    phone.sleep(HOUR_MS);
+    phone.clockErrorMs = -HOUR_MS;
+    await phone.reconnect();
+    expect(await phaseOf(phone)).toBe('locked');
+  });
+
+  test('an offline unlock, a failed one and a sign-out all reach the trail', async () => {
+    const phone = await offlinePhone();
+    expect(await refusalOf(phone.session.unlock('wrong'))).toBe('wrong_password');
+    await phone.session.unlock(PASSWORD);
+    await phone.signOut();
+    expect(await refusalOf(phone.signIn(clinic.staff))).toBe('connection_required');
+    phone.network = networks.good;
+    await phone.signIn(clinic.tech);
+    expect((await signInEntries()).map(({ action }) => action)).toEqual([
+      'sign_in',
+      'sign_in_failed',
+      'sign_in',
+      'sign_out',
+    ]);
+  });
+});
+
+describe('wrong passwords', () => {
+  test('offline, five lock for 15 minutes, whatever restarts and clock changes follow', async () => {
+    const phone = await offlinePhone();
+    await phone.session.unlock(PASSWORD);
+    const answers = [];
+    for (const purpose of ['unlock', 'invalidate', 'unlock', 'invalidate', 'unlock'] as const) {
+      answers.push(await refusalOf(phone.session.checkPassword('wrong', purpose)));
+      await phone.restart();
+    }
+    expect(answers).toEqual([...Array(4).fill('wrong_password'), 'locked']);
+    phone.clockErrorMs = HOUR_MS;
+    server.wait(14 * MINUTE_MS);
+    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('locked');
+    server.wait(MINUTE_MS);
+    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('accepted');
+  });
+
+  test('the server’s lock holds offline too, ends no session and stops no sync', async () => {
+    const phone = await phoneOf(clinic.staff);
+    await register(phone);
+    for (let tries = 0; tries < 5; tries++)
+      await refusalOf(phone.session.checkPassword('wrong', 'invalidate'));
+    phone.network = networks.offline;
+    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('locked');
+    await phone.reconnect();
+    expect(phone.status).toMatchObject({ pending: 0, problem: null });
+  });
+
+  test('the server checks a password when it can, and only then is there a receipt', async () => {
+    const phone = await phoneOf(clinic.staff);
+    expect(await phone.session.checkPassword(PASSWORD, 'invalidate')).toEqual(expect.any(String));
+    phone.network = networks.portal;
+    expect(await phone.session.checkPassword(PASSWORD, 'invalidate')).toBeNull();
+  });
+});
+
+describe('expiry', () => {
+  test('the session ends at 12 hours although the clock is set back, and keeps its work', async () => {
+    const phone = await offlinePhone();
+    await register(phone);
+    phone.sleep(11 * HOUR_MS);
+    await phone.session.tick();
+    phone.clockErrorMs = -10 * HOUR_MS;
+    await phone.restart();
+    expect(await phaseOf(phone)).toBe('locked');
+    phone.sleep(HOUR_MS);
+    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('session_ended');
+    expect(phone.state).toEqual({ phase: 'signedOut', ending: 'expired' });
+    phone.network = networks.good;
+    await phone.signIn(clinic.staff);
+    expect((await clinic.feed()).subjects).toHaveLength(1);
+  });
+
+  test('setting right a clock that was a day behind ends no session', async () => {
+    const phone = await phoneOf(clinic.staff, -DAY_MS);
+    phone.clockErrorMs = 0;
+    await phone.session.tick();
+    await phone.session.unlock(PASSWORD);
+    expect(await phaseOf(phone)).toBe('active');
+  });
+});
+
+describe('Wrong clock', () => {
+  test.each([DAY_MS, -DAY_MS])('%i ms off: the time is right, and both are kept', async (error) => {
+    const phone = await offlinePhone(error);
+    expect(phone.status.clockErrorMs).toBe(-error);
+    const { sampleId, collectedAt } = await collect(phone, await register(phone));
+    await phone.reconnect();
+    const [{ entry, state }] = await phone.history(sampleId);
+    expect(state).toBe('confirmed');
+    expect([collectedAt, entry.correctedTime, entry.deviceTime].map(instantOf)).toEqual([
+      server.now(),
+      server.now(),
+      server.now() + error,
+    ]);
+  });
+
+  test('set back while offline, it backdates no tube', async () => {
+    const phone = await offlinePhone();
+    phone.clockErrorMs = -DAY_MS;
+    await collect(phone, await register(phone));
+    await phone.reconnect();
+    expect(instantOf((await clinic.feed()).samples[0].collectedAt)).toBe(server.now());
+  });
+
+  test('set forward while offline, its tube is refused and goes up with a corrected time', async () => {
+    const phone = await offlinePhone();
+    const drawnAt = phone.session.clock.time();
+    phone.clockErrorMs = 3 * HOUR_MS;
+    await collect(phone, await register(phone));
+    server.wait(HOUR_MS);
+    await phone.reconnect();
+    const [{ item }] = await phone.attention();
+    expect(item.lastError.code).toBe('time_in_future');
+    await phone.site.correct(item.id, 'The clock was wrong', { collectedAt: drawnAt });
+    await phone.sync();
+    expect((await clinic.feed()).samples).toMatchObject([{ collectedAt: drawnAt }]);
+  });
+
+  test('set past the session’s end while offline, it signs out and loses nothing', async () => {
+    const phone = await offlinePhone();
+    await collect(phone, await register(phone));
+    phone.clockErrorMs = DAY_MS;
+    expect(await phaseOf(phone)).toBe('signedOut');
+    phone.network = networks.good;
+    await phone.signIn(clinic.staff);
+    expect(await phaseOf(phone)).toBe('active');
+    expect((await clinic.feed()).samples).toHaveLength(1);
+  });
+});

@@ -1,0 +1,108 @@
+import { HOUR_MS } from '@csc/domain';
+import { expect, test } from 'vitest';
+import { networks } from './networks';
+import { collect, edit, register, useClinic } from './stories';
+
+const { server, clinic, phoneOf } = useClinic();
+
+/** A staff member collects offline and signs out. */
+async function leftBehind(network = networks.offline) {
+  const phone = await phoneOf(clinic.staff);
+  const subject = await register(phone);
+  await phone.sync();
+  const tube = await collect(phone, subject);
+  phone.network = network;
+  await phone.signOut();
+  phone.network = networks.good;
+  return { phone, tube };
+}
+
+function tamper(phone, path: string, value: unknown) {
+  const [database] = phone.databases.values();
+  database.run(
+    `update outbox set operation = json_set(operation, ?, ?) where name = 'sample.collect'`,
+    [path, value],
+  );
+}
+
+test('Shared phone: the next user’s sync names the first on the sample and its trail', async () => {
+  const { phone, tube } = await leftBehind();
+  expect(phone.secrets.size).toBe(0);
+  server.wait(24 * HOUR_MS);
+  await phone.signIn(clinic.tech);
+  const { samples, auditEntries } = await clinic.feed();
+  expect(samples).toMatchObject([{ createdBy: clinic.staff.id }]);
+  expect(auditEntries.filter(({ userId }) => userId === clinic.staff.id).slice(-2)).toMatchObject([
+    { action: 'create', recordId: tube.sampleId },
+    { action: 'sign_out' },
+  ]);
+});
+
+test('a user from another site sees nothing of it, and it waits for its own site', async () => {
+  const { phone, tube } = await leftBehind();
+  await phone.signIn((await server.addSite(`${clinic.id}-b`)).staff);
+  expect(await phone.shown('sample', tube.sampleId)).toBeNull();
+  await phone.signOut();
+  expect((await clinic.feed()).samples).toEqual([]);
+  await phone.signIn(clinic.tech);
+  expect((await clinic.feed()).samples).toHaveLength(1);
+});
+
+test.each([
+  ['$.payload.volumeMl', () => 1],
+  ['$.userId', () => clinic.tech.id],
+  ['$.clockOffsetMs', () => -60_000],
+  ['$.proof', () => null],
+])('an unsent item whose %s was changed is credited to nobody', async (path, value) => {
+  const { phone } = await leftBehind();
+  tamper(phone, path, value());
+  await phone.signIn(clinic.tech);
+  expect((await clinic.feed()).samples).toEqual([]);
+  expect(await phone.attention()).toMatchObject([
+    { item: { lastError: { code: 'proof_invalid' } } },
+  ]);
+});
+
+test('whoever tries a changed item again takes it over, and the trail says so', async () => {
+  const { phone, tube } = await leftBehind();
+  tamper(phone, '$.payload.volumeMl', 1);
+  await phone.signIn(clinic.tech);
+  await phone.site.correct((await phone.attention())[0].item.id, 'The tube is here', {});
+  await phone.sync();
+  expect((await phone.history(tube.sampleId)).slice(-2)).toMatchObject([
+    { entry: { action: 'resolve', note: 'taken over from an unconfirmed author' } },
+    { entry: { action: 'create', userId: clinic.tech.id } },
+  ]);
+});
+
+test('an item changed after the server took it leaves the original, and can be set aside', async () => {
+  const { phone } = await leftBehind(networks.losingAnswers);
+  tamper(phone, '$.payload.volumeMl', 1);
+  await phone.signIn(clinic.tech);
+  await phone.site.setAside((await phone.attention())[0].item.id, 'Already there');
+  await phone.sync();
+  expect(phone.status).toMatchObject({ pending: 0, attention: 0 });
+  expect((await clinic.feed()).samples).toMatchObject([{ volumeMl: 5 }]);
+});
+
+test('tubes drawn after an administrator ended the sign-in go up once a colleague vouches', async () => {
+  const phone = await phoneOf(clinic.staff);
+  await server.endSignInsOf(clinic.staff);
+  server.wait(HOUR_MS);
+  const subject = await register(phone);
+  await edit(phone, await collect(phone, subject), { volumeMl: { from: 5, to: 4 } });
+  await collect(phone, subject);
+  await phone.sync();
+  await phone.signIn(clinic.tech);
+
+  const [{ item }] = await phone.attention();
+  expect(item.lastError.code).toBe('sign_in_ended');
+  await phone.site.correct(item.id, 'I checked the tubes', {});
+  await phone.sync();
+  expect(phone.status).toMatchObject({ pending: 0, attention: 0 });
+  const { samples } = await clinic.feed();
+  expect(samples.map(({ createdBy, volumeMl }) => [createdBy, volumeMl]).sort()).toEqual([
+    [clinic.staff.id, 4],
+    [clinic.staff.id, 5],
+  ]);
+});
