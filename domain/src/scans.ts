@@ -1,8 +1,9 @@
 // What a scanned or typed code means to a site. Screens and commands use the same judges.
 import { codeKey, labelOf, parseCode } from './codes';
 import { audienceOf } from './records';
-import type { Entity, Records, Study, Subject, Tagged } from './records';
+import type { Actor, Entity, Records, Sample, Shipment, Study, Subject, Tagged } from './records';
 import { Refusal } from './refusals';
+import { checkAction } from './tube-actions';
 import { NOUNS, type World } from './world';
 
 export interface View {
@@ -80,3 +81,45 @@ export function checkActive(subject: Subject): Subject {
 
 export const asActiveSubject: ScanJudge<Subject> = (view, raw) =>
   checkActive(asRecord('subject')(view, raw));
+
+export function asParent(actor: Actor): ScanJudge<Sample> {
+  return (view, raw) => {
+    const tube = asRecord('sample')(view, raw);
+    checkAction('prepare', tube, actor, view.world.reference);
+    return tube;
+  };
+}
+
+/** A new tube for a preparation that already lists these codes. */
+export function asChildOf(parent: Sample, listed: readonly string[]): ScanJudge<string> {
+  return (view, raw) => {
+    const { code } = asUnusedCode('sample', parent.studyId)(view, raw);
+    if (listed.map(codeKey).includes(codeKey(code))) throw new Refusal('code_repeated', { code });
+    return code;
+  };
+}
+
+export function asTubeToPack(shipmentId: string, actor: Actor): ScanJudge<Sample> {
+  return (view, raw) => {
+    const tube = asRecord('sample')(view, raw);
+    if (tube.shipmentId === shipmentId) throw new Refusal('code_repeated', { code: tube.tubeQr });
+    checkAction('ship', tube, actor, view.world.reference);
+    return tube;
+  };
+}
+
+/** Null when this user can receive the shipment now. */
+export function whyNotReceive({ toSiteId, status }: Shipment, actor: Actor): Refusal | null {
+  if (actor.role !== 'lab_tech' || actor.siteId !== toSiteId)
+    return new Refusal('destination_only');
+  return status === 'Sent' ? null : new Refusal('shipment_not_sent', { status });
+}
+
+export function asIncomingShipment(actor: Actor): ScanJudge<Shipment> {
+  return (view, raw) => {
+    const shipment = asRecord('shipment')(view, raw);
+    const refusal = whyNotReceive(shipment, actor);
+    if (refusal) throw refusal;
+    return shipment;
+  };
+}

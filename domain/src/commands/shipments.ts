@@ -4,7 +4,7 @@ import { parseCourierRef, parseText } from '../fields';
 import type { Ledger } from '../ledger';
 import type { Reference, Sample, Shipment, Site } from '../records';
 import { inField, Refusal } from '../refusals';
-import { asUnusedCode } from '../scans';
+import { asUnusedCode, whyNotReceive } from '../scans';
 import { checkAction, unpackedStatus } from '../tube-actions';
 
 export function destinationsFor(siteId: string, { sites }: Reference): Site[] {
@@ -116,10 +116,8 @@ export function sendShipment(ledger: Ledger, payload: Payload<'shipment.send'>):
 export function receiveShipment(ledger: Ledger, payload: Payload<'shipment.receive'>): void {
   const shipment = ledger.get('shipment', payload.shipmentId);
   const { actor, correctedTime } = ledger.context;
-  if (actor.role !== 'lab_tech' || actor.siteId !== shipment.toSiteId)
-    throw new Refusal('destination_only');
-  if (shipment.status !== 'Sent')
-    throw new Refusal('shipment_not_sent', { status: shipment.status });
+  const refusal = whyNotReceive(shipment, actor);
+  if (refusal) throw refusal;
   const notes = notesOf(ledger, payload.note);
   const tubes = confirmedTubes(ledger, shipment, payload.sampleIds);
 

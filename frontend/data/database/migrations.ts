@@ -49,7 +49,9 @@ const FIRST = `
   )}
   create index samples_by_subject on samples (subject_id);
   create index samples_by_parent on samples (parent_id) where parent_id is not null;
-  create index samples_by_shipment on samples (shipment_id) where shipment_id is not null;
+  create index samples_by_shipment
+    on samples (shipment_id, set_aside, unixepoch(body ->> 'scannedAt', 'subsec'))
+    where shipment_id is not null;
   -- One for each order of the Samples list, with all that it filters on, so that it reads no row.
   create index samples_by_time on samples (collected_at, code_key, subject_key, ${FILTERED});
   create index samples_by_code on samples (code_key, subject_key, ${FILTERED});

@@ -1,5 +1,5 @@
 // Send and receive happen on the server or not at all.
-import type { Command } from '@csc/domain';
+import { Refusal, type Command } from '@csc/domain';
 import { isUndecided, ServerRefusal, type Api } from '../api';
 import type { Sql } from '../database/database';
 import { addItem, itemsWhere, storeChanges } from '../outbox/items';
@@ -20,6 +20,16 @@ export async function lostCallOf(
   return item ? (item.state as 'unanswered' | 'checked') : null;
 }
 
+/** Tubes whose packing or removal the server refused, so that the box may differ from the list. */
+export function disputedTubesOf(sql: Sql, shipmentId: string): Promise<{ code: string }[]> {
+  return sql.all(
+    `select distinct t.body ->> 'tubeQr' as code from outbox o cross join samples t on t.id = o.record_id
+     where o.state = 'failed' and o.resolved_by is null
+       and o.operation ->> '$.payload.shipmentId' = ?`,
+    shipmentId,
+  );
+}
+
 /** Throws a refusal if it surely did not happen; otherwise says whether the answer came. */
 export async function callShipment(
   api: Api,
@@ -29,6 +39,8 @@ export async function callShipment(
   const { shipmentId, ...fields } = call.payload;
   // Stored before the call, so that even a killed app knows that it has to ask.
   const { operation, changes } = await atDesk(async (desk) => {
+    const [disputed] = await disputedTubesOf(desk.sql, shipmentId);
+    if (disputed) throw new Refusal('needs_attention', disputed);
     const rehearsed = await rehearse(desk, call);
     await desk.sql.all(`delete from outbox where state = 'checked' and record_id = ?`, shipmentId);
     await addItem(desk.sql, rehearsed.operation, desk.author.actor, 'unanswered');
@@ -44,14 +56,19 @@ export async function callShipment(
       clockOffsetMs,
     });
 
+  let isRepeat = false;
   try {
-    await post().catch((error) => (isUndecided(error) ? post() : Promise.reject(error)));
+    await post().catch((error) => {
+      isRepeat = isUndecided(error);
+      return isRepeat ? post() : Promise.reject(error);
+    });
   } catch (error) {
-    if (isUndecided(error)) return 'unanswered';
+    // Only a conflict is the verdict on the first try too: a session may have ended in between.
+    if (isRepeat && !isConflict(error)) return 'unanswered';
     await atDesk(({ sql }) => storeRefusal(sql, id, error));
     throw error;
   }
-  await atDesk(async ({ sql }) => {
+  const stored = atDesk(async ({ sql }) => {
     await storeChanges(sql, changes);
     await sql.all(`update outbox set state = 'accepted' where id = ?`, id);
     // An earlier refusal of the same call no longer needs anyone's attention.
@@ -62,11 +79,19 @@ export async function callShipment(
       shipmentId,
     );
   });
-  return 'done';
+  // It has happened even if this phone cannot store that, and the next pull will show it.
+  return stored.then(
+    () => 'done',
+    () => 'unanswered',
+  );
+}
+
+function isConflict(error: unknown): error is ServerRefusal {
+  return error instanceof ServerRefusal && error.httpStatus === 409;
 }
 
 function storeRefusal(sql: Sql, operationId: string, error: unknown): Promise<unknown> {
-  if (!(error instanceof ServerRefusal) || error.httpStatus !== 409) {
+  if (!isConflict(error)) {
     return sql.all('delete from outbox where id = ?', operationId);
   }
   const lastError = JSON.stringify({

@@ -1,1 +1,22 @@
-export const prepare = {} as const;
+export const prepare = {
+  title: 'Prepare Sample',
+  steps: { parent: 'Parent', type: 'Type', tubes: 'New tubes' },
+  scanParent: 'Scan the parent tube',
+  type: 'Preparation type',
+  each: '{{volume}} mL each',
+  otherParent: 'Scan another parent',
+  from: 'From {{code}}',
+  changeType: 'Change type',
+  scanChild: 'Scan each new tube',
+  full: 'One preparation makes at most {{limit}} tubes.',
+  children_one: '{{count}} new tube',
+  children_other: '{{count}} new tubes',
+  temperature: 'Storage',
+  left: '{{volume}} mL left of {{parent}} mL',
+  over: '{{volume}} mL more than the parent’s {{parent}} mL',
+  save: 'Save preparation',
+  saved_one: '{{count}} tube prepared',
+  saved_other: '{{count}} tubes prepared',
+  savedWhy: '{{code}} is now Processed.',
+  another: 'Prepare another',
+} as const;

@@ -28,6 +28,8 @@ export const records = {
   },
   notFound: 'Not on this phone',
   notFoundHint: 'This record belongs to another site, or has not synced to this phone yet.',
+  refused: 'The server refused work on this record.',
+  showQr: 'Show QR',
   subject: 'Subject {{number}}',
   volume: '{{volume}} mL',
   temperature: '{{celsius}} °C',

@@ -3,21 +3,13 @@ import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  ListRow,
-  PagedList,
-  Screen,
-  SearchBox,
-} from '@/components';
+import { Button, EmptyState, ListRow, Screen, SearchBox } from '@/components';
 import type { Shown } from '@/data/database/read-records';
 import { usePagedQuery } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
 import { Flags, StatusBadge } from '@/features/records/badges';
 import { openRecord } from '@/features/records/links';
 import { useNames } from '@/features/records/names';
+import { RecordList } from '@/features/records/RecordList';
 import { findSubjects } from './queries';
 
 function SubjectRow({ record, sync }: Shown<Subject>): ReactElement {
@@ -36,9 +28,8 @@ function SubjectRow({ record, sync }: Shown<Subject>): ReactElement {
 export function SubjectsScreen(): ReactElement {
   const { t } = useTranslation('subjects');
   const [search, setSearch] = useState('');
-  const { rows, loading, error, retry, loadMore } = usePagedQuery(
-    ['subjects', search],
-    (sql, limit, offset) => findSubjects(sql, search, limit, offset),
+  const subjects = usePagedQuery(['subjects', search], (sql, limit, offset) =>
+    findSubjects(sql, search, limit, offset),
   );
   const add = {
     label: t('add'),
@@ -55,14 +46,10 @@ export function SubjectsScreen(): ReactElement {
       <View className="px-gutter pb-1 pt-4">
         <SearchBox label={t('search')} value={search} onChangeText={setSearch} />
       </View>
-      <PagedList
-        items={rows}
-        keyOf={({ record }) => record.id}
+      <RecordList
+        paged={subjects}
         renderItem={(subject) => <SubjectRow {...subject} />}
-        header={error && <ErrorState message={explain(error)} onRetry={retry} />}
-        empty={error ? undefined : empty}
-        loading={loading}
-        onLoadMore={loadMore}
+        empty={empty}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { Subject } from '@csc/domain';
+import type { Sample, Subject } from '@csc/domain';
 import type { Sql } from '@/data/database/database';
 import { shownRecords, type Shown } from '@/data/database/read-records';
 
@@ -23,6 +23,23 @@ export function findSubjects(
        order by subject_number limit ? offset ?)
      order by subject_number, rowid`,
     ...patterns,
+    limit,
+    offset,
+  );
+}
+
+/** Newest first. */
+export function tubesOfSubject(
+  sql: Sql,
+  subjectId: string,
+  limit: number,
+  offset: number,
+): Promise<Shown<Sample>[]> {
+  return shownRecords(
+    sql,
+    'sample',
+    'where subject_id = ? and not set_aside order by collected_at desc, code_key limit ? offset ?',
+    subjectId,
     limit,
     offset,
   );

@@ -1,0 +1,1 @@
+export { EditSubjectScreen as default } from '@/features/subjects/EditSubjectScreen';

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, FormTextField, Notice, Sheet, Text } from '@/components';
+import { explain } from '@/features/forms/explain';
+import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
+import { useNames } from '@/features/records/names';
+import { WarningsNotice } from './notices';
+import type { ShipmentView } from './queries';
+import type { Sending } from './useSending';
+
+export function SendButton({
+  view,
+  sending,
+}: {
+  view: ShipmentView;
+  sending: Sending;
+}): ReactElement {
+  const { t } = useTranslation('shipments');
+  const { control, manifest, close, send, reopen } = sending;
+  const guard = useLeaveGuard(sending.isTyped && view.lostCall !== 'unanswered');
+  const site = useNames().site(view.record.toSiteId);
+  const error = send.error ?? close.error;
+  const problem = error ? <Notice tone="error" message={explain(error)} /> : null;
+  return (
+    <>
+      {!manifest && problem}
+      <Button
+        icon="paper-plane-outline"
+        label={t('close')}
+        disabled={view.lostCall === 'unanswered'}
+        onPress={close.run}
+      />
+      {manifest && (
+        <Sheet
+          visible
+          title={t('close')}
+          onClose={reopen}
+          footer={
+            <>
+              {problem}
+              <Button label={t('send')} busy={send.busy} onPress={send.run} />
+            </>
+          }
+        >
+          <Text>{t('sendWhat', { count: manifest.sampleIds.length, site })}</Text>
+          <WarningsNotice manifest={manifest} />
+          <Card>
+            <Text variant="heading">{view.record.qrCode}</Text>
+            <Text variant="small" color="quiet">
+              {t('writeCode')}
+            </Text>
+          </Card>
+          <FormTextField
+            control={control}
+            name="courierRef"
+            label={t('courier')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+          />
+        </Sheet>
+      )}
+      {guard.question}
+    </>
+  );
+}

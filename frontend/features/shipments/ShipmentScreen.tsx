@@ -1,0 +1,51 @@
+import { whyNotReceive } from '@csc/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSite, useSiteQuery } from '@/data/hooks';
+import { StatusBadge, SyncBadge } from '@/features/records/badges';
+import { DetailHead, DetailScreen, MissingRecord } from '@/features/records/DetailScreen';
+import { Builder } from './Builder';
+import { LostCallNotice, RefusedNotice } from './notices';
+import { viewShipment, type ShipmentView } from './queries';
+import { ReceiveButton } from './ReceiveButton';
+import { ShipmentFacts, useRouteText } from './ShipmentFacts';
+import { ShipmentLinks } from './ShipmentLinks';
+import { TubeList } from './TubeList';
+
+function Summary({ view }: { view: ShipmentView }): ReactElement {
+  const { record } = view;
+  return (
+    <>
+      <RefusedNotice view={view} />
+      <LostCallNotice view={view} />
+      <DetailHead code={record.qrCode} title={record.qrCode} subtitle={useRouteText(record)}>
+        <StatusBadge status={record.status} />
+        <SyncBadge sync={view.sync} />
+      </DetailHead>
+      <ShipmentLinks shipment={record} />
+      <ShipmentFacts shipment={record} />
+    </>
+  );
+}
+
+export function ShipmentScreen(): ReactElement {
+  const { t } = useTranslation('shipments');
+  const { actor } = useSite();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useSiteQuery(['shipment', id], (sql) => viewShipment(sql, id));
+  const view = query.data;
+  if (view?.record.status === 'Open' && view.sync !== 'setAside') return <Builder view={view} />;
+  const canReceive = view && whyNotReceive(view.record, actor) === null;
+  return (
+    <DetailScreen kind={t('detailTitle')} scroll={!view} footer={canReceive && <ReceiveButton />}>
+      {view ? (
+        <TubeList view={view}>
+          <Summary view={view} />
+        </TubeList>
+      ) : (
+        <MissingRecord query={query} />
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Sample, Shipment } from '@csc/domain';
+import { LIST, type Sql } from '@/data/database/database';
+import { shownRecord, shownRecords, type Shown } from '@/data/database/read-records';
+import { disputedTubesOf, lostCallOf } from '@/data/sync/shipment-calls';
+
+const GROUPS = ['incoming', 'open', 'sent', 'finished'] as const;
+/** A shipment's place in `GROUPS`, for the site given as the first parameter. */
+const RANK = `case status when 'Open' then 1 when 'Sent' then iif(body ->> 'toSiteId' = ?1, 0, 2) else 3 end`;
+const IN_SHIPMENT = 'shipment_id = ? and set_aside = 0';
+/** Spelled as in the index, so that a page costs the same however full the box is. */
+const LAST_PACKED_FIRST = `order by unixepoch(body ->> 'scannedAt', 'subsec') desc, rowid desc`;
+
+export interface ListedShipment extends Shown<Shipment> {
+  readonly group: (typeof GROUPS)[number];
+  readonly tubeCount: number;
+}
+
+/** What there is to do comes first; within a group, the newest. */
+export async function listShipments(
+  sql: Sql,
+  siteId: string,
+  limit: number,
+  offset: number,
+): Promise<ListedShipment[]> {
+  const page = await sql.all<{ id: string; rank: 0 | 1 | 2 | 3; tubeCount: number }>(
+    `select id, rank,
+       (select count(*) from samples where shipment_id = page.id and set_aside = 0) as tubeCount
+     from (select id, ${RANK} as rank, rowid as position from shipments where not set_aside
+           order by rank, position desc limit ?2 offset ?3) page
+     order by rank, position desc`,
+    siteId,
+    limit,
+    offset,
+  );
+  const ids = JSON.stringify(page.map(({ id }) => id));
+  const shown = await shownRecords(sql, 'shipment', `where id in ${LIST}`, ids);
+  return page.flatMap(({ id, rank, tubeCount }) =>
+    shown
+      .filter(({ record }) => record.id === id)
+      .map((shipment) => ({ ...shipment, group: GROUPS[rank], tubeCount })),
+  );
+}
+
+export interface ShipmentView extends Shown<Shipment> {
+  readonly tubeCount: number;
+  readonly lostCall: Awaited<ReturnType<typeof lostCallOf>>;
+  readonly disputedCodes: string[];
+}
+
+/** Read after every scan, so it loads no tube. */
+export async function viewShipment(sql: Sql, id: string): Promise<ShipmentView | null> {
+  const shown = await shownRecord(sql, 'shipment', id);
+  if (!shown) return null;
+  const [tubes] = await sql.all<{ count: number }>(
+    `select count(*) as count from samples where ${IN_SHIPMENT}`,
+    id,
+  );
+  return {
+    ...shown,
+    tubeCount: tubes?.count ?? 0,
+    lostCall: await lostCallOf(sql, id),
+    disputedCodes: (await disputedTubesOf(sql, id)).map(({ code }) => code),
+  };
+}
+
+export function tubesIn(
+  sql: Sql,
+  shipmentId: string,
+  limit: number,
+  offset: number,
+): Promise<Shown<Sample>[]> {
+  const rest = `where ${IN_SHIPMENT} ${LAST_PACKED_FIRST} limit ? offset ?`;
+  return shownRecords(sql, 'sample', rest, shipmentId, limit, offset);
+}
+
+/** The tubes that a user confirms. The server refuses the call if it has any others. */
+export interface Manifest {
+  readonly sampleIds: string[];
+  /** How many have an Invalid parent, or were invalidated too late. */
+  readonly warnings: number;
+}
+
+export async function manifestOf(sql: Sql, shipmentId: string): Promise<Manifest> {
+  const tubes = await sql.all<{ id: string; hasWarning: number }>(
+    `select id, body ->> 'parentInvalid' or body ->> 'lateInvalidation' is not null as hasWarning
+     from samples where ${IN_SHIPMENT}`,
+    shipmentId,
+  );
+  return {
+    sampleIds: tubes.map(({ id }) => id),
+    warnings: tubes.filter(({ hasWarning }) => hasWarning).length,
+  };
+}

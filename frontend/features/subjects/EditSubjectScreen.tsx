@@ -1,0 +1,113 @@
+import {
+  parseReason,
+  parseSubjectNumber,
+  parseYearOfBirth,
+  Refusal,
+  type Subject,
+} from '@csc/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { Button, goBack, Notice, SubScreen } from '@/components';
+import { useSession, useSite } from '@/data/hooks';
+import { explain } from '@/features/forms/explain';
+import { ReasonField } from '@/features/forms/ReasonField';
+import { checkedBy, showBesideField } from '@/features/forms/rules';
+import { useAction } from '@/features/forms/useAction';
+import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
+import { MissingRecord } from '@/features/records/DetailScreen';
+import { typedCodes } from '@/features/scanner/typedCodes';
+import type { Scan } from '@/features/scanner/useScanner';
+import { CardField } from './CardField';
+import { IdentityFields, identityRules } from './IdentityFields';
+import { useSubject } from './useSubject';
+
+const isStale = (error: unknown): error is Refusal =>
+  error instanceof Refusal && error.code === 'edit_stale';
+
+function change<Value>(from: Value, to: Value): { from: Value; to: Value } | undefined {
+  return from === to ? undefined : { from, to };
+}
+
+function EditForm({ subject }: { subject: Subject }): ReactElement {
+  const { t } = useTranslation('subjects');
+  const { clock } = useSession();
+  const site = useSite();
+  // The values that the user has seen. A sync may change `subject` under the open form.
+  const [seen, setSeen] = useState(subject);
+  const [newCard, setNewCard] = useState<Scan | null>(null);
+  const form = useForm({
+    defaultValues: {
+      subjectNumber: seen.subjectNumber,
+      yearOfBirth: String(seen.yearOfBirth ?? ''),
+      reason: '',
+    },
+    resolver: yupResolver(object({ ...identityRules(clock), reason: checkedBy(parseReason) })),
+  });
+  const guard = useLeaveGuard(form.formState.isDirty || newCard !== null);
+
+  const save = useAction(
+    form.handleSubmit(async ({ subjectNumber, yearOfBirth, reason }) => {
+      const changes = {
+        subjectNumber: change(seen.subjectNumber, parseSubjectNumber(subjectNumber)),
+        yearOfBirth: change(seen.yearOfBirth, parseYearOfBirth(yearOfBirth, clock.time())),
+        qrCode: change(seen.qrCode, newCard?.code ?? seen.qrCode),
+      };
+      const payload = { subjectId: subject.id, changes, reason, manualEntry: typedCodes(newCard) };
+      try {
+        await site.save({ name: 'subject.edit', payload });
+        guard.leave(goBack);
+      } catch (error) {
+        if (!isStale(error)) return showBesideField(form, error);
+        // The refusal shows the other value, so the next save may replace it.
+        const field = error.field as keyof typeof changes;
+        setSeen({ ...seen, [field]: subject[field] });
+        throw error;
+      }
+    }),
+  );
+
+  return (
+    <SubScreen
+      title={t('editTitle')}
+      footer={
+        <>
+          {isStale(save.error) ? (
+            <Notice tone="warning" title={explain(save.error)} message={t('saveAgain')} />
+          ) : save.error ? (
+            <Notice tone="error" message={explain(save.error)} />
+          ) : null}
+          <Button
+            icon="save-outline"
+            label={t('saveChanges')}
+            busy={save.busy}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      <IdentityFields control={form.control} />
+      <CardField subject={subject} newCard={newCard} onChange={setNewCard} />
+      <ReasonField
+        control={form.control}
+        name="reason"
+        usual={Object.values(t('editReasons', { returnObjects: true }))}
+      />
+      {guard.question}
+    </SubScreen>
+  );
+}
+
+export function EditSubjectScreen(): ReactElement {
+  const { t } = useTranslation('subjects');
+  const query = useSubject();
+  return query.data ? (
+    <EditForm subject={query.data.record} />
+  ) : (
+    <SubScreen title={t('editTitle')}>
+      <MissingRecord query={query} />
+    </SubScreen>
+  );
+}
