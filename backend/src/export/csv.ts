@@ -11,7 +11,8 @@ type Row = Record<string, unknown>;
 export const EXPORTS = ['samples', 'audit'] as const;
 export type ExportKind = (typeof EXPORTS)[number];
 
-const ROWS_A_FETCH = 1000;
+/** Few enough that each batch is collected young, which keeps the heap small. */
+const ROWS_A_FETCH = 200;
 const VIEWS = { samples: 'tubes', audit: 'audit_trail' };
 const MEASURES = ['volumeMl', 'storageTempC', 'default_volume_ml'];
 

@@ -24,8 +24,8 @@ export const LINE_HEIGHT = 1.15;
 
 const SMALLEST_MODULE = 0.3;
 const SMALLEST_FONT = 1.55;
-const LARGEST_FONT = 6;
-const MARGIN = 1;
+const LARGEST_FONT = 4;
+const SMALLEST_MARGIN = 1;
 
 /** Breaks after hyphens and at spaces, and inside a word only where `width` forces it. */
 function wrap(text: string, width: number): string[] {
@@ -51,7 +51,9 @@ export function layOut(label: Label, { width, height }: Size): Layout {
   const [long, short] = isWide ? [width, height] : [height, width];
   const smallest = symbolOf(label.code).side * SMALLEST_MODULE;
   const side = Math.max(smallest, Math.min(short, long / 2));
-  const [along, across] = [long - side - MARGIN, short - 2 * MARGIN];
+  // A printer drifts, and a larger label has room to allow for more.
+  const margin = Math.max(SMALLEST_MARGIN, short / 12);
+  const [along, across] = [long - side - margin, short - 2 * margin];
   const box = isWide ? { width: along, height: across } : { width: across, height: along };
   const writing = side <= short && largestWriting(label, box);
   if (!writing) {

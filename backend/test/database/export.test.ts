@@ -1,0 +1,88 @@
+import { PassThrough, Writable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { sql } from 'kysely';
+import { expect, inject, test } from 'vitest';
+import { exportCsv } from '../../src/export/csv';
+import { useBackend, useUsers } from '../support/backend';
+import { newCode } from '../support/client';
+import { readCsv } from '../support/program';
+
+const backend = useBackend();
+const users = useUsers(backend);
+
+async function exported(kind, study?) {
+  const file = new PassThrough();
+  const [bytes] = await Promise.all([
+    buffer(file),
+    exportCsv(backend.db, { kind, study }, file, () => {}),
+  ]);
+  return String(bytes);
+}
+
+test('an export with no rows has a byte order mark and its header', async () => {
+  expect(await exported('samples')).toMatch(/^\ufeff"study","subject_number",[^\n]*\r\n$/);
+});
+
+test('a derived, invalidated tube has the time of the draw, names and its signature', async () => {
+  const { tech } = users;
+  const [collectedAt, comments] = ['2026-12-07T19:30:00-06:00', '=1+1, "é"\nnext line'];
+  const parent = await tech.collect({ collectedAt, comments });
+  const [child] = (await tech.save(tech.preparation(parent.sampleId, [2.5]))).children;
+  await tech.save(tech.edit(child.sampleId, { storageTempC: { from: -80, to: -20 } }));
+  await tech.save(tech.invalidation(child.sampleId));
+
+  const signature = { signed_by: 'Riverside Technician', signature_meaning: 'invalidation' };
+  const tubes = readCsv(await exported('samples'));
+  expect(tubes.find(({ id }) => id === parent.sampleId).comments).toBe(`'${comments}`);
+  expect(tubes.find(({ id }) => id === child.sampleId)).toMatchObject({
+    ...signature,
+    parent_tube_code: parent.tubeQr,
+    drawn_at: collectedAt,
+    prepared_at: '2026-12-08T12:00:00.000+00:00',
+    sample_type: 'Serum separation',
+    site: 'Riverside Clinic',
+    volume_ml: '2.5',
+    storage_temp_c: '-20',
+  });
+  const trail = readCsv(await exported('audit')).filter(({ record }) => record === child.tubeQr);
+  expect(trail).toMatchObject([
+    { action: 'create', server_time: '2026-12-08T12:00:00.000Z' },
+    { old_value: '-80', new_value: '-20', reason: 'Misread' },
+    { action: 'invalidate', ...signature },
+  ]);
+});
+
+test("a study's export has its own records and the sign-ins, and no other study's", async () => {
+  const { staff } = users;
+  await staff.collect();
+  const subject = await staff.save(
+    staff.registration({ studyId: 'demo-02', qrCode: newCode('PT-') }),
+  );
+  const { tubeQr } = await staff.save(
+    staff.collection(subject.subjectId, { tubeQr: newCode('VL-') }),
+  );
+  expect(readCsv(await exported('samples', 'DEMO-02'))).toMatchObject([{ tube_code: tubeQr }]);
+  const trail = await exported('audit', 'DEMO-02');
+  for (const text of [tubeQr, subject.qrCode, 'sign_in']) expect(trail).toContain(text);
+  expect(trail).not.toMatch(/TUB-|SUB-/);
+});
+
+// PGlite has one session, so nothing can be written there meanwhile.
+test.runIf(inject('backend').kind === 'postgres')(
+  'what is saved during an export is not in it',
+  async () => {
+    const addEntries = (count) =>
+      sql`insert into audit_entries (id, entity, record_id, body)
+        select gen_random_uuid(), 'user', 'x', '{}' from generate_series(1, ${count}::int)`.execute(
+        backend.db,
+      );
+    await addEntries(20_000);
+    const before = readCsv(await exported('audit')).length;
+    let chunks = 0;
+    const file = new Writable({
+      write: (_, __, done) => (++chunks === 2 ? addEntries(1).then(() => done(), done) : done()),
+    });
+    expect(await exportCsv(backend.db, { kind: 'audit' }, file, () => {})).toBe(before);
+    expect(readCsv(await exported('audit'))).toHaveLength(before + 1);
+  },
+);
