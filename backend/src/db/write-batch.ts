@@ -1,4 +1,4 @@
-// Stores what a batch decided, with one statement for each table.
+// Stores what a batch decided, in one statement with a step for each table.
 import { ENTITIES, subjectNumberKey } from '@csc/domain';
 import type { AuditEntry, Entity, Records, Tagged } from '@csc/domain';
 import { sql, type RawBuilder } from 'kysely';
@@ -47,28 +47,30 @@ function entryColumns(siteId: string | null): Columns<AuditEntry> {
   };
 }
 
-function recordStatements<E extends Entity>(entity: E, writes: BatchWrites): RawBuilder<unknown>[] {
+function recordSteps<E extends Entity>(entity: E, writes: BatchWrites): RawBuilder<unknown>[] {
   const among = (list: readonly Tagged[]): Records[E][] =>
     list.filter((tagged) => tagged.entity === entity).map(({ record }) => record as Records[E]);
   const [table, columns] = [RECORD_TABLES[entity], RECORD_COLUMNS[entity]];
-  // Changes come first, as one may free a subject number for a new subject.
   return [
     ...updateAll(table, columns, among(writes.changed)),
     ...insertAll(table, columns, among(writes.created)),
   ];
 }
 
-function feedStatements({ feeds }: BatchWrites): RawBuilder<unknown>[] {
+function feedCalls({ feeds }: BatchWrites): RawBuilder<unknown>[] {
   return [...feeds].flatMap(([siteId, items]) =>
     slicesOf(items).map(({ subject, sample, shipment, entries }) => {
       const lists = [subject, sample, shipment, entries].map((ids) => arrayOf('uuid', ids));
-      return sql`select append_to_feed(${siteId}, ${sql.join(lists)})`;
+      return sql`append_to_feed(${siteId}, ${sql.join(lists)})`;
     }),
   );
 }
 
-export function endingOfSession(id: string, at: number): RawBuilder<unknown> {
-  return sql`update sessions set ended_at = least(ended_at, ${new Date(at)}) where id = ${id}`;
+export function endingOfSessions(ends: BatchWrites['endedSessions']): RawBuilder<unknown> {
+  const rows = sql.join(ends.map(({ id, at }) => sql`(${id}::uuid, ${new Date(at)}::timestamptz)`));
+  return sql`update sessions set ended_at = least(ended_at, ends.at)
+    from (select id, min(at) as at from (values ${rows}) given (id, at) group by id) ends
+    where sessions.id = ends.id`;
 }
 
 export async function writeBatch(
@@ -76,18 +78,19 @@ export async function writeBatch(
   writes: BatchWrites,
   siteId: string | null,
 ): Promise<void> {
-  const statements = [
+  const steps = [
     ...insertAll('codes', CODE_COLUMNS, writes.newCodes),
-    ...ENTITIES.flatMap((entity) => recordStatements(entity, writes)),
+    ...ENTITIES.flatMap((entity) => recordSteps(entity, writes)),
     ...insertAll('audit_entries', entryColumns(siteId), writes.entries),
     ...insertAll('operations', VERDICT_COLUMNS, writes.newVerdicts),
     ...updateAll('operations', VERDICT_COLUMNS, writes.changedVerdicts),
-    ...feedStatements(writes),
-    ...writes.endedSessions.map(({ id, at }) => endingOfSession(id, at)),
   ];
+  if (writes.endedSessions.length > 0) steps.push(endingOfSessions(writes.endedSessions));
   if (writes.spentReceiptIds.length > 0) {
     const spent = anyOf('uuid', writes.spentReceiptIds);
-    statements.push(sql`update password_receipts set spent = true where id = ${spent}`);
+    steps.push(sql`update password_receipts set spent = true where id = ${spent}`);
   }
-  for (const statement of statements) await statement.execute(db);
+  if (steps.length === 0) return;
+  const named = steps.map((step, index) => sql`${sql.id(`step_${index}`)} as (${step})`);
+  await sql`with ${sql.join(named)} select ${sql.join(feedCalls(writes))}`.execute(db);
 }

@@ -1,4 +1,4 @@
-// Decides a batch and stores it in one transaction, which commits before anything is answered.
+// Decides a batch and stores it. Nothing is answered before it is committed.
 import { randomUUID } from 'node:crypto';
 import { Refusal, type Operation, type OperationResult } from '@csc/domain';
 import { decideBatch } from './batch/decide-batch';
@@ -15,18 +15,25 @@ export async function runOperations(
 ): Promise<OperationResult[]> {
   const { siteId } = caller.actor;
   const siteIds = [siteId];
-  for (;;) {
-    const results = await store.transaction(siteIds, async (tx) => {
-      const { results, writes } = await decideBatch(tx, caller, operations, channel, now());
-      // Only deciding shows which other sites are concerned, and their records may have moved on.
-      const unlocked = [...writes.feeds.keys()].filter((id) => !siteIds.includes(id));
-      siteIds.push(...unlocked);
-      if (unlocked.length > 0) return null;
-      await tx.write(writes, siteId);
-      return results;
+  const results: OperationResult[] = [];
+  while (results.length < operations.length) {
+    const waiting = operations.slice(results.length);
+    const stored = await store.transaction(siteIds, async (tx) => {
+      const decided: OperationResult[] = [];
+      for await (const part of decideBatch(tx, caller, waiting, channel, now())) {
+        // Only deciding shows which other sites are concerned. Their records may have moved on,
+        // so this part and the rest are decided again under their locks too.
+        const unlocked = [...part.writes.feeds.keys()].filter((id) => !siteIds.includes(id));
+        siteIds.push(...unlocked);
+        if (unlocked.length > 0) break;
+        await tx.write(part.writes, siteId);
+        decided.push(...part.results);
+      }
+      return decided;
     });
-    if (results) return results;
+    results.push(...stored);
   }
+  return results;
 }
 
 export interface DirectCall extends Device {

@@ -41,7 +41,7 @@ export interface FeedPage {
 }
 
 export interface Transaction extends BatchSource {
-  /** `siteId` is where the action took place. */
+  /** May go on in the background, until the transaction ends. `siteId` is where it happened. */
   write(writes: BatchWrites, siteId: string | null): Promise<void>;
   /** Holds the account still until the transaction ends. */
   account(email: string): Promise<Account | undefined>;

@@ -72,7 +72,7 @@ test('an item that waits for a record goes through once the record exists', asyn
 test('of two sites that claim the same codes or numbers at once, one gets each', async () => {
   const { staff, hillview } = users;
   for (let round = 0; round < 5; round++) {
-    const claims = Array.from({ length: 50 }, (_, index) =>
+    const claims = Array.from({ length: 200 }, (_, index) =>
       round % 2 ? { qrCode: newCode('SUB-') } : { subjectNumber: `${round}/${index}` },
     );
     const [here, there] = await Promise.all([
@@ -81,7 +81,7 @@ test('of two sites that claim the same codes or numbers at once, one gets each',
     ]);
     const taken = round % 2 ? 'code_taken' : 'subject_number_taken';
     expect(here.map((verdict) => [verdict, there.pop()].sort())).toEqual(
-      Array(50).fill([taken, 'ok'].sort()),
+      Array(200).fill([taken, 'ok'].sort()),
     );
   }
 });
@@ -153,4 +153,24 @@ test("nobody resolves another site's item or an accepted one, or alters a signat
       resolution(signed, { sampleId }),
     ),
   ).toEqual(['unknown_operation', 'unknown_operation', 'not_correctable']);
+});
+
+test('a long batch that turns out to concern another site is still decided in order, once', async () => {
+  const { staff, lab } = users;
+  const shipped = await staff.collect();
+  await staff.ship('central-lab', shipped.sampleId);
+  const filler = () => Array.from({ length: 300 }, () => staff.collection(shipped.subjectId));
+  const subject = staff.registration();
+  const tube = staff.collection(subject.payload.subjectId);
+  const { cursor } = await staff.pull();
+
+  const verdicts = await staff.verdicts(
+    ...[tube, subject, ...filler(), tube, staff.invalidation(shipped.sampleId), ...filler()],
+    ...[tube, staff.edit(tube.payload.sampleId, { volumeMl: { from: 5, to: 4 } })],
+  );
+  expect(verdicts).toHaveLength(606);
+  expect([verdicts[0], verdicts[303]]).toEqual(['unknown_record', 'tube_shipped']);
+  expect(verdicts.filter((verdict) => verdict === 'ok')).toHaveLength(604);
+  expect((await staff.pull(cursor)).auditEntries).toHaveLength(605);
+  expect((await lab.sample(shipped.sampleId)).lateInvalidation).toBe('spilled');
 });
