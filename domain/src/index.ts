@@ -4,7 +4,7 @@ export { isSameValue, type EditableField } from './commands/edits';
 export { destinationsFor } from './commands/shipments';
 export * from './decide';
 export * from './fields';
-export { digestOf } from './ids';
+export { digestOf, timeOrderedId } from './ids';
 export * from './ledger';
 export * from './load-world';
 export * from './records';

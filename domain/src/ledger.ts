@@ -36,7 +36,7 @@ export function auditEntry(context: Context, facts: Facts): AuditEntry {
   const { operationId, actor } = context;
   const { entity, recordId, action, field = null } = facts;
   return {
-    id: derivedId(`${operationId} ${recordId} ${action} ${field}`),
+    id: derivedId(operationId, `${recordId} ${action} ${field}`),
     operationId,
     entity,
     recordId,

@@ -41,12 +41,15 @@ function fromAuditValue(field: string, value: string | null): unknown {
 }
 
 export function recordFrom(created: AuditEntry, initial: object): Records[Entity] {
-  return Object.assign({ id: created.recordId }, BLANKS[created.entity as Entity], initial, {
+  return {
+    id: created.recordId,
+    ...BLANKS[created.entity as Entity],
+    ...initial,
     createdBy: created.userId,
     createdAt: created.correctedTime,
     updatedAt: created.correctedTime,
     version: 1,
-  }) as Records[Entity];
+  } as Records[Entity];
 }
 
 export function applyEntry<R extends Records[Entity] | undefined>(record: R, entry: AuditEntry): R {

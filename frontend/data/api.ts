@@ -35,6 +35,18 @@ export function isUndecided(error: unknown): boolean {
   return error instanceof NoAnswer || (error instanceof ServerRefusal && error.httpStatus >= 500);
 }
 
+export interface Packed {
+  readonly headers: Record<string, string>;
+  readonly body: BodyInit;
+}
+
+export function pack(json: string): Packed {
+  const headers = { 'content-type': 'application/json' };
+  if (json.length < WORTH_COMPRESSING) return { headers, body: json };
+  const body = gzipSync(strToU8(json), { level: 1 }) as Uint8Array<ArrayBuffer>;
+  return { headers: { ...headers, 'content-encoding': 'gzip' }, body };
+}
+
 export class Api {
   private readonly device: Device;
   private readonly clock: Clock;
@@ -56,14 +68,11 @@ export class Api {
   }
 
   post<Answer>(path: string, body: object): Promise<Answer> {
-    return this.postJson(path, JSON.stringify(body));
+    return this.postPacked(path, pack(JSON.stringify(body)));
   }
 
-  postJson<Answer>(path: string, json: string): Promise<Answer> {
-    const headers = { 'content-type': 'application/json' };
-    if (json.length < WORTH_COMPRESSING) return this.call(path, 'POST', headers, json);
-    const body = gzipSync(strToU8(json), { level: 1 }) as Uint8Array<ArrayBuffer>;
-    return this.call(path, 'POST', { ...headers, 'content-encoding': 'gzip' }, body);
+  postPacked<Answer>(path: string, { headers, body }: Packed): Promise<Answer> {
+    return this.call(path, 'POST', headers, body);
   }
 
   private async call<Answer>(

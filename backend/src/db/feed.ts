@@ -9,6 +9,9 @@ type PageRow = Omit<FeedPage, 'cursor'> & Cursor;
 const inSlices = (column: string): RawBuilder<unknown> =>
   sql`id = any(array(select unnest(${sql.id(column)}) from slices))`;
 
+const lastListedIn = (column: string): RawBuilder<unknown> =>
+  sql`${inSlices(column)} and written_in in (select written_in from slices)`;
+
 export function feedOf(db: Database): Pick<Store, 'feedHead' | 'feedPage'> {
   return {
     async feedHead(tokenHash, now) {
@@ -34,14 +37,14 @@ export function feedOf(db: Database): Pick<Store, 'feedHead' | 'feedPage'> {
           select position, token from slices union all select position, token from mark
           union all select 0, '' order by position desc limit 1
         ), tubes as materialized (
-          select id, shipment_id, body from samples where ${inSlices('sample_ids')}
+          select id, shipment_id, body from samples where ${lastListedIn('sample_ids')}
         )
         select
           (select coalesce(string_agg(body::text, ','), '') from subjects
-            where ${inSlices('subject_ids')}) as subjects,
+            where ${lastListedIn('subject_ids')}) as subjects,
           (select coalesce(string_agg(body::text, ','), '') from tubes) as samples,
           (select coalesce(string_agg(body::text, ','), '') from shipments
-            where ${inSlices('shipment_ids')}) as shipments,
+            where ${lastListedIn('shipment_ids')}) as shipments,
           (select coalesce(string_agg(json_build_object(
               'shipmentId', shipment_id, 'sampleId', id,
               'scannedAt', body->'scannedAt', 'scannedBy', body->'scannedBy')::text, ','), '')

@@ -89,6 +89,7 @@ const FIRST = `
     operation text not null
   );
   create index outbox_by_state on outbox (state);
+  create index outbox_sessions on outbox (state) where name glob 'session.*';
   create trigger outbox_keeps_work before delete on outbox
   when old.state in ('pending', 'failed', 'waiting')
   begin select raise(abort, 'unsent work allows no delete'); end;

@@ -1,5 +1,5 @@
 // All that the data layer asks of the device. Tests and the benchmark supply their own.
-import type { Zone } from '@csc/domain';
+import { timeOrderedId, type Zone } from '@csc/domain';
 
 export type SqlValue = string | number | null;
 
@@ -27,6 +27,10 @@ export interface Device {
   /** Milliseconds that only go forward, though not while the phone sleeps. */
   readonly uptime: () => number;
   readonly zone: Zone;
+}
+
+export function newIdOn(device: Device): string {
+  return timeOrderedId(device.now(), device.randomUuid());
 }
 
 export async function readJson<T>(store: KeyValueStore, key: string): Promise<T | null> {

@@ -98,7 +98,9 @@ export interface OutboxCounts {
 export async function countItems(sql: Sql): Promise<OutboxCounts> {
   const [counts] = await sql.all<OutboxCounts>(
     `select
-       (select count(*) from outbox where state = 'pending' and name not like 'session.%') as pending,
+       (select count(*) from outbox where state = 'pending') -
+         (select count(*) from outbox indexed by outbox_sessions
+          where name glob 'session.*' and state = 'pending') as pending,
        (select count(*) from outbox where state in ('failed', 'waiting') and resolved_by is null) as attention`,
   );
   return counts as OutboxCounts;

@@ -3,7 +3,7 @@ import { IDLE_LOCK_MS, instantOf, Refusal, type SignInAnswer } from '@csc/domain
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api } from '../api';
 import { Clock } from '../clock';
-import { readJson, type Device } from '../device/ports';
+import { newIdOn, readJson, type Device } from '../device/ports';
 import type { Sync } from '../sync/sync';
 import { LockedOut, PasswordGuard } from './password-guard';
 import { SignIn, type Credentials, type PasswordPurpose } from './sign-in';
@@ -40,14 +40,14 @@ export class Session {
   constructor(device: Device) {
     this.device = device;
     this.clock = new Clock(device);
-    this.newId = device.randomUuid;
+    this.newId = () => newIdOn(device);
   }
 
   async start(): Promise<void> {
     const { settings, secrets, apiUrl } = this.device;
     try {
       await this.clock.load();
-      this.deviceId = (await settings.getItem(DEVICE_ID)) ?? this.newId();
+      this.deviceId = (await settings.getItem(DEVICE_ID)) ?? this.device.randomUuid();
       await settings.setItem(DEVICE_ID, this.deviceId);
       this.lastTouchMs = (await readJson<number>(settings, LAST_TOUCH)) ?? -Infinity;
       const credentials = await readJson<Credentials>(secrets, CREDENTIALS);
@@ -85,7 +85,7 @@ export class Session {
       throw new Refusal('console_only');
     }
 
-    const credentials = { ...answer, apiUrl: device.apiUrl, hashSecret: this.newId() };
+    const credentials = { ...answer, apiUrl: device.apiUrl, hashSecret: device.randomUuid() };
     await this.closing;
     const signIn = await SignIn.open(this.surroundings(), credentials).catch((error) => {
       this.dispatch({ type: 'storageFailed', cause: String(error) });

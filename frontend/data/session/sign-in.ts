@@ -6,7 +6,7 @@ import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { readMeta, writeMeta } from '../database/meta';
 import { openDatabase } from '../database/open';
-import { readJson, type Device } from '../device/ports';
+import { newIdOn, readJson, type Device } from '../device/ports';
 import { authorOf } from '../outbox/author';
 import { countItems } from '../outbox/items';
 import { Queue } from '../queue';
@@ -62,7 +62,7 @@ export class SignIn {
       database,
       api,
       sync,
-      authorOf(credentials, deviceId, clock, device.randomUuid),
+      authorOf(credentials, deviceId, clock, () => newIdOn(device)),
     );
   }
 

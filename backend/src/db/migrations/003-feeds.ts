@@ -23,6 +23,7 @@ create table feed_slices (
   sample_ids uuid[] not null,
   shipment_ids uuid[] not null,
   entry_ids uuid[] not null,
+  written_in xid8 not null default pg_current_xact_id(),
   primary key (site_id, position)
 );
 -- Random ids do not compress.
@@ -30,6 +31,22 @@ alter table feed_slices alter subject_ids set storage external, alter sample_ids
   alter shipment_ids set storage external, alter entry_ids set storage external;
 create trigger permanent before update or delete or truncate on feed_slices
   execute function refuse_change();
+
+-- Each change lists a record again. This tells its last listing, the only one that a pull sends.
+create function note_transaction() returns trigger language plpgsql as $$
+begin
+  new.written_in = pg_current_xact_id();
+  return new;
+end $$;
+do $$
+declare name text;
+begin
+  foreach name in array array['subjects', 'samples', 'shipments'] loop
+    execute format('alter table %1$I add written_in xid8 not null default pg_current_xact_id();
+      create trigger note_transaction before update on %1$I
+      for each row execute function note_transaction()', name);
+  end loop;
+end $$;
 
 create function append_to_feed(
   site text, subjects uuid[], samples uuid[], shipments uuid[], entries uuid[]
