@@ -45,7 +45,7 @@ export function EventCard({ event }: { event: HistoryEvent }): ReactElement {
   const [icon, tone] = looks[kind] ?? ['pencil', 'info'];
   const look = tones[state === 'refused' ? 'neutral' : tone];
   return (
-    <Card role="listitem">
+    <Card role="listitem" testID="audit-event">
       <View accessible className="flex-row items-center gap-3">
         <View
           className={clsx('h-10 w-10 items-center justify-center rounded-full', look.background)}

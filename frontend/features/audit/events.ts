@@ -23,12 +23,21 @@ export interface HistoryEvent extends Omit<HistoryEntry, 'labels'> {
 /** The rest of `alsoSet` repeats the entry's own user, time, reason or note. */
 const NEWS = ['shipmentId', 'destinationSiteId', 'courierRef'];
 
-function firstValues(values: [string, unknown][], glossary: Glossary): Line[] {
+/** `collectedAt` is the time of the draw, or for a derived tube that of its preparation. */
+function labelOf(field: string, isDraw: boolean): string {
+  if (field !== 'collectedAt') return showField(field);
+  return showField(isDraw ? 'collectionTime' : 'preparationTime');
+}
+
+function firstValues(values: [string, unknown][], glossary: Glossary, isDraw = false): Line[] {
   return values
     .filter(
       ([field, value]) => isKnownField(field) && value !== null && value !== '' && value !== false,
     )
-    .map(([field, value]) => ({ label: showField(field), to: showValue(field, value, glossary) }));
+    .map(([field, value]) => ({
+      label: labelOf(field, isDraw),
+      to: showValue(field, value, glossary),
+    }));
 }
 
 function linesOf(
@@ -41,12 +50,14 @@ function linesOf(
     return firstValues(
       Object.entries(initial).filter(([name]) => !repeated.includes(name)),
       glossary,
+      !initial.parentSampleId,
     );
   }
   if (field === null) return [];
   const to = showValue(field, newValue, glossary);
   if (action === 'link_qr' && oldValue === null) return [{ label: showField('linkedCode'), to }];
-  const line = { label: showField(field), from: showValue(field, oldValue, glossary), to };
+  const label = action === 'resolve' ? showField(field) : labelOf(field, Boolean(alsoSet?.drawnAt));
+  const line = { label, from: showValue(field, oldValue, glossary), to };
   const news = Object.entries(alsoSet ?? {}).filter(([name]) => NEWS.includes(name));
   return [line, ...firstValues(news, glossary)];
 }

@@ -35,6 +35,8 @@ export const audit = {
     parentSampleId: 'Prepared from',
     sampleTypeId: 'Type',
     collectedAt: 'Time',
+    collectionTime: 'Collection time',
+    preparationTime: 'Preparation time',
     drawnAt: 'Drawn',
     volumeMl: 'Volume',
     storageTempC: 'Storage temperature',

@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
@@ -6,7 +5,7 @@ import { History } from '@/features/audit/History';
 import { StatusBadge, SyncBadge } from '@/features/records/badges';
 import { DetailHead, DetailScreen, MissingRecord } from '@/features/records/DetailScreen';
 import { useTubeRoute } from '../route';
-import { useSavedEdit } from '../savedEdit';
+import { useWasJustEdited } from '../savedEdit';
 import { useTube } from '../tube';
 import { Actions } from './Actions';
 import { Facts, Relations } from './Facts';
@@ -14,14 +13,11 @@ import { Lineage } from './Lineage';
 import { Waiting } from './Waiting';
 import { Warnings } from './Warnings';
 
-const forgetSavedEditOnLeaving = () => (): void => useSavedEdit.setState({ sampleId: null });
-
 export function SampleScreen(): ReactElement {
   const { t } = useTranslation(['samples', 'records']);
   const { id } = useTubeRoute();
   const query = useTube(id);
-  const wasJustEdited = useSavedEdit(({ sampleId }) => sampleId === id);
-  useFocusEffect(forgetSavedEditOnLeaving);
+  const wasJustEdited = useWasJustEdited(id);
   const tube = query.data;
   if (!tube) {
     return (
@@ -33,6 +29,8 @@ export function SampleScreen(): ReactElement {
   const { record, sync } = tube;
   return (
     <DetailScreen
+      // Starts again from the top, where the reason and the signature appear.
+      key={record.status === 'Invalid' ? 'invalid' : undefined}
       kind={t('detail.kind')}
       footer={
         <>

@@ -2,12 +2,12 @@ import { DAY_MS, dayOf, offsetOf, SAMPLE_STATUSES, timeAt } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Checkbox, DayPicker, Field, Sheet } from '@/components';
+import { Button, DayPicker, Field, Sheet } from '@/components';
 import { useReference, useSession } from '@/data/hooks';
 import { countFilters, type FilterProps } from './FilterChips';
 import type { Filters } from './queries';
 import { SubjectFilter } from './SubjectFilter';
-import { Toggles } from './Toggles';
+import { Toggle, Toggles } from './Toggles';
 
 interface Props extends FilterProps {
   count: number | undefined;
@@ -31,17 +31,22 @@ export function FilterSheet({ filters, onChange, count, onClose }: Props): React
       title={t('filters.title')}
       onClose={onClose}
       footer={
-        <>
-          <Button label={t('filters.show', { count })} onPress={onClose} />
-          {countFilters(filters) > 0 && (
-            <Button
-              compact
-              variant="plain"
-              label={t('filters.clear')}
-              onPress={() => onChange({})}
-            />
-          )}
-        </>
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            compact
+            variant="secondary"
+            label={t('filters.clear')}
+            disabled={countFilters(filters) === 0}
+            onPress={() => onChange({})}
+            className="min-h-button grow"
+          />
+          <Button
+            compact
+            label={t('filters.show', { count })}
+            onPress={onClose}
+            className="min-h-button grow basis-48"
+          />
+        </View>
       }
     >
       <Field label={t('filters.status')}>
@@ -49,12 +54,13 @@ export function FilterSheet({ filters, onChange, count, onClose }: Props): React
           options={SAMPLE_STATUSES.map((value) => ({ value, label: t(`records:status.${value}`) }))}
           value={filters.status}
           onChange={(status) => set({ status })}
-        />
-        <Checkbox
-          label={t('filters.attention')}
-          checked={Boolean(filters.needsAttention)}
-          onChange={(isOn) => set({ needsAttention: isOn || undefined })}
-        />
+        >
+          <Toggle
+            label={t('filters.attention')}
+            isOn={Boolean(filters.needsAttention)}
+            onPress={() => set({ needsAttention: !filters.needsAttention || undefined })}
+          />
+        </Toggles>
       </Field>
       <Field label={t('filters.type')}>
         <Toggles
