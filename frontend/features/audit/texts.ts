@@ -56,7 +56,7 @@ export const audit = {
   empty: 'none',
   yes: 'yes',
   no: 'no',
-  elsewhere: 'a record at another site',
+  elsewhere: 'a record that this site does not have',
   reason: 'Reason: {{reason}}',
   note: 'Note: {{note}}',
   device: 'Device',

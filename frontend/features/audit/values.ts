@@ -71,15 +71,20 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
     case 'parentSampleId':
       return labels[text] ?? t('elsewhere');
     case 'changes':
-      return partsOf(text)
-        .map(
-          ([name, { from, to }]) => `(${showField(name)} ${show(name, from)} → ${show(name, to)})`,
-        )
-        .join(', ');
+      return (
+        partsOf(text)
+          .map(
+            ([name, { from, to }]) =>
+              `(${showField(name)} ${show(name, from)} → ${show(name, to)})`,
+          )
+          .join(', ') || text
+      );
     case 'children':
-      return partsOf(text)
-        .map(([, tube]) => `${show('tubeQr', tube.tubeQr)} (${show('volumeMl', tube.volumeMl)})`)
-        .join(', ');
+      return (
+        partsOf(text)
+          .map(([, tube]) => `${show('tubeQr', tube.tubeQr)} (${show('volumeMl', tube.volumeMl)})`)
+          .join(', ') || text
+      );
     default:
       return text;
   }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { colleague, pass, press, server, setOnline, startAs, type } from '@/test/app';
 import { databases } from '@/test/device';
-import { events, nextSync, openTube, sees } from './steps';
+import { events, expectNewestEvent, nextSync, openTube, sees } from './steps';
 
 const edits = () =>
   server.tables.auditEntries.filter(
@@ -40,7 +40,7 @@ test('Acceptance check 9: an edit from 3 to 2.5 mL is audited with its reason an
   for (const text of ['Old', '3 mL', 'New', '2.5 mL']) await sees(text);
   await press('Save changes');
   await sees('Volume 3 mL → 2.5 mL');
-  expect(events()[0]).toMatch(/Riverside Staff.*Reason: Misread the scale.*Not synced yet/);
+  await expectNewestEvent(/Riverside Staff.*Reason: Misread the scale.*Not synced yet/);
 
   await setOnline(true);
   await pass(1000);
@@ -166,6 +166,6 @@ describe('editing a tube', () => {
     await press('Edit');
     await type('Volume', '4');
     await save();
-    expect(events()[0]).toMatch('Note: manual entry');
+    await expectNewestEvent('Note: manual entry');
   });
 });

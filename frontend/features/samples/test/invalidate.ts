@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { colleague, pass, press, server, setOnline, type } from '@/test/app';
 import { databases } from '@/test/device';
-import { events, openTube, sees } from './steps';
+import { expectNewestEvent, openTube, sees } from './steps';
 
 const entries = (wanted) => server.tables.auditEntries.filter(({ action }) => action === wanted);
 const statusOf = ({ sampleId }) => server.tables.samples.find(({ id }) => id === sampleId).status;
@@ -36,7 +36,7 @@ describe('invalidating a tube', () => {
       await sign();
       await screen.findByText('Invalid: Wrong tube', {}, { timeout: 20_000 });
       await sees(`${tube.tubeQr} is Invalid, which is final. Its record can no longer be changed.`);
-      expect(events()[0]).toMatch(
+      await expectNewestEvent(
         new RegExp(
           `Reason: Wrong tube.*Signed by Riverside Staff.*Meaning: invalidation.*checked by the ${checker}`,
         ),
@@ -92,31 +92,28 @@ describe('invalidating a tube', () => {
   });
 
   test.each([
-    ['Invalid', true],
-    ['InShipment', false],
-  ])(
-    'shows what else it touches, and leaves unshipped descendants %s if ticked is %s',
-    async (status, isTicked) => {
-      const tech = await colleague();
-      const tube = await tech.collect();
-      const [child, sent] = (await tech.save(tech.preparation(tube.sampleId, [2, 2]))).children;
-      const [packed] = (await tech.save(tech.preparation(child.sampleId, [1]))).children;
-      await tech.ship('central-lab', sent.sampleId);
-      const shipmentId = await tech.pack('central-lab', packed.sampleId);
-      await openTube(tube);
-      await confirm();
-      await sees(`${sent.tubeQr} (Central Lab)`);
-      if (isTicked) {
-        await press('Also invalidate the 2 unshipped tubes', 'checkbox');
-        await sees(`${packed.tubeQr} leaves open shipment ${shipmentCodeOf(shipmentId)}.`);
-      }
-      await sign();
-      await sees('Invalid: Spilled');
-      await pass(1000);
-      expect([tube, packed, sent].map(statusOf)).toEqual(['Invalid', status, 'Shipped']);
-      expect(entries('invalidate')).toHaveLength(isTicked ? 3 : 1);
-    },
-  );
+    ['invalidates unshipped descendants when asked', 'Invalid', true],
+    ['otherwise leaves descendants as they are', 'InShipment', false],
+  ])('shows what else it touches, and %s', async (_, status, isTicked) => {
+    const tech = await colleague();
+    const tube = await tech.collect();
+    const [child, sent] = (await tech.save(tech.preparation(tube.sampleId, [2, 2]))).children;
+    const [packed] = (await tech.save(tech.preparation(child.sampleId, [1]))).children;
+    await tech.ship('central-lab', sent.sampleId);
+    const shipmentId = await tech.pack('central-lab', packed.sampleId);
+    await openTube(tube);
+    await confirm();
+    await sees(`${sent.tubeQr} (Central Lab)`);
+    if (isTicked) {
+      await press('Also invalidate the 2 unshipped tubes', 'checkbox');
+      await sees(`${packed.tubeQr} leaves open shipment ${shipmentCodeOf(shipmentId)}.`);
+    }
+    await sign();
+    await sees('Invalid: Spilled');
+    await pass(1000);
+    expect([tube, packed, sent].map(statusOf)).toEqual(['Invalid', status, 'Shipped']);
+    expect(entries('invalidate')).toHaveLength(isTicked ? 3 : 1);
+  });
 
   test('takes it out of its open shipment, and offers to record it again with a new label', async () => {
     const tech = await colleague();
@@ -127,7 +124,7 @@ describe('invalidating a tube', () => {
     await sees(`${tube.tubeQr} leaves open shipment ${shipment}.`);
     await sign();
     await sees('Invalid: Mislabelled');
-    expect(events()[0]).toMatch(/Invalidated.*In shipment → Collected.*Collected → Invalid/);
+    await expectNewestEvent(/Invalidated.*In shipment → Collected.*Collected → Invalid/);
     await press('Record again with a new label');
     await sees(`Recording ${tube.tubeQr} again`);
   });

@@ -2,7 +2,7 @@ import { HOUR_MS, withCheckCharacter } from '@csc/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { colleague, newCode, press, server, setOnline, startAs, type } from '@/test/app';
 import { camera } from '@/test/device';
-import { events, listed, nextSync, openList, sees } from './steps';
+import { expectNewestEvent, listed, nextSync, openList, sees } from './steps';
 
 const SEARCH = 'Search by code or subject number';
 const [A, B, C] = ['TUB-AA11', 'TUB-BB22', 'TUB-CC33'].map(withCheckCharacter);
@@ -127,7 +127,7 @@ describe('the Samples list', () => {
     await press('Show 1 sample');
     await press(new RegExp(B));
     await sees('Someone else changed the volume to 6.');
-    expect(events()[0]).toMatch(/Refused by the server.*Volume 5 mL → 4 mL.*Not applied/);
+    await expectNewestEvent(/Refused by the server.*Volume 5 mL → 4 mL.*Not applied/);
     await press('Resolve it');
     expect(screen).toHavePathname('/attention');
   });

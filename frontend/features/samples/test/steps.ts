@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { pass, press, startAs } from '@/test/app';
 
 export const sees = (text) => screen.findByText(text);
@@ -27,3 +27,5 @@ export const listed = () =>
 
 /** The text of each action in the history, from the top. */
 export const events = () => screen.queryAllByTestId('audit-event').map(textOf);
+
+export const expectNewestEvent = (pattern) => waitFor(() => expect(events()[0]).toMatch(pattern));
