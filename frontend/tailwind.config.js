@@ -37,6 +37,10 @@ module.exports = {
       addBase({
         ':root': variables(palettes.light),
         '@media (prefers-color-scheme: dark)': { ':root': variables(palettes.dark) },
+        // Tailwind's own pale grey would win over `placeholderTextColor`.
+        ...(onWeb && {
+          'input::placeholder, textarea::placeholder': { color: 'var(--color-quiet)' },
+        }),
       }),
   ],
 };
