@@ -1,0 +1,130 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { colleague, newCode, pass, press, server, setOnline, startAs, type } from '@/test/app';
+import { camera } from '@/test/device';
+
+const children = () => server.tables.samples.filter(({ parentSampleId }) => parentSampleId);
+const field = (code, label) => within(screen.getByLabelText(code)).getByLabelText(label);
+const fill = (code, label, text) => act(async () => fireEvent.changeText(field(code, label), text));
+
+async function startWithParent(fields = {}) {
+  const other = await colleague('staff');
+  const parent = await other.collect(fields);
+  await startAs('tech');
+  await press('Prepare sample');
+  await camera.show(parent.tubeQr);
+  await press('Serum separation', 'radio');
+  return { other, ...parent };
+}
+
+async function scanChild(code = newCode('TUB-')) {
+  await camera.show(code);
+  await screen.findByLabelText(`Remove ${code}`);
+  return code;
+}
+
+test('Acceptance check 7: two 2 mL serum aliquots are Prepared, and their 5 mL parent Processed', async () => {
+  const { sampleId } = await startWithParent();
+  const first = await scanChild();
+  await fill(first, 'Storage', '-80');
+  const second = await scanChild();
+  await screen.findByText('1 mL left of 5 mL');
+  await press('Save preparation');
+  await screen.findByText('2 tubes prepared');
+  await pass(1000);
+
+  const child = { parentSampleId: sampleId, status: 'Prepared', volumeMl: 2, storageTempC: -80 };
+  expect(server.tables.samples).toMatchObject([
+    { id: sampleId, status: 'Processed' },
+    { ...child, tubeQr: first },
+    { ...child, tubeQr: second },
+  ]);
+});
+
+test('Acceptance check 8: children totalling 6 mL from a 5 mL parent are blocked', async () => {
+  await startWithParent();
+  await fill(await scanChild(), 'Volume', '3');
+  await scanChild();
+  await screen.findByText('1 mL more than the parent’s 5 mL');
+  await press('Save preparation');
+  await screen.findByText(/total 6 mL, more than their parent's volume of 5 mL/);
+  await pass(1000);
+  expect(server.tables.samples).toMatchObject([{ status: 'Collected' }]);
+});
+
+test('three children of 1,10 mL fit a 3.30 mL parent, offline too', async () => {
+  await startWithParent({ volumeMl: 3.3 });
+  await setOnline(false);
+  await fill(await scanChild(), 'Volume', '1,10');
+  await scanChild();
+  await scanChild();
+  await screen.findByText('0 mL left of 3.3 mL');
+  await press('Save preparation');
+  await screen.findByText('3 tubes prepared');
+  await setOnline(true);
+  await pass(1000);
+  expect(children().map(({ volumeMl }) => volumeMl)).toEqual([1.1, 1.1, 1.1]);
+});
+
+test('a repeated tube and a bad value are refused, and a removed row is not saved', async () => {
+  await startWithParent();
+  const [kept, dropped] = [await scanChild(), await scanChild()];
+  await press('Type the code');
+  await type('Code', kept.toLowerCase());
+  await press('Use this code');
+  await screen.findByText(`${kept} is already in this list.`);
+
+  await fill(kept, 'Volume', '1.5');
+  await fill(dropped, 'Storage', '-300');
+  await press('Save preparation');
+  await within(screen.getByLabelText(dropped)).findByText(/from -196 to 60/);
+  await press('Back');
+  await press('Keep working');
+  await press(`Remove ${dropped}`);
+  await press('Save preparation');
+  await pass(1000);
+  expect(children()).toMatchObject([{ tubeQr: kept, volumeMl: 1.5, storageTempC: null }]);
+  await press('Back');
+  expect(screen).toHavePathname('/');
+});
+
+test('a parent that is invalidated meanwhile makes no children, and the rows stay', async () => {
+  const { other, sampleId, tubeQr } = await startWithParent();
+  const child = await scanChild();
+  await other.save(other.invalidation(sampleId));
+  await pass(31_000);
+  await press('Save preparation');
+  await screen.findByText(`${tubeQr} is Invalid, which is final.`);
+  expect(field(child, 'Volume')).toHaveDisplayValue('2');
+  expect(children()).toEqual([]);
+});
+
+test("a Processed or shipped tube is no parent, but a withdrawn subject's tube is", async () => {
+  const other = await colleague();
+  const [processed, shipped, usable] = [
+    await other.collect(),
+    await other.collect(),
+    await other.collect(),
+  ];
+  await other.save(other.preparation(processed.sampleId, [1]));
+  await other.ship('central-lab', shipped.sampleId);
+  await other.save(
+    other.operation('subject.withdraw', { subjectId: usable.subjectId, reason: 'Moved' }),
+  );
+  await startAs('tech');
+  await press('Prepare sample');
+  await camera.show(processed.tubeQr);
+  await screen.findByText(/already been processed/);
+  await camera.show(shipped.tubeQr);
+  await screen.findByText(/already been shipped/);
+  await camera.show(usable.tubeQr);
+  expect(await screen.findByText('Preparation type')).toBeOnTheScreen();
+});
+
+test('site staff have no Prepare tile, and its address tells them why', async () => {
+  await startAs();
+  expect(screen.queryByRole('button', { name: 'Prepare sample' })).toBeNull();
+  await act(async () => router.push('/prepare'));
+  await screen.findByText('Only a laboratory technician can do this.');
+  expect(camera.isRunning()).toBe(false);
+});
