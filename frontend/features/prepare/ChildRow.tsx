@@ -12,9 +12,10 @@ interface Props {
   index: number;
   code: string;
   onRemove: () => void;
+  onVolumeChange: () => void;
 }
 
-export function ChildRow({ control, index, code, onRemove }: Props): ReactElement {
+export function ChildRow({ control, index, code, onRemove, onVolumeChange }: Props): ReactElement {
   const { t } = useTranslation(['prepare', 'common']);
   return (
     <Card role="group" aria-label={code}>
@@ -34,6 +35,7 @@ export function ChildRow({ control, index, code, onRemove }: Props): ReactElemen
           control={control}
           name={`children.${index}.volume`}
           className="grow basis-28"
+          onChangeText={onVolumeChange}
         />
         <TemperatureField
           control={control}

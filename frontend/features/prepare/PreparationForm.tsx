@@ -20,7 +20,7 @@ interface Props {
   parent: Sample;
   parentScan: Scan;
   onRescan: () => void;
-  onSaved: (count: number) => void;
+  onSaved: (childCodes: string[]) => void;
 }
 
 export function PreparationForm({ parent, parentScan, onRescan, onSaved }: Props): ReactElement {
@@ -88,6 +88,7 @@ export function PreparationForm({ parent, parentScan, onRescan, onSaved }: Props
       {shown && <Flags sync="synced" tube={shown.record} />}
       {rows.length < MOST_CHILDREN ? (
         <Scanner
+          fillsList
           prompt={t('scanChild')}
           carried={[parent.tubeQr, ...codes]}
           judge={asChildOf(parent, codes)}
@@ -104,6 +105,7 @@ export function PreparationForm({ parent, parentScan, onRescan, onSaved }: Props
           index={index}
           code={code}
           onRemove={() => remove(index)}
+          onVolumeChange={save.reset}
         />
       ))}
       {guard.question}

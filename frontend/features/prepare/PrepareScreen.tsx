@@ -12,25 +12,35 @@ import { Prepared } from './Prepared';
 import { PrepareSteps } from './PrepareSteps';
 
 type Stage =
-  | { name: 'parent' }
+  | { name: 'parent'; carried: string[] }
   | { name: 'form'; parent: Sample; scan: Scan }
-  | { name: 'saved'; parent: Sample; count: number };
+  | { name: 'saved'; parent: Sample; childCodes: string[] };
 
 export function PrepareScreen(): ReactElement {
   const { t } = useTranslation('prepare');
   const site = useSite();
-  const [stage, setStage] = useState<Stage>({ name: 'parent' });
-  const restart = (): void => setStage({ name: 'parent' });
+  const [stage, setStage] = useState<Stage>({ name: 'parent', carried: [] });
+  // The tubes just handled may still lie under the camera.
+  const restart = (...carried: string[]): void => setStage({ name: 'parent', carried });
 
-  if (stage.name === 'saved') return <Prepared {...stage} onAnother={restart} />;
+  if (stage.name === 'saved') {
+    const { parent, childCodes } = stage;
+    return (
+      <Prepared
+        parent={parent}
+        count={childCodes.length}
+        onAnother={() => restart(parent.tubeQr, ...childCodes)}
+      />
+    );
+  }
   if (stage.name === 'form') {
     const { parent } = stage;
     return (
       <PreparationForm
         parent={parent}
         parentScan={stage.scan}
-        onRescan={restart}
-        onSaved={(count) => setStage({ name: 'saved', parent, count })}
+        onRescan={() => restart(parent.tubeQr)}
+        onSaved={(childCodes) => setStage({ name: 'saved', parent, childCodes })}
       />
     );
   }
@@ -41,6 +51,8 @@ export function PrepareScreen(): ReactElement {
           <PrepareSteps current="parent" />
           <Scanner
             prompt={t('scanParent')}
+            carried={stage.carried}
+            carriedQuestion={t('stillInView')}
             judge={asParent(site.actor)}
             onAccept={async (parent, scan) => {
               await site.read((sql) => checkSettled(sql, [parent]));

@@ -44,12 +44,14 @@ test('Acceptance check 7: two 2 mL serum aliquots are Prepared, and their 5 mL p
 test('Acceptance check 8: children totalling 6 mL from a 5 mL parent are blocked', async () => {
   await startWithParent();
   await fill(await scanChild(), 'Volume', '3');
-  await scanChild();
+  const last = await scanChild();
   await screen.findByText('1 mL more than the parent’s 5 mL');
   await press('Save preparation');
   await screen.findByText(/total 6 mL, more than their parent's volume of 5 mL/);
   await pass(1000);
   expect(server.tables.samples).toMatchObject([{ status: 'Collected' }]);
+  await fill(last, 'Volume', '2');
+  expect(screen.queryByText(/total 6 mL/)).toBeNull();
 });
 
 test('three children of 1,10 mL fit a 3.30 mL parent, offline too', async () => {

@@ -2,6 +2,7 @@ export const prepare = {
   title: 'Prepare Sample',
   steps: { parent: 'Parent', type: 'Type', tubes: 'New tubes' },
   scanParent: 'Scan the parent tube',
+  stillInView: 'A tube from the last step is in view. Is it the next parent?',
   type: 'Preparation type',
   each: '{{volume}} mL each',
   otherParent: 'Scan another parent',

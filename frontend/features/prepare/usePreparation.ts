@@ -30,7 +30,7 @@ interface PreparationForm {
 export function usePreparation(
   parent: Sample,
   parentScan: Scan,
-  onSaved: (count: number) => void,
+  onSaved: (childCodes: string[]) => void,
 ): PreparationForm {
   const { newId } = useSession();
   const site = useSite();
@@ -54,7 +54,7 @@ export function usePreparation(
         manualEntry: typedCodes(parentScan, ...children),
       };
       await site.save({ name: 'sample.prepare', payload });
-      onSaved(children.length);
+      onSaved(children.map(({ code }) => code));
     })(),
   );
 

@@ -29,6 +29,7 @@ interface Props {
   /** False releases the camera. */
   active?: boolean;
   tone?: Tone;
+  low?: boolean;
 }
 
 /** The framed live view. It holds the camera only while the user can see it. */
@@ -37,6 +38,7 @@ export function CameraPane({
   onStart,
   active = true,
   tone = 'neutral',
+  low,
 }: Props): ReactElement {
   const { t } = useTranslation('camera');
   const { access, running, reportFailure, retry } = useCameraAccess(useInFront() && active);
@@ -58,7 +60,12 @@ export function CameraPane({
   if (access === 'denied') return <CameraDenied />;
   if (access === 'failed') return <ErrorState message={t('failed')} onRetry={retry} />;
   return (
-    <View className="min-h-64 items-center justify-center overflow-hidden rounded-box bg-night">
+    <View
+      className={clsx(
+        'items-center justify-center overflow-hidden rounded-box bg-night',
+        low ? 'min-h-48' : 'min-h-64',
+      )}
+    >
       {running && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <CameraView
@@ -76,7 +83,12 @@ export function CameraPane({
           {t('asking')}
         </Text>
       ) : (
-        <View accessible role="img" aria-label={t('view')} className="h-48 w-48">
+        <View
+          accessible
+          role="img"
+          aria-label={t('view')}
+          className={low ? 'h-36 w-36' : 'h-48 w-48'}
+        >
           {corners.map((corner) => (
             <View key={corner} className={clsx('absolute h-10 w-10', corner, frames[tone])} />
           ))}

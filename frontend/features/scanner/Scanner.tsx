@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, Text } from '@/components';
+import { announce, Button, Notice, Text } from '@/components';
 import { explain } from '@/features/forms/explain';
 import { AcceptedCode } from './AcceptedCode';
 import { CameraPane } from './CameraPane';
@@ -15,12 +15,23 @@ interface Props<T> extends ScannerRules<T> {
   prompt: string;
   /** Offers a carried code that is still in view with these words, where it may well be meant. */
   carriedQuestion?: string;
+  /** Each accepted code becomes the top row of a list below, so the scanner leaves that in view. */
+  fillsList?: boolean;
 }
 
 /** Camera and manual entry. It goes on scanning for as long as it is shown. */
-export function Scanner<T>({ prompt, carriedQuestion, ...rules }: Props<T>): ReactElement {
+export function Scanner<T>({
+  prompt,
+  carriedQuestion,
+  fillsList,
+  ...rules
+}: Props<T>): ReactElement {
   const { t } = useTranslation('scanner');
   const { outcome, lingering, cameraStarted, see, submit, scanAgain } = useScanner(rules);
+  useEffect(() => {
+    if (fillsList && outcome?.kind === 'accepted')
+      announce(`${t('accepted')}. ${outcome.scan.code}`);
+  }, [fillsList, outcome, t]);
   return (
     <View className="gap-3">
       <Text variant="label">{prompt}</Text>
@@ -39,11 +50,12 @@ export function Scanner<T>({ prompt, carriedQuestion, ...rules }: Props<T>): Rea
         </>
       )}
       <CameraPane
+        low={fillsList}
         onCode={see}
         onStart={cameraStarted}
         tone={outcome ? tones[outcome.kind] : 'neutral'}
       />
-      {outcome?.kind === 'accepted' && <AcceptedCode scan={outcome.scan} />}
+      {outcome?.kind === 'accepted' && !fillsList && <AcceptedCode scan={outcome.scan} />}
       {outcome?.kind === 'refused' && !outcome.scan.typed && (
         <Notice tone="error" title={t('refused')} message={explain(outcome.error)} />
       )}

@@ -63,6 +63,7 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
         <ShipmentLinks shipment={record} />
         {!isFrozen && (
           <Scanner
+            fillsList
             prompt={t('scanTubes')}
             judge={asTubeToPack(shipmentId, site.actor)}
             onAccept={async (tube, scan) => {
