@@ -1,4 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
+// Routes load when first opened, which for a scanning screen may be after the connection has gone.
+import '@/features/scanner/prepareDecoder';
 
 const EVENTS = ['pointerdown', 'keydown', 'wheel'];
 
