@@ -13,10 +13,8 @@ export interface HistoryEntry {
 
 const ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-async function labelsIn(sql: Sql, entries: AuditEntry[]): Promise<HistoryEntry['labels']> {
-  const ids = entries.flatMap(
-    ({ oldValue, newValue }) => `${oldValue} ${newValue}`.match(ID) ?? [],
-  );
+export async function labelsIn(sql: Sql, values: unknown): Promise<HistoryEntry['labels']> {
+  const ids = JSON.stringify(values).match(ID) ?? [];
   if (ids.length === 0) return {};
   const rows = await sql.all<{ id: string; label: string }>(
     `select id, body ->> 'tubeQr' as label from samples where id in ${LIST}
@@ -55,7 +53,7 @@ export async function historyOf(
   }));
   const labels = await labelsIn(
     sql,
-    page.map(({ entry }) => entry),
+    page.map(({ entry }) => [entry.oldValue, entry.newValue]),
   );
   return page.map((item) => ({ ...item, labels }));
 }

@@ -73,8 +73,14 @@ export class SiteData {
     return this.atDesk((desk) => setAside(desk, operationId, reason));
   }
 
-  mergeIntoSubject(operationId: string, reason: string, subjectId: string): Promise<void> {
-    return this.atDesk((desk) => mergeIntoSubject(desk, operationId, reason, subjectId));
+  /** `typedCode` is the subject's, if it was typed rather than scanned. */
+  mergeIntoSubject(
+    operationId: string,
+    reason: string,
+    subjectId: string,
+    typedCode?: string,
+  ): Promise<void> {
+    return this.atDesk((desk) => mergeIntoSubject(desk, operationId, reason, subjectId, typedCode));
   }
 
   /** A half-finished form, kept for this user alone. */

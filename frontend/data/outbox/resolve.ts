@@ -7,7 +7,7 @@ import { attentionItem, currentPayload, type AttentionItem } from './attention';
 import { contextOf } from './author';
 import { addItem, idsCreatedBy, storeChanges, type OutboxItem } from './items';
 import type { Desk } from './save';
-import type { Correction } from './ways-out';
+import { withTyped, type Correction } from './ways-out';
 
 async function open({ sql }: Desk, operationId: string): Promise<AttentionItem> {
   const found = await attentionItem(sql, operationId);
@@ -102,6 +102,7 @@ export async function mergeIntoSubject(
   operationId: string,
   reason: string,
   subjectId: string,
+  typedCode?: string,
 ): Promise<void> {
   const { item, dependents } = await open(desk, operationId);
   if (item.name !== 'subject.create') throw new Refusal('not_correctable');
@@ -109,9 +110,11 @@ export async function mergeIntoSubject(
 
   await queueResolution(desk, item, reason, null);
   for (const dependent of dependents) {
+    const payload = currentPayload(dependent);
+    const correction = { subjectId, ...withTyped(payload, typedCode ? [typedCode] : []) };
     if (dependent.name === 'subject.edit') await queueResolution(desk, dependent, reason, null);
-    else if (currentPayload(dependent).subjectId === item.recordId)
-      await replayIfPossible(desk, dependent, reason, { subjectId });
+    else if (payload.subjectId === item.recordId)
+      await replayIfPossible(desk, dependent, reason, correction);
     else await requeue(desk, dependent, reason);
   }
 }

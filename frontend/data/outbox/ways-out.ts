@@ -87,6 +87,11 @@ export function withCode(payload: Correction, index: number, code: string): Corr
   };
 }
 
+export function withTyped(payload: Correction, codes: readonly string[]): Correction {
+  const earlier = (payload.manualEntry ?? []) as string[];
+  return codes.length > 0 ? { manualEntry: [...earlier, ...codes] } : {};
+}
+
 export function overCurrent(payload: Correction, current: object): Correction {
   const changes = Object.entries(payload.changes as Changes).map(([field, { to }]) => [
     field,

@@ -73,6 +73,13 @@ function fateOf(action: SavedAction, feed, resolutionId, flaggedIds: Set<string>
   expect(met, `an action lost or doubled: ${action.name} ${action.id}`).toHaveLength(1);
   for (const { userId } of [...effectOf(action.id), ...effectOf(resolutionId)])
     expect(userId, 'an entry under the wrong user').toBe(action.userId);
+  const tube = feed.samples.find(({ id }) => id === action.payload.sampleId);
+  if (action.name === 'sample.collect' && tube) {
+    const move = entriesFor(feed, tube.id).find(({ field }) => field === 'subjectId');
+    expect(tube.subjectId, 'a tube moved to another subject without a trace').toBe(
+      move?.newValue ?? action.payload.subjectId,
+    );
+  }
   return met[0];
 }
 

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ErrorState, LoadingState, SubScreen } from '@/components';
+import { useSiteQuery } from '@/data/hooks';
+import { explain } from '@/features/forms/explain';
+import { readRefused } from './queries';
+import { ResolveForm } from './ResolveForm';
+
+export function ResolveScreen(): ReactElement {
+  const { t } = useTranslation('attention');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data, error, refetch } = useSiteQuery(['attention', id], (sql) => readRefused(sql, id));
+  if (data) return <ResolveForm work={data} />;
+  return (
+    <SubScreen title={t('resolveTitle')}>
+      {error ? (
+        <ErrorState message={explain(error)} onRetry={() => void refetch()} />
+      ) : data === null ? (
+        <EmptyState icon="checkmark-done-outline" title={t('gone')} />
+      ) : (
+        <LoadingState />
+      )}
+    </SubScreen>
+  );
+}

@@ -1,0 +1,48 @@
+// What the user has answered, and the resolution that it makes.
+import { currentPayload } from '@/data/outbox/attention';
+import { overCurrent, withCode, withTyped, withValue } from '@/data/outbox/ways-out';
+import type { Correction, Fix, WayOut } from '@/data/outbox/ways-out';
+import type { SiteData } from '@/data/site';
+import { typedCodes } from '@/features/scanner/typedCodes';
+import type { RefusedWork } from './queries';
+import type { Card, NewLabels } from './scans';
+
+export interface Answers {
+  readonly way: WayOut;
+  readonly reason: string;
+  readonly subjectNumber: string;
+  readonly collectedAt: string;
+  readonly card: Card | null;
+  readonly newLabels: NewLabels;
+}
+
+function correctionOf(work: RefusedWork, fixes: readonly Fix[], answers: Answers): Correction {
+  const { subjectNumber, collectedAt, card, newLabels } = answers;
+  const correction: Correction = {};
+  const amend = (change: (payload: Correction) => Correction): void =>
+    void Object.assign(correction, change({ ...currentPayload(work.item), ...correction }));
+
+  if (fixes.includes('number')) amend((it) => withValue(it, 'subjectNumber', subjectNumber));
+  if (fixes.includes('time')) amend((it) => withValue(it, 'collectedAt', collectedAt));
+  if (fixes.includes('overCurrent')) amend((it) => overCurrent(it, work.current ?? {}));
+  if (fixes.includes('subject')) amend(() => ({ subjectId: card?.subject.id }));
+  for (const [index, { code }] of Object.entries(newLabels))
+    amend((it) => withCode(it, Number(index), code));
+  const scans = [...Object.values(newLabels), fixes.includes('subject') ? card?.scan : null];
+  amend((it) => withTyped(it, typedCodes(...scans) ?? []));
+  return correction;
+}
+
+export function resolve(
+  site: SiteData,
+  work: RefusedWork,
+  fixes: readonly Fix[],
+  answers: Answers,
+): Promise<void> {
+  const { way, reason, card } = answers;
+  const { id } = work.item;
+  if (way === 'setAside') return site.setAside(id, reason);
+  if (way === 'samePerson')
+    return site.mergeIntoSubject(id, reason, card?.subject.id ?? '', typedCodes(card?.scan)?.[0]);
+  return site.correct(id, reason, way === 'correct' ? correctionOf(work, fixes, answers) : {});
+}

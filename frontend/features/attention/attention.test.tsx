@@ -1,0 +1,165 @@
+import { HOUR_MS } from '@csc/domain';
+import { screen } from '@testing-library/react-native';
+import { Session } from '@/data/session/session';
+import { colleague, newCode, pass, press, server, setOnline, startAs, type } from '@/test/app';
+import { camera } from '@/test/device';
+
+/** Starts offline, beside a colleague's phone, with one synced tube. */
+async function start() {
+  const other = await colleague();
+  const tube = await other.collect();
+  const started = jest.spyOn(Session.prototype, 'start');
+  await startAs();
+  const { site } = started.mock.contexts.at(-1).state.getState();
+  await setOnline(false);
+  server.setOffline(false);
+  const online = globalThis.fetch;
+  globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+
+  async function saveHere({ entity, op, payload }) {
+    await Promise.all([site.save({ name: `${entity}.${op}`, payload }), pass(0)]);
+    return payload;
+  }
+  async function review(title) {
+    globalThis.fetch = online;
+    await setOnline(true);
+    await press('Review');
+    await press(title);
+    await screen.findByText('Not accepted');
+  }
+  return { other, tube, saveHere, review };
+}
+
+async function resolveBecause(reason) {
+  await press(reason, 'radio');
+  await press('Resolve');
+  await screen.findByText('Nothing needs attention');
+  await pass(1000);
+}
+
+const ways = () => screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+const onServer = ({ sampleId }) => server.tables.samples.find(({ id }) => id === sampleId);
+const corrections = () => server.tables.auditEntries.filter(({ action }) => action === 'resolve');
+
+async function registeredTwice(fields) {
+  const { other, saveHere, review } = await start();
+  const real = await other.save(other.registration({ subjectNumber: 'R-7' }));
+  const twin = await saveHere(other.registration({ subjectNumber: 'R-7', ...fields?.(real) }));
+  const tube = await saveHere(other.collection(twin.subjectId));
+  await review(/Registration of subject R-7/);
+  return { real, twin, tube };
+}
+
+test('"Same person" needs the existing subject’s card, and a typed one is noted', async () => {
+  const { real, twin, tube } = await registeredTwice();
+  expect(screen.getByText('Subject number R-7 is already used in this study.')).toBeVisible();
+  expect(screen.getByText(`Collection of ${tube.tubeQr}`)).toBeVisible();
+  expect(ways()).toEqual(['Same person', 'A different person', 'Set aside']);
+
+  await press('Same person', 'radio');
+  await camera.show(twin.qrCode);
+  await screen.findByText(/The server does not have that subject/);
+  expect(screen.getByRole('button', { name: 'Scan the code first' })).toBeDisabled();
+  await press('Type the code');
+  await type('Code', real.qrCode);
+  await press('Use this code');
+  await press('Resolve');
+  await screen.findByText('Give a reason.');
+  await resolveBecause('Registered on two phones');
+  expect(onServer(tube)).toMatchObject({ subjectId: real.subjectId, createdBy: 'riverside-staff' });
+  expect(server.tables.auditEntries).toContainEqual(
+    expect.objectContaining({ recordId: tube.sampleId, action: 'create', note: 'manual entry' }),
+  );
+});
+
+test('a different person takes a new number and card, and keeps their tubes', async () => {
+  const { twin, tube } = await registeredTwice(({ qrCode }) => ({ qrCode }));
+  await press('A different person', 'radio');
+  await press(`Replace ${twin.qrCode}`);
+  await camera.show(newCode('SUB-'));
+  await screen.findByText('Accepted');
+  await press('Entry error', 'radio');
+  await press('Resolve');
+  await screen.findByText('Subject number R-7 is already used in this study.');
+  await type('Subject number', 'R-8');
+  await resolveBecause('Entry error');
+  expect(onServer(tube)).toMatchObject({ subjectId: twin.subjectId, subjectNumber: 'R-8' });
+});
+
+test('setting a registration aside takes its tubes along', async () => {
+  const { tube } = await registeredTwice();
+  await press('Set aside', 'radio');
+  expect(screen.getByText(/It and all that waits on it/)).toBeVisible();
+  await resolveBecause('Entered twice');
+  expect(onServer(tube)).toBeUndefined();
+  expect(corrections()).toMatchObject([{ note: 'set aside' }, { note: 'set aside' }]);
+});
+
+test('a tube whose code is taken goes up with a freshly scanned label', async () => {
+  const { other, tube, saveHere, review } = await start();
+  const mine = await saveHere(other.collection(tube.subjectId));
+  server.conflictOn(mine.tubeQr);
+  await review(/Collection of/);
+  expect(screen.getByText('Code already assigned to a record at another site.')).toBeVisible();
+  expect(screen.getByText(/^Riverside Staff · /)).toBeVisible();
+  expect(screen.getByText('5 mL')).toBeVisible();
+
+  await press('Use a new label', 'radio');
+  const label = newCode('TUB-');
+  await camera.show(label);
+  await screen.findByText(label);
+  await resolveBecause('Entry error');
+  expect(corrections()).toMatchObject([{ oldValue: mine.tubeQr, newValue: label }]);
+});
+
+test('a stale edit shows the value now on record, and can be made again over it', async () => {
+  const { other, tube, saveHere, review } = await start();
+  await other.save(other.edit(tube.sampleId, { volumeMl: { from: 5, to: 4 } }));
+  await saveHere(other.edit(tube.sampleId, { volumeMl: { from: 5, to: 3 } }));
+  await review(/Edit of/);
+  expect(screen.getByText('5 mL → 3 mL')).toBeVisible();
+  await press('Make the edit again', 'radio');
+  expect(await screen.findByText('4 mL')).toBeVisible();
+  await resolveBecause('Checked against the source');
+  expect(onServer(tube).volumeMl).toBe(3);
+});
+
+test('a time that the server finds in the future can be corrected', async () => {
+  jest.setSystemTime(new Date(2026, 11, 8, 9));
+  const { other, tube, saveHere, review } = await start();
+  const trueNow = Date.now();
+  jest.setSystemTime(trueNow + HOUR_MS / 6);
+  const mine = await saveHere(other.collection(tube.subjectId));
+  jest.setSystemTime(trueNow);
+  await pass(0);
+  await review(/Collection of/);
+  await press('Correct the time', 'radio');
+  await type('Collection time', '0855');
+  await resolveBecause('Entry error');
+  expect(new Date(onServer(mine).collectedAt)).toEqual(new Date(2026, 11, 8, 8, 55));
+});
+
+test('an edit that the parent’s volume stood against can be tried again as it is', async () => {
+  const { other, tube, saveHere, review } = await start();
+  const { children } = await other.save(other.preparation(tube.sampleId, [4]));
+  await saveHere(other.edit(tube.sampleId, { volumeMl: { from: 5, to: 3 } }));
+  await review(/Edit of/);
+  await press('Try again as it is', 'radio');
+  await other.save(other.edit(children[0].sampleId, { volumeMl: { from: 4, to: 2 } }));
+  await pass(31_000);
+  await resolveBecause('The cause is mended');
+  expect(onServer(tube).volumeMl).toBe(3);
+});
+
+test('an invalidation that lost to a send says to tell the lab, and can only be set aside', async () => {
+  const { other, tube, saveHere, review } = await start();
+  await other.ship('central-lab', tube.sampleId);
+  await saveHere(other.invalidation(tube.sampleId));
+  await review(/Invalidation of/);
+  expect(screen.getByText('Spilled')).toBeVisible();
+  expect(screen.getByText(/Tell the lab/)).toBeVisible();
+  expect(ways()).toEqual(['Set aside']);
+  await press('Set aside', 'radio');
+  await resolveBecause('No longer applies');
+  expect(corrections()).toMatchObject([{ reason: 'No longer applies' }]);
+});
