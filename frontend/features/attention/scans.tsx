@@ -36,7 +36,7 @@ export function ExistingCard({ work, value, onChange }: Props<Card | null>): Rea
     );
   }
   return (
-    <Scanner
+    <Scanner<Subject>
       prompt={t('scanExisting')}
       judge={asRecord('subject')}
       onAccept={(subject, scan) => {
