@@ -1,0 +1,156 @@
+import { withCheckCharacter } from '@csc/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { newCode, pass, press, type } from '@/test/app';
+import { entriesOf, lookAway, openCollect, pick, reachDetails, reachTube } from '@/test/collect';
+import { save, scan, see, synced, valueOf } from '@/test/collect';
+import { announcements, camera, setAppState, vibrations } from '@/test/device';
+
+const TUBE = 'TUB-000001O';
+
+async function enter(text) {
+  await type('Code', text);
+  await act(async () => fireEvent(screen.getByLabelText('Code'), 'submitEditing'));
+  await pass(50);
+}
+
+test('each wrong code at the subject step has its own message, and scanning goes on', async () => {
+  const { first, second } = await openCollect((tech, _, { subjectId }) =>
+    tech.save(tech.operation('subject.withdraw', { subjectId, reason: 'Moved away' })),
+  );
+  for (const [code, message] of [
+    [TUBE, "This is a tube's code. Scan a subject instead."],
+    [second.qrCode, 'Subject 1002 has withdrawn and accepts no new collections.'],
+    [newCode('SUB-'), /^No subject at this site has the code/],
+  ]) {
+    await scan(code);
+    await see(message);
+  }
+  await scan(first.qrCode);
+  await see('Subject 1001');
+  expect(vibrations).toEqual(['error', 'error', 'error', 'heavy']);
+});
+
+test('each wrong code at the tube step has its own message, and scanning goes on', async () => {
+  const { first, prepared } = await reachTube((tech, { subjectId }) =>
+    tech.save(tech.collection(subjectId)),
+  );
+  await lookAway();
+  for (const [code, message] of [
+    ['TUB-000\x00001O', /^Invalid code: a code has/],
+    ['TUB-000001P', /^Invalid code: the last character/],
+    ['https://example.org/TUB-000001O', /^Invalid code: a code has/],
+    [withCheckCharacter('XYZ-00001'), /belongs to no study/],
+    ['A'.repeat(4000), /^Invalid code: a code has/],
+    [newCode('VL-'), /^This label is for study DEMO-02/],
+    [first.qrCode, "This is a subject's code. Scan a tube instead."],
+    [prepared.tubeQr, `Code already assigned to tube ${prepared.tubeQr} of subject 1001.`],
+  ]) {
+    await scan(code);
+    await see(message);
+    expect(announcements.at(-1)).toMatch(/^Not accepted/);
+  }
+  await scan(TUBE);
+  await see('Accepted');
+});
+
+test('a code framed by a reader’s control characters is the code, and Rescan replaces it', async () => {
+  await reachTube();
+  await scan(`\x1d${TUBE}`);
+  await see(TUBE);
+  await press('Rescan');
+  const other = newCode('TUB-');
+  await scan(`${other}\r\n`);
+  await save();
+  expect(await synced()).toMatchObject({ tubeQr: other });
+});
+
+test('a code seen 30 times a second gives one result, and the card in view raises no error', async () => {
+  const { first } = await openCollect();
+  const hold = async (code, frames) => {
+    for (let frame = 0; frame < frames; frame++) {
+      await camera.show(code);
+      await pass(33);
+    }
+  };
+  await hold(first.qrCode, 180);
+  await see('Scan the tube');
+  expect(screen.queryByText('Not accepted')).toBeNull();
+  await hold('TUB-000001P', 30);
+  expect(vibrations).toEqual(['heavy', 'error']);
+});
+
+test('the tube just saved raises no error while it stays in view', async () => {
+  const { tube } = await reachDetails();
+  await save();
+  await press('Collect another for this subject');
+  await scan(tube);
+  expect(screen.queryByText('Not accepted')).toBeNull();
+  await lookAway();
+  await scan(tube);
+  await see(/^Code already assigned/);
+});
+
+test('two unused tubes in view are asked about, but a used neighbour is passed over', async () => {
+  const { prepared: used } = await reachTube((tech) => tech.collect());
+  const [left, right] = [newCode('TUB-'), newCode('TUB-')];
+  await scan(left, right);
+  await see('More than one code is in view');
+  await press(right);
+  await see('Accepted');
+  await see(right);
+
+  await press('Rescan');
+  await scan(used.tubeQr, left);
+  await save();
+  expect(await synced()).toMatchObject({ tubeQr: left });
+});
+
+test.each([' tub-000001o ', 'TUB–000001O'])(
+  'the typed code "%s" is cleaned, taken on Enter and audited as manual entry',
+  async (typed) => {
+    await reachTube();
+    await press('Type the code');
+    await enter(typed);
+    await save();
+    const sample = await synced();
+    expect(sample.tubeQr).toBe(TUBE);
+    expect(entriesOf(sample)).toMatchObject([{ action: 'create', note: 'manual entry' }]);
+  },
+);
+
+test('a mistyped code stays to be corrected, and a reader’s next code replaces a refused one', async () => {
+  await reachTube();
+  await press('Type the code');
+  await type('Code', 'TUB-000001P');
+  await act(async () => fireEvent(screen.getByLabelText('Code'), 'blur'));
+  await see(/^Invalid code/);
+  expect(valueOf('Code')).toBe('TUB-000001P');
+
+  await enter(newCode('VL-'));
+  await see(/^This label is for study/);
+  await enter(valueOf('Code') + TUBE);
+  await see(TUBE);
+});
+
+test('with the camera denied a card can be typed, and scanning works once it is allowed', async () => {
+  camera.deny();
+  const { first } = await openCollect();
+  await see('Camera access is off');
+  await press('Type the code');
+  await enter(first.qrCode);
+  await pick('Blood draw');
+  await press('Open settings');
+  act(() => setAppState('background'));
+  camera.allow();
+  act(() => setAppState('active'));
+  await scan(TUBE);
+  await save();
+  expect(entriesOf(await synced())).toMatchObject([{ note: 'manual entry' }]);
+});
+
+test('the camera is released on another tab', async () => {
+  await openCollect();
+  await camera.show();
+  await press('Home', 'tab');
+  expect(camera.isRunning()).toBe(false);
+});
