@@ -9,9 +9,12 @@ import { Text } from './Text';
 export function Steps({
   names,
   current,
+  aside,
 }: {
   names: readonly string[];
   current: number;
+  /** Stands at the right of the step's name. */
+  aside?: string;
 }): ReactElement {
   const { t } = useTranslation();
   const place = t('step', { number: current + 1, total: names.length, name: names[current] ?? '' });
@@ -29,9 +32,16 @@ export function Steps({
           />
         ))}
       </View>
-      <Text bold variant="small" color="quiet">
-        {place}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text bold variant="small" color="quiet">
+          {place}
+        </Text>
+        {aside ? (
+          <Text variant="small" color="quiet">
+            {aside}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }

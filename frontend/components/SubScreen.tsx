@@ -42,7 +42,11 @@ export function SubScreen({
             <Text role="heading" variant="heading" color="inverse">
               {title}
             </Text>
-            {subtitle ? <Text color="inverse">{subtitle}</Text> : null}
+            {subtitle ? (
+              <Text variant="subheading" color="inverse">
+                {subtitle}
+              </Text>
+            ) : null}
           </View>
           {action}
         </View>

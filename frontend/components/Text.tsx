@@ -7,12 +7,13 @@ const variants = {
   display: 'text-display',
   title: 'text-title',
   heading: 'text-heading',
+  subheading: 'text-subheading',
   label: 'text-label',
   body: 'text-body',
   small: 'text-small',
   tab: 'text-tab',
 };
-const regularVariants = ['body', 'small', 'tab'];
+const regularVariants = ['subheading', 'body', 'small', 'tab'];
 
 const colors = {
   ink: 'text-ink',

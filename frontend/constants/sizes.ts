@@ -6,6 +6,7 @@ export const typeScale = {
   display: { size: 44, line: 52, maxScale: 1.1 },
   title: { size: 30, line: 38, maxScale: 1.4 },
   heading: { size: 22, line: 28, maxScale: 1.6 },
+  subheading: { size: 16, line: 22, maxScale: 1.15 },
   label: { size: 18, line: 24, maxScale: 2 },
   body: { size: 16, line: 22, maxScale: 2 },
   small: { size: 14, line: 20, maxScale: 2 },

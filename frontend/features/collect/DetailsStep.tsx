@@ -13,7 +13,6 @@ import { useNames } from '@/features/records/names';
 import { AcceptedCode } from '@/features/scanner/AcceptedCode';
 import type { Scan } from '@/features/scanner/useScanner';
 import { useCollection } from './collection';
-import { RecordingAs } from './RecordingAs';
 import { StepIndicator } from './StepIndicator';
 import { SubjectFrame, type Visit } from './SubjectFrame';
 import { TypePicker } from './TypePicker';
@@ -50,15 +49,11 @@ export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): Reac
       {save.error ? (
         <Notice tone="error" title={t('notSaved')} message={explain(save.error)} />
       ) : null}
-      <View className="gap-1.5">
-        <Button
-          icon="save-outline"
-          label={t('save', { type: names.type(flow.typeId ?? ''), number: subject.subjectNumber })}
-          busy={save.busy}
-          onPress={save.run}
-        />
-        <RecordingAs />
-      </View>
+      <Button
+        label={t('save', { type: names.type(flow.typeId ?? ''), number: subject.subjectNumber })}
+        busy={save.busy}
+        onPress={save.run}
+      />
     </>
   );
   return (

@@ -9,7 +9,6 @@ import { Scanner } from '@/features/scanner/Scanner';
 import { useCollection } from './collection';
 import { isUnfinished, type FlowEvent } from './flow';
 import { OtherCard } from './OtherCard';
-import { RecordingAs } from './RecordingAs';
 import { StepIndicator } from './StepIndicator';
 import { UnfinishedTube } from './UnfinishedTube';
 import { WaitingCard } from './WaitingCard';
@@ -57,6 +56,7 @@ export function SubjectStep({ onDiscard }: { onDiscard: () => void }): ReactElem
           {waitingCard && <WaitingCard key={waitingCard.code} scan={waitingCard} />}
           <Scanner
             key={lastCard}
+            tall
             prompt={t('scanSubject')}
             judge={asActiveSubject}
             carried={lastCard ? [lastCard] : []}
@@ -69,7 +69,6 @@ export function SubjectStep({ onDiscard }: { onDiscard: () => void }): ReactElem
               return isNew;
             }}
           />
-          <RecordingAs />
         </>
       )}
     </Screen>

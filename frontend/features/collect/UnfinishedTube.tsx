@@ -1,3 +1,4 @@
+import { Refusal } from '@csc/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -12,14 +13,15 @@ import type { Draft } from './flow';
 export function UnfinishedTube({ onDiscard }: { onDiscard: () => void }): ReactElement {
   const { t } = useTranslation('collect');
   const names = useNames();
-  const { subject, tube, typeId, replaces } = useCollection().flow;
+  const { subject, tube, typeId, replaces, lapse } = useCollection().flow;
   const action = { label: t('discard'), onPress: onDiscard };
   if (!subject) {
     const title = t('again', { code: replaces?.tubeQr ?? '' });
     return <Notice title={title} message={t('againHow')} action={action} />;
   }
   const facts = [typeId && names.type(typeId), tube?.code].filter(Boolean).join(' · ');
-  const how = t('unfinishedHow', { number: subject.subjectNumber });
+  const isWithdrawn = lapse instanceof Refusal && lapse.code === 'subject_withdrawn';
+  const how = isWithdrawn ? '' : t('unfinishedHow', { number: subject.subjectNumber });
   return (
     <Notice
       tone="warning"

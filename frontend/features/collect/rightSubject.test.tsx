@@ -1,10 +1,13 @@
 // A tube must never land on the previous subject.
 import { MINUTE_MS } from '@csc/domain';
 import { act, screen } from '@testing-library/react-native';
+import fc from 'fast-check';
 import { newCode, pass, press, relaunch, server, signIn, type } from '@/test/app';
 import { lookAway, nextSync, pick, reachDetails, reachTube } from '@/test/collect';
 import { save, scan, see, synced, valueOf } from '@/test/collect';
 import { camera, setAppState, vibrations } from '@/test/device';
+import { draftOf, START } from './flow';
+import { nextFlow } from './nextFlow';
 
 const FIRST_STEP = 'Step 1 of 3: Subject';
 
@@ -109,6 +112,15 @@ test.each([
   await see(FIRST_STEP);
   await press(`Use ${first.qrCode}`);
   await see('Subject 1001');
+});
+
+test('the offer to use the last card ends when that card is taken away', async () => {
+  const { first } = await reachTube();
+  await press('Stop collecting');
+  await scan(first.qrCode);
+  await see(`Use ${first.qrCode}`);
+  await lookAway();
+  expect(screen.queryByText(`Use ${first.qrCode}`)).toBeNull();
 });
 
 test('an unfinished tube never passes to the next subject', async () => {
@@ -232,4 +244,38 @@ describe('a sync in the middle', () => {
     await scan(changes.qrCode.to);
     await see(tube);
   });
+});
+
+test('in any order of events, a tube reaches Save only with the subject it was scanned for', () => {
+  const sampleType = { id: 'blood-draw', defaultVolumeMl: 5 };
+  const cards = ['A', 'B'].flatMap((id) =>
+    ['cardScanned', 'otherCardSeen'].map((type) => ({ type, subject: { id }, scan: { code: id } })),
+  );
+  const plain = 'switched stayed wentBack wentOn ended cardDropped tubeDropped restarted';
+  const anyEvent = fc.constantFrom(
+    ...cards,
+    ...plain.split(' ').map((type) => ({ type })),
+    { type: 'typeChosen', sampleType },
+    { type: 'tubeScanned', now: '2026-12-08T19:30-06:00' },
+    { type: 'saved', sample: {}, sampleType },
+    { type: 'lapsed', lapse: 'idle' },
+    { type: 'lapsed', lapse: 'left' },
+    { type: 'againAsked', sample: { subjectId: 'A', collectedAt: '2026-12-08T09:00-06:00' } },
+  );
+  let timesAtSave = 0;
+  const story = (events) => {
+    let flow = START;
+    for (const event of events) {
+      const draft = draftOf(flow);
+      if (event.type === 'restarted')
+        flow = draft ? nextFlow(START, { type: 'draftFound', draft }) : START;
+      else flow = nextFlow(flow, { scan: { code: `tube of ${flow.card?.code}` }, ...event });
+
+      if (flow.step !== 'subject') expect(flow.card.code).toBe(flow.subject.id);
+      if (flow.tube) expect(flow.tube.code).toBe(`tube of ${flow.subject.id}`);
+      if (flow.step === 'details') timesAtSave += 1;
+    }
+  };
+  fc.assert(fc.property(fc.array(anyEvent, { minLength: 60 }), story), { seed: 1, numRuns: 300 });
+  expect(timesAtSave).toBeGreaterThan(100);
 });

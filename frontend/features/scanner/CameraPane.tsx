@@ -62,7 +62,7 @@ export function CameraPane({
   return (
     <View
       className={clsx(
-        'items-center justify-center overflow-hidden rounded-box bg-night',
+        'grow items-center justify-center overflow-hidden rounded-box bg-night',
         low ? 'min-h-48' : 'min-h-64',
       )}
     >

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,19 +14,14 @@ const tones = { accepted: 'success', refused: 'error', several: 'warning' } as c
 interface Props<T> extends ScannerRules<T> {
   /** What to scan, such as "Scan the tube". */
   prompt: string;
-  /** Offers a carried code that is still in view with these words, where it may well be meant. */
-  carriedQuestion?: string;
+  /** Gives the camera whatever room the screen has left. */
+  tall?: boolean;
   /** Each accepted code becomes the top row of a list below, so the scanner leaves that in view. */
   fillsList?: boolean;
 }
 
 /** Camera and manual entry. It goes on scanning for as long as it is shown. */
-export function Scanner<T>({
-  prompt,
-  carriedQuestion,
-  fillsList,
-  ...rules
-}: Props<T>): ReactElement {
+export function Scanner<T>({ prompt, tall, fillsList, ...rules }: Props<T>): ReactElement {
   const { t } = useTranslation('scanner');
   const { outcome, lingering, cameraStarted, see, submit, scanAgain } = useScanner(rules);
   useEffect(() => {
@@ -33,7 +29,7 @@ export function Scanner<T>({
       announce(`${t('accepted')}. ${outcome.scan.code}`);
   }, [fillsList, outcome, t]);
   return (
-    <View className="gap-3">
+    <View className={clsx('gap-3', tall && 'grow')}>
       <Text variant="label">{prompt}</Text>
       {outcome?.kind === 'several' && (
         <>
@@ -59,9 +55,9 @@ export function Scanner<T>({
       {outcome?.kind === 'refused' && !outcome.scan.typed && (
         <Notice tone="error" title={t('refused')} message={explain(outcome.error)} />
       )}
-      {lingering && carriedQuestion ? (
+      {lingering && rules.carriedQuestion ? (
         <Notice
-          message={carriedQuestion}
+          message={rules.carriedQuestion}
           action={{
             label: t('useLingering', { code: lingering }),
             onPress: () => void submit(lingering, false),

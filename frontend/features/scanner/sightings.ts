@@ -2,7 +2,7 @@
 import { attempt, codeKey, parseCode } from '@csc/domain';
 
 /** A code that is not seen for this long has left the view, and counts anew when it returns. */
-const LEAVES_AFTER_MS = 1500;
+export const LEAVES_AFTER_MS = 1500;
 /** A camera takes a while to start and to see what is still lying in front of it. */
 const CAMERA_START_MS = 4000;
 

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { useSession, useSite } from '@/data/hooks';
 import { Queue } from '@/data/queue';
 import { vibrateAccepted, vibrateRefused } from './feedback';
-import { Sightings } from './sightings';
+import { LEAVES_AFTER_MS, Sightings } from './sightings';
 
 /** How long codes count as seen at once. Android reports one code a frame, so it needs several. */
 const TOGETHER_MS = Platform.OS === 'android' ? 200 : 10;
@@ -35,6 +35,8 @@ export interface ScannerRules<T> {
   onRefuse?: (refusal: Refusal, scan: Scan) => boolean | Promise<boolean>;
   /** Codes from the step before, which raise nothing while they merely stay in view. */
   carried?: readonly string[];
+  /** Offers a carried code that is still in view with these words, where it may well be meant. */
+  carriedQuestion?: string;
 }
 
 export type Outcome =
@@ -59,7 +61,7 @@ export function useScanner<T>(rules: ScannerRules<T>): ScannerControls {
   const site = useSite();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [sightings] = useState(() => new Sightings(rules.carried ?? []));
-  const [lingering, setLingering] = useState<string | null>(null);
+  const [lingering, setLingering] = useState<{ code: string } | null>(null);
   const [queue] = useState(() => new Queue());
   const gathered = useRef<string[]>([]);
   const latest = useRef<ScannerRules<T> | null>(rules);
@@ -67,6 +69,18 @@ export function useScanner<T>(rules: ScannerRules<T>): ScannerControls {
     latest.current = rules;
   });
   useEffect(() => () => void (latest.current = null), []);
+
+  // An offer to use a code must not outlast its sight.
+  useEffect(() => {
+    if (!lingering) return;
+    const timer = setTimeout(() => setLingering(null), LEAVES_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [lingering]);
+
+  const cameraStarted = useCallback(() => {
+    sightings.cameraStarted(clock.now());
+    setOutcome((last) => (last?.kind === 'accepted' ? last : null));
+  }, [sightings, clock]);
 
   async function decideAmong(scans: Scan[]): Promise<Outcome | null> {
     const judge = latest.current?.judge;
@@ -117,13 +131,13 @@ export function useScanner<T>(rules: ScannerRules<T>): ScannerControls {
 
   return {
     outcome,
-    lingering,
-    cameraStarted: useCallback(() => sightings.cameraStarted(clock.now()), [sightings, clock]),
+    lingering: lingering?.code ?? null,
+    cameraStarted,
     submit: (raw, typed) => handle([raw], typed),
     see(raw) {
       if (outcome?.kind === 'several') return;
       if (!sightings.isNew(raw, clock.now())) {
-        if (sightings.isCarried(raw)) setLingering(raw);
+        if (rules.carriedQuestion && sightings.isCarried(raw)) setLingering({ code: raw });
         return;
       }
       if (gathered.current.push(raw) > 1) return;
