@@ -1,5 +1,5 @@
 // Where the symbol and the text go on one label. Lengths are in millimetres.
-import { symbolOf } from './qr';
+import { symbolOf, type QrSymbol } from './qr';
 import type { Size } from './stock';
 
 export interface Label {
@@ -14,6 +14,7 @@ interface Writing {
 }
 
 export interface Layout {
+  readonly qr: QrSymbol;
   readonly symbol: { x: number; y: number; side: number };
   readonly text: Writing & { x: number; y: number };
 }
@@ -49,7 +50,8 @@ function largestWriting({ code, caption }: Label, box: Size): Writing | undefine
 export function layOut(label: Label, { width, height }: Size): Layout {
   const isWide = width > height;
   const [long, short] = isWide ? [width, height] : [height, width];
-  const smallest = symbolOf(label.code).side * SMALLEST_MODULE;
+  const qr = symbolOf(label.code);
+  const smallest = qr.side * SMALLEST_MODULE;
   const side = Math.max(smallest, Math.min(short, long / 2));
   // A printer drifts, and a larger label has room to allow for more.
   const margin = Math.max(SMALLEST_MARGIN, short / 12);
@@ -66,9 +68,9 @@ export function layOut(label: Label, { width, height }: Size): Layout {
   const { lines, fontSize } = writing;
   if (isWide) {
     const y = (height - lines.length * fontSize * LINE_HEIGHT) / 2;
-    return { symbol: { x: 0, y: centred, side }, text: { ...writing, x: side, y } };
+    return { qr, symbol: { x: 0, y: centred, side }, text: { ...writing, x: side, y } };
   }
   const longest = Math.max(...lines.map(({ length }) => length));
   const x = (width - longest * fontSize * CHARACTER_WIDTH) / 2;
-  return { symbol: { x: centred, y: 0, side }, text: { ...writing, x, y: side } };
+  return { qr, symbol: { x: centred, y: 0, side }, text: { ...writing, x, y: side } };
 }

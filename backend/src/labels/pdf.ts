@@ -1,20 +1,18 @@
 import PDFDocument from 'pdfkit';
 import { layOut, LINE_HEIGHT, type Label } from './layout';
-import { symbolOf } from './qr';
 import { cornerOf, type Stock } from './stock';
 
 const points = (millimetres: number): number => (millimetres * 72) / 25.4;
 
 function draw(pdf: PDFKit.PDFDocument, label: Label, stock: Stock, place: number): void {
-  const { symbol, text } = layOut(label, stock.label);
-  const { side, bars } = symbolOf(label.code);
+  const { qr, symbol, text } = layOut(label, stock.label);
   const corner = cornerOf(stock, place);
   pdf.save().translate(points(corner.x), points(corner.y));
 
   pdf.save().translate(points(symbol.x), points(symbol.y));
-  pdf.scale(points(symbol.side) / side);
+  pdf.scale(points(symbol.side) / qr.side);
   // Filled as one shape, which leaves no hairlines between the rows.
-  pdf.addContent(bars.map(({ x, y, length }) => `${x} ${y} ${length} 1 re`).join('\n'));
+  pdf.addContent(qr.bars.map(({ x, y, length }) => `${x} ${y} ${length} 1 re`).join('\n'));
   pdf.fill('black').restore();
 
   let codeLeft = label.code.length;
