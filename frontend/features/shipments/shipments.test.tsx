@@ -340,6 +340,16 @@ describe('receiving', () => {
     expect((await other.history(id)).at(-1).note).toBe('manual entry; Dry ice gone');
   });
 
+  test('the Scan tab finds a shipment that was sent since the last sync', async () => {
+    const { other, ids } = await collect(1);
+    await startAs('lab');
+    await press('Scan', 'tab');
+    const shipmentId = await other.ship('central-lab', ...ids);
+    await camera.show(server.tables.shipments[0].qrCode);
+    await screen.findByText('Receive shipment');
+    expect(screen).toHavePathname(`/shipment/${shipmentId}`);
+  });
+
   test('receipt needs a connection, and a lost answer ends in a plain yes', async () => {
     const { qrCode } = await sentAfterLastSync();
     server.setOffline(true);
