@@ -1,4 +1,4 @@
 // For any suite or benchmark: nothing here needs Vitest.
 export { Client, newCode, post, request, signIn } from './client';
 export { createDatabase, startPostgres } from './postgres';
-export { startServer, TEST_PASSWORD } from './server';
+export { PROGRAM, startServer, TEST_PASSWORD } from './server';

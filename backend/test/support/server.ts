@@ -10,6 +10,11 @@ export const TEST_PASSWORD = 'correct horse battery';
 
 const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 
+/** Node's arguments for the program: its source, or for the benchmark, what the package holds. */
+export const PROGRAM = process.env.USE_BUNDLE
+  ? ['backend/dist/cli/main.js']
+  : ['--import', 'tsx', 'backend/src/cli/main.ts'];
+
 interface Options {
   /** Without this or `dataDir`, the data is in a temporary directory that `stop` removes. */
   databaseUrl?: string;
@@ -23,7 +28,7 @@ interface Options {
 export async function startServer(options: Options = {}) {
   const { databaseUrl = '', password = TEST_PASSWORD, port = 0 } = options;
   const dataDir = options.dataDir ?? mkdtempSync(join(tmpdir(), 'csc-data-'));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/cli/main.ts', 'demo'], {
+  const child = spawn(process.execPath, [...PROGRAM, 'demo'], {
     cwd: ROOT,
     env: {
       ...process.env,
