@@ -87,7 +87,7 @@ export function CameraPane({
           accessible
           role="img"
           aria-label={t('view')}
-          className={low ? 'h-36 w-36' : 'h-48 w-48'}
+          className={low ? 'h-40 w-40' : 'h-48 w-48'}
         >
           {corners.map((corner) => (
             <View key={corner} className={clsx('absolute h-10 w-10', corner, frames[tone])} />
