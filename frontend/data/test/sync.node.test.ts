@@ -1,3 +1,4 @@
+import { MOST_OPERATIONS } from '@csc/domain';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/open';
@@ -102,6 +103,20 @@ test('whichever statement of a save fails, it stores nothing', async () => {
     await expect(collect(phone, subject)).rejects.toThrow('disk is full');
     expect(contents()).toEqual(before);
   }
+});
+
+test('a backlog of several batches survives a refusal in one and a lost answer to the next', async () => {
+  const { phone, subject } = await phoneWithUnsentTube();
+  const { tubeQr } = await (await clinic.colleague()).collect();
+  await collect(phone, subject, { tubeQr });
+  for (let count = 0; count < MOST_OPERATIONS; count++) await collect(phone, subject);
+  let requests = 0;
+  phone.network = (deliver) => (++requests === 2 ? networks.losingAnswers(deliver) : deliver());
+  await phone.sync();
+  expect(phone.status).toMatchObject({ pending: 2, attention: 1 });
+  await phone.sync();
+  expect(await phone.outbox()).toMatchObject([{ state: 'failed' }]);
+  expect((await clinic.feed()).samples).toHaveLength(MOST_OPERATIONS + 2);
 });
 
 test('a long first sync shows progress, and resumes where the app was killed', async () => {

@@ -5,13 +5,13 @@ import { EmptyState, ErrorState, LoadingState, SubScreen } from '@/components';
 import { useSiteQuery } from '@/data/hooks';
 import { explain } from '@/features/forms/explain';
 import { readRefused } from './queries';
-import { ResolveForm } from './ResolveForm';
+import { WaysOut } from './WaysOut';
 
 export function ResolveScreen(): ReactElement {
   const { t } = useTranslation('attention');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, error, refetch } = useSiteQuery(['attention', id], (sql) => readRefused(sql, id));
-  if (data) return <ResolveForm work={data} />;
+  if (data) return <WaysOut work={data} />;
   return (
     <SubScreen title={t('resolveTitle')}>
       {error ? (

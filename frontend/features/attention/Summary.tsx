@@ -8,27 +8,32 @@ import { useNames } from '@/features/records/names';
 import { bylineOf, enteredIn, titleOf } from './describe';
 import type { RefusedWork } from './queries';
 
+export function Entered({ work: { item, labels } }: { work: RefusedWork }): ReactElement {
+  return (
+    <Card>
+      <Text role="heading" aria-level={2} variant="label" color="accent">
+        {titleOf(item, labels)}
+      </Text>
+      <Text variant="small" color="quiet">
+        {bylineOf(item)}
+      </Text>
+      {enteredIn(item, { names: useNames(), labels }).map(([label, value]) => (
+        <ValueRow key={label} label={label}>
+          {value}
+        </ValueRow>
+      ))}
+    </Card>
+  );
+}
+
 /** What was entered, what stands against it, and what waits on it. */
 export function Summary({ work }: { work: RefusedWork }): ReactElement {
   const { t } = useTranslation('attention');
   const { item, dependents, labels } = work;
-  const entered = enteredIn(item, { names: useNames(), labels });
   const isTooLate = item.name === 'sample.invalidate' && item.lastError?.code === 'tube_shipped';
   return (
     <>
-      <Card>
-        <Text role="heading" aria-level={2} variant="label" color="accent">
-          {titleOf(item, labels)}
-        </Text>
-        <Text variant="small" color="quiet">
-          {bylineOf(item)}
-        </Text>
-        {entered.map(([label, value]) => (
-          <ValueRow key={label} label={label}>
-            {value}
-          </ValueRow>
-        ))}
-      </Card>
+      <Entered work={work} />
       <Notice tone="error" title={t('against')} message={explainRefusal(item.lastError ?? {})} />
       {isTooLate && <Notice tone="warning" message={t('tellLab')} />}
       {dependents.length > 0 && (

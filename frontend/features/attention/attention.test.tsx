@@ -37,7 +37,11 @@ async function resolveBecause(reason) {
   await pass(1000);
 }
 
-const ways = () => screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+const ways = () =>
+  screen
+    .getAllByRole('button')
+    .map(({ props }) => props.accessibilityLabel)
+    .filter((label) => label !== 'Back');
 const onServer = ({ sampleId }) => server.tables.samples.find(({ id }) => id === sampleId);
 const corrections = () => server.tables.auditEntries.filter(({ action }) => action === 'resolve');
 
@@ -56,7 +60,7 @@ test('"Same person" needs the existing subject’s card, and a typed one is note
   expect(screen.getByText(`Collection of ${tube.tubeQr}`)).toBeVisible();
   expect(ways()).toEqual(['Same person', 'A different person', 'Set aside']);
 
-  await press('Same person', 'radio');
+  await press('Same person');
   await camera.show(twin.qrCode);
   await screen.findByText(/The server does not have that subject/);
   expect(screen.getByRole('button', { name: 'Scan the code first' })).toBeDisabled();
@@ -74,7 +78,7 @@ test('"Same person" needs the existing subject’s card, and a typed one is note
 
 test('a different person takes a new number and card, and keeps their tubes', async () => {
   const { twin, tube } = await registeredTwice(({ qrCode }) => ({ qrCode }));
-  await press('A different person', 'radio');
+  await press('A different person');
   await press(`Replace ${twin.qrCode}`);
   await camera.show(newCode('SUB-'));
   await screen.findByText('Accepted');
@@ -88,7 +92,7 @@ test('a different person takes a new number and card, and keeps their tubes', as
 
 test('setting a registration aside takes its tubes along', async () => {
   const { tube } = await registeredTwice();
-  await press('Set aside', 'radio');
+  await press('Set aside');
   expect(screen.getByText(/It and all that waits on it/)).toBeVisible();
   await resolveBecause('Entered twice');
   expect(onServer(tube)).toBeUndefined();
@@ -104,7 +108,7 @@ test('a tube whose code is taken goes up with a freshly scanned label', async ()
   expect(screen.getByText(/^Riverside Staff · /)).toBeVisible();
   expect(screen.getByText('5 mL')).toBeVisible();
 
-  await press('Use a new label', 'radio');
+  await press('Use a new label');
   const label = newCode('TUB-');
   await camera.show(label);
   await screen.findByText(label);
@@ -118,7 +122,7 @@ test('a stale edit shows the value now on record, and can be made again over it'
   await saveHere(other.edit(tube.sampleId, { volumeMl: { from: 5, to: 3 } }));
   await review(/Edit of/);
   expect(screen.getByText('5 mL → 3 mL')).toBeVisible();
-  await press('Make the edit again', 'radio');
+  await press('Make the edit again');
   expect(await screen.findByText('4 mL')).toBeVisible();
   await resolveBecause('Checked against the source');
   expect(onServer(tube).volumeMl).toBe(3);
@@ -133,7 +137,7 @@ test('a time that the server finds in the future can be corrected', async () => 
   jest.setSystemTime(trueNow);
   await pass(0);
   await review(/Collection of/);
-  await press('Correct the time', 'radio');
+  await press('Correct the time');
   await type('Collection time', '0855');
   await resolveBecause('Entry error');
   expect(new Date(onServer(mine).collectedAt)).toEqual(new Date(2026, 11, 8, 8, 55));
@@ -144,7 +148,7 @@ test('an edit that the parent’s volume stood against can be tried again as it 
   const { children } = await other.save(other.preparation(tube.sampleId, [4]));
   await saveHere(other.edit(tube.sampleId, { volumeMl: { from: 5, to: 3 } }));
   await review(/Edit of/);
-  await press('Try again as it is', 'radio');
+  await press('Try again as it is');
   await other.save(other.edit(children[0].sampleId, { volumeMl: { from: 4, to: 2 } }));
   await pass(31_000);
   await resolveBecause('The cause is mended');
@@ -159,7 +163,21 @@ test('an invalidation that lost to a send says to tell the lab, and can only be 
   expect(screen.getByText('Spilled')).toBeVisible();
   expect(screen.getByText(/Tell the lab/)).toBeVisible();
   expect(ways()).toEqual(['Set aside']);
-  await press('Set aside', 'radio');
+  await press('Set aside');
   await resolveBecause('No longer applies');
   expect(corrections()).toMatchObject([{ reason: 'No longer applies' }]);
+});
+
+test('a retry that meets another refusal says so, and offers the ways out of that', async () => {
+  const { other, tube, saveHere, review } = await start();
+  await other.save(other.preparation(tube.sampleId, [4]));
+  await saveHere(other.edit(tube.sampleId, { volumeMl: { from: 5, to: 3 } }));
+  await review(/Edit of/);
+  await other.save(other.invalidation(tube.sampleId));
+  await pass(31_000);
+  await press('Try again as it is');
+  await press('The cause is mended', 'radio');
+  await press('Resolve');
+  await screen.findByText(`${tube.tubeQr} is Invalid, which is final.`);
+  expect(ways()).toEqual(['Set aside']);
 });

@@ -3,7 +3,7 @@ export const attention = {
   intro: 'The server did not accept this work. It stays on this phone until someone resolves it.',
   none: 'Nothing needs attention',
   noneWhy: 'Work that the server does not accept is listed here.',
-  resolveTitle: 'Resolve Item',
+  resolveTitle: 'Refused Item',
   gone: 'This item is resolved',
   kind: {
     'subject.create': 'Registration of subject {{record}}',
@@ -27,7 +27,6 @@ export const attention = {
   waiting_one: '{{count}} item waits on this',
   waiting_other: '{{count}} items wait on this',
   choose: 'What should happen?',
-  chooseFirst: 'Choose a way out',
   way: {
     samePerson: 'Same person',
     otherPerson: 'A different person',
