@@ -1,4 +1,4 @@
-import { derivedId } from '../../../domain/src/ids';
+import { hash } from 'node:crypto';
 
 /** The same seed gives the same choices and ids. */
 export class Random {
@@ -6,7 +6,11 @@ export class Random {
 
   constructor(private readonly seed: number) {}
 
-  readonly uuid = () => derivedId(`${this.seed} ${this.draws++}`);
+  readonly uuid = () =>
+    hash('md5', `${this.seed} ${this.draws++}`).replace(
+      /(.{8})(.{4}).(.{3}).(.{3})/,
+      '$1-$2-4$3-8$4-',
+    );
 
   fraction() {
     return parseInt(this.uuid().slice(0, 8), 16) / 2 ** 32;
