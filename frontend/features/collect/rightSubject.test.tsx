@@ -1,6 +1,7 @@
 // A tube must never land on the previous subject.
 import { MINUTE_MS } from '@csc/domain';
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import fc from 'fast-check';
 import { newCode, pass, press, relaunch, server, signIn, type } from '@/test/app';
 import { lookAway, nextSync, pick, reachDetails, reachTube } from '@/test/collect';
@@ -190,6 +191,20 @@ describe('leaving', () => {
     await reachTube();
     await press('Home', 'tab');
     await press('Collect sample');
+    await see(FIRST_STEP);
+  });
+
+  test('a look at a tube’s detail keeps the subject, unless it leads to another tab', async () => {
+    await reachDetails();
+    await save();
+    const { id } = await synced();
+    await act(async () => router.push(`/sample/${id}`));
+    await act(async () => router.back());
+    await see('Sample saved');
+
+    await act(async () => router.push(`/sample/${id}`));
+    await act(async () => router.dismissTo('/samples'));
+    await press('Collect', 'tab');
     await see(FIRST_STEP);
   });
 

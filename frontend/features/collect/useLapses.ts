@@ -38,9 +38,8 @@ export function useLapses(collection: Collection): void {
         if (revision !== before.revision) judgeCardAgain(collection, site).catch(() => undefined);
       }),
       // A screen opened over this one, such as a tube's detail, is still part of the visit.
-      navigation.addListener('blur', () => {
-        const tabs = navigation.getState();
-        if (tabs?.routes[tabs.index]?.name !== 'collect')
+      navigation.addListener('state', ({ data: { state: tabs } }) => {
+        if (tabs.routes[tabs.index]?.name !== 'collect')
           collection.note({ type: 'lapsed', lapse: 'left' });
       }),
     ];
