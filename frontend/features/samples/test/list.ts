@@ -128,7 +128,8 @@ describe('the Samples list', () => {
     await press(new RegExp(B));
     await sees('Someone else changed the volume to 6.');
     await expectNewestEvent(/Refused by the server.*Volume 5 mL → 4 mL.*Not applied/);
-    expect(screen.getByRole('button', { name: 'Resolve it' })).toBeEnabled();
+    await press('Resolve it');
+    expect(screen).toHavePathname('/attention');
   });
 
   test('opens a scanned tube', async () => {
