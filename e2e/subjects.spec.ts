@@ -34,16 +34,14 @@ test('Acceptance check 3: a subject added with a valid card is Active, with a cr
   const other = await colleague(server, 'tech');
   const created = async () =>
     (await other.pull()).auditEntries.filter(({ action }) => action === 'create');
-  await expect
-    .poll(created)
-    .toMatchObject([
-      {
-        entity: 'subject',
-        userId: 'riverside-staff',
-        deviceTime: expect.any(String),
-        serverTime: expect.any(String),
-      },
-    ]);
+  await expect.poll(created).toMatchObject([
+    {
+      entity: 'subject',
+      userId: 'riverside-staff',
+      deviceTime: expect.any(String),
+      serverTime: expect.any(String),
+    },
+  ]);
 });
 
 test('Acceptance check 4: a card that a subject already has is rejected', async ({
