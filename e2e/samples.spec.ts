@@ -122,6 +122,23 @@ test('a long list keeps few rows, reaches its end, and keeps its place over a vi
   await expect(oldest).toBeInViewport();
 });
 
+test('the browser’s Back asks before a typed edit is lost', async ({ page, server }) => {
+  const tube = await (await colleague(server, 'tech')).collect();
+  await startAs(page, server);
+  await openTube(page, tube.tubeQr);
+  await press(page, 'Edit');
+  await field(page, 'Volume').fill('4');
+  await page.goBack();
+  await press(page, 'Keep working');
+  await expect(field(page, 'Volume')).toHaveValue('4');
+  await expect(page).toHaveURL(/\/edit$/);
+  await page.goBack();
+  await press(page, 'Discard');
+  await expect(page).toHaveURL(new RegExp(`${tube.sampleId}$`));
+  await press(page, 'Close');
+  await expect(seen(page, '1 sample')).toBeVisible();
+});
+
 test.describe('in Chicago', () => {
   test.use({ timezoneId: 'America/Chicago' });
 

@@ -1,4 +1,5 @@
 import '../global.css';
+import '@/features/forms/useBrowserBack';
 import type { ReactElement } from 'react';
 import { Appearance } from '@/components/Appearance';
 import { SessionRoot } from '@/features/session/SessionRoot';

@@ -2,7 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '@/components';
+import { ConfirmDialog, goBack, useInFront } from '@/components';
+import { useBrowserBack } from './useBrowserBack';
 
 export interface LeaveGuard {
   /** Belongs anywhere in the screen. */
@@ -20,6 +21,7 @@ export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
   usePreventRemove(hasUnsavedWork, ({ data }) =>
     isSaved.current ? navigation.dispatch(data.action) : setHeld(data.action),
   );
+  useBrowserBack(useInFront() && hasUnsavedWork, goBack);
   return {
     leave(navigate) {
       isSaved.current = true;
