@@ -77,7 +77,8 @@ export function ResolveForm({ work, way, possibleFixes, onRefused, onBack }: Pro
   return (
     <SubScreen
       title={labelOfWay(way, item, possibleFixes)}
-      onBack={onBack}
+      // Leaving the screen asks before it drops what was typed.
+      onBack={form.formState.isDirty ? goBack : onBack}
       footer={
         <>
           {submit.error ? <Notice tone="error" message={explain(submit.error)} /> : null}

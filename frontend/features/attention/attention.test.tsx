@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@csc/domain';
 import { screen } from '@testing-library/react-native';
+import { common } from '@/components/texts';
 import { Session } from '@/data/session/session';
 import { colleague, newCode, pass, press, server, setOnline, startAs, type } from '@/test/app';
 import { camera } from '@/test/device';
@@ -88,6 +89,16 @@ test('a different person takes a new number and card, and keeps their tubes', as
   await type('Subject number', 'R-8');
   await resolveBecause('Entry error');
   expect(onServer(tube)).toMatchObject({ subjectId: twin.subjectId, subjectNumber: 'R-8' });
+});
+
+test('going back leads to the other ways out, and asks first once a reason is typed', async () => {
+  await registeredTwice();
+  await press('Set aside');
+  await press('Back');
+  await press('A different person');
+  await type('Or write your own', 'Twins');
+  await press('Back');
+  expect(await screen.findByText(common.unsaved.title)).toBeVisible();
 });
 
 test('setting a registration aside takes its tubes along', async () => {
