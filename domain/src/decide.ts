@@ -66,6 +66,10 @@ export function decide(world: World, command: DirectCommand, context: Context): 
   const { payload } = command;
   const wasTyped = 'manualEntry' in payload && Boolean(payload.manualEntry?.length);
   const ledger = new Ledger(world, context, wasTyped ? MANUAL_ENTRY : null);
-  const outcome = attempt(() => ({ refusal: run(ledger, command) ?? null }));
-  return outcome instanceof Refusal ? refused(outcome) : { ...outcome, ...ledger.changes };
+  const outcome = attempt(() => {
+    const refusal = run(ledger, command) ?? null;
+    const { records, entries } = ledger.changes;
+    return { refusal, records, entries };
+  });
+  return outcome instanceof Refusal ? refused(outcome) : outcome;
 }

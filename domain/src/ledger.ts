@@ -32,7 +32,11 @@ type Facts = Pick<AuditEntry, 'entity' | 'recordId' | 'action'> &
   Partial<Pick<AuditEntry, 'recordVersion' | 'field' | 'oldValue' | 'newValue' | 'alsoSet'>> &
   Remarks;
 
-export function auditEntry(context: Context, facts: Facts): AuditEntry {
+export function auditEntry(
+  context: Context,
+  facts: Facts,
+  usualNote: string | null = null,
+): AuditEntry {
   const { operationId, actor } = context;
   const { entity, recordId, action, field = null } = facts;
   return {
@@ -53,7 +57,7 @@ export function auditEntry(context: Context, facts: Facts): AuditEntry {
     newValue: facts.newValue ?? null,
     alsoSet: facts.alsoSet ?? null,
     reason: facts.reason ?? null,
-    note: facts.note ?? null,
+    note: facts.note === undefined ? usualNote : facts.note,
   };
 }
 
@@ -92,7 +96,7 @@ export class Ledger {
   }
 
   log(facts: Facts): AuditEntry {
-    const entry = auditEntry(this.context, { note: this.note, ...facts });
+    const entry = auditEntry(this.context, facts, this.note);
     this.entries.push(entry);
     return entry;
   }
@@ -101,7 +105,7 @@ export class Ledger {
     entity: E,
     id: string,
     initial: InitialValues<E>,
-    remarks?: Remarks,
+    remarks?: Pick<Remarks, 'note'>,
   ): void {
     if (this.world.find(id) || this.records.has(id)) {
       throw new Refusal('id_taken', { entity: NOUNS[entity] });
@@ -113,7 +117,7 @@ export class Ledger {
       action: 'create',
       recordVersion: 1,
       newValue,
-      ...remarks,
+      note: remarks?.note,
     });
     this.records.set(id, { entity, record: recordFrom(entry, initial) } as Tagged);
   }
