@@ -24,7 +24,7 @@ export function ScanScreen(): ReactElement {
   });
   return (
     <Screen title={t('scan.title')}>
-      {inFront && <Scanner prompt={t('scan.prompt')} carried={opened} {...rules} />}
+      {inFront && <Scanner tall prompt={t('scan.prompt')} carried={opened} {...rules} />}
       {notice}
     </Screen>
   );
