@@ -1,8 +1,15 @@
 // The ways out for a refused operation: replay it with a correction, or set it aside.
-import { ONLINE_ONLY, parseCommand, targetOf, type Payload } from './command-shapes';
+import {
+  ONLINE_ONLY,
+  parseCommand,
+  parseShape,
+  targetOf,
+  uuid,
+  type Payload,
+} from './command-shapes';
 import { decide, refused, type Decision, type DirectCommand } from './decide';
 import { parseReason } from './fields';
-import { auditEntry, type Context } from './ledger';
+import { auditEntry, MANUAL_ENTRY, type Context } from './ledger';
 import { attempt, inField, Refusal } from './refusals';
 import { toAuditValue } from './trail';
 import { canonicalJson } from './wire';
@@ -16,6 +23,7 @@ export interface RefusedOperation {
 }
 
 type Resolution = Payload<'operation.resolve'>;
+type Values = Record<string, unknown>;
 
 /** The command to replay, or null when the operation is set aside. */
 export function correctedCommand(
@@ -65,32 +73,60 @@ export function decideResolution(
       afterTheFact: true,
     };
     const replay = decide(world, command, author);
-    const target = replay.records.find(({ record }) => record.id === targetOf(command));
-    if (replay.refusal || !target) return replay;
+    if (replay.refusal) return replay;
 
-    const [before, after] = [Object(original.payload), Object(command.payload)];
-    const fields = Object.keys(resolution.correction ?? {}).filter(
-      (field) =>
-        field !== 'manualEntry' &&
-        Object.hasOwn(after, field) &&
-        canonicalJson(before[field]) !== canonicalJson(after[field]),
-    );
-    const corrections = (fields.length > 0 ? fields : [null]).map((field) =>
-      auditEntry(context, {
-        entity: target.entity,
-        recordId: target.record.id,
-        recordVersion: target.record.version,
-        action,
-        field,
-        oldValue: field && storable(before[field]),
-        newValue: field && storable(after[field]),
-        reason,
-        note: original.context ? null : 'taken over from an unconfirmed author',
-      }),
-    );
+    const [given, corrected] = [Object(original.payload), Object(command.payload)];
+    const wasTyped = (corrected.manualEntry?.length ?? 0) > (given.manualEntry?.length ?? 0);
+    const takeover = original.context ? null : 'taken over from an unconfirmed author';
+    const corrections = partsOf(command, given).flatMap(({ id, before, after }) => {
+      const target = replay.records.find(({ record }) => record.id === id);
+      if (!target) return [];
+      const fields = Object.keys(after).filter(
+        (field) => field !== 'manualEntry' && !isSame(before[field], after[field]),
+      );
+      return (fields.length > 0 ? fields : [null]).map((field) =>
+        auditEntry(context, {
+          entity: target.entity,
+          recordId: target.record.id,
+          recordVersion: target.record.version,
+          action,
+          field,
+          oldValue: field && storable(before[field]),
+          newValue: field && storable(after[field]),
+          reason,
+          note: [wasTyped && field && MANUAL_ENTRY, takeover].filter(Boolean).join('; ') || null,
+        }),
+      );
+    });
     return { ...replay, entries: [...replay.entries, ...corrections] };
   });
   return outcome instanceof Refusal ? refused(outcome) : outcome;
+}
+
+/**
+ * What was entered for each record, before and after the correction. A preparation's goes on its new
+ * tubes: the parent may belong to a clinic, which must not see them.
+ */
+function partsOf(
+  command: DirectCommand,
+  given: Values,
+): { id: string | null; before: Values; after: Values }[] {
+  if (command.name !== 'sample.prepare') {
+    return [{ id: targetOf(command), before: given, after: command.payload }];
+  }
+  const { children, ...shared } = command.payload;
+  const givenChildren: Values[] = Array.isArray(given.children) ? given.children.map(Object) : [];
+  return children.map(({ sampleId, ...child }) => ({
+    id: sampleId,
+    before: { ...given, ...givenChildren.find((one) => isSame(one.sampleId, sampleId)) },
+    after: { ...shared, ...child },
+  }));
+}
+
+/** Parsing puts ids in lower case, which corrects nothing. */
+function isSame(before: unknown, after: unknown): boolean {
+  const id = attempt(() => parseShape(uuid, before));
+  return id === after || storable(before) === storable(after);
 }
 
 /** A refused value may be any JSON, with characters that no database takes. */

@@ -110,6 +110,26 @@ test('a new code replays the collection under its author, and the correction und
   expect(await tech.verdicts(resolution(refused))).toEqual(['already_resolved']);
 });
 
+test("a prepared tube's new label is in its own history, and hidden from its parent's clinic", async () => {
+  const { staff, prep } = users;
+  const { sampleId, tubeQr } = await staff.collect();
+  await prep.receive(await staff.ship('prep-lab', sampleId));
+  const refused = prep.preparation(sampleId, [1, 1]);
+  const [first, second] = refused.payload.children;
+  second.tubeQr = tubeQr;
+  await prep.push(refused);
+
+  const fresh = newCode('TUB-');
+  const correction = { children: [first, { ...second, tubeQr: fresh }], manualEntry: [fresh] };
+  await prep.save(resolution(refused, correction));
+  expect(await prep.history(second.sampleId)).toMatchObject([
+    { action: 'create' },
+    { action: 'resolve', field: 'tubeQr', oldValue: tubeQr, newValue: fresh, note: 'manual entry' },
+  ]);
+  const seenByClinic = JSON.stringify(await staff.pull());
+  for (const code of [first.tubeQr, fresh]) expect(seenByClinic).not.toContain(code);
+});
+
 test('tubes that wait on a duplicate subject move to the same person, credited to their collector', async () => {
   const { staff, tech } = users;
   const { subjectId, qrCode } = await tech.save(tech.registration());
