@@ -1,4 +1,4 @@
-import { MOST_OPERATIONS, Refusal } from '@csc/domain';
+import { MOST_OPERATIONS, Refusal, type OperationResult } from '@csc/domain';
 import * as v from 'valibot';
 import { changesSince } from '../services/changes';
 import { runOperations } from '../services/operations';
@@ -7,6 +7,14 @@ import { signedInPost, tokenOf, type Endpoint } from './endpoint';
 
 /** Each is parsed on its own, so that a malformed one is rejected alone. */
 export const ANY_OPERATION = v.unknown();
+
+const LONGEST_ECHOED_ID = 200;
+
+/** Ids are kept in lower case, but a client finds its result by the id that it wrote. */
+function withGivenId(result: OperationResult, operation: unknown): OperationResult {
+  const { id } = Object(operation);
+  return typeof id === 'string' && id.length <= LONGEST_ECHOED_ID ? { ...result, id } : result;
+}
 
 export const SYNC_ENDPOINTS: Endpoint[] = [
   signedInPost(
@@ -25,7 +33,8 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
         const problem = `a batch holds at most ${MOST_OPERATIONS} operations.`;
         throw new Refusal('request_too_large', { problem });
       }
-      return { results: await runOperations(services, caller, operations, 'outbox') };
+      const results = await runOperations(services, caller, operations, 'outbox');
+      return { results: results.map((result, index) => withGivenId(result, operations[index])) };
     },
   ),
   {

@@ -194,3 +194,15 @@ test('a long batch that turns out to concern another site is still decided in or
   expect((await staff.pull(cursor)).auditEntries).toHaveLength(605);
   expect((await lab.sample(shipped.sampleId)).lateInvalidation).toBe('spilled');
 });
+
+test('each result carries its id as the client wrote it, in capitals or malformed', async () => {
+  const { staff } = users;
+  const ids = [randomUUID().toUpperCase(), 'op-1'];
+  const operations = ids.map((id) => ({ ...staff.registration(), id }));
+  const results = [
+    { id: ids[0], status: 'ok' },
+    { id: ids[1], status: 'rejected' },
+  ];
+  expect(await staff.push(...operations)).toMatchObject(results);
+  expect(await staff.push(...operations)).toMatchObject(results);
+});
