@@ -83,7 +83,8 @@ test('a tube goes from a clinic through the preparation lab, and each site sees 
 test("only the destination's technician receives, and only once", async () => {
   const { staff, tech, prep, lab, admin } = users;
   const shipmentId = await staff.pack('central-lab', (await staff.collect()).sampleId);
-  expect((await lab.receive(shipmentId)).status).toBe(404);
+  expect((await lab.receive(shipmentId)).status).toBe(409);
+  expect((await prep.receive(shipmentId)).status).toBe(404);
   await staff.send(shipmentId);
   const statuses = [];
   for (const user of [tech, admin, prep, lab, lab])

@@ -114,7 +114,10 @@ export function sendShipment(ledger: Ledger, payload: Payload<'shipment.send'>):
 }
 
 export function receiveShipment(ledger: Ledger, payload: Payload<'shipment.receive'>): void {
-  const shipment = ledger.get('shipment', payload.shipmentId);
+  // Its destination cannot see a shipment before it is sent, but is told why it cannot receive it.
+  const found = ledger.world.find(payload.shipmentId);
+  const isAddressedHere = found?.entity === 'shipment' && found.record.toSiteId === ledger.siteId;
+  const shipment = isAddressedHere ? found.record : ledger.get('shipment', payload.shipmentId);
   const { actor, correctedTime } = ledger.context;
   const refusal = whyNotReceive(shipment, actor);
   if (refusal) throw refusal;
