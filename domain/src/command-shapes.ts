@@ -13,11 +13,11 @@ const ids = v.pipe(v.array(uuid), v.maxLength(MOST_TUBES_IN_LIST));
 
 const change = <S extends v.GenericSchema>(
   value: S,
-): v.OptionalSchema<v.ObjectSchema<{ from: S; to: S }, undefined>, undefined> =>
-  v.optional(v.object({ from: value, to: value }));
+): v.NullishSchema<v.ObjectSchema<{ from: S; to: S }, undefined>, undefined> =>
+  v.nullish(v.object({ from: value, to: value }));
 
 const manualEntry = v.nullish(v.pipe(v.array(text), v.maxLength(MOST_CHILDREN + 1)));
-const passwordUse = v.object({ purpose: v.optional(v.picklist(['unlock', 'invalidate'])) });
+const passwordUse = v.object({ purpose: v.nullish(v.picklist(['unlock', 'invalidate'])) });
 
 export const PAYLOADS = {
   'subject.create': v.object({
@@ -65,7 +65,7 @@ export const PAYLOADS = {
     sampleId: uuid,
     invalidReason: v.picklist(INVALID_REASONS),
     text: v.nullish(text),
-    descendantIds: v.optional(ids),
+    descendantIds: v.nullish(ids),
     passwordReceipt: v.nullish(text),
     manualEntry,
   }),

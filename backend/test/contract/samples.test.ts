@@ -133,3 +133,13 @@ test('no edit leaves children larger than their parent or dated before it, Inval
   }
   expect((await tech.sample(first.sampleId)).drawnAt).toBe(tech.time(-DAY_MS));
 });
+
+test('an optional part of an edit or an invalidation may be null', async () => {
+  const { staff } = users;
+  const { sampleId } = await staff.collect();
+  const verdicts = await staff.verdicts(
+    staff.edit(sampleId, { volumeMl: { from: 5, to: 4 }, collectedAt: null, comments: null }),
+    staff.invalidation(sampleId, { text: null, descendantIds: null, passwordReceipt: null }),
+  );
+  expect(verdicts).toEqual(['ok', 'ok']);
+});

@@ -28,7 +28,7 @@ export function isSameValue(field: EditableField, one: Value, other: Value): boo
 export function editedValue<Given extends Value, Clean extends Value>(
   field: EditableField,
   current: Value,
-  change: { from: Given; to: Given } | undefined,
+  change: { from: Given; to: Given } | null | undefined,
   clean: (value: Given) => Clean,
 ): Clean | undefined {
   if (!change || isSameValue(field, change.from, change.to)) return undefined;

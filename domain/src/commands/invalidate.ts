@@ -37,7 +37,8 @@ export function invalidateSample(
   ledger: Ledger,
   payload: Payload<'sample.invalidate'>,
 ): Refusal | void {
-  const { invalidReason, descendantIds = [] } = payload;
+  const { invalidReason } = payload;
+  const descendantIds = payload.descendantIds ?? [];
   const parse = invalidReason === 'other' ? parseReason : parseText;
   const invalidText = inField('text', () => parse(payload.text ?? '')) || null;
   const reason = invalidText ? `${invalidReason}: ${invalidText}` : invalidReason;
