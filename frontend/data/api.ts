@@ -86,6 +86,7 @@ export class Api {
       : ownHeaders;
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    const askedAt = this.device.now();
     try {
       const response = await this.device.fetch(this.device.apiUrl + path, {
         method,
@@ -98,7 +99,8 @@ export class Api {
         throw new Refusal('request_too_large', { problem: 'a proxy refused it.' });
       // A portal's or a proxy's page, whatever its status, is not the server speaking.
       if (!serverNow) throw new NoAnswer(false);
-      this.clock.learn(serverNow);
+      // A phone that was put to sleep reads its answer on waking, when the time in it is long past.
+      if (this.device.now() - askedAt <= TIMEOUT_MS) this.clock.learn(serverNow);
       const answer = response.status === 204 ? null : await response.json();
       if (!response.ok) throw new ServerRefusal(response.status, answer);
       return answer;

@@ -132,6 +132,18 @@ describe('expiry', () => {
 });
 
 describe('Wrong clock', () => {
+  test('an answer that waited while the phone slept does not set the time back', async () => {
+    const phone = await phoneOf(clinic.staff);
+    phone.network = async (deliver) => {
+      const answer = await deliver();
+      phone.sleep(2 * HOUR_MS);
+      phone.network = networks.offline;
+      return answer;
+    };
+    await phone.sync();
+    expect(phone.session.clock.now()).toBe(server.now());
+  });
+
   test.each([DAY_MS, -DAY_MS])('%i ms off: the time is right, and both are kept', async (error) => {
     const phone = await offlinePhone(error);
     expect(phone.status.clockErrorMs).toBe(-error);
