@@ -87,8 +87,11 @@ export class SignIn {
   /** In the background: the hash is slow, and only an offline check waits for it. */
   cachePassword(password: string): void {
     const { sessionId } = this.credentials;
-    this.hashing = this.hashOf(password)
-      .then((hash) => writeMeta(this.database, HASH, { sessionId, hash }))
+    this.hashing = this.hashing
+      .then(async () => {
+        if (await this.cachedHash()) return;
+        await writeMeta(this.database, HASH, { sessionId, hash: await this.hashOf(password) });
+      })
       // Without the hash, an offline check says that it needs a connection.
       .catch(() => undefined);
   }
@@ -110,6 +113,8 @@ export class SignIn {
             return { receipt: null };
           });
         await guard.passed();
+        // The app may have been killed before the sign-in's own hash was stored.
+        if (receipt) this.cachePassword(password);
         return receipt;
       } catch (error) {
         throw await guard.failed(error);
@@ -127,11 +132,16 @@ export class SignIn {
     return hashPassword(password, this.credentials.hashSecret, this.credentials.sessionId);
   }
 
+  private async cachedHash(): Promise<string | null> {
+    const cached = await readMeta<{ sessionId: string; hash: string }>(this.database, HASH);
+    return cached?.sessionId === this.credentials.sessionId ? cached.hash : null;
+  }
+
   private async checkCachedHash(password: string, purpose: PasswordPurpose): Promise<void> {
     await this.hashing;
-    const cached = await readMeta<{ sessionId: string; hash: string }>(this.database, HASH);
-    if (cached?.sessionId !== this.credentials.sessionId) throw new Refusal('connection_required');
-    if ((await this.hashOf(password)) !== cached.hash) {
+    const cached = await this.cachedHash();
+    if (!cached) throw new Refusal('connection_required');
+    if ((await this.hashOf(password)) !== cached) {
       await this.site.save({ name: 'session.sign_in_failed', payload: { purpose } });
       throw new Refusal('wrong_password');
     }

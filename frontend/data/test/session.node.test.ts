@@ -52,6 +52,16 @@ describe('the idle lock', () => {
     expect(await phaseOf(phone)).toBe('locked');
   });
 
+  test('a phone that lost its cached hash unlocks offline again after one unlock online', async () => {
+    const phone = await phoneOf(clinic.staff);
+    await phone.signOut();
+    await phone.session.signIn(clinic.staff.email, PASSWORD);
+    await phone.restart();
+    await phone.session.unlock(PASSWORD);
+    phone.network = networks.offline;
+    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('accepted');
+  });
+
   test('an offline unlock, a failed one and a sign-out all reach the trail', async () => {
     const phone = await offlinePhone();
     expect(await refusalOf(phone.session.unlock('wrong'))).toBe('wrong_password');
