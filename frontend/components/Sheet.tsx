@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from './keyboard';
 import { SlideUp } from './SlideUp';
 import { Text } from './Text';
 import { useInFront } from './useInFront';
+import { usePresented } from './usePresented';
 
 interface Props {
   visible: boolean;
@@ -23,7 +24,8 @@ interface Props {
 export function Sheet({ visible, title, onClose, children, footer }: Props): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!useInFront() || !visible) return null;
+  const inFront = useInFront();
+  if (!usePresented(inFront && visible)) return null;
   return (
     <Modal
       transparent

@@ -1,10 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Tabs } from 'expo-router/js-tabs';
 import { renderRouter } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
-import TabsLayout from '@/app/(tabs)/_layout';
+import { TabBar } from './TabBar';
 import { announcements } from '@/test/device';
 import {
   Button,
@@ -44,18 +45,29 @@ test('text over the limit is kept and counted', () => {
   expect(screen.getByText('2 characters too many')).toBeOnTheScreen();
 });
 
-test('a sheet hides while the app is locked and returns with what was typed', () => {
+test('a sheet hides while the app is locked and returns with what was typed', async () => {
   const app = (locked) => (
     <Concealed value={locked}>
       <ReasonSheet />
     </Concealed>
   );
   render(app(false));
-  fireEvent.changeText(screen.getByLabelText('Reason'), 'Misread');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Misread');
   screen.rerender(app(true));
   expect(screen.queryByLabelText('Reason')).toBeNull();
   screen.rerender(app(false));
-  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Misread');
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Misread');
+});
+
+test('on iOS, a sheet that replaces another waits until that one has gone', async () => {
+  jest.useFakeTimers();
+  const sheet = (title) => <Sheet key={title} visible title={title} onClose={() => {}} />;
+  render(sheet('First'));
+  await screen.findByText('First');
+  screen.rerender(sheet('Second'));
+  expect(screen.queryByText('Second')).toBeNull();
+  expect(await screen.findByText('Second')).toBeOnTheScreen();
+  jest.useRealTimers();
 });
 
 test('a busy button ignores presses', () => {
@@ -89,7 +101,9 @@ test('the time picker hands back the time on its wheels, whatever the zone', () 
 test('the tab bar starts on Home and opens the tab that is pressed', () => {
   renderRouter(
     {
-      _layout: TabsLayout,
+      _layout: () => (
+        <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+      ),
       index: () => null,
       scan: () => (
         <Screen title="Scan Code">
