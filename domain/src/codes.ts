@@ -8,7 +8,7 @@ export const SHIPMENT_PREFIX = 'SHP-';
 
 // eslint-disable-next-line no-control-regex -- barcode readers frame a code in control characters
 const FRAMING = /^[\s\x00-\x1f\x7f-\x9f\u200b]+|[\s\x00-\x1f\x7f-\x9f\u200b]+$/g;
-const DASHES = /[\u2010-\u2015\u2212\u2e3a\u2e3b\ufe58\ufe63\uff0d]/g;
+export const DASHES = /[\u2010-\u2015\u2212\u2e3a\u2e3b\ufe58\ufe63\uff0d]/g;
 // Checked before upper-casing, which would turn "ß" into "SS".
 const SHAPE = /^[A-Za-z0-9][A-Za-z0-9-]{4,38}[A-Za-z0-9]$/;
 const LONGEST_INPUT = 200;

@@ -1,4 +1,5 @@
 // The rules of the remaining typed values. `parse` reads text; `check` takes a stored value.
+import { DASHES } from './codes';
 import { Refusal, type RefusalCode } from './refusals';
 
 export const LONGEST_TEXT = 500;
@@ -7,6 +8,9 @@ export const LONGEST_COURIER_REF = 100;
 
 // eslint-disable-next-line no-control-regex -- PostgreSQL stores neither NUL nor half a surrogate pair
 const UNSTORABLE = /[\x00\ud800-\udfff]/u;
+
+/** Pasted text brings these along, and they would make two equal-looking numbers differ. */
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 
 export function textLength(text: string): number {
   return [...text.trim()].length;
@@ -35,7 +39,11 @@ export function parseCourierRef(typed: string): string {
 }
 
 export function parseSubjectNumber(typed: string): string {
-  const oneLine = typed.replace(/\s+/g, ' ').normalize();
+  const oneLine = typed
+    .replace(INVISIBLE, '')
+    .replace(/\s+/g, ' ')
+    .replace(DASHES, '-')
+    .normalize();
   return parseRequired(oneLine, 'subject_number_required', LONGEST_SUBJECT_NUMBER);
 }
 

@@ -95,6 +95,10 @@ test('a reason has 1 to 500 characters once trimmed, all of them storable', () =
   expect([read('a\x00b'), read('a\ud800b')]).toEqual(['text_unreadable', 'text_unreadable']);
 });
 
+test('a subject number is the same with any dash or invisible character', () => {
+  expect(parseSubjectNumber('\ufeffR\u2013\u200b001')).toBe('R-001');
+});
+
 test('a subject number is one trimmed line', () => {
   expect(parseSubjectNumber(' 01 \n a ')).toBe('01 a');
 });
