@@ -6,6 +6,7 @@ import type { Database, Sql } from './database/database';
 import { readMeta, writeMeta } from './database/meta';
 import { recordSource } from './database/read-records';
 import type { Author } from './outbox/author';
+import { countItems } from './outbox/items';
 import { correct, mergeIntoSubject, setAside } from './outbox/resolve';
 import { rehearse, save, type Desk } from './outbox/save';
 import { callShipment, type ShipmentCall } from './sync/shipment-calls';
@@ -101,9 +102,11 @@ export class SiteData {
   }
 
   private async atDesk<T>(work: (desk: Desk) => Promise<T>): Promise<T> {
-    const result = await this.database.transaction((sql) => work(this.deskAt(sql)));
-    // It is saved: a count that cannot be read must not be reported as a failed save.
-    await this.sync.announceChange().catch(() => undefined);
+    const { result, counts } = await this.database.transaction(async (sql) => ({
+      result: await work(this.deskAt(sql)),
+      counts: await countItems(sql),
+    }));
+    this.sync.announceChange(counts);
     return result;
   }
 }

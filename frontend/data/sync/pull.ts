@@ -1,9 +1,17 @@
-// Brings the site's feed down a page at a time, each stored together with its cursor.
-import { ENTITIES, ONLINE_ONLY, type ChangesPage, type Reference } from '@csc/domain';
+// Brings the site's feed down a page at a time.
+import {
+  ENTITIES,
+  ONLINE_ONLY,
+  type ChangesPage,
+  type Entity,
+  type Records,
+  type Reference,
+} from '@csc/domain';
 import type { Api } from '../api';
 import { LIST, type Database, type Sql } from '../database/database';
 import { readMeta, writeMeta } from '../database/meta';
 import { TABLES } from '../database/read-records';
+import { Turns } from '../database/turns';
 import { dropProposals, overlayPending, storeRecords } from '../database/write-records';
 
 export interface FeedPosition {
@@ -57,17 +65,36 @@ async function settle(sql: Sql): Promise<void> {
   await sql.all(`update outbox set state = 'checked' where state = 'unanswered'`);
 }
 
-async function storePage(sql: Sql, page: ChangesPage, last: FeedPosition): Promise<FeedPosition> {
-  const generation = last.generation + Number(page.restarted);
-  for (const entity of ENTITIES) await storeRecords(sql, entity, page[TABLES[entity]], generation);
+/** Stores a range of the page's items, counted through its records and then its entries. */
+async function storeItems(
+  sql: Sql,
+  page: ChangesPage,
+  from: number,
+  to: number,
+  generation: number,
+): Promise<void> {
+  let before = 0;
+  const inRange = <T>(items: readonly T[]): T[] => {
+    const range = items.slice(Math.max(0, from - before), Math.max(0, to - before));
+    before += items.length;
+    return range;
+  };
+  for (const entity of ENTITIES) {
+    await storeRecords(sql, entity, inRange<Records[Entity]>(page[TABLES[entity]]), generation);
+  }
   await sql.all(
     `insert or ignore into server_entries
      select value ->> 'recordId', value ->> 'id', value from json_each(?)`,
-    JSON.stringify(page.auditEntries),
+    JSON.stringify(inRange(page.auditEntries)),
   );
-  if (!page.hasMore) await settle(sql);
-  await overlayPending(sql);
+}
 
+async function storePosition(
+  sql: Sql,
+  page: ChangesPage,
+  last: FeedPosition,
+  generation: number,
+): Promise<FeedPosition> {
   const { studies, sites, sampleTypes } = page;
   const wasRestarted = last.isRestarting || page.restarted;
   const position = {
@@ -82,6 +109,25 @@ async function storePage(sql: Sql, page: ChangesPage, last: FeedPosition): Promi
   return position;
 }
 
+/** The cursor commits with the page's last items. Storing the earlier ones twice does no harm. */
+async function storePage(
+  turns: Turns,
+  page: ChangesPage,
+  last: FeedPosition,
+): Promise<FeedPosition> {
+  const generation = last.generation + Number(page.restarted);
+  let position = last;
+  await turns.take(sizeOf(page), async (sql, from, to) => {
+    await storeItems(sql, page, from, to, generation);
+    if (to === sizeOf(page)) {
+      if (!page.hasMore) await settle(sql);
+      position = await storePosition(sql, page, last, generation);
+    }
+    await overlayPending(sql);
+  });
+  return position;
+}
+
 /** `mustSettle` is false when the last pull ran to its end and nothing has gone up since. */
 export async function pullAll(
   database: Database,
@@ -93,6 +139,7 @@ export async function pullAll(
   const fetchPage = (cursor: string | null): Promise<ChangesPage> =>
     api.get(`/sync/changes${cursor === null ? '' : `?since=${encodeURIComponent(cursor)}`}`);
 
+  const turns = new Turns(database);
   let position = from;
   let page: ChangesPage | null = await fetchPage(position.cursor);
   if (page.cursor === position.cursor && !page.restarted && !mustSettle) return;
@@ -101,7 +148,7 @@ export async function pullAll(
     // The next page travels while this one is stored; its failure is met when it is awaited.
     const next: Promise<ChangesPage> | null = current.hasMore ? fetchPage(current.cursor) : null;
     next?.catch(() => undefined);
-    position = await database.transaction((sql) => storePage(sql, current, position));
+    position = await storePage(turns, current, position);
     await onPage(position, current);
     page = await next;
   }

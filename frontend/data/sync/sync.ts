@@ -80,9 +80,8 @@ export class Sync {
     });
   }
 
-  async announceChange(also: Partial<SyncStatus> = {}): Promise<void> {
-    const counts = await countItems(this.database);
-    this.status.setState(({ revision }) => ({ ...also, ...counts, revision: revision + 1 }));
+  announceChange(news: OutboxCounts & Partial<SyncStatus>): void {
+    this.status.setState(({ revision }) => ({ ...news, revision: revision + 1 }));
   }
 
   /** Waits for the running sync, and gives what is queued a last chance to go up if asked to. */
@@ -93,12 +92,16 @@ export class Sync {
     });
   }
 
+  private async announceAnswer(news: Partial<SyncStatus>): Promise<void> {
+    this.announceChange({ ...news, ...(await countItems(this.database)), online: true });
+  }
+
   private async pushAndPull(): Promise<void> {
     this.status.setState({ running: true });
     try {
       await this.pusher.pushAll(() => {
         this.mustSettle = true;
-        return this.announceChange({ online: true });
+        return this.announceAnswer({});
       });
       await this.pull();
       this.status.setState({ online: true, problem: null, lastSyncAt: this.clock.now() });
@@ -124,7 +127,7 @@ export class Sync {
       if (this.isClosed) throw new Refusal('session_ended');
       const { reference, missingOnServer } = position;
       const progress = page.hasMore ? stored / (stored + page.remaining) : null;
-      return this.announceChange({ online: true, reference, missingOnServer, progress });
+      return this.announceAnswer({ reference, missingOnServer, progress });
     });
   }
 }

@@ -2,6 +2,7 @@ import { MOST_OPERATIONS } from '@csc/domain';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/open';
+import { Turns } from '../database/turns';
 import { keepSynced } from '../sync/schedule';
 import { failingServer, networks, onlyFor } from './networks';
 import { collect, edit, pack, register, send, useClinic } from './stories';
@@ -137,6 +138,19 @@ test('a long first sync shows progress, and resumes where the app was killed', a
   expect(progress).toEqual(progress.toSorted());
   const count = await phone.site.read((sql) => sql.all('select count(*) as tubes from samples'));
   expect(count).toEqual([{ tubes: 3000 }]);
+});
+
+test('a save made during a long write goes between two of its turns, and no item is skipped', async () => {
+  const database = await openDatabase((await phoneOf(null)).device(), 'turns.db');
+  const order = [];
+  let saving;
+  await new Turns(database).take(2000, async (_, from, to) => {
+    saving ??= database.transaction(async () => order.push('save'));
+    for (let item = from; item < to; item++) order.push(item);
+  });
+  await saving;
+  expect(order.indexOf('save')).toBe(500);
+  expect(order.filter((item) => item !== 'save')).toEqual([...Array(2000).keys()]);
 });
 
 describe('Upgrade', () => {
