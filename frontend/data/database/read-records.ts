@@ -36,17 +36,18 @@ export function recordSource(sql: Sql, hiddenIds: readonly string[] = []): Recor
     byId: (entity, ids) => select(entity, `id in ${LIST}`, ids),
     byNumberKey: (keys) => select<Subject>('subject', HAS_KEY, keys),
     samplesWith: (link, ids) => select<Sample>('sample', `${LINKS[link]} in ${LIST}`, ids),
+    // One statement, since every scan waits for it.
     async byCodeKey(keys) {
-      const owners: Tagged[] = [];
-      for (const entity of ENTITIES) {
-        const records = await select(
+      const owners = ENTITIES.map(
+        (
           entity,
-          entity === 'subject' ? HAS_KEY : `code_key in ${LIST}`,
-          keys,
-        );
-        owners.push(...records.map((record) => ({ entity, record }) as Tagged));
-      }
-      return owners;
+        ) => `select json_object('entity', '${entity}', 'record', json(body)) as body, generation
+          from ${TABLES[entity]}
+          where ${entity === 'subject' ? HAS_KEY : `code_key in ${LIST}`} and not set_aside`,
+      );
+      const query = `${owners.join(' union all ')} order by generation`;
+      const found = await bodies<Tagged>(sql, query, ...owners.map(() => JSON.stringify(keys)));
+      return found.filter(({ record }) => !hiddenIds.includes(record.id));
     },
   };
 }

@@ -2,6 +2,7 @@
 import {
   ENTITIES,
   ONLINE_ONLY,
+  type AuditEntry,
   type ChangesPage,
   type Entity,
   type Records,
@@ -63,29 +64,14 @@ async function settle(sql: Sql): Promise<void> {
   );
   await sql.all(`delete from outbox where state = 'accepted'`);
   await sql.all(`update outbox set state = 'checked' where state = 'unanswered'`);
+  await overlayPending(sql);
 }
 
-/** Stores a range of the page's items, counted through its records and then its entries. */
-async function storeItems(
-  sql: Sql,
-  page: ChangesPage,
-  from: number,
-  to: number,
-  generation: number,
-): Promise<void> {
-  let before = 0;
-  const inRange = <T>(items: readonly T[]): T[] => {
-    const range = items.slice(Math.max(0, from - before), Math.max(0, to - before));
-    before += items.length;
-    return range;
-  };
-  for (const entity of ENTITIES) {
-    await storeRecords(sql, entity, inRange<Records[Entity]>(page[TABLES[entity]]), generation);
-  }
-  await sql.all(
+function storeEntries(sql: Sql, entries: readonly AuditEntry[]): Promise<unknown> {
+  return sql.all(
     `insert or ignore into server_entries
      select value ->> 'recordId', value ->> 'id', value from json_each(?)`,
-    JSON.stringify(inRange(page.auditEntries)),
+    JSON.stringify(entries),
   );
 }
 
@@ -109,21 +95,27 @@ async function storePosition(
   return position;
 }
 
-/** The cursor commits with the page's last items. Storing the earlier ones twice does no harm. */
+/** The cursor commits with the page's last entries. Storing the rest twice does no harm. */
 async function storePage(
   turns: Turns,
   page: ChangesPage,
   last: FeedPosition,
 ): Promise<FeedPosition> {
   const generation = last.generation + Number(page.restarted);
+  for (const entity of ENTITIES) {
+    const all: readonly Records[Entity][] = page[TABLES[entity]];
+    if (all.length === 0) continue;
+    await turns.take(entity, all, async (sql, records) => {
+      await storeRecords(sql, entity, records, generation);
+      await overlayPending(sql);
+    });
+  }
   let position = last;
-  await turns.take(sizeOf(page), async (sql, from, to) => {
-    await storeItems(sql, page, from, to, generation);
-    if (to === sizeOf(page)) {
-      if (!page.hasMore) await settle(sql);
-      position = await storePosition(sql, page, last, generation);
-    }
-    await overlayPending(sql);
+  await turns.take('entry', page.auditEntries, async (sql, entries, isLast) => {
+    await storeEntries(sql, entries);
+    if (!isLast) return;
+    if (!page.hasMore) await settle(sql);
+    position = await storePosition(sql, page, last, generation);
   });
   return position;
 }
