@@ -5,16 +5,18 @@ import { useFonts } from 'expo-font';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { i18n } from '@/i18n';
 import { KeyboardProvider } from './keyboard';
 import { usePalette } from './usePalette';
+import { LastDismissal } from './usePresented';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** What every component needs around it: fonts, texts, colours and the keyboard's position. */
 export function Appearance({ children }: { children: ReactNode }): ReactElement | null {
+  const lastDismissal = useRef(-Infinity);
   const palette = usePalette();
   const [loaded, failure] = useFonts({ Inter_400Regular, Inter_700Bold, ...Ionicons.font });
   // The system's typeface is better than no app.
@@ -31,7 +33,9 @@ export function Appearance({ children }: { children: ReactNode }): ReactElement 
         value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
       >
         <StatusBar style="auto" />
-        <KeyboardProvider>{children}</KeyboardProvider>
+        <KeyboardProvider>
+          <LastDismissal value={lastDismissal}>{children}</LastDismissal>
+        </KeyboardProvider>
       </ThemeProvider>
     </I18nextProvider>
   );

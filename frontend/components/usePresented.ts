@@ -1,23 +1,26 @@
-import { useLayoutEffect, useState } from 'react';
+import { createContext, use, useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 /** iOS ignores a modal that is presented while another is still being dismissed. */
-const DISMISSAL_MS = Platform.OS === 'ios' ? 80 : 0;
-let dismissedAt = -Infinity;
+const DISMISSAL_MS = 80;
+
+/** When a modal last closed, anywhere in the app. */
+export const LastDismissal = createContext<{ current: number } | null>(null);
 
 /** Whether a modal that is wanted can be shown yet: at once, unless it replaces another. */
 export function usePresented(isWanted: boolean): boolean {
-  const [isClear, setClear] = useState(DISMISSAL_MS === 0);
+  const lastDismissal = Platform.OS === 'ios' ? use(LastDismissal) : null;
+  const [isClear, setClear] = useState(lastDismissal === null);
   useLayoutEffect(() => {
-    if (!isWanted || DISMISSAL_MS === 0) return;
-    const mustWait = Math.abs(performance.now() - dismissedAt) < DISMISSAL_MS;
+    if (!isWanted || !lastDismissal) return;
+    const mustWait = performance.now() - lastDismissal.current < DISMISSAL_MS;
     const timer = mustWait ? setTimeout(() => setClear(true), DISMISSAL_MS) : undefined;
     setClear(!mustWait);
     return () => {
       clearTimeout(timer);
       setClear(false);
-      dismissedAt = performance.now();
+      lastDismissal.current = performance.now();
     };
-  }, [isWanted]);
+  }, [isWanted, lastDismissal]);
   return isWanted && isClear;
 }

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { colleague, newCode, pass, press, server, setOnline, startAs, type } from '@/test/app';
 import { camera } from '@/test/device';
@@ -151,7 +151,7 @@ test('a subject shows its samples, its history and a large QR code', async () =>
   expect(screen.getAllByText('1975')).not.toHaveLength(0);
   expect(await screen.findAllByText(/Riverside Tech/)).not.toHaveLength(0);
   await press('Show QR');
-  await waitFor(() => expect(screen.getAllByLabelText(`QR code ${qrCode}`)).toHaveLength(2));
+  expect(screen.getAllByLabelText(`QR code ${qrCode}`)).toHaveLength(2);
 });
 
 test('a lost card is replaced with a reason, offline too, and the old code stays taken', async () => {
