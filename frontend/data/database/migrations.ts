@@ -52,9 +52,10 @@ const FIRST = `
   create index samples_by_shipment
     on samples (shipment_id, set_aside, unixepoch(body ->> 'scannedAt', 'subsec'))
     where shipment_id is not null;
-  -- One for each order of the Samples list, with all that it filters on, so that it reads no row.
+  -- Narrow, since codes arrive in no order and a long pull rewrites it again and again.
+  create index samples_by_code on samples (code_key, set_aside);
+  -- These hold all that the Samples list filters on, so that it reads no row.
   create index samples_by_time on samples (collected_at, code_key, subject_key, ${FILTERED});
-  create index samples_by_code on samples (code_key, subject_key, ${FILTERED});
   create index samples_by_number on samples (subject_key, collected_at, code_key, ${FILTERED});
 
   ${recordTable(

@@ -59,7 +59,10 @@ export async function findTubes(sql: Sql, search: Search, limit = -1): Promise<n
     pattern ? '(code_key glob ? or subject_key glob ?)' : 'not set_aside',
     ...(needsAttention ? [`id in ${NEEDING_ATTENTION}`] : []),
   ];
-  const { index, by } = ORDERS[search.order];
+  const { index: inOrder, by } = ORDERS[search.order];
+  // The index of codes holds nothing to filter on, so there it is quicker to sort the matches.
+  const isNarrowed = tests.length > 0 || pattern !== null;
+  const index = search.order === 'code' && isNarrowed ? ORDERS.newest.index : inOrder;
   // These two filters match few tubes, and have indexes of their own.
   const source = needsAttention ? '' : `indexed by ${subject ? 'samples_by_subject' : index}`;
   const [found] = await sql.all<{ rowids: string }>(
