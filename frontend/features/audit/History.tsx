@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorState, SectionHeading } from '@/components';
-import { historyOf } from '@/data/history';
-import { usePagedQuery } from '@/data/hooks';
+import { historyOf, type HistoryEntry } from '@/data/history';
+import { usePagedQuery, type Paged } from '@/data/hooks';
 import { explain } from '@/features/forms/explain';
 import { useNames } from '@/features/records/names';
 import { EventCard } from './EventCard';
@@ -11,14 +11,19 @@ import { eventsOf } from './events';
 
 const PAGE_SIZE = 15;
 
-/** Any record's audit history, with its heading: read-only, and newest first. */
-export function History({ recordId }: { recordId: string }): ReactElement {
-  const { t } = useTranslation('audit');
-  const { rows, loading, error, retry, loadMore } = usePagedQuery(
+/** A screen can call this before it has its record, so that the two are read together. */
+export function useHistory(recordId: string): Paged<HistoryEntry> {
+  return usePagedQuery(
     ['history', recordId],
     (sql, limit, offset) => historyOf(sql, recordId, limit, offset),
     PAGE_SIZE,
   );
+}
+
+/** Any record's audit history, with its heading: read-only, and newest first. */
+export function History({ recordId }: { recordId: string }): ReactElement {
+  const { t } = useTranslation('audit');
+  const { rows, loading, error, retry, loadMore } = useHistory(recordId);
   const events = eventsOf(rows, useNames());
   // A page may end inside an action, and half an action would mislead.
   const whole = loadMore ? events.slice(0, -1) : events;

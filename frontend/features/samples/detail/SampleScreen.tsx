@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { History } from '@/features/audit/History';
+import { History, useHistory } from '@/features/audit/History';
 import { StatusBadge, SyncBadge } from '@/features/records/badges';
 import { DetailHead, DetailScreen, MissingRecord } from '@/features/records/DetailScreen';
 import { useTubeRoute } from '../route';
@@ -17,6 +17,7 @@ export function SampleScreen(): ReactElement {
   const { t } = useTranslation(['samples', 'records']);
   const { id } = useTubeRoute();
   const query = useTube(id);
+  useHistory(id);
   const wasJustEdited = useWasJustEdited(id);
   const tube = query.data;
   if (!tube) {

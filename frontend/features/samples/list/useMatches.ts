@@ -3,8 +3,8 @@ import type { Shown } from '@/data/database/read-records';
 import { useSiteQuery } from '@/data/hooks';
 import { findTubes, hasTubes, tubesAt, type Search } from './queries';
 
-/** Rows are read, kept and dropped in blocks of this many. */
-export const BLOCK_SIZE = 10;
+/** Rows are read, kept and dropped in blocks of this many, about a screenful. */
+export const BLOCK_SIZE = 7;
 
 export interface Matches {
   /** Undefined until the first read ends. */
