@@ -117,7 +117,14 @@ test('a long list keeps few rows, reaches its end, and keeps its place over a vi
     await expect(oldest).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50] });
   await expect.poll(() => page.getByRole('button', { name: /^TUB-/ }).count()).toBeLessThan(100);
-  await oldest.click();
+  // Tapped while the list is still coming to rest, so that its last scroll report comes late.
+  await oldest.evaluate((row: HTMLElement) => {
+    const list = row.closest('[data-testid="samples-list"]');
+    list.scrollTop -= 1;
+    requestAnimationFrame(() => row.click());
+  });
+  await expect(seen(page, 'Audit history')).toBeVisible();
+  await page.waitForTimeout(500);
   await press(page, 'Close');
   await expect(oldest).toBeInViewport();
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View, type ScrollViewProps } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { sizes } from '@/constants/sizes';
-import { KeyboardAwareScrollView } from './keyboard';
+import { listScroller } from './listScroller';
 import { LoadingState } from './states';
 
 interface Props<Item> {
@@ -15,11 +15,6 @@ interface Props<Item> {
   loading?: boolean;
   /** Called near the end. Leave it out once there are no more pages. */
   onLoadMore?: () => void;
-}
-
-// A list's header can hold a field, such as the scanner's manual entry.
-function clearOfKeyboard(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView {...props} bottomOffset={2 * sizes.button} />;
 }
 
 /** Draws only the rows near the screen. It belongs in a screen with `scroll={false}`. */
@@ -47,7 +42,7 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      renderScrollComponent={clearOfKeyboard}
+      renderScrollComponent={listScroller}
       contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingVertical: 16 }}
     />
   );

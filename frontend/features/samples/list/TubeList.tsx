@@ -4,6 +4,7 @@ import type { Sample } from '@csc/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { ErrorState } from '@/components';
+import { listScroller } from '@/components/listScroller';
 import { sizes } from '@/constants/sizes';
 import type { Shown } from '@/data/database/read-records';
 import { useSiteQuery } from '@/data/hooks';
@@ -81,7 +82,7 @@ export function TubeList({
       maxToRenderPerBatch={1}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={listScroller}
       contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingVertical: 16 }}
     />
   );
