@@ -78,8 +78,9 @@ export class SignIn {
       lastSyncAt: await readJson<number>(device.settings, lastSyncKey),
     });
     sync.status.subscribe(({ lastSyncAt }, before) => {
-      if (lastSyncAt !== before.lastSyncAt)
-        void device.settings.setItem(lastSyncKey, String(lastSyncAt));
+      if (lastSyncAt === before.lastSyncAt) return;
+      // Only ever shown, and written again by the next sync.
+      device.settings.setItem(lastSyncKey, String(lastSyncAt)).catch(() => undefined);
     });
     return new SignIn(around, credentials, database, api, sync);
   }

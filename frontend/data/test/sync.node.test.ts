@@ -153,6 +153,20 @@ test('a save made during a long write goes between two of its turns, and no item
   expect(order.filter((item) => item !== 'save')).toEqual([...Array(2000).keys()]);
 });
 
+test('a sync whose time cannot be noted still counts, and raises no stray error', async () => {
+  const { phone } = await phoneWithUnsentTube();
+  const refused = [];
+  phone.beforeUse = (what) => {
+    if (!what.startsWith('last-sync')) return;
+    refused.push(what);
+    throw new Error('The disk is full.');
+  };
+  server.wait(1000);
+  await phone.sync();
+  expect(refused).toHaveLength(1);
+  expect(phone.status).toMatchObject({ pending: 0, problem: null });
+});
+
 describe('Upgrade', () => {
   async function upgrade(phone, step) {
     const [name] = phone.databases.keys();

@@ -16,8 +16,10 @@ export function SessionRoot(): ReactElement | null {
 
   useEffect(() => {
     void session.start();
-    const timer = setInterval(() => void session.tick(), TICK_MS);
-    const appState = AppState.addEventListener('change', () => void session.tick());
+    // A tick locks before it stores the time, and the next one stores it again.
+    const tick = (): void => void session.tick().catch(() => undefined);
+    const timer = setInterval(tick, TICK_MS);
+    const appState = AppState.addEventListener('change', tick);
     return () => {
       clearInterval(timer);
       appState.remove();
