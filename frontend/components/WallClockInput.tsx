@@ -1,6 +1,6 @@
-import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { showDay, showTimeOfDay } from '@csc/domain';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -16,7 +16,7 @@ import { useInFront } from './useInFront';
 const asUtc = (wallClock: string): Date =>
   new Date(wallClock.includes('T') ? `${wallClock}:00Z` : wallClock);
 const inWords = (wallClock: string): string =>
-  `${format(parseISO(wallClock.slice(0, 10)), 'd MMM yyyy')} ${wallClock.slice(11)}`.trim();
+  `${showDay(wallClock)} ${showTimeOfDay(wallClock)}`.trim();
 
 export function WallClockInput({
   label,
