@@ -1,6 +1,7 @@
 // What a well-formed subject, tube or shipment code is.
 import { mod37_36 } from 'cdigit';
 import { digestOf } from './ids';
+import { plainText } from './keyboards';
 import type { Entity, Study } from './records';
 import { Refusal } from './refusals';
 
@@ -8,18 +9,30 @@ export const SHIPMENT_PREFIX = 'SHP-';
 
 // eslint-disable-next-line no-control-regex -- barcode readers frame a code in control characters
 const FRAMING = /^[\s\x00-\x1f\x7f-\x9f\u200b]+|[\s\x00-\x1f\x7f-\x9f\u200b]+$/g;
-export const DASHES = /[\u2010-\u2015\u2212\u2e3a\u2e3b\ufe58\ufe63\uff0d]/g;
+/** A reader can be set to name the symbology first, as in "]Q1". */
+const SYMBOLOGY = /^\][A-Za-z]\d/;
 // Checked before upper-casing, which would turn "ß" into "SS".
 const SHAPE = /^[A-Za-z0-9][A-Za-z0-9-]{4,38}[A-Za-z0-9]$/;
+/** What the keys of a code give on French, German, Czech, Greek or Cyrillic layouts. */
+const OTHER_LAYOUT = /^(?=.*[àéèç§ßěščřžýáí\u0391-\u044f])[^\s/:]{6,40}$/;
 const LONGEST_INPUT = 200;
 /** No I, L, O or U, for codes that are copied by hand. */
 export const HANDWRITING = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const PRINTED_BODY = new RegExp(`^(?!\\d{8})[${HANDWRITING}]{9}$`);
+
+/** A code in its clean form, whether or not its check character fits. */
+export function tidyCode(raw: string): string {
+  const framed = raw.length > LONGEST_INPUT ? '' : plainText(raw);
+  const spaced = framed.replace(FRAMING, '').replace(SYMBOLOGY, '');
+  // Typed in groups, as it was read aloud, so its hyphens say nothing of the label's.
+  const text = /\p{Zs}/u.test(spaced) ? spaced.replace(/[\p{Zs}-]/gu, '') : spaced;
+  if (SHAPE.test(text)) return text.toUpperCase();
+  throw new Refusal(OTHER_LAYOUT.test(spaced) ? 'code_keyboard_layout' : 'code_malformed');
+}
 
 /** The clean form of a scanned or typed code. */
 export function parseCode(raw: string): string {
-  const text = raw.length > LONGEST_INPUT ? '' : raw.replace(FRAMING, '').replace(DASHES, '-');
-  if (!SHAPE.test(text)) throw new Refusal('code_malformed');
-  const code = text.toUpperCase();
+  const code = tidyCode(raw);
   if (!mod37_36.validate(code)) throw new Refusal('code_check_failed');
   return code;
 }
@@ -33,23 +46,44 @@ export function withCheckCharacter(body: string): string {
   return mod37_36.generate(body.toUpperCase());
 }
 
+/** Eight letters as labels print them, with room for the check character after them. */
+export function inGroups(letters: string): string {
+  return `${letters.slice(0, 4)}-${letters.slice(4, 8)}-${letters.slice(8)}`;
+}
+
 export function shipmentCodeOf(shipmentId: string): string {
   const letters = Array.from(digestOf(shipmentId).slice(0, 8), (byte) => HANDWRITING[byte % 32]);
-  const [first, second] = [letters.slice(0, 4).join(''), letters.slice(4).join('')];
-  return withCheckCharacter(`${SHIPMENT_PREFIX}${first}-${second}-`);
+  return withCheckCharacter(SHIPMENT_PREFIX + inGroups(letters.join('')));
 }
 
 export interface Label {
   readonly entity: Entity;
   readonly study: Study | null;
+  readonly prefix: string;
 }
 
-/** What a code is meant for, by its prefix. */
+/** What a code is meant for, by its prefix. Without their hyphens, no prefix begins another. */
 export function labelOf(code: string, studies: readonly Study[]): Label | undefined {
-  if (code.startsWith(SHIPMENT_PREFIX)) return { entity: 'shipment', study: null };
+  const fits = (prefix: string): boolean =>
+    code.startsWith(code.includes('-') ? prefix : codeKey(prefix));
+  if (fits(SHIPMENT_PREFIX)) return { entity: 'shipment', study: null, prefix: SHIPMENT_PREFIX };
   for (const study of studies) {
-    if (code.startsWith(study.subjectQrPrefix)) return { entity: 'subject', study };
-    if (code.startsWith(study.tubeQrPrefix)) return { entity: 'sample', study };
+    const { subjectQrPrefix, tubeQrPrefix } = study;
+    if (fits(subjectQrPrefix)) return { entity: 'subject', study, prefix: subjectQrPrefix };
+    if (fits(tubeQrPrefix)) return { entity: 'sample', study, prefix: tubeQrPrefix };
   }
   return undefined;
+}
+
+/**
+ * A typed code with the hyphens that its label has: those of a known code of the same prefix and
+ * length, or else those that this product prints.
+ */
+export function respell(code: string, { prefix }: Label, known: readonly string[] = []): string {
+  const key = codeKey(code);
+  const model = known.find((one) => one.startsWith(prefix) && codeKey(one).length === key.length);
+  let next = 0;
+  if (model) return model.replace(/[^-]/g, () => key.charAt(next++));
+  const body = key.slice(codeKey(prefix).length);
+  return prefix + (PRINTED_BODY.test(body) ? inGroups(body) : body);
 }

@@ -48,6 +48,13 @@ export const PAYLOADS = {
     volumeMl: number,
     storageTempC: v.nullish(number),
     comments: v.nullish(text),
+    replacesSampleId: v.nullish(uuid),
+    manualEntry,
+  }),
+  'sample.replace_aliquot': v.object({
+    sampleId: uuid,
+    replacesSampleId: uuid,
+    tubeQr: text,
     manualEntry,
   }),
   'sample.edit': v.object({

@@ -3,6 +3,7 @@ import type { Command } from './command-shapes';
 import { editSample } from './commands/edit-sample';
 import { invalidateSample } from './commands/invalidate';
 import { collectSample, prepareSample } from './commands/new-tubes';
+import { replaceAliquot } from './commands/record-again';
 import * as shipments from './commands/shipments';
 import { createSubject, editSubject, withdrawSubject } from './commands/subjects';
 import { Ledger, MANUAL_ENTRY, type Changes, type Context } from './ledger';
@@ -34,6 +35,8 @@ function run(ledger: Ledger, { name, payload }: DirectCommand): Refusal | void {
       return withdrawSubject(ledger, payload);
     case 'sample.collect':
       return collectSample(ledger, payload);
+    case 'sample.replace_aliquot':
+      return replaceAliquot(ledger, payload);
     case 'sample.edit':
       return editSample(ledger, payload);
     case 'sample.invalidate':

@@ -1,5 +1,5 @@
 // The rules of the remaining typed values. `parse` reads text; `check` takes a stored value.
-import { DASHES } from './codes';
+import { plainText } from './keyboards';
 import { Refusal, type RefusalCode } from './refusals';
 
 export const LONGEST_TEXT = 500;
@@ -39,21 +39,33 @@ export function parseCourierRef(typed: string): string {
 }
 
 export function parseSubjectNumber(typed: string): string {
-  const oneLine = typed
-    .replace(INVISIBLE, '')
-    .replace(/\s+/g, ' ')
-    .replace(DASHES, '-')
-    .normalize();
+  const oneLine = plainText(typed).replace(INVISIBLE, '').replace(/\s+/g, ' ').normalize();
   return parseRequired(oneLine, 'subject_number_required', LONGEST_SUBJECT_NUMBER);
 }
 
-/** Subject numbers are unique in their study, whatever their case. */
+/** Subject numbers are unique in their study, whatever their case and digits. */
 export function subjectNumberKey(subject: { studyId: string; subjectNumber: string }): string {
-  return `${subject.studyId} ${subject.subjectNumber.toUpperCase()}`;
+  return `${subject.studyId} ${plainText(subject.subjectNumber).toUpperCase()}`;
+}
+
+/** A subject number, or part of one, as a search compares it. */
+export function searchKeyOf(text: string): string {
+  return plainText(text)
+    .normalize()
+    .replace(/[\s\p{Pd}\p{Cc}\p{Cf}]/gu, '')
+    .toUpperCase();
+}
+
+/** Sorts 2 before 10. It is the same for numbers that look alike, such as R-007 and r7. */
+export function sortKeyOf(subjectNumber: string): string {
+  return plainText(subjectNumber)
+    .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, '0') + digits)
+    .replace(/[\s-]/g, '')
+    .toUpperCase();
 }
 
 function parseWholeNumber(typed: string): number | null {
-  const text = typed.trim().replace(/^[\u2010-\u2015\u2212-]\s*/, '-');
+  const text = plainText(typed).trim().replace(/^-\s*/, '-');
   if (text === '') return null;
   // Adding zero turns -0 into 0.
   return /^[+-]?\d+$/.test(text) ? Number(text) + 0 : NaN;
@@ -68,7 +80,9 @@ export function checkTemperature(celsius: number | null): number | null {
 }
 
 export function parseTemperature(typed: string): number | null {
-  return checkTemperature(parseWholeNumber(typed.replace(/(\d) ?°? ?c?\s*$/i, '$1')));
+  return checkTemperature(
+    parseWholeNumber(plainText(typed).replace(/(\d) ?(℃|[°º]? ?c?)\s*$/i, '$1')),
+  );
 }
 
 export function checkYearOfBirth(year: number | null, today: string): number | null {

@@ -1,10 +1,12 @@
 export * from './codes';
 export * from './command-shapes';
 export { isSameValue, type EditableField } from './commands/edits';
+export { awaitsNewLabel } from './commands/record-again';
 export { destinationsFor } from './commands/shipments';
 export * from './decide';
 export * from './fields';
 export { digestOf, timeOrderedId } from './ids';
+export { plainText } from './keyboards';
 export * from './ledger';
 export * from './load-world';
 export * from './records';

@@ -15,6 +15,10 @@ export interface RecordSource {
   samplesWith(link: SampleLink, ids: string[]): Promise<Sample[]>;
 }
 
+type SampleReference = 'parentSampleId' | 'replacesSampleId' | 'replacedBySampleId';
+const TO_OTHER_RECORDS: SampleReference[] = ['replacesSampleId', 'replacedBySampleId'];
+const TO_RELATIVES: SampleReference[] = ['parentSampleId', ...TO_OTHER_RECORDS];
+
 class Needs {
   readonly ids = {
     subject: new Set<string>(),
@@ -57,7 +61,12 @@ class Needs {
         this.code(payload.changes.qrCode?.to);
         return this.number(payload.changes.subjectNumber?.to);
       case 'sample.collect':
+      case 'sample.replace_aliquot':
         this.newId(payload.sampleId);
+        if (payload.replacesSampleId) {
+          this.ids.sample.add(payload.replacesSampleId);
+          this.lineages.push(payload.replacesSampleId);
+        }
         return this.code(payload.tubeQr);
       case 'sample.edit':
       case 'sample.invalidate':
@@ -107,12 +116,19 @@ export async function loadWorld(
   await loadLinked('subjectId', needs.tubesOfSubjects);
   await loadLinked('shipmentId', needs.tubesOfShipments);
 
-  const parentIds = needs.lineages.flatMap((id) => {
-    const found = world.find(id);
-    return found?.entity === 'sample' ? (found.record.parentSampleId ?? []) : [];
-  });
-  await load('sample', parentIds, (ids) => source.byId('sample', ids));
-  await loadLinked('parentSampleId', parentIds);
+  const linkedTo = (ids: string[], ...links: SampleReference[]): string[] =>
+    ids.flatMap((id) => {
+      const found = world.find(id);
+      return found?.entity === 'sample' ? links.flatMap((link) => found.record[link] ?? []) : [];
+    });
+  // Their parents, and every other record that any of these specimens has had.
+  const relatives = new Set(needs.lineages);
+  for (let last = needs.lineages, links = TO_RELATIVES; last.length > 0; links = TO_OTHER_RECORDS) {
+    last = linkedTo(last, ...links).filter((id) => !relatives.has(id));
+    for (const { id } of await load('sample', last, (ids) => source.byId('sample', ids)))
+      relatives.add(id);
+  }
+  await loadLinked('parentSampleId', [...relatives].slice(new Set(needs.lineages).size));
   for (let generation = needs.lineages; generation.length > 0;) {
     generation = (await loadLinked('parentSampleId', generation)).map((child) => child.id);
   }

@@ -117,6 +117,13 @@ export interface Sample extends Tracked {
   readonly parentInvalid: boolean;
   /** The reason of an invalidation that arrived after the tube was sent. */
   readonly lateInvalidation: string | null;
+  /** The Invalid record of the same specimen, under its former label. */
+  readonly replacesSampleId: string | null;
+  readonly replacedBySampleId: string | null;
+  /** True when any tube that this one derives from was recorded again. */
+  readonly parentReplaced: boolean;
+  /** The box that it was in when it was invalidated, until someone confirms that it is out. */
+  readonly leftInShipmentId: string | null;
   readonly shipmentId: string | null;
   readonly scannedAt: Time | null;
   readonly scannedBy: string | null;

@@ -4,7 +4,9 @@
 const REJECTIONS = {
   code_malformed: 'Invalid code: a code has 6 to 40 letters, digits and hyphens.',
   code_check_failed: 'Invalid code: the last character does not match. Check it or scan again.',
-  code_unknown_prefix: '{{code}} belongs to no study. Check that this is a study label.',
+  code_keyboard_layout:
+    'Invalid code: the reader’s keyboard layout may be wrong. Set it and this phone to English (US).',
+  code_unknown_prefix: "Invalid code: {{code}} is not one of this study's labels.",
   code_other_study: 'This label is for study {{study}}. Use one that starts with {{prefix}}.',
   code_is_subject: "This is a subject's code. Scan a {{expected}} instead.",
   code_is_tube: "This is a tube's code. Scan a {{expected}} instead.",
@@ -20,6 +22,7 @@ const REJECTIONS = {
   temperature_invalid: 'Enter a whole number from -196 to 60.',
   time_malformed: 'Enter a real date and time.',
   time_of_day_malformed: 'Enter the time as HH:mm, such as 09:30.',
+  time_of_day_short: '{{typed}} can mean two times. Type all four digits, such as 0930.',
   time_in_future: 'This time is in the future. Enter when the sample was taken.',
   time_too_old: 'Enter a time in the year 2000 or later.',
   time_skipped: 'That time did not exist: the clocks went forward. Enter the time they showed.',
@@ -28,6 +31,7 @@ const REJECTIONS = {
   text_unreadable: 'The text has a character that cannot be stored. Type it again.',
   reason_required: 'Give a reason.',
   subject_number_required: 'Enter the subject number.',
+  card_required: 'Scan the new card, or keep the current one.',
   courier_required: 'Enter the courier reference.',
   nothing_changed: 'Nothing has changed.',
   no_children: 'Scan at least one new tube.',
@@ -35,6 +39,7 @@ const REJECTIONS = {
   unknown_type: 'Choose a {{category}} type from the list.',
   unknown_destination: 'Choose another lab as the destination.',
   not_descendant: 'Only tubes prepared from {{code}} can be invalidated with it.',
+  not_replaceable: 'Only a tube that was drawn at this site can be collected again.',
   technicians_only: 'Only a laboratory technician can do this.',
   destination_only: 'Only a technician at the destination can receive this shipment.',
   console_only: 'Administrators work in the database console, not in the app.',
@@ -48,6 +53,13 @@ const REJECTIONS = {
 const CONFLICTS = {
   code_taken: 'Code already assigned to {{owner}}.',
   code_replaced: 'This card of subject {{subject}} was replaced. Scan the new one.',
+  code_disputed:
+    '{{code}} is disputed: the server refused a record with this code. Resolve that first.',
+  code_unsaved:
+    '{{code}} is on an unsaved tube of subject {{subject}}. Finish or discard that first.',
+  card_set_aside: 'The registration with {{code}} was set aside. Scan the subject’s other card.',
+  tube_set_aside: 'The record of {{code}} was set aside, so this tube cannot be used.',
+  site_incomplete: 'This site’s data has not arrived on this phone yet. Sync, then scan again.',
   subject_unknown: 'No subject at this site has the code {{code}}.',
   tube_unknown: 'No tube at this site has the code {{code}}.',
   shipment_unknown: 'No shipment from or to this site has the code {{code}}.',
@@ -57,9 +69,16 @@ const CONFLICTS = {
   subject_number_taken: 'Subject number {{number}} is already used in this study.',
   subject_withdrawn: 'Subject {{subject}} has withdrawn and accepts no new collections.',
   already_withdrawn: 'Subject {{subject}} has already withdrawn.',
-  edit_stale: 'Someone else changed the {{field}} to {{current}}.',
+  edit_stale:
+    'The record now has {{current}} as its {{field}}, which this edit did not start from.',
   tube_invalid: '{{code}} is Invalid, which is final.',
   tube_shipped: '{{code}} has already been shipped.',
+  tube_not_invalid: 'Invalidate {{code}} before recording it again.',
+  already_replaced: '{{code}} has already been recorded again.',
+  parent_replaced:
+    '{{code}} comes from a tube that was recorded again. Open it, and record it again too.',
+  parent_not_replaced: 'Record the tube that {{code}} was prepared from again first.',
+  tube_still_packed: 'Take {{code}} out of the box first: it is Invalid.',
   tube_processed: '{{code}} has already been processed into other tubes.',
   tube_in_shipment: '{{code}} is already in shipment {{shipment}}.',
   tube_not_in_shipment: '{{code}} is not in this shipment.',
@@ -93,6 +112,14 @@ const REQUEST_ERRORS = {
 
 export const REFUSAL_TEXTS = { ...REJECTIONS, ...CONFLICTS, ...REQUEST_ERRORS } as const;
 
+/** Other words for a code, chosen by the value `context`. */
+export const REFUSAL_WORDINGS: Readonly<Record<string, string>> = {
+  tube_shipped_arriving: '{{code}} is on its way to this site. Receive its shipment first.',
+  tube_shipped_received: '{{code}} was received here. It can be neither changed nor shipped on.',
+  tube_shipped_testing:
+    '{{code}} was received here for testing. Only a preparation lab prepares it.',
+};
+
 export type RefusalCode = keyof typeof REFUSAL_TEXTS;
 export type RefusalValues = Readonly<Record<string, string | number>>;
 
@@ -103,7 +130,8 @@ export class Refusal extends Error {
   field: string | undefined;
 
   constructor(code: RefusalCode, values: RefusalValues = {}, field?: string) {
-    super(REFUSAL_TEXTS[code].replace(/{{(\w+)}}/g, (_, name: string) => String(values[name])));
+    const text = REFUSAL_WORDINGS[`${code}_${values.context}`] ?? REFUSAL_TEXTS[code];
+    super(text.replace(/{{(\w+)}}/g, (_, name: string) => String(values[name])));
     this.code = code;
     this.values = values;
     this.field = field;

@@ -1,5 +1,5 @@
 // What a scanned or typed code means to a site. Screens and commands use the same judges.
-import { codeKey, labelOf, parseCode } from './codes';
+import { codeKey, labelOf, parseCode, respell, tidyCode, type Label } from './codes';
 import { audienceOf } from './records';
 import type { Actor, Entity, Records, Sample, Shipment, Study, Subject, Tagged } from './records';
 import { Refusal } from './refusals';
@@ -9,6 +9,12 @@ import { NOUNS, type World } from './world';
 export interface View {
   readonly world: World;
   readonly siteId: string;
+  /** What only a phone knows of the scanned code. */
+  readonly local?: {
+    /** It stops a scan that would otherwise go on, as a code that two records claim must. */
+    readonly obstacle: Refusal | null;
+    readonly setAside: Tagged | undefined;
+  };
 }
 
 /** Accepts a raw code or throws its refusal. */
@@ -18,6 +24,19 @@ function checkKind(found: Entity, expected: Entity): void {
   if (found !== expected) {
     throw new Refusal(`code_is_${NOUNS[found]}`, { expected: NOUNS[expected] });
   }
+}
+
+/** A stranger's label is called that, although its last character is wrong by our rule too. */
+function readLabel({ world }: View, raw: string): { code: string; label?: Label; owner?: Tagged } {
+  const code = tidyCode(raw);
+  const [label, owner] = [labelOf(code, world.reference.studies), world.ownerOf(code)];
+  if (!label && !owner) throw new Refusal('code_unknown_prefix', { code });
+  parseCode(code);
+  return {
+    code: label && !code.startsWith(label.prefix) ? respell(code, label) : code,
+    label,
+    owner,
+  };
 }
 
 function nameOf(owner: Tagged, siteId: string): string {
@@ -33,10 +52,9 @@ export function asUnusedCode(
   entity: Entity,
   studyId?: string,
 ): ScanJudge<{ code: string; study: Study | null }> {
-  return ({ world, siteId }, raw) => {
-    const code = parseCode(raw);
-    const { studies } = world.reference;
-    const label = labelOf(code, studies);
+  return (view, raw) => {
+    const { code, label, owner } = readLabel(view, raw);
+    const { studies } = view.world.reference;
     if (label) checkKind(label.entity, entity);
     if (label?.study && studyId !== undefined && label.study.id !== studyId) {
       const wanted = studies.find(({ id }) => id === studyId);
@@ -44,19 +62,22 @@ export function asUnusedCode(
       const prefix = entity === 'subject' ? wanted.subjectQrPrefix : wanted.tubeQrPrefix;
       throw new Refusal('code_other_study', { study: label.study.code, prefix });
     }
-    const owner = world.ownerOf(code);
-    if (owner) throw new Refusal('code_taken', { owner: nameOf(owner, siteId) });
-    if (!label) throw new Refusal('code_unknown_prefix', { code });
-    return { code, study: label.study };
+    if (view.local?.obstacle) throw view.local.obstacle;
+    if (owner) throw new Refusal('code_taken', { code, owner: nameOf(owner, view.siteId) });
+    return { code, study: label?.study ?? null };
   };
 }
 
-function findRecord({ world, siteId }: View, raw: string, expected?: Entity): Tagged {
-  const code = parseCode(raw);
-  const owner = world.ownerOf(code);
-  const entity = owner?.entity ?? labelOf(code, world.reference.studies)?.entity;
-  if (!entity) throw new Refusal('code_unknown_prefix', { code });
+function findRecord(view: View, raw: string, expected?: Entity): Tagged {
+  const { siteId, local } = view;
+  const { code, label, owner } = readLabel(view, raw);
+  const { entity } = (owner ?? label) as Pick<Label, 'entity'>;
   if (expected) checkKind(entity, expected);
+  if (local?.obstacle) throw local.obstacle;
+  if (!owner && local?.setAside) {
+    if (!expected) return local.setAside;
+    throw new Refusal(entity === 'subject' ? 'card_set_aside' : 'tube_set_aside', { code });
+  }
   if (!owner || !audienceOf(owner).includes(siteId)) {
     throw new Refusal(`${NOUNS[entity]}_unknown`, { code });
   }

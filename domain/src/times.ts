@@ -3,6 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
 import { isAfter } from 'date-fns/isAfter';
 import { parseISO } from 'date-fns/parseISO';
+import { plainText } from './keyboards';
 import type { Time } from './records';
 import { Refusal } from './refusals';
 
@@ -63,11 +64,21 @@ export function timesAtWall(wall: string, zone: Zone): Time[] {
   return times;
 }
 
-/** Reads "9:05", "09.05", "9,05", "9h05" or "0905" as HH:mm. */
+const TIME_OF_DAY = /^([01]?\d|2[0-3])(?:([:.,h ]?)([0-5]\d))? ?(?:([ap])\.? ?m\.?)?$/i;
+
+/** Reads "9:05", "09.05", "9,05", "9h05", "0905", "905" or "9:05 am" as HH:mm. */
 export function parseTimeOfDay(typed: string): string {
-  const match = /^([01]?\d|2[0-3])[:.,h ]?([0-5]\d)$/i.exec(typed.trim());
-  if (!match) throw new Refusal('time_of_day_malformed');
-  return `${twoDigits(Number(match[1]))}:${match[2]}`;
+  const text = plainText(typed).trim().replace(/\s+/g, ' ');
+  const [, hours, separator, minutes, half] = TIME_OF_DAY.exec(text) ?? [];
+  const hour = Number(hours);
+  const isMeant = half ? hour >= 1 && hour <= 12 : minutes !== undefined;
+  if (!isMeant) throw new Refusal('time_of_day_malformed');
+  if (half) return `${twoDigits((hour % 12) + (/p/i.test(half) ? 12 : 0))}:${minutes ?? '00'}`;
+  // "213" is as likely to be 21:30 with a key missed as 02:13.
+  if (text.length === 3 && !separator && Number(text.slice(0, 2)) < 24) {
+    throw new Refusal('time_of_day_short', { typed: text });
+  }
+  return `${twoDigits(hour)}:${minutes}`;
 }
 
 export function checkCollectionTime(time: Time, now: number): Time {

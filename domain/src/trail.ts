@@ -10,6 +10,10 @@ const BLANKS = {
     signature: null,
     parentInvalid: false,
     lateInvalidation: null,
+    replacesSampleId: null,
+    replacedBySampleId: null,
+    parentReplaced: false,
+    leftInShipmentId: null,
     shipmentId: null,
     scannedAt: null,
     scannedBy: null,
@@ -28,7 +32,13 @@ type Stamps = 'id' | 'createdBy' | 'createdAt' | 'updatedAt' | 'version';
 export type InitialValues<E extends Entity> = Omit<Records[E], Stamps | keyof (typeof BLANKS)[E]> &
   Partial<Omit<Records[E], Stamps>>;
 
-const NOT_TEXT = new Set(['volumeMl', 'storageTempC', 'yearOfBirth', 'parentInvalid']);
+const NOT_TEXT = new Set([
+  'volumeMl',
+  'storageTempC',
+  'yearOfBirth',
+  'parentInvalid',
+  'parentReplaced',
+]);
 
 export function toAuditValue(value: unknown): string | null {
   if (value === null || value === undefined || value === '') return null;

@@ -17,15 +17,17 @@ export function whyNot(
   if (sample.status === 'Invalid') return new Refusal('tube_invalid', { code });
   const usesTheTube = action === 'prepare' || action === 'ship';
   if (usesTheTube && sample.status === 'Processed') return new Refusal('tube_processed', { code });
-  if (sample.destinationSiteId !== null) {
-    const isAtPreparationLab =
-      sample.status === 'Received' &&
-      sample.destinationSiteId === actor.siteId &&
-      sites.some(({ id, kind }) => id === actor.siteId && kind === 'prep_lab');
-    return action === 'prepare' && isAtPreparationLab
-      ? null
-      : new Refusal('tube_shipped', { code });
+  if (sample.destinationSiteId === actor.siteId) {
+    const isHere = (context: string): Refusal => new Refusal('tube_shipped', { code, context });
+    if (sample.status === 'Shipped') return isHere('arriving');
+    if (action !== 'prepare') return isHere('received');
+    const isPreparationLab = sites.some(
+      ({ id, kind }) => id === actor.siteId && kind === 'prep_lab',
+    );
+    return isPreparationLab ? null : isHere('testing');
   }
+  if (sample.destinationSiteId !== null) return new Refusal('tube_shipped', { code });
+  if (usesTheTube && sample.parentReplaced) return new Refusal('parent_replaced', { code });
   if (usesTheTube && sample.shipmentId !== null) {
     return new Refusal('tube_in_shipment', { code, shipment: shipmentCodeOf(sample.shipmentId) });
   }

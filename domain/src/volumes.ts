@@ -1,3 +1,4 @@
+import { plainText } from './keyboards';
 import { Refusal } from './refusals';
 
 const MOST_HUNDREDTHS = 5000;
@@ -25,7 +26,9 @@ export function checkVolume(volumeMl: number): number {
 
 /** Reads a typed volume. "1,000" is refused: it may be one or a thousand. */
 export function parseVolume(typed: string): number {
-  const text = typed.trim().replace(/\s?ml$/i, '');
+  const text = plainText(typed)
+    .trim()
+    .replace(/\s?ml$/i, '');
   if (text === '') throw new Refusal('volume_required');
   if (!/^-?(\d+[.,]?\d*|[.,]\d+)$/.test(text)) throw new Refusal('volume_not_number');
   if (/[.,]\d{3}/.test(text)) throw new Refusal('volume_too_precise');

@@ -7,6 +7,8 @@ import { Refusal } from './refusals';
 
 export type SampleLink = 'subjectId' | 'parentSampleId' | 'shipmentId';
 
+type Numbered = Pick<Subject, 'studyId' | 'subjectNumber'>;
+
 export const NOUNS = { subject: 'subject', sample: 'tube', shipment: 'shipment' } as const;
 
 /** Every code that a record holds, in the form in which codes are compared. */
@@ -19,18 +21,19 @@ export class World {
   readonly reference: Reference;
   private readonly byId = new Map<string, Tagged>();
   private readonly idByCode = new Map<string, string>();
-  private readonly idByNumber = new Map<string, string>();
+  /** Twins such as 1001 and １００１ may have been stored before digits were compared. */
+  private readonly idsByNumber = new Map<string, Set<string>>();
 
   constructor(reference: Reference) {
     this.reference = reference;
   }
 
-  /** Of two records that claim one code or number, the one put last holds it. */
+  /** Of two records that claim one code, the one put last holds it. */
   put(tagged: Tagged): void {
     const { id } = tagged.record;
     const before = this.byId.get(id);
-    if (before?.entity === 'subject') this.idByNumber.delete(subjectNumberKey(before.record));
-    if (tagged.entity === 'subject') this.idByNumber.set(subjectNumberKey(tagged.record), id);
+    if (before?.entity === 'subject') this.holdersOf(before.record).delete(id);
+    if (tagged.entity === 'subject') this.holdersOf(tagged.record).add(id);
     for (const key of codeKeysOf(tagged)) this.idByCode.set(key, id);
     this.byId.set(id, tagged);
   }
@@ -52,8 +55,15 @@ export class World {
     return this.byId.get(this.idByCode.get(codeKey(code)) ?? '');
   }
 
-  idOfNumber(subject: Pick<Subject, 'studyId' | 'subjectNumber'>): string | undefined {
-    return this.idByNumber.get(subjectNumberKey(subject));
+  idsWithNumber(subject: Numbered): string[] {
+    return [...this.holdersOf(subject)];
+  }
+
+  private holdersOf(subject: Numbered): Set<string> {
+    const key = subjectNumberKey(subject);
+    const ids = this.idsByNumber.get(key) ?? new Set();
+    this.idsByNumber.set(key, ids);
+    return ids;
   }
 
   samplesWith(link: SampleLink, id: string): Sample[] {
@@ -62,6 +72,12 @@ export class World {
       if (entity === 'sample' && record[link] === id) samples.push(record);
     }
     return samples;
+  }
+
+  /** The records that one specimen has had, from this one on along the given link. */
+  chainFrom(sample: Sample, link: 'replacesSampleId' | 'replacedBySampleId'): Sample[] {
+    const next = this.byId.get(sample[link] ?? '');
+    return next?.entity === 'sample' ? [sample, ...this.chainFrom(next.record, link)] : [sample];
   }
 
   /** Each tube comes before those prepared from it. */

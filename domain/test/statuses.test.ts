@@ -92,3 +92,11 @@ test('a shipped tube and its shipped descendant, invalidated together, are each 
     .filter(({ field }) => field === 'lateInvalidation');
   expect(warnings.map(({ recordId }) => recordId)).toEqual([child, grandchild, last]);
 });
+
+test('a lab that holds a tube is not told that it has been shipped', () => {
+  const study = new Study();
+  const id = study.collect();
+  study.deliver('central', id);
+  const { refusal } = study.run('sample.prepare', study.preparation(id, [1]));
+  expect(refusal.message).toMatch(/was received here for testing/);
+});

@@ -80,3 +80,16 @@ test('editing only the comment keeps the seconds and offset of the time, with on
   expect(entries.map(({ field }) => field)).toEqual(['comments']);
   expect(study.get(sampleId).collectedAt).toBe(collectedAt);
 });
+
+test.each([
+  ['０９：３０', '09:30'],
+  ['9:30 pm', '21:30'],
+  ['12:05 a.m.', '00:05'],
+  ['12 PM', '12:00'],
+  ['930', '09:30'],
+  ['213', 'time_of_day_short'],
+  ['13:30 pm', 'time_of_day_malformed'],
+  ['9', 'time_of_day_malformed'],
+])('the typed time of day %j gives %s', (typed, expected) => {
+  expect(outcomeOf(() => parseTimeOfDay(typed))).toBe(expected);
+});

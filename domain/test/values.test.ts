@@ -7,6 +7,7 @@ import {
   parseTemperature,
   parseVolume,
   parseYearOfBirth,
+  sortKeyOf,
   volumeLeft,
 } from '../src';
 import { outcomeOf, SEEDED, Study } from './study';
@@ -18,6 +19,9 @@ test.each([
   [' 2.5 ', 2.5],
   ['.5', 0.5],
   ['5 mL', 5],
+  ['٢٫٥', 2.5],
+  ['２．５', 2.5],
+  ['2²', 'volume_not_number'],
   ['1,2.3', 'volume_not_number'],
   ['1e1', 'volume_not_number'],
   ['1,000', 'volume_too_precise'],
@@ -72,6 +76,8 @@ test('children that use up their parent leave exactly nothing', () => {
 test.each([
   ['-80', -80],
   ['\u221220 °C', -20],
+  ['－８０', -80],
+  ['-80℃', -80],
   ['-0', 0],
   ['', null],
   ['-197', 'temperature_invalid'],
@@ -101,4 +107,29 @@ test('a subject number is the same with any dash or invisible character', () => 
 
 test('a subject number is one trimmed line', () => {
   expect(parseSubjectNumber(' 01 \n a ')).toBe('01 a');
+});
+
+test('subject １００１ is taken where 1001 exists', () => {
+  const study = new Study();
+  const register = (subjectNumber: string) =>
+    study.verdict('subject.create', {
+      subjectId: study.newId(),
+      studyId: 'one',
+      subjectNumber,
+      qrCode: study.newCode('SUB-'),
+    });
+  expect(['1001', '１００１', '١٠٠١'].map(register)).toEqual([
+    'ok',
+    'subject_number_taken',
+    'subject_number_taken',
+  ]);
+});
+
+test('subject numbers sort as numbers, and leading zeros make no difference', () => {
+  const numbers = fc.nat({ max: 1e9 });
+  const property = fc.property(numbers, numbers, (one, other) => {
+    const [first, second] = [sortKeyOf(`R-00${one}`), sortKeyOf(`r${other}`)];
+    expect([first < second, first === second]).toEqual([one < other, one === other]);
+  });
+  fc.assert(property, SEEDED);
 });

@@ -3,6 +3,7 @@ import { accounts } from './migrations/001-accounts';
 import { records } from './migrations/002-records';
 import { feeds } from './migrations/003-feeds';
 import { adminConsole } from './migrations/004-console';
+import { plainNumbers } from './migrations/005-plain-numbers';
 import type { Database } from './tables';
 
 /** Applied in the order of their names. One that has been released never changes. */
@@ -11,6 +12,7 @@ const SCRIPTS = {
   '002-records': records,
   '003-feeds': feeds,
   '004-console': adminConsole,
+  '005-plain-numbers': plainNumbers,
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers may start together. */

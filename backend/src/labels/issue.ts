@@ -1,6 +1,6 @@
 // New codes. They are random, so a database restored from a backup does not print old ones again.
 import { randomBytes } from 'node:crypto';
-import { HANDWRITING, withCheckCharacter } from '@csc/domain';
+import { HANDWRITING, inGroups, withCheckCharacter } from '@csc/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db/tables';
 
@@ -12,7 +12,7 @@ export const MOST_LABELS = 10_000;
 export function randomCode(prefix: string): string {
   for (;;) {
     const letters = Array.from(randomBytes(8), (byte) => HANDWRITING[byte % 32]).join('');
-    const code = withCheckCharacter(`${prefix}${letters.slice(0, 4)}-${letters.slice(4)}-`);
+    const code = withCheckCharacter(prefix + inGroups(letters));
     if (HANDWRITING.includes(code.slice(-1))) return code;
   }
 }

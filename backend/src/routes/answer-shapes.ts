@@ -86,7 +86,8 @@ const sample = v.object({
   storageTempC: maybeNumber,
   status: v.picklist(SAMPLE_STATUSES),
   invalidReason: v.nullable(v.picklist(INVALID_REASONS)),
-  parentInvalid: v.boolean(),
+  ...v.entriesFromList(['replacesSampleId', 'replacedBySampleId', 'leftInShipmentId'], maybeText),
+  ...v.entriesFromList(['parentInvalid', 'parentReplaced'], v.boolean()),
   signature: v.nullable(
     v.object({
       userId: text,

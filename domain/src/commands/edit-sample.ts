@@ -1,6 +1,7 @@
 import type { Payload } from '../command-shapes';
 import { checkTemperature, parseReason, parseText } from '../fields';
 import type { Ledger } from '../ledger';
+import { checkChildrenLater } from '../lineage';
 import type { Sample, Time } from '../records';
 import { inField, Refusal } from '../refusals';
 import { checkCollectionTime, instantOf, showTime } from '../times';
@@ -28,16 +29,7 @@ function checkTimeInLineage(ledger: Ledger, sample: Sample, time: Time): void {
   if (parent && instantOf(time) < instantOf(parent.collectedAt)) {
     throw new Refusal('before_parent', { time: showTime(parent.collectedAt) }, 'collectedAt');
   }
-  const earlierChild = ledger.world
-    .samplesWith('parentSampleId', sample.id)
-    .find((child) => instantOf(child.collectedAt) < instantOf(time));
-  if (earlierChild) {
-    throw new Refusal(
-      'after_children',
-      { time: showTime(earlierChild.collectedAt) },
-      'collectedAt',
-    );
-  }
+  checkChildrenLater({ collectedAt: time }, ledger.world.samplesWith('parentSampleId', sample.id));
 }
 
 export function editSample(ledger: Ledger, payload: Payload<'sample.edit'>): void {

@@ -1,4 +1,5 @@
 // What all edits share: each field carries the value that its author saw.
+import { codeKey } from '../codes';
 import { inField, Refusal } from '../refusals';
 import { instantOf, isTime, showTime } from '../times';
 import { toAuditValue } from '../trail';
@@ -21,10 +22,14 @@ export function isSameValue(field: EditableField, one: Value, other: Value): boo
   if (field === 'collectedAt' && isTime(String(one)) && isTime(String(other))) {
     return instantOf(String(one)) === instantOf(String(other));
   }
+  if (field === 'qrCode') return codeKey(String(one)) === codeKey(String(other));
   return toAuditValue(one) === toAuditValue(other);
 }
 
-/** The cleaned new value of a field, or undefined if the edit leaves it as it is. */
+/**
+ * The cleaned new value of a field, or undefined if the edit asks for no change. Two people who
+ * make the same change agree, so the second gets the present value, and an entry of their own.
+ */
 export function editedValue<Given extends Value, Clean extends Value>(
   field: EditableField,
   current: Value,
@@ -33,15 +38,15 @@ export function editedValue<Given extends Value, Clean extends Value>(
 ): Clean | undefined {
   if (!change || isSameValue(field, change.from, change.to)) return undefined;
   const to = inField(field, () => clean(change.to));
-  if (!isSameValue(field, change.from, current)) {
-    const shown = field === 'collectedAt' ? showTime(String(current)) : toAuditValue(current);
-    throw new Refusal(
-      'edit_stale',
-      { field: FIELD_NAMES[field], current: shown ?? 'nothing' },
-      field,
-    );
-  }
-  return isSameValue(field, current, to) ? undefined : to;
+  const isAlreadySo = isSameValue(field, current, to);
+  if (isSameValue(field, change.from, current)) return isAlreadySo ? undefined : to;
+  if (isAlreadySo) return current as Clean;
+  const shown = field === 'collectedAt' ? showTime(String(current)) : toAuditValue(current);
+  throw new Refusal(
+    'edit_stale',
+    { field: FIELD_NAMES[field], current: shown ?? 'nothing' },
+    field,
+  );
 }
 
 export function checkSomethingChanged(...values: unknown[]): void {

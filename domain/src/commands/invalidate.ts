@@ -53,7 +53,9 @@ export function invalidateSample(
     warnLab(ledger, [sample], reason);
     return refusal;
   }
-  if (refusal) throw refusal;
+  // Aliquots that were left out at first can follow their parent later, under one signature.
+  const takesOthers = chosen.some(({ status }) => status !== 'Invalid');
+  if (refusal && !(refusal.code === 'tube_invalid' && takesOthers)) throw refusal;
   if (descendantIds.some((id) => ledger.world.find(id) && !chosen.some((tube) => tube.id === id))) {
     throw new Refusal('not_descendant', { code: sample.tubeQr });
   }
@@ -63,7 +65,8 @@ export function invalidateSample(
   warnLab(ledger, shipped, reason);
   for (const tube of [sample, ...chosen]) {
     if (tube.status === 'Invalid' || shipped.includes(tube)) continue;
-    if (tube.shipmentId !== null) unpack(ledger, tube, reason);
+    if (tube.shipmentId !== null)
+      unpack(ledger, tube, reason, { leftInShipmentId: tube.shipmentId });
     ledger.change('sample', tube.id, {
       action: 'invalidate',
       field: 'status',

@@ -9,6 +9,7 @@ import { asUnusedCode, checkActive } from '../scans';
 import { checkCollectionTime, instantOf } from '../times';
 import { checkAction } from '../tube-actions';
 import { checkChildrenFit, checkVolume } from '../volumes';
+import { createInPlaceOf } from './record-again';
 
 type Contents = Pick<Sample, 'tubeQr' | 'volumeMl' | 'storageTempC'>;
 type GivenContents = Omit<Payload<'sample.prepare'>['children'][number], 'sampleId'>;
@@ -43,7 +44,7 @@ export function collectSample(ledger: Ledger, payload: Payload<'sample.collect'>
     ledger.now < instantOf(subject.withdrawnAt);
   if (!savedBeforeWithdrawal) inField('subjectId', () => checkActive(subject));
 
-  ledger.create('sample', payload.sampleId, {
+  const draw = {
     tubeQr,
     subjectId: subject.id,
     studyId: subject.studyId,
@@ -57,7 +58,12 @@ export function collectSample(ledger: Ledger, payload: Payload<'sample.collect'>
     storageTempC,
     comments,
     status: 'Collected',
-  });
+  } as const;
+  if (!payload.replacesSampleId) return ledger.create('sample', payload.sampleId, draw);
+  const old = ledger.get('sample', payload.replacesSampleId);
+  if (old.parentSampleId !== null || old.siteId !== ledger.siteId)
+    throw new Refusal('not_replaceable');
+  createInPlaceOf(ledger, old, payload.sampleId, draw);
 }
 
 export function prepareSample(ledger: Ledger, payload: Payload<'sample.prepare'>): void {

@@ -69,19 +69,28 @@ export function addToShipment(ledger: Ledger, payload: Payload<'shipment.add'>):
   });
 }
 
-export function unpack(ledger: Ledger, sample: Sample, reason: string | null): void {
+export function unpack(
+  ledger: Ledger,
+  sample: Sample,
+  reason: string | null,
+  also: Partial<Sample> = {},
+): void {
   ledger.change('sample', sample.id, {
     action: 'remove_from_shipment',
     field: 'status',
     to: unpackedStatus(sample),
-    alsoSet: { shipmentId: null, scannedAt: null, scannedBy: null },
+    alsoSet: { shipmentId: null, scannedAt: null, scannedBy: null, ...also },
     reason,
   });
 }
 
 export function removeFromShipment(ledger: Ledger, payload: Payload<'shipment.remove'>): void {
-  const shipment = openShipment(ledger, payload.shipmentId);
   const sample = ledger.get('sample', payload.sampleId);
+  if (sample.leftInShipmentId === payload.shipmentId) {
+    const out = { action: 'remove_from_shipment', field: 'leftInShipmentId', to: null } as const;
+    return ledger.change('sample', sample.id, out);
+  }
+  const shipment = openShipment(ledger, payload.shipmentId);
   if (sample.shipmentId !== shipment.id)
     throw new Refusal('tube_not_in_shipment', { code: sample.tubeQr });
   unpack(ledger, sample, null);

@@ -7,7 +7,7 @@ import { asUnusedCode } from '../scans';
 import { checkSomethingChanged, editedValue } from './edits';
 
 function checkNumberFree(ledger: Ledger, id: string, studyId: string, subjectNumber: string): void {
-  if ((ledger.world.idOfNumber({ studyId, subjectNumber }) ?? id) === id) return;
+  if (ledger.world.idsWithNumber({ studyId, subjectNumber }).every((one) => one === id)) return;
   throw new Refusal('subject_number_taken', { number: subjectNumber }, 'subjectNumber');
 }
 
@@ -70,12 +70,13 @@ export function editSubject(ledger: Ledger, payload: Payload<'subject.edit'>): v
     ledger.change('subject', id, { ...step, reason });
     // The reason stays with the subject, which a destination must not see.
     for (const tube of ledger.world.samplesWith('subjectId', id)) {
-      ledger.change('sample', tube.id, { ...step, note: null });
+      if (tube.subjectNumber !== number) ledger.change('sample', tube.id, { ...step, note: null });
     }
   }
   if (code !== undefined) {
-    const to = claimCode(ledger, studyId, code);
-    const alsoSet = { formerCodes: [...subject.formerCodes, subject.qrCode] };
+    const isNew = code !== subject.qrCode;
+    const to = isNew ? claimCode(ledger, studyId, code) : code;
+    const alsoSet = isNew ? { formerCodes: [...subject.formerCodes, subject.qrCode] } : undefined;
     ledger.change('subject', id, { action: 'link_qr', field: 'qrCode', to, alsoSet, reason });
   }
   if (year !== undefined) {

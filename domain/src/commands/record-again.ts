@@ -1,0 +1,88 @@
+// A good specimen on an Invalid record gets a new label and a new record, once. So do its aliquots.
+import type { Payload } from '../command-shapes';
+import type { Ledger } from '../ledger';
+import { checkChildrenLater } from '../lineage';
+import type { InvalidReason, Sample } from '../records';
+import { inField, Refusal } from '../refusals';
+import { asUnusedCode } from '../scans';
+import type { InitialValues } from '../trail';
+import { checkChildrenFit } from '../volumes';
+
+/** These are faults of the specimen, which no new record mends. */
+const SPOILT: readonly (InvalidReason | null)[] = ['haemolysed', 'spilled'];
+
+/** Whether an aliquot is still to follow a tube above it that was recorded again. */
+export function awaitsNewLabel(aliquot: Sample): boolean {
+  const isHere = aliquot.destinationSiteId === null && !SPOILT.includes(aliquot.invalidReason);
+  return isHere && aliquot.parentReplaced === true && !aliquot.replacedBySampleId;
+}
+
+function checkReplaceable(old: Sample, byId: string): void {
+  const code = old.tubeQr;
+  if (old.destinationSiteId !== null) throw new Refusal('tube_shipped', { code });
+  if (old.status !== 'Invalid') throw new Refusal('tube_not_invalid', { code });
+  // A phone that corrects its own refused replacement may still show that one.
+  if ((old.replacedBySampleId ?? byId) !== byId) throw new Refusal('already_replaced', { code });
+}
+
+/** What was prepared from a specimen under any of its labels, each under its latest record. */
+function aliquotsOf({ world }: Ledger, latest: Sample): Sample[] {
+  return world
+    .chainFrom(latest, 'replacesSampleId')
+    .flatMap(({ id }) => world.samplesWith('parentSampleId', id))
+    .filter(({ replacedBySampleId }) => !replacedBySampleId);
+}
+
+function checkChildrenFollow(fresh: InitialValues<'sample'>, children: readonly Sample[]): void {
+  checkChildrenFit(fresh.volumeMl, children);
+  checkChildrenLater(fresh, children);
+}
+
+/** Creates the new record, and links the two. Both histories name a change of subject. */
+export function createInPlaceOf(
+  ledger: Ledger,
+  old: Sample,
+  id: string,
+  fresh: InitialValues<'sample'>,
+): void {
+  checkReplaceable(old, id);
+  const children = aliquotsOf(ledger, old);
+  checkChildrenFollow(fresh, children);
+
+  const isMoved = fresh.subjectId !== old.subjectId;
+  const move = isMoved && `subject changed from ${old.subjectNumber} to ${fresh.subjectNumber}`;
+  const noteOf = (link: string): string => [link, move, ledger.note].filter(Boolean).join('; ');
+  const status = children.length > 0 ? 'Processed' : fresh.status;
+  const note = noteOf(`replaces ${old.tubeQr}`);
+  ledger.create('sample', id, { ...fresh, status, replacesSampleId: old.id }, { note });
+
+  const echo = {
+    action: 'update',
+    note: noteOf(`${old.tubeQr} replaced by ${fresh.tubeQr}`),
+  } as const;
+  ledger.change('sample', old.id, { ...echo, field: 'replacedBySampleId', to: id });
+  for (const tube of ledger.world.descendantsOf(old.id)) {
+    if (tube.parentReplaced) continue;
+    ledger.change('sample', tube.id, { ...echo, field: 'parentReplaced', to: true });
+  }
+}
+
+export function replaceAliquot(ledger: Ledger, payload: Payload<'sample.replace_aliquot'>): void {
+  const old = ledger.get('sample', payload.replacesSampleId);
+  checkReplaceable(old, payload.sampleId);
+  const oldParent = old.parentSampleId === null ? old : ledger.get('sample', old.parentSampleId);
+  const parent = ledger.world.chainFrom(oldParent, 'replacedBySampleId').slice(1).pop();
+  if (!parent) throw new Refusal('parent_not_replaced', { code: old.tubeQr });
+  if (parent.status === 'Invalid') throw new Refusal('tube_invalid', { code: parent.tubeQr });
+  const asNewLabel = asUnusedCode('sample', parent.studyId);
+  const tubeQr = inField('tubeQr', () => asNewLabel(ledger, payload.tubeQr).code);
+  checkChildrenFollow(parent, aliquotsOf(ledger, parent));
+
+  const { subjectId, studyId, subjectNumber, siteId, drawnAt, parentInvalid } = parent;
+  const { sampleTypeId, collectedAt, volumeMl, storageTempC, comments } = old;
+  createInPlaceOf(ledger, old, payload.sampleId, {
+    ...{ tubeQr, subjectId, studyId, subjectNumber, siteId, parentSampleId: parent.id },
+    ...{ sampleTypeId, collectedAt, drawnAt, volumeMl, storageTempC, comments, parentInvalid },
+    status: 'Prepared',
+  });
+}
