@@ -7,7 +7,9 @@ export interface HistoryEntry {
   readonly state: 'confirmed' | 'unsent' | 'refused';
   /** Why the server refused it. */
   readonly refusal: string | null;
-  /** The code or number of each tube and subject that its values name by id, if this site has it. */
+  /** What became of a refused action, once someone has dealt with it. */
+  readonly resolution: 'corrected' | 'setAside' | null;
+  /** The code or number of each tube and subject that it names by id, if this site has it. */
   readonly labels: Readonly<Record<string, string>>;
 }
 
@@ -25,35 +27,76 @@ export async function labelsIn(sql: Sql, values: unknown): Promise<HistoryEntry[
   return Object.fromEntries(rows.map(({ id, label }) => [id, label]));
 }
 
-/** Newest first, by the order of arrival and never by any phone's clock. */
+type Row = Omit<HistoryEntry, 'entry' | 'labels'> & { body: string };
+
+/** A refusal that was dealt with takes its place in the past, under whatever came after it. */
+const FOLLOWED_BY = `select min(s.rowid) from server_entries s
+  where o.resolved_by is not null and s.record_id = e.record_id
+    and (s.body ->> 'operationId' = o.resolved_by or
+      unixepoch(s.body ->> 'correctedTime', 'subsec') > unixepoch(e.body ->> 'correctedTime', 'subsec'))`;
+
+/** Newest first: the server's entries in its own order, under this phone's unconfirmed ones. */
+const entriesWhere = (test: string): string => `
+  select e.body, (${FOLLOWED_BY}) - 0.5 as position, e.rowid as place,
+    iif(o.state = 'failed' or o.resolved_by is not null, 'refused', 'unsent') as state,
+    iif(o.state in ('failed', 'waiting'), o.last_error ->> 'reason', null) as refusal,
+    case when o.resolved_by is null then null
+      when o.resolved_by = o.id or exists (select 1 from local_entries where record_id = o.id)
+      then 'setAside' else 'corrected' end as resolution
+  from local_entries e cross join outbox o on o.id = e.operation_id
+  where ${test}
+    and not exists (select 1 from server_entries s where s.record_id = e.record_id and s.id = e.id)
+  union all
+  select body, rowid, 0, 'confirmed', null, null from server_entries e where ${test}
+  order by position desc nulls first, place desc`;
+
+const parsed = ({ body, state, refusal, resolution }: Row): Omit<HistoryEntry, 'labels'> => ({
+  entry: JSON.parse(body),
+  state,
+  refusal,
+  resolution,
+});
+
+async function labelled(sql: Sql, page: Omit<HistoryEntry, 'labels'>[]): Promise<HistoryEntry[]> {
+  const named = page.map(({ entry }) => [entry.recordId, entry.oldValue, entry.newValue]);
+  const labels = await labelsIn(sql, named);
+  return page.map((item) => ({ ...item, labels }));
+}
+
 export async function historyOf(
   sql: Sql,
   recordId: string,
   limit: number,
   offset = 0,
 ): Promise<HistoryEntry[]> {
-  const rows = await sql.all<Pick<HistoryEntry, 'state' | 'refusal'> & { body: string }>(
-    `select e.body, 2 as layer, e.rowid as position,
-       iif(o.state = 'failed' or o.resolved_by is not null, 'refused', 'unsent') as state,
-       iif(o.state in ('failed', 'waiting'), o.last_error ->> 'reason', null) as refusal
-     from local_entries e cross join outbox o on o.id = e.operation_id
-     where e.record_id = ?1
-       and not exists (select 1 from server_entries s where s.record_id = ?1 and s.id = e.id)
-     union all
-     select body, 1, rowid, 'confirmed', null from server_entries where record_id = ?1
-     order by layer desc, position desc limit ?2 offset ?3`,
-    recordId,
-    limit,
-    offset,
+  const query = `${entriesWhere('e.record_id = ?1')} limit ?2 offset ?3`;
+  return labelled(sql, (await sql.all<Row>(query, recordId, limit, offset)).map(parsed));
+}
+
+const packedIn = (table: string): string => `select record_id from ${table}
+  where instr(body, '"add_to_shipment"') and body ->> '$.alsoSet.shipmentId' = ?1`;
+
+/** A shipment's own entries, and those of each tube that went into it or came out again. */
+export async function shipmentHistoryOf(
+  sql: Sql,
+  shipmentId: string,
+  limit: number,
+  offset = 0,
+): Promise<HistoryEntry[]> {
+  const rows = await sql.all<Row>(
+    entriesWhere(`e.record_id in (select ?1 union ${packedIn('server_entries')} union ${packedIn('local_entries')})
+      and (e.record_id = ?1 or e.body ->> 'action' in ('add_to_shipment', 'remove_from_shipment'))`),
+    shipmentId,
   );
-  const page = rows.map(({ body, state, refusal }) => ({
-    entry: JSON.parse(body) as AuditEntry,
-    state,
-    refusal,
-  }));
-  const labels = await labelsIn(
-    sql,
-    page.map(({ entry }) => [entry.oldValue, entry.newValue]),
-  );
-  return page.map((item) => ({ ...item, labels }));
+  // A removal does not name its shipment, which is that of the packing before it.
+  const lastPackedIn = new Map<string, unknown>([[shipmentId, shipmentId]]);
+  const own = rows
+    .reverse()
+    .map(parsed)
+    .filter(({ entry: { recordId, action, alsoSet }, state }) => {
+      if (action !== 'add_to_shipment') return lastPackedIn.get(recordId) === shipmentId;
+      if (state !== 'refused') lastPackedIn.set(recordId, alsoSet?.shipmentId);
+      return alsoSet?.shipmentId === shipmentId;
+    });
+  return labelled(sql, own.reverse().slice(offset, offset + limit));
 }

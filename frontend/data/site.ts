@@ -1,18 +1,25 @@
 // One site's data on this phone, as the signed-in user works with it.
-import { attempt, codeKey, parseCode, Refusal, World } from '@csc/domain';
+import { attempt, labelOf, Refusal, tidyCode } from '@csc/domain';
 import type { Actor, Changes, DirectCommand, Reference, ScanJudge } from '@csc/domain';
 import type { Api } from './api';
 import type { Database, Sql } from './database/database';
-import { readMeta, writeMeta } from './database/meta';
-import { recordSource } from './database/read-records';
+import { discardDraft, keepDraft, type Draft } from './drafts';
 import type { Author } from './outbox/author';
-import { countItems } from './outbox/items';
-import { correct, mergeIntoSubject, setAside } from './outbox/resolve';
+import { countItems } from './outbox/attention';
+import { correct, mergeIntoSubject, setAside, type Merge } from './outbox/resolve';
 import { rehearse, save, type Desk } from './outbox/save';
+import { spellingOf, viewOfCode } from './scans';
 import { callShipment, type ShipmentCall } from './sync/shipment-calls';
 import type { Sync } from './sync/sync';
 
 export type LocalCommand = Exclude<DirectCommand, ShipmentCall>;
+
+/** Whether a sync might change the verdict, as the phone may only lack the record. */
+export function isUnknown(verdict: unknown, { studies }: Reference): boolean {
+  if (!(verdict instanceof Refusal)) return false;
+  if (verdict.code === 'code_unknown_prefix') return studies.length === 0;
+  return /^((subject|tube|shipment)_unknown|site_incomplete)$/.test(verdict.code);
+}
 
 /** Every method that changes something throws a `Refusal` if a rule says no, and stores nothing. */
 export class SiteData {
@@ -39,13 +46,25 @@ export class SiteData {
     return this.database.snapshot(query);
   }
 
-  async scan<T>(raw: string, judge: ScanJudge<T>): Promise<T | Refusal> {
-    const code = attempt(() => parseCode(raw));
+  /** `exceptId` is the draft or refused item that the code is scanned for. */
+  async scan<T>(raw: string, judge: ScanJudge<T>, exceptId?: string): Promise<T | Refusal> {
+    const code = attempt(() => tidyCode(raw));
     if (code instanceof Refusal) return code;
-    const world = new World(this.reference);
-    for (const owner of await this.read((sql) => recordSource(sql).byCodeKey([codeKey(code)])))
-      world.put(owner);
-    return attempt(() => judge({ world, siteId: this.actor.siteId }, code));
+    const view = await this.read((sql) => viewOfCode(sql, this.reference, code, exceptId));
+    const verdict = attempt(() => judge({ ...view, siteId: this.actor.siteId }, code));
+    const isIncomplete = this.sync.status.getState().lastSyncAt === null;
+    return isIncomplete && isUnknown(verdict, this.reference)
+      ? new Refusal('site_incomplete')
+      : verdict;
+  }
+
+  /** The clean form of a code, if it has one. A scanned label keeps its own hyphens. */
+  async spell(raw: string, wasTyped: boolean): Promise<string> {
+    const code = attempt(() => tidyCode(raw));
+    if (code instanceof Refusal) return raw;
+    const label = labelOf(code, this.reference.studies);
+    if (!wasTyped && code.startsWith(label?.prefix ?? '')) return code;
+    return this.read((sql) => spellingOf(sql, this.reference, code));
   }
 
   /** What a command would change, without saving it. */
@@ -53,10 +72,10 @@ export class SiteData {
     return (await this.read((sql) => rehearse(this.deskAt(sql), command))).changes;
   }
 
-  /** `clearDraft` names a draft that goes in the same transaction, so that it is never offered again. */
-  save(command: LocalCommand, clearDraft?: string): Promise<Changes> {
+  /** The draft goes in the same transaction, so that it is never offered again. */
+  save(command: LocalCommand, draftId?: string): Promise<Changes> {
     return this.atDesk(async (desk) => {
-      if (clearDraft) await writeMeta(desk.sql, this.draftKey(clearDraft), null);
+      if (draftId) await discardDraft(desk.sql, draftId);
       return save(desk, command);
     });
   }
@@ -74,27 +93,17 @@ export class SiteData {
     return this.atDesk((desk) => setAside(desk, operationId, reason));
   }
 
-  /** `typedCode` is the subject's, if it was typed rather than scanned. */
-  mergeIntoSubject(
-    operationId: string,
-    reason: string,
-    subjectId: string,
-    typedCode?: string,
-  ): Promise<void> {
-    return this.atDesk((desk) => mergeIntoSubject(desk, operationId, reason, subjectId, typedCode));
+  mergeIntoSubject(operationId: string, reason: string, merge: Merge): Promise<void> {
+    return this.atDesk((desk) => mergeIntoSubject(desk, operationId, reason, merge));
   }
 
-  /** A half-finished form, kept for this user alone. */
-  readDraft<T>(name: string): Promise<T | null> {
-    return readMeta(this.database, this.draftKey(name));
+  /** Called at every key, so it tells no screen and starts no sync. */
+  keepDraft(draft: Draft): Promise<void> {
+    return keepDraft(this.database, draft, this.actor.displayName);
   }
 
-  writeDraft(name: string, draft: object | null): Promise<void> {
-    return writeMeta(this.database, this.draftKey(name), draft);
-  }
-
-  private draftKey(name: string): string {
-    return `draft ${name} ${this.actor.id}`;
+  discardDraft(id: string): Promise<void> {
+    return this.atDesk(({ sql }) => discardDraft(sql, id));
   }
 
   private deskAt(sql: Sql): Desk {

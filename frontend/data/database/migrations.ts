@@ -106,4 +106,34 @@ const FIRST = `
   create table meta (key text primary key, value text not null) without rowid;
 `;
 
-export const MIGRATIONS: readonly string[] = [FIRST];
+const packingIndex = (table: string): string => `
+  create index ${table}_by_shipment on ${table} (body ->> '$.alsoSet.shipmentId')
+  where instr(body, '"add_to_shipment"');`;
+
+const SECOND = `
+  -- Filled in by the app, which alone can read every keyboard's digits.
+  alter table subjects add search_key text;
+  alter table subjects add sort_key text;
+  drop index subjects_by_number;
+  create index subjects_in_order on subjects (sort_key, search_key, set_aside);
+
+  create index samples_left_in_shipment on samples (body ->> 'leftInShipmentId')
+    where status = 'Invalid';
+  ${packingIndex('server_entries')} ${packingIndex('local_entries')}
+
+  -- Tubes that were scanned and not yet saved. record_id is their subject, or their parent.
+  create table drafts (
+    id text primary key, job text not null, record_id text not null, user_name text,
+    codes text not null, body text not null
+  );
+  insert into drafts
+  select key, 'collect', coalesce(value ->> '$.subject.id', value ->> '$.replaces.subjectId'),
+    (select body ->> 'userName' from server_entries where record_id = substr(key, 15)),
+    iif(value ->> 'tube' is null, '[]', json_array(value ->> '$.tube.code')),
+    json_insert(json_remove(value, '$.subject'), '$.replaces.id',
+      (select id from samples where code_key = replace(value ->> '$.replaces.tubeQr', '-', '')))
+  from meta where key glob 'draft collect *' and value <> 'null';
+  delete from meta where key glob 'draft *';
+`;
+
+export const MIGRATIONS: readonly string[] = [FIRST, SECOND];

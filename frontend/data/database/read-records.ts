@@ -36,20 +36,24 @@ export function recordSource(sql: Sql, hiddenIds: readonly string[] = []): Recor
     byId: (entity, ids) => select(entity, `id in ${LIST}`, ids),
     byNumberKey: (keys) => select<Subject>('subject', HAS_KEY, keys),
     samplesWith: (link, ids) => select<Sample>('sample', `${LINKS[link]} in ${LIST}`, ids),
-    // One statement, since every scan waits for it.
     async byCodeKey(keys) {
-      const owners = ENTITIES.map(
-        (
-          entity,
-        ) => `select json_object('entity', '${entity}', 'record', json(body)) as body, generation
-          from ${TABLES[entity]}
-          where ${entity === 'subject' ? HAS_KEY : `code_key in ${LIST}`} and not set_aside`,
-      );
-      const query = `${owners.join(' union all ')} order by generation`;
-      const found = await bodies<Tagged>(sql, query, ...owners.map(() => JSON.stringify(keys)));
-      return found.filter(({ record }) => !hiddenIds.includes(record.id));
+      const holders = await holdersOf(sql, keys);
+      return holders
+        .filter(({ record, isSetAside }) => !isSetAside && !hiddenIds.includes(record.id))
+        .map(({ entity, record }) => ({ entity, record }) as Tagged);
     },
   };
+}
+
+/** The server's records come last. One statement, since every scan waits for it. */
+export function holdersOf(sql: Sql, keys: string[]): Promise<(Tagged & { isSetAside: 0 | 1 })[]> {
+  const holders = ENTITIES.map(
+    (entity) => `select generation,
+        json_object('entity', '${entity}', 'record', json(body), 'isSetAside', set_aside) as body
+      from ${TABLES[entity]} where ${entity === 'subject' ? HAS_KEY : `code_key in ${LIST}`}`,
+  );
+  const query = `${holders.join(' union all ')} order by generation`;
+  return bodies(sql, query, ...holders.map(() => JSON.stringify(keys)));
 }
 
 export type SyncState = 'synced' | 'pending' | 'attention' | 'setAside';

@@ -1,5 +1,12 @@
 // Keeps what the phone has only proposed apart from what the server has confirmed.
-import { applyEntry, codeKeysOf, ENTITIES, subjectNumberKey } from '@csc/domain';
+import {
+  applyEntry,
+  codeKeysOf,
+  ENTITIES,
+  searchKeyOf,
+  sortKeyOf,
+  subjectNumberKey,
+} from '@csc/domain';
 import type { AuditEntry, Entity, Records, Subject, Tagged } from '@csc/domain';
 import { bodies, LIST, type Sql } from './database';
 import { TABLES } from './read-records';
@@ -15,6 +22,22 @@ async function indexSubjects(sql: Sql, subjects: readonly Subject[]): Promise<vo
     'insert or ignore into subject_keys select value ->> 0, value ->> 1 from json_each(?)',
     JSON.stringify(keys),
   );
+  const numbers = subjects.map(({ id, subjectNumber: number }) => [
+    id,
+    searchKeyOf(number),
+    sortKeyOf(number),
+  ]);
+  await sql.all(
+    `update subjects set search_key = value ->> 1, sort_key = value ->> 2
+     from json_each(?) given where subjects.id = given.value ->> 0`,
+    JSON.stringify(numbers),
+  );
+}
+
+/** A migration asks for a subject's keys to be made again by emptying its `sort_key`. */
+export async function indexOlderSubjects(sql: Sql): Promise<void> {
+  const subjects = await bodies<Subject>(sql, 'select body from subjects where sort_key is null');
+  if (subjects.length > 0) await indexSubjects(sql, subjects);
 }
 
 /** `generation` is null for a proposal, which keeps the server's version to return to. */
@@ -86,10 +109,12 @@ export async function overlayPending(sql: Sql): Promise<void> {
 /** Returns each changed record to the server's values. A record new to the server stays. */
 export async function dropProposals(sql: Sql): Promise<void> {
   for (const entity of ENTITIES) {
-    await sql.all(
+    const restored = await bodies<Subject>(
+      sql,
       `update ${TABLES[entity]} set body = server_body, server_body = null, proposed = 0
-       where proposed and server_body is not null`,
+       where proposed and server_body is not null ${entity === 'subject' ? 'returning body' : ''}`,
     );
+    if (restored.length > 0) await indexSubjects(sql, restored);
   }
 }
 

@@ -17,15 +17,20 @@ export function currentPayload({ operation, correction }: OutboxItem): Record<st
 }
 
 /** Each refused item, with those that name a record which it, or one of those in turn, creates. */
-async function refusedItems(sql: Sql): Promise<AttentionItem[]> {
+async function refusedItems(sql: Sql, lastSeq = Number.MAX_SAFE_INTEGER): Promise<AttentionItem[]> {
   const creations = await sql.all<{ recordId: string; id: string }>(
     `select e.record_id as recordId, o.id from outbox o cross join local_entries e
-     on e.operation_id = o.id where ${UNRESOLVED} and e.body ->> 'action' = 'create'`,
+     on e.operation_id = o.id where ${UNRESOLVED} and seq <= ? and e.body ->> 'action' = 'create'`,
+    lastSeq,
   );
   const creatorOf = new Map(creations.map(({ recordId, id }) => [recordId, id]));
   const refused = new Map<string, { item: OutboxItem; dependents: OutboxItem[] }>();
   const blockersOf = new Map<string | undefined, string[]>();
-  for (const item of await itemsWhere(sql, `${UNRESOLVED} and name <> 'operation.resolve'`)) {
+  for (const item of await itemsWhere(
+    sql,
+    `${UNRESOLVED} and seq <= ? and name <> 'operation.resolve'`,
+    lastSeq,
+  )) {
     const named = JSON.stringify(currentPayload(item)).match(UUIDS) ?? [];
     const blockers = new Set(named.flatMap((id) => blockersOf.get(creatorOf.get(id)) ?? []));
     for (const id of blockers) refused.get(id)?.dependents.push(item);
@@ -39,12 +44,33 @@ async function refusedItems(sql: Sql): Promise<AttentionItem[]> {
 }
 
 /** What waits on an item is listed under it rather than by itself. */
-export async function attentionItems(sql: Sql): Promise<AttentionItem[]> {
-  const refused = await refusedItems(sql);
+export async function attentionItems(sql: Sql, lastSeq?: number): Promise<AttentionItem[]> {
+  const refused = await refusedItems(sql, lastSeq);
   const waiting = new Set(refused.flatMap(({ dependents }) => dependents));
   return refused.filter(({ item }) => !waiting.has(item));
 }
 
 export async function attentionItem(sql: Sql, operationId: string): Promise<AttentionItem | null> {
   return (await refusedItems(sql)).find(({ item }) => item.id === operationId) ?? null;
+}
+
+export interface OutboxCounts {
+  /** Sign-outs and unlocks are queued too, but are not the user's work. */
+  readonly pending: number;
+  /** The rows of the list of refused items. */
+  readonly attention: number;
+}
+
+export async function countItems(sql: Sql): Promise<OutboxCounts> {
+  const [counts] = await sql.all<{ pending: number; lastRefused: number | null }>(
+    `select
+       (select count(*) from outbox where state = 'pending') -
+         (select count(*) from outbox indexed by outbox_sessions
+          where name glob 'session.*' and state = 'pending') as pending,
+       (select max(seq) from outbox indexed by outbox_by_state
+        where state in ('failed', 'waiting') and resolved_by is null) as lastRefused`,
+  );
+  const { pending = 0, lastRefused } = counts ?? {};
+  // What was saved after the last refusal can only wait under a row.
+  return { pending, attention: lastRefused ? (await attentionItems(sql, lastRefused)).length : 0 };
 }

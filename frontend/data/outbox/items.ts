@@ -88,20 +88,3 @@ export async function idsCreatedBy(sql: Sql, operationId: string): Promise<strin
   const entries = await entriesOf(sql, operationId);
   return entries.filter(({ action }) => action === 'create').map(({ recordId }) => recordId);
 }
-
-export interface OutboxCounts {
-  /** Sign-outs and unlocks are queued too, but are not the user's work. */
-  readonly pending: number;
-  readonly attention: number;
-}
-
-export async function countItems(sql: Sql): Promise<OutboxCounts> {
-  const [counts] = await sql.all<OutboxCounts>(
-    `select
-       (select count(*) from outbox where state = 'pending') -
-         (select count(*) from outbox indexed by outbox_sessions
-          where name glob 'session.*' and state = 'pending') as pending,
-       (select count(*) from outbox where state in ('failed', 'waiting') and resolved_by is null) as attention`,
-  );
-  return counts as OutboxCounts;
-}

@@ -3,10 +3,11 @@ import { correctedCommand, decide, decideResolution, loadWorld, Refusal } from '
 import type { DirectCommand } from '@csc/domain';
 import { recordSource, shownRecords } from '../database/read-records';
 import { markSetAside, propose } from '../database/write-records';
+import { moveDrafts } from '../drafts';
 import { attentionItem, currentPayload, type AttentionItem } from './attention';
 import { contextOf } from './author';
 import { addItem, idsCreatedBy, storeChanges, type OutboxItem } from './items';
-import type { Desk } from './save';
+import { save, type Desk } from './save';
 import { withTyped, type Correction } from './ways-out';
 
 async function open({ sql }: Desk, operationId: string): Promise<AttentionItem> {
@@ -85,38 +86,43 @@ export async function setAside(desk: Desk, operationId: string, reason: string):
   for (const each of [item, ...dependents]) await queueResolution(desk, each, reason, null);
 }
 
-async function checkCanTakeTubes(
-  { sql }: Desk,
-  subjectId: string,
-  studyId: unknown,
-): Promise<void> {
-  const where = 'where id = ? and generation is not null';
-  const [subject] = await shownRecords(sql, 'subject', where, subjectId);
-  if (!subject) throw new Refusal('subject_unconfirmed');
-  if (subject.record.studyId !== studyId) throw new Refusal('subject_other_study');
+export interface Merge {
+  /** The subject who already exists. */
+  readonly subjectId: string;
+  /** Their code, if it was typed rather than scanned. */
+  readonly typedCode?: string;
+  /** One that only the duplicate has, and that the user chose to carry over. */
+  readonly yearOfBirth?: number;
 }
 
-/** "Same person": a refused registration is set aside, and its tubes go to the existing subject. */
+/** "Same person": a refused registration is set aside. Only its tubes go to the existing subject. */
 export async function mergeIntoSubject(
   desk: Desk,
   operationId: string,
   reason: string,
-  subjectId: string,
-  typedCode?: string,
+  { subjectId, typedCode, yearOfBirth }: Merge,
 ): Promise<void> {
   const { item, dependents } = await open(desk, operationId);
   if (item.name !== 'subject.create') throw new Refusal('not_correctable');
-  await checkCanTakeTubes(desk, subjectId, currentPayload(item).studyId);
+  const where = 'where id = ? and generation is not null';
+  const [existing] = await shownRecords(desk.sql, 'subject', where, subjectId);
+  if (!existing) throw new Refusal('subject_unconfirmed');
+  if (existing.record.studyId !== currentPayload(item).studyId)
+    throw new Refusal('subject_other_study');
 
   await queueResolution(desk, item, reason, null);
   for (const dependent of dependents) {
     const payload = currentPayload(dependent);
     const correction = { subjectId, ...withTyped(payload, typedCode ? [typedCode] : []) };
-    if (dependent.name === 'subject.edit') await queueResolution(desk, dependent, reason, null);
+    if (dependent.name.startsWith('subject.')) await queueResolution(desk, dependent, reason, null);
     else if (payload.subjectId === item.recordId)
       await replayIfPossible(desk, dependent, reason, correction);
     else await requeue(desk, dependent, reason);
   }
+  await moveDrafts(desk.sql, item.recordId ?? '', subjectId);
+  if (yearOfBirth === undefined) return;
+  const changes = { yearOfBirth: { from: null, to: yearOfBirth } };
+  await save(desk, { name: 'subject.edit', payload: { subjectId, changes, reason } });
 }
 
 /** An item with a problem of its own keeps the correction and needs attention by itself. */

@@ -29,6 +29,7 @@ export async function checkSettled(sql: Sql, tubes: readonly Pick<Sample, 'id'>[
 
 function tubesUsedBy({ name, payload }: DirectCommand, world: World): Pick<Sample, 'id'>[] {
   if (name === 'sample.prepare') return [{ id: payload.parentSampleId }];
+  if ('replacesSampleId' in payload) return [{ id: payload.replacesSampleId ?? '' }];
   if (name === 'shipment.add') return [{ id: payload.sampleId }];
   return name === 'shipment.send' ? world.samplesWith('shipmentId', payload.shipmentId) : [];
 }

@@ -19,6 +19,7 @@ const FIXES: Partial<Record<CommandName, Partial<Record<RefusalCode, Fix[]>>>> =
     edit_stale: ['overCurrent'],
   },
   'sample.collect': { code_taken: ['code'], time_in_future: ['time'], unknown_record: ['subject'] },
+  'sample.replace_aliquot': { code_taken: ['code'] },
   'sample.prepare': { code_taken: ['code'] },
   'sample.edit': {
     edit_stale: ['overCurrent'],
@@ -35,6 +36,8 @@ const FOR_GOOD: readonly RefusalCode[] = [
   'tube_invalid',
   'tube_processed',
   'tube_shipped',
+  'already_replaced',
+  'parent_replaced',
   'shipment_not_open',
   'operation_id_reused',
   'operation_malformed',

@@ -6,6 +6,8 @@ import { readJson, type KeyValueStore } from '../device/ports';
 
 interface Count {
   readonly failures: number;
+  /** Of those, the ones that the server has not counted. */
+  readonly offline?: number;
   readonly lock?: {
     readonly until: number;
     readonly untilAtLeastMs: number;
@@ -54,9 +56,13 @@ export class PasswordGuard {
     )
       return error;
     const count = await this.read();
-    const failures = Math.max(count.failures + 1, Number(error.values.failures ?? 0));
-    if (failures >= MOST_WRONG_PASSWORDS) return this.lock(LOCKOUT_MS, false);
-    await this.settings.setItem(this.key, JSON.stringify({ failures }));
+    // The user may have signed in elsewhere since, so the server's word replaces an older count.
+    const byServer = error instanceof ServerRefusal;
+    const offline = (count.offline ?? 0) + Number(!byServer);
+    const counted = error.values.failures;
+    const failures = counted === undefined ? count.failures + 1 : offline + Number(counted);
+    if (!byServer && failures >= MOST_WRONG_PASSWORDS) return this.lock(LOCKOUT_MS, false);
+    await this.settings.setItem(this.key, JSON.stringify({ failures, offline }));
     return error;
   }
 

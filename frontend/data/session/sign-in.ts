@@ -6,9 +6,10 @@ import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { readMeta, writeMeta } from '../database/meta';
 import { openDatabase } from '../database/open';
+import { indexOlderSubjects } from '../database/write-records';
 import { newIdOn, readJson, type Device } from '../device/ports';
 import { authorOf } from '../outbox/author';
-import { countItems } from '../outbox/items';
+import { countItems } from '../outbox/attention';
 import { Queue } from '../queue';
 import { SiteData } from '../site';
 import { readPosition } from '../sync/pull';
@@ -70,6 +71,7 @@ export class SignIn {
     const { device, clock } = around;
     const name = databaseNameOf(device.apiUrl, credentials.user.siteId);
     const database = await openDatabase(device, name);
+    await database.transaction(indexOlderSubjects);
     const api = new Api(device, clock, credentials.token);
     const lastSyncKey = `last-sync ${name}`;
     const sync = new Sync(database, api, clock, {

@@ -1,7 +1,7 @@
 // Send and receive happen on the server or not at all.
-import { Refusal, type Command } from '@csc/domain';
+import { Refusal, type Command, type Sample } from '@csc/domain';
 import { isUndecided, ServerRefusal, type Api } from '../api';
-import type { Sql } from '../database/database';
+import { bodies, type Sql } from '../database/database';
 import { addItem, itemsWhere, storeChanges } from '../outbox/items';
 import { rehearse, type Desk } from '../outbox/save';
 
@@ -30,6 +30,15 @@ export function disputedTubesOf(sql: Sql, shipmentId: string): Promise<{ code: s
   );
 }
 
+/** Tubes that an invalidation took off the list, and that nobody has yet taken out of the box. */
+export function tubesLeftIn(sql: Sql, shipmentId: string): Promise<Sample[]> {
+  return bodies(
+    sql,
+    `select body from samples where status = 'Invalid' and body ->> 'leftInShipmentId' = ?`,
+    shipmentId,
+  );
+}
+
 /** Throws a refusal if it surely did not happen; otherwise says whether the answer came. */
 export async function callShipment(
   api: Api,
@@ -41,6 +50,8 @@ export async function callShipment(
   const { operation, changes } = await atDesk(async (desk) => {
     const [disputed] = await disputedTubesOf(desk.sql, shipmentId);
     if (disputed) throw new Refusal('needs_attention', disputed);
+    const [leftIn] = call.name === 'shipment.send' ? await tubesLeftIn(desk.sql, shipmentId) : [];
+    if (leftIn) throw new Refusal('tube_still_packed', { code: leftIn.tubeQr });
     const rehearsed = await rehearse(desk, call);
     await desk.sql.all(`delete from outbox where state = 'checked' and record_id = ?`, shipmentId);
     await addItem(desk.sql, rehearsed.operation, desk.author.actor, 'unanswered');

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NoAnswer, type Api } from '../api';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
-import { countItems, type OutboxCounts } from '../outbox/items';
+import { countItems, type OutboxCounts } from '../outbox/attention';
 import { Queue } from '../queue';
 import { pullAll, sizeOf, type FeedPosition } from './pull';
 import { Pusher } from './push';

@@ -86,7 +86,7 @@ export class Commands {
     const way = random.pick(waysOut(item.name, refusals));
     const subjectId = random.pick(await recordsOn(phone, 'subject'))?.id;
     if (way === 'setAside') return site.setAside(item.id, 'Simulated');
-    if (way === 'samePerson') return site.mergeIntoSubject(item.id, 'Simulated', subjectId);
+    if (way === 'samePerson') return site.mergeIntoSubject(item.id, 'Simulated', { subjectId });
 
     const entity = ENTITY_OF[item.name];
     const current = entity && (await phone.shown(entity, item.recordId))?.record;

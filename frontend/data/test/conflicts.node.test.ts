@@ -50,7 +50,7 @@ describe('two offline phones register one participant', () => {
     const { second, item, real, twin, tube } = await morning();
     await second.signOut();
     await second.signIn(clinic.staff);
-    await second.site.mergeIntoSubject(item.id, 'Same person', real.subjectId);
+    await second.site.mergeIntoSubject(item.id, 'Same person', { subjectId: real.subjectId });
     await second.sync();
 
     const { subjects, samples, auditEntries } = await clinic.feed();
@@ -72,7 +72,7 @@ describe('two offline phones register one participant', () => {
 
   test('tubes prepared from them show the right subject at once, before any sync', async () => {
     const { second, item, real, child } = await morning(false);
-    await second.site.mergeIntoSubject(item.id, 'Same person', real.subjectId);
+    await second.site.mergeIntoSubject(item.id, 'Same person', { subjectId: real.subjectId });
     expect(await second.shown('sample', child.sampleId)).toMatchObject({
       record: { subjectId: real.subjectId, subjectNumber: real.subjectNumber },
     });
@@ -94,7 +94,9 @@ describe('two offline phones register one participant', () => {
   test('the tubes cannot go to a subject that the server does not have', async () => {
     const { second, item } = await morning();
     const { subjectId } = await register(second);
-    await expect(second.site.mergeIntoSubject(item.id, 'Same', subjectId)).rejects.toMatchObject({
+    await expect(
+      second.site.mergeIntoSubject(item.id, 'Same', { subjectId }),
+    ).rejects.toMatchObject({
       code: 'subject_unconfirmed',
     });
   });
@@ -105,7 +107,7 @@ describe('two offline phones register one participant', () => {
     const clash = await collect(second, twin, { tubeQr });
     await first.sync();
     await second.sync();
-    await second.site.mergeIntoSubject(item.id, 'Same person', real.subjectId);
+    await second.site.mergeIntoSubject(item.id, 'Same person', { subjectId: real.subjectId });
     await second.sync();
     const left = (await onlyRefused(second)).item;
     expect(left.lastError.code).toBe('code_taken');

@@ -69,9 +69,10 @@ test('whoever tries a changed item again takes it over, and the trail says so', 
   await phone.signIn(clinic.tech);
   await phone.site.correct((await phone.attention())[0].item.id, 'The tube is here', {});
   await phone.sync();
-  expect((await phone.history(tube.sampleId)).slice(-2)).toMatchObject([
+  expect(await phone.history(tube.sampleId)).toMatchObject([
     { entry: { action: 'resolve', note: 'taken over from an unconfirmed author' } },
     { entry: { action: 'create', userId: clinic.tech.id } },
+    { entry: { action: 'create' }, state: 'refused', resolution: 'corrected' },
   ]);
 });
 
