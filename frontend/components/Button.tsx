@@ -50,7 +50,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={variant === 'plain' ? undefined : raised}
       className={clsx('max-w-full justify-center rounded-box', background, className)}
     >

@@ -10,7 +10,7 @@ export function Chip({ label, onRemove }: { label: string; onRemove: () => void 
   return (
     <Touchable
       aria-label={t('remove', { label })}
-      onPress={() => onRemove()}
+      onPress={onRemove}
       className="max-w-full flex-row items-center gap-1.5 self-start rounded-sheet bg-accent-soft py-1 pl-4 pr-3"
     >
       <Text bold variant="small" color="accent" className="shrink">

@@ -17,7 +17,7 @@ export function IconButton({ icon, label, onPress, color, className }: Props): R
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx('items-center justify-center', className)}
     >
       <Icon name={icon} color={color} size={26} />

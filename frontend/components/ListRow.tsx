@@ -43,7 +43,7 @@ export function ListRow({
   return (
     <View style={raised} className="flex-row items-center rounded-box bg-card">
       {onPress ? (
-        <Touchable onPress={() => onPress()} className={layout}>
+        <Touchable onPress={onPress} className={layout}>
           {content}
           <Icon name="chevron-forward" color="quiet" />
         </Touchable>

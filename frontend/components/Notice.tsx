@@ -13,14 +13,23 @@ interface Props {
   message: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** For where the camera needs the room. */
+  small?: boolean;
 }
 
 /** A banner that a screen reader speaks when it appears or changes. */
-export function Notice({ tone = 'info', title, message, icon, action }: Props): ReactElement {
+export function Notice({
+  tone = 'info',
+  title,
+  message,
+  icon,
+  action,
+  small,
+}: Props): ReactElement {
   const look = tones[tone];
   useLiveText(title ? `${title}. ${message}` : message);
   return (
-    <View className={clsx('gap-3 rounded-box p-3', look.background)}>
+    <View className={clsx('rounded-box', small ? 'gap-2 p-2' : 'gap-3 p-3', look.background)}>
       <View accessible role={tone === 'error' ? 'alert' : 'status'} className="flex-row gap-2">
         <Icon name={icon ?? look.icon} color={look.color} size={22} />
         <View className="flex-1 gap-0.5">
@@ -29,7 +38,7 @@ export function Notice({ tone = 'info', title, message, icon, action }: Props): 
               {title}
             </Text>
           ) : null}
-          <Text>{message}</Text>
+          <Text variant={small ? 'small' : 'body'}>{message}</Text>
         </View>
       </View>
       {action && <Button compact variant="secondary" {...action} />}

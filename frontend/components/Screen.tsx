@@ -8,12 +8,23 @@ import { Title } from './Title';
 export function Screen({
   title,
   children,
+  pinned,
   ...body
 }: ScreenBodyProps & { title?: string }): ReactElement {
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <ScreenBody {...body}>
-        {title ? (
+      <ScreenBody
+        {...body}
+        pinned={
+          pinned && (
+            <>
+              {title ? <Title>{title}</Title> : null}
+              {pinned}
+            </>
+          )
+        }
+      >
+        {title && !pinned ? (
           <Title className={body.scroll === false ? 'px-gutter pt-8' : 'pt-2'}>{title}</Title>
         ) : null}
         {children}

@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView } from './keyboard';
+import { isSecondTap } from './secondTap';
+import { SheetDepth, useCountedAsOpen } from './sheets';
 import { SlideUp } from './SlideUp';
 import { Text } from './Text';
 import { useInFront } from './useInFront';
@@ -25,6 +27,8 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const inFront = useInFront();
+  const depth = use(SheetDepth) + 1;
+  useCountedAsOpen(inFront && visible);
   if (!usePresented(inFront && visible)) return null;
   return (
     <Modal
@@ -36,7 +40,12 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top }}>
-          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} className="min-h-8 grow" />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={(event) => isSecondTap(event) || onClose()}
+            className="min-h-8 grow"
+          />
           <SlideUp>
             <View
               className="shrink rounded-t-sheet bg-page"
@@ -49,7 +58,9 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
                 <IconButton icon="close" label={t('close')} onPress={onClose} />
               </View>
               <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-                <View className="gap-4 px-gutter pb-gutter pt-2">{children}</View>
+                <View className="gap-4 px-gutter pb-gutter pt-2">
+                  <SheetDepth value={depth}>{children}</SheetDepth>
+                </View>
               </ScrollView>
               {footer ? (
                 <View className="gap-3 border-t border-line px-gutter py-3">{footer}</View>

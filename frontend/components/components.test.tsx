@@ -119,3 +119,20 @@ test('the tab bar starts on Home and opens the tab that is pressed', () => {
   expect(screen.getByRole('heading', { name: 'Scan Code' })).toBeOnTheScreen();
   expect(screen.getByLabelText('QR code TUB-000001O')).toBeOnTheScreen();
 });
+
+test('a second tap does not press what has appeared under the finger, and a later one does', () => {
+  const onPress = jest.fn();
+  const tap = (name, pageY, timeStamp) =>
+    fireEvent.press(screen.getByRole('button', { name }), {
+      nativeEvent: { pageX: 90, pageY },
+      timeStamp,
+    });
+  render(<Button label="Save" onPress={() => {}} />);
+  tap('Save', 600, 1000);
+  screen.rerender(<Button label="Collect another" onPress={onPress} />);
+  tap('Collect another', 615, 1150);
+  tap('Collect another', 590, 1500);
+  expect(onPress).not.toHaveBeenCalled();
+  tap('Collect another', 600, 1700);
+  expect(onPress).toHaveBeenCalledTimes(1);
+});

@@ -5,3 +5,5 @@ export {
   ScrollView as KeyboardAwareScrollView,
   View as KeyboardStickyView,
 } from 'react-native';
+
+export const useIsKeyboardUp = (): boolean => false;

@@ -7,6 +7,8 @@ export const common = {
   loading: 'Loading…',
   clearSearch: 'Clear search',
   remove: 'Remove {{label}}',
+  removed: 'Removed {{label}}',
+  undo: 'Undo',
   qrCode: 'QR code {{code}}',
   step: 'Step {{number}} of {{total}}: {{name}}',
   charactersLeft_one: '{{count}} character left',
@@ -16,6 +18,7 @@ export const common = {
   choose: 'Choose…',
   reason: 'Reason',
   ownReason: 'Or write your own',
+  bothReasons: 'What you write is kept with the chosen reason.',
   storageFailed:
     'This phone’s storage failed, so nothing was saved. Free some space and try again.',
   unsaved: {

@@ -1,4 +1,4 @@
-import { REFUSAL_TEXTS } from '@csc/domain';
+import { REFUSAL_TEXTS, REFUSAL_WORDINGS } from '@csc/domain';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { common } from '@/components/texts';
@@ -6,6 +6,7 @@ import { camera } from '@/features/scanner/cameraTexts';
 import { attention } from '@/features/attention/texts';
 import { audit } from '@/features/audit/texts';
 import { collect } from '@/features/collect/texts';
+import { drafts } from '@/features/drafts/texts';
 import { forms } from '@/features/forms/texts';
 import { home } from '@/features/home/texts';
 import { prepare } from '@/features/prepare/texts';
@@ -22,11 +23,12 @@ const en = {
   camera,
   collect,
   common,
+  drafts,
   forms,
   home,
   prepare,
   records,
-  refusal: REFUSAL_TEXTS,
+  refusal: { ...REFUSAL_TEXTS, ...(REFUSAL_WORDINGS as object) },
   samples,
   scanner,
   session,

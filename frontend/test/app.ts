@@ -29,14 +29,32 @@ export function relaunch() {
   launch();
 }
 
+let taps = 0;
+
+/** Taps twice, as a gloved finger does. Each control is at a place of its own. */
 export async function press(name, role = 'button') {
   const target = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(target));
+  const nativeEvent = { pageX: 100, pageY: 100 * ++taps };
+  await act(async () => {
+    fireEvent.press(target, { nativeEvent, timeStamp: 0 });
+    fireEvent.press(target, { nativeEvent, timeStamp: 300 });
+  });
 }
 
+/** Adds to what the field shows, one key at a time. */
+export async function keyIn(label, text) {
+  const field = await screen.findByLabelText(label);
+  for (const key of text)
+    await act(async () => fireEvent.changeText(field, field.props.value + key));
+}
+
+/** Replaces the field's text. All but the last keys of a long text are pasted. */
 export async function type(label, text) {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  const keys = [...text];
+  const pasted = keys.splice(0, Math.max(1, keys.length - 40)).join('');
+  await act(async () => fireEvent.changeText(field, pasted));
+  await keyIn(label, keys);
 }
 
 export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

@@ -57,3 +57,9 @@ export const entriesOf = ({ id }) =>
   server.tables.auditEntries.filter(({ recordId }) => recordId === id);
 
 export const nextSync = () => pass(31_000);
+
+/** The card that was used last is only offered, so it takes a tap. */
+export async function confirmCard(code) {
+  await scan(code);
+  await press(`Use ${code}`);
+}

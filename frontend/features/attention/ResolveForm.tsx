@@ -1,6 +1,6 @@
 import { parseReason, parseSubjectNumber, Refusal } from '@csc/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
@@ -18,8 +18,8 @@ import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
 import { resolve } from './answers';
 import { labelOfWay, outcomeOf } from './describe';
 import type { RefusedWork } from './queries';
-import { ExistingCard, Relabel, type Card, type NewLabels } from './scans';
 import { Entered, NowOnRecord } from './Summary';
+import { useFreshScans } from './useFreshScans';
 
 interface Props {
   work: RefusedWork;
@@ -36,13 +36,9 @@ export function ResolveForm({ work, way, possibleFixes, onRefused, onBack }: Pro
   const site = useSite();
   const { item, current } = work;
   const payload = currentPayload(item);
-  const [card, setCard] = useState<Card | null>(null);
-  const [newLabels, setNewLabels] = useState<NewLabels>({});
-
   const fixes = way === 'correct' ? possibleFixes : [];
-  const needsCard = way === 'samePerson' || fixes.includes('subject');
-  const needsLabel = fixes.includes('code') && !fixes.includes('number');
-  const isScanned = (!needsCard || card) && (!needsLabel || Object.keys(newLabels).length > 0);
+  const scans = useFreshScans(work, fixes, way === 'samePerson' || fixes.includes('subject'));
+  const { card, newLabels, codeBox, missing } = scans;
 
   const usual: string[] = Object.values(t(`usual.${way}`, { returnObjects: true }));
 
@@ -79,22 +75,24 @@ export function ResolveForm({ work, way, possibleFixes, onRefused, onBack }: Pro
       title={labelOfWay(way, item, possibleFixes)}
       // Leaving the screen asks before it drops what was typed.
       onBack={form.formState.isDirty ? goBack : onBack}
+      pinned={scans.scanner}
       footer={
         <>
+          {codeBox.notice}
           {submit.error ? <Notice tone="error" message={explain(submit.error)} /> : null}
           <Button
             variant={way === 'setAside' ? 'destructive' : 'primary'}
-            label={t(isScanned ? 'resolve' : 'scanFirst')}
-            disabled={!isScanned}
+            label={t(missing ?? 'resolve')}
+            disabled={missing !== null}
             busy={submit.busy}
-            onPress={submit.run}
+            onPress={codeBox.before(submit.run)}
           />
         </>
       }
     >
-      <Entered work={work} />
+      {scans.fields}
+      {!card && <Entered work={work} />}
       <Text>{outcomeOf(way, work)}</Text>
-      {needsCard && <ExistingCard work={work} value={card} onChange={setCard} />}
       {fixes.includes('overCurrent') && current && (
         <NowOnRecord record={current} fields={Object.keys(Object(payload.changes))} />
       )}
@@ -107,7 +105,6 @@ export function ResolveForm({ work, way, possibleFixes, onRefused, onBack }: Pro
           autoCorrect={false}
         />
       )}
-      {fixes.includes('code') && <Relabel work={work} value={newLabels} onChange={setNewLabels} />}
       {fixes.includes('time') && <TimeField control={control} name="collectedAt" />}
       <ReasonField control={control} name="reason" usual={usual} />
       {guard.question}

@@ -1,18 +1,30 @@
 // What the user has answered, and the resolution that it makes.
+import type { Subject } from '@csc/domain';
 import { currentPayload } from '@/data/outbox/attention';
 import { overCurrent, withCode, withTyped, withValue } from '@/data/outbox/ways-out';
 import type { Correction, Fix, WayOut } from '@/data/outbox/ways-out';
 import type { SiteData } from '@/data/site';
+import type { Scan } from '@/features/scanner/scanning';
 import { typedCodes } from '@/features/scanner/typedCodes';
 import type { RefusedWork } from './queries';
-import type { Card, NewLabels } from './scans';
+
+export interface CardAnswer {
+  readonly subject: Subject;
+  readonly scan: Scan;
+  /** That the two records are one person's, whatever differs between them. */
+  readonly isConfirmed: boolean;
+  readonly yearOfBirth?: number;
+}
+
+/** By the place of the code that each replaces. */
+export type NewLabels = Readonly<Record<number, Scan>>;
 
 export interface Answers {
   readonly way: WayOut;
   readonly reason: string;
   readonly subjectNumber: string;
   readonly collectedAt: string;
-  readonly card: Card | null;
+  readonly card: CardAnswer | null;
   readonly newLabels: NewLabels;
 }
 
@@ -42,7 +54,10 @@ export function resolve(
   const { way, reason, card } = answers;
   const { id } = work.item;
   if (way === 'setAside') return site.setAside(id, reason);
-  if (way === 'samePerson')
-    return site.mergeIntoSubject(id, reason, card?.subject.id ?? '', typedCodes(card?.scan)?.[0]);
+  if (way === 'samePerson' && card) {
+    const { subject, scan, yearOfBirth } = card;
+    const typedCode = typedCodes(scan)?.[0];
+    return site.mergeIntoSubject(id, reason, { subjectId: subject.id, typedCode, yearOfBirth });
+  }
   return site.correct(id, reason, way === 'correct' ? correctionOf(work, fixes, answers) : {});
 }

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { common } from '@/components/texts';
 import { Session } from '@/data/session/session';
 import { colleague, newCode, pass, press, server, setOnline, startAs, type } from '@/test/app';
+import { confirmCard, pick, save, scan, synced } from '@/test/collect';
 import { camera } from '@/test/device';
 
 /** Starts offline, beside a colleague's phone, with one synced tube. */
@@ -68,6 +69,7 @@ test('"Same person" needs the existing subject’s card, and a typed one is note
   await press('Type the code');
   await type('Code', real.qrCode);
   await press('Use this code');
+  await press('I have checked that this is one person', 'checkbox');
   await press('Resolve');
   await screen.findByText('Give a reason.');
   await resolveBecause('Registered on two phones');
@@ -80,9 +82,9 @@ test('"Same person" needs the existing subject’s card, and a typed one is note
 test('a different person takes a new number and card, and keeps their tubes', async () => {
   const { twin, tube } = await registeredTwice(({ qrCode }) => ({ qrCode }));
   await press('A different person');
-  await press(`Replace ${twin.qrCode}`);
+  await press(`Replace ${twin.qrCode}, which is taken`);
   await camera.show(newCode('SUB-'));
-  await screen.findByText('Accepted');
+  await screen.findByText(/ becomes SUB-/);
   await press('Entry error', 'radio');
   await press('Resolve');
   await screen.findByText('Subject number R-7 is already used in this study.');
@@ -122,7 +124,7 @@ test('a tube whose code is taken goes up with a freshly scanned label', async ()
   await press('Use a new label');
   const label = newCode('TUB-');
   await camera.show(label);
-  await screen.findByText(label);
+  await screen.findByText(`${mine.tubeQr} becomes ${label}`);
   await resolveBecause('Entry error');
   expect(corrections()).toMatchObject([{ oldValue: mine.tubeQr, newValue: label }]);
 });
@@ -191,4 +193,56 @@ test('a retry that meets another refusal says so, and offers the ways out of tha
   await press('Resolve');
   await screen.findByText(`${tube.tubeQr} is Invalid, which is final.`);
   expect(ways()).toEqual(['Set aside']);
+});
+
+test('"Same person" shows what differs, asks, and moves the tubes but not a withdrawal', async () => {
+  const { other, saveHere, review } = await start();
+  const real = await other.save(other.registration({ subjectNumber: 'R-7' }));
+  const twin = await saveHere(other.registration({ subjectNumber: 'R-7', yearOfBirth: 1974 }));
+  const { subjectId } = twin;
+  const tube = await saveHere(other.collection(subjectId));
+  await saveHere(other.operation('subject.withdraw', { subjectId, reason: 'Registered in error' }));
+  await review(/Registration of subject R-7/);
+  await press('Same person');
+  await camera.show(real.qrCode);
+  await screen.findByText('Code: differs');
+  expect(screen.getByText('Year of birth: differs')).toBeVisible();
+  expect(screen.queryByText('Accepted')).toBeNull();
+  expect(screen.getByText(new RegExp(`^Take card ${twin.qrCode} back`))).toBeVisible();
+  expect(screen.getByText(/^The withdrawal entered here is not carried over/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Check the differences first' })).toBeDisabled();
+
+  await press('I have checked that this is one person', 'checkbox');
+  await press('Add the year of birth 1974 to subject R-7', 'checkbox');
+  await resolveBecause('Registered on two phones');
+  expect(onServer(tube).subjectId).toBe(real.subjectId);
+  expect(server.tables.subjects.at(-1)).toMatchObject({ status: 'Active', yearOfBirth: 1974 });
+});
+
+test('Home counts the rows of the list, and a tube kept for the duplicate is finished after the merge', async () => {
+  const { other, saveHere, review } = await start();
+  const real = await other.save(other.registration({ subjectNumber: 'R-7' }));
+  const twin = await saveHere(other.registration({ subjectNumber: 'R-7', qrCode: real.qrCode }));
+  await saveHere(other.collection(twin.subjectId));
+  await press('Collect sample');
+  await scan(twin.qrCode);
+  await pick('Urine');
+  const kept = newCode('TUB-');
+  await scan(kept);
+  await press('Home', 'tab');
+  await press('Keep it for later');
+  await review(/Registration of subject R-7/);
+  await press('Same person');
+  expect(
+    screen.getByText('1 item needs attention', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+  await scan(real.qrCode);
+  await resolveBecause('Registered on two phones');
+
+  await press('Back');
+  await press('Finish it');
+  await confirmCard(real.qrCode);
+  await save();
+  await press('Yes, the time is right');
+  expect(await synced()).toMatchObject({ tubeQr: kept, subjectId: real.subjectId });
 });

@@ -3,7 +3,7 @@ import { shipmentCodeOf, showTime } from '@csc/domain';
 import { currentPayload } from '@/data/outbox/attention';
 import { contextOf } from '@/data/outbox/author';
 import type { OutboxItem } from '@/data/outbox/items';
-import type { Fix, WayOut } from '@/data/outbox/ways-out';
+import { codesIn, type Fix, type WayOut } from '@/data/outbox/ways-out';
 import { isKnownField, showField, showInvalidReason, showValue } from '@/features/audit/values';
 import type { Glossary } from '@/features/audit/values';
 import { i18n } from '@/i18n';
@@ -56,7 +56,13 @@ export function labelOfWay(way: WayOut, { name }: OutboxItem, fixes: readonly Fi
 }
 
 export function outcomeOf(way: WayOut, { item, dependents }: RefusedWork): string {
-  if (way === 'setAside' && dependents.length > 0) return t('outcome.setAsideAll');
+  if (way === 'setAside') {
+    const hasTubes = [item, ...dependents].some(
+      (one) => one.name.startsWith('sample.') && codesIn(currentPayload(one)).length > 0,
+    );
+    const outcome = t(dependents.length > 0 ? 'outcome.setAsideAll' : 'outcome.setAside');
+    return hasTubes ? `${outcome} ${t('outcome.unlabel')}` : outcome;
+  }
   const isTakenOver = isUnconfirmed(item) && (way === 'correct' || way === 'tryAgain');
   return t(`outcome.${isTakenOver ? 'takeOver' : way}`, { name: item.author.displayName });
 }

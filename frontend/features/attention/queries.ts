@@ -1,9 +1,11 @@
-import type { Sample, Subject } from '@csc/domain';
+import { codeKey, codeKeysOf, type Sample, type Subject } from '@csc/domain';
 import type { Sql } from '@/data/database/database';
-import { shownRecord } from '@/data/database/read-records';
+import { recordSource, shownRecord } from '@/data/database/read-records';
 import { labelsIn } from '@/data/history';
 import { attentionItem, attentionItems, currentPayload } from '@/data/outbox/attention';
 import type { AttentionItem } from '@/data/outbox/attention';
+import { idsCreatedBy } from '@/data/outbox/items';
+import { codesIn } from '@/data/outbox/ways-out';
 import type { Glossary } from '@/features/audit/values';
 
 export interface Labelled {
@@ -13,6 +15,10 @@ export interface Labelled {
 export interface RefusedWork extends AttentionItem, Labelled {
   /** The record that it is about, as it now stands. */
   readonly current: Subject | Sample | undefined;
+  /** The subject that it was entered for, if this phone has them. */
+  readonly subject: Subject | undefined;
+  /** Those of its codes that the server has on another record. */
+  readonly takenCodes: readonly string[];
 }
 
 export async function listRefused(sql: Sql): Promise<Labelled & { rows: AttentionItem[] }> {
@@ -26,8 +32,18 @@ export async function readRefused(sql: Sql, operationId: string): Promise<Refuse
   if (!found) return null;
   const { item, dependents } = found;
   const entity = item.name.startsWith('subject.') ? 'subject' : 'sample';
+  const payload = currentPayload(item);
+  const codes = codesIn(payload);
+  const ownIds = await idsCreatedBy(sql, item.id);
+  const rivals =
+    codes.length > 0 ? await recordSource(sql, ownIds).byCodeKey(codes.map(codeKey)) : [];
   return {
     ...found,
+    subject: (await shownRecord(sql, 'subject', String(payload.subjectId)))?.record,
+    takenCodes: codes.filter(
+      (code) =>
+        code === item.lastError?.values?.code || rivals.flatMap(codeKeysOf).includes(codeKey(code)),
+    ),
     labels: await labelsIn(sql, [item, ...dependents].map(currentPayload)),
     current: (await shownRecord(sql, entity, item.recordId ?? ''))?.record,
   };

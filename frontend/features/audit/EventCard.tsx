@@ -21,6 +21,9 @@ const looks: Partial<Record<HistoryEvent['kind'], [IconName, Tone]>> = {
   remove_from_shipment: ['cube-outline', 'neutral'],
   send: ['paper-plane', 'info'],
   receive: ['checkmark-done', 'success'],
+  takenOut: ['cube-outline', 'neutral'],
+  replaced: ['refresh', 'warning'],
+  parentReplaced: ['refresh', 'warning'],
   cancel: ['close', 'neutral'],
   resolve: ['build', 'warning'],
   sentAgain: ['refresh', 'warning'],
@@ -41,7 +44,7 @@ function ChangeLine({ line: { label, from, to } }: { line: Line }): ReactElement
 /** One action: who did what, when and why. */
 export function EventCard({ event }: { event: HistoryEvent }): ReactElement {
   const { t } = useTranslation('audit');
-  const { entry, kind, lines, reason, note, signature, state, refusal } = event;
+  const { entry, kind, lines, reason, note, signature, state, refusal, resolution, tube } = event;
   const [icon, tone] = looks[kind] ?? ['pencil', 'info'];
   const look = tones[state === 'refused' ? 'neutral' : tone];
   return (
@@ -53,7 +56,9 @@ export function EventCard({ event }: { event: HistoryEvent }): ReactElement {
           <Icon name={icon} color={look.color} size={20} />
         </View>
         <View className="flex-1">
-          <Text bold>{t(`action.${kind}`)}</Text>
+          <Text bold>
+            {tube ? t(`packing.${kind as 'takenOut'}`, { tube }) : t(`action.${kind}`)}
+          </Text>
           <Text variant="small">{entry.userName}</Text>
           <Text variant="small" color="quiet">
             {showTime(entry.correctedTime)}
@@ -61,9 +66,12 @@ export function EventCard({ event }: { event: HistoryEvent }): ReactElement {
         </View>
       </View>
       {state === 'refused' && (
-        <View accessible className="rounded-box bg-error-soft p-3">
-          <Text bold color="error">
-            {t('refused')}
+        <View
+          accessible
+          className={clsx('rounded-box p-3', resolution ? 'bg-line' : 'bg-error-soft')}
+        >
+          <Text bold color={resolution ? 'ink' : 'error'}>
+            {t(resolution ? `resolved.${resolution}` : 'refused')}
           </Text>
           {refusal ? <Text variant="small">{refusal}</Text> : null}
         </View>

@@ -12,19 +12,28 @@ import { eventsOf } from './events';
 const PAGE_SIZE = 15;
 
 /** A screen can call this before it has its record, so that the two are read together. */
-export function useHistory(recordId: string): Paged<HistoryEntry> {
+export function useHistory(
+  recordId: string,
+  read: typeof historyOf = historyOf,
+): Paged<HistoryEntry> {
   return usePagedQuery(
     ['history', recordId],
-    (sql, limit, offset) => historyOf(sql, recordId, limit, offset),
+    (sql, limit, offset) => read(sql, recordId, limit, offset),
     PAGE_SIZE,
   );
 }
 
 /** Any record's audit history, with its heading: read-only, and newest first. */
-export function History({ recordId }: { recordId: string }): ReactElement {
+export function History({
+  recordId,
+  read,
+}: {
+  recordId: string;
+  read?: typeof historyOf;
+}): ReactElement {
   const { t } = useTranslation('audit');
-  const { rows, loading, error, retry, loadMore } = useHistory(recordId);
-  const events = eventsOf(rows, useNames());
+  const { rows, loading, error, retry, loadMore } = useHistory(recordId, read);
+  const events = eventsOf(rows, useNames(), recordId);
   // A page may end inside an action, and half an action would mislead.
   const whole = loadMore ? events.slice(0, -1) : events;
   return (

@@ -34,7 +34,11 @@ function Stamp({
 }
 
 /** The device, and what each clock said. */
-export function Stamps({ event: { entry, state } }: { event: HistoryEvent }): ReactElement {
+export function Stamps({
+  event: { entry, state, resolution },
+}: {
+  event: HistoryEvent;
+}): ReactElement {
   const { t } = useTranslation('audit');
   const { deviceId, deviceTime, correctedTime, serverTime } = entry;
   const offset = offsetOf(correctedTime);
@@ -44,11 +48,13 @@ export function Stamps({ event: { entry, state } }: { event: HistoryEvent }): Re
     <View className="border-t border-line pt-2">
       <Stamp label={t('device')} value={deviceId.replace(/^([0-9a-f]{8})-[0-9a-f-]{27}$/, '$1')} />
       <Stamp label={t('deviceTime')} value={showExactly(deviceTime, offset)} />
-      <Stamp
-        label={t('serverTime')}
-        value={serverTime ? showExactly(serverTime, offset) : unconfirmed}
-        warns={!serverTime}
-      />
+      {!resolution && (
+        <Stamp
+          label={t('serverTime')}
+          value={serverTime ? showExactly(serverTime, offset) : unconfirmed}
+          warns={!serverTime}
+        />
+      )}
       {Math.abs(aheadMs) >= MINUTE_MS && (
         <Text variant="small" color="warning">
           {t(aheadMs > 0 ? 'clockAhead' : 'clockBehind', {

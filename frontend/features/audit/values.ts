@@ -25,7 +25,7 @@ export function showInvalidReason(stored: string): string {
   return i18n.t(`invalidReason.${reason}`, { ns: 'records' }) + stored.slice(reason.length);
 }
 
-function partsOf(json: string): [string, Record<string, unknown>][] {
+export function partsOf(json: string): [string, Record<string, unknown>][] {
   try {
     return Object.entries(Object(JSON.parse(json))).map(([key, part]) => [key, Object(part)]);
   } catch {
@@ -69,16 +69,9 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
     case 'subjectId':
     case 'sampleId':
     case 'parentSampleId':
+    case 'replacesSampleId':
+    case 'replacedBySampleId':
       return labels[text] ?? t('elsewhere');
-    case 'changes':
-      return (
-        partsOf(text)
-          .map(
-            ([name, { from, to }]) =>
-              `(${showField(name)} ${show(name, from)} → ${show(name, to)})`,
-          )
-          .join(', ') || text
-      );
     case 'children':
       return (
         partsOf(text)

@@ -1,11 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import { LoadingState, Screen, useInFront } from '@/components';
+import { useInFront } from '@/components';
 import { useSession } from '@/data/hooks';
 import { Collection, CollectionContext, useCollection } from './collection';
 import { DetailsStep } from './DetailsStep';
-import { isUnfinished } from './flow';
 import { LeaveSheet } from './LeaveSheet';
 import { askBeforeLeaving } from './leaving';
 import { RecordAgain } from './RecordAgain';
@@ -16,20 +14,13 @@ import { useDraft } from './useDraft';
 import { useLapses } from './useLapses';
 
 export function CollectScreen(): ReactElement {
-  const { t } = useTranslation('collect');
   const { clock } = useSession();
   const [collection] = useState(() => new Collection(clock));
-  const draft = useDraft(collection);
+  const isDraftLost = useDraft(collection);
   useLapses(collection);
   return (
     <CollectionContext value={collection}>
-      {draft === 'loading' ? (
-        <Screen title={t('title')}>
-          <LoadingState />
-        </Screen>
-      ) : (
-        <CurrentStep isDraftLost={draft === 'failed'} />
-      )}
+      <CurrentStep isDraftLost={isDraftLost} />
     </CollectionContext>
   );
 }
@@ -39,7 +30,7 @@ function CurrentStep({ isDraftLost }: { isDraftLost: boolean }): ReactElement {
   const inFront = useInFront();
   const [leavingFor, setLeavingFor] = useState<string | null>(null);
   const { step, subject, card, tube, lastSaved } = flow;
-  const isAtWork = card !== null && isUnfinished(flow);
+  const isAtWork = flow.draftId !== null;
 
   useEffect(() => {
     if (inFront && isAtWork) return askBeforeLeaving(setLeavingFor);
@@ -56,15 +47,15 @@ function CurrentStep({ isDraftLost }: { isDraftLost: boolean }): ReactElement {
   }, [collection, inFront, step, isAtWork]);
 
   const onStop = (): void =>
-    isUnfinished(flow) ? setLeavingFor('collect') : collection.note({ type: 'ended' });
+    isAtWork ? setLeavingFor('collect') : collection.note({ type: 'ended' });
 
   function shown(): ReactElement {
-    if (step === 'subject' || !subject || !card) return <SubjectStep onDiscard={onStop} />;
+    if (step === 'subject' || !subject || !card) return <SubjectStep />;
     const visit = { subject, card, onStop };
     if (step === 'saved' && lastSaved) return <SavedStep {...visit} sample={lastSaved} />;
     if (step === 'details' && tube)
       return <DetailsStep {...visit} tube={tube} isDraftLost={isDraftLost} />;
-    return <TubeStep {...visit} />;
+    return <TubeStep key={subject.id} {...visit} />;
   }
 
   return (

@@ -11,7 +11,7 @@ import { VolumeField } from '@/features/forms/VolumeField';
 import { ClockNotice } from '@/features/home/HomeNotices';
 import { useNames } from '@/features/records/names';
 import { AcceptedCode } from '@/features/scanner/AcceptedCode';
-import type { Scan } from '@/features/scanner/useScanner';
+import type { Scan } from '@/features/scanner/scanning';
 import { useCollection } from './collection';
 import { StepIndicator } from './StepIndicator';
 import { SubjectFrame, type Visit } from './SubjectFrame';
@@ -35,8 +35,10 @@ export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): Reac
   const today = useTubesToday(subject.id).data;
   const previous = flow.lastSaved ?? today?.[0]?.record;
   const shortcuts: TimeShortcut[] = [];
-  if (previous) shortcuts.push({ label: t('sameTime'), time: () => previous.collectedAt });
-  if (flow.mustConfirmTime) shortcuts.push({ label: t('now'), time: () => clock.time() });
+  if (previous && !flow.replaces)
+    shortcuts.push({ label: t('sameTime'), time: () => previous.collectedAt });
+  if (flow.mustConfirmTime && !flow.replaces)
+    shortcuts.push({ label: t('now'), time: () => clock.time() });
 
   function changeType(sampleType: SampleType): void {
     if (!collection.act({ type: 'typeChosen', sampleType })) return;
@@ -60,6 +62,14 @@ export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): Reac
     <SubjectFrame subject={subject} onStop={onStop} footer={footer}>
       <StepIndicator step="details" />
       <ClockNotice />
+      {flow.isResumed && (
+        <Notice
+          small
+          tone="warning"
+          message={t('resumed')}
+          action={{ label: t('otherTube'), onPress: () => collection.act({ type: 'tubeKept' }) }}
+        />
+      )}
       {isDraftLost && <Notice tone="warning" message={t('draftFailed')} />}
       <View className="gap-2">
         <AcceptedCode scan={tube} onRescan={() => collection.act({ type: 'tubeDropped' })} />

@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '@/components';
+import { useSite } from '@/data/hooks';
 import { useCollection } from './collection';
 
 interface Props {
@@ -12,25 +13,24 @@ interface Props {
 
 export function LeaveSheet({ tab, onClose }: Props): ReactElement {
   const { t } = useTranslation('collect');
-  const { collection } = useCollection();
+  const site = useSite();
+  const { collection, flow } = useCollection();
   const leaveFor = (name: string | null): void => {
     onClose();
+    collection.note({ type: 'ended' });
     if (name !== 'collect') router.navigate((name === 'index' ? '/' : `/${name}`) as Href);
   };
   return (
     <Sheet visible={tab !== null} title={t('leave')} onClose={onClose}>
       <Text>{t('leaveWhy')}</Text>
       <Button label={t('stay')} onPress={onClose} />
-      <Button
-        variant="secondary"
-        label={t('keep')}
-        onPress={() => leaveFor(tab === 'collect' ? 'index' : tab)}
-      />
+      <Button variant="secondary" label={t('keep')} onPress={() => leaveFor(tab)} />
       <Button
         variant="destructive"
         label={t('discard')}
         onPress={() => {
-          collection.note({ type: 'ended' });
+          // If this fails, the tube is still listed as kept.
+          site.discardDraft(flow.draftId ?? '').catch(() => undefined);
           leaveFor(tab);
         }}
       />

@@ -1,12 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, ErrorState, Sheet } from '@/components';
+import { ErrorState, Sheet } from '@/components';
 import { shownRecord } from '@/data/database/read-records';
 import { useSite, useSiteQuery } from '@/data/hooks';
 import { explain } from '@/features/forms/explain';
 import { useCollection } from './collection';
-import { isUnfinished } from './flow';
 
 const forgetLink = (): void => router.setParams({ again: undefined });
 
@@ -18,44 +17,25 @@ export function RecordAgain(): ReactElement | null {
 
 function Replacement({ sampleId }: { sampleId: string }): ReactElement | null {
   const { t } = useTranslation('collect');
-  const { collection, flow } = useCollection();
+  const { collection } = useCollection();
   const { siteId } = useSite().actor;
   const { data, error, isPending } = useSiteQuery(['tube to replace', sampleId], (sql) =>
     shownRecord(sql, 'sample', sampleId),
   );
   const old = data?.record;
-  const sample =
-    old?.status === 'Invalid' && old.parentSampleId === null && old.siteId === siteId ? old : null;
-  const wouldLoseTube = isUnfinished(flow) && flow.subject !== null;
+  const isDraw = old?.parentSampleId === null && old.siteId === siteId;
+  const sample = isDraw && old.status === 'Invalid' && !old.replacedBySampleId ? old : null;
 
-  const begin = useCallback(() => {
-    if (!sample) return;
-    const comments = `${t('againComment', { code: sample.tubeQr })} ${sample.comments}`.trim();
-    collection.note({ type: 'againAsked', sample, comments });
-    forgetLink();
-  }, [collection, sample, t]);
   useEffect(() => {
-    if (!wouldLoseTube) begin();
-  }, [wouldLoseTube, begin]);
+    if (!sample) return;
+    collection.note({ type: 'againAsked', sample });
+    forgetLink();
+  }, [collection, sample]);
 
-  if (isPending) return null;
-  if (!sample) {
-    return (
-      <Sheet visible title={t('title')} onClose={forgetLink}>
-        <ErrorState message={error ? explain(error) : t('againRefused')} />
-      </Sheet>
-    );
-  }
-  const number = flow.subject?.subjectNumber ?? '';
+  if (isPending || sample) return null;
   return (
-    <ConfirmDialog
-      destructive
-      visible={wouldLoseTube}
-      title={t('unfinished')}
-      message={`${t('unfinishedWhy', { number })} ${t('againDiscards', { code: sample.tubeQr })}`}
-      confirmLabel={t('discard')}
-      onConfirm={begin}
-      onCancel={forgetLink}
-    />
+    <Sheet visible title={t('title')} onClose={forgetLink}>
+      <ErrorState message={error ? explain(error) : t('againRefused')} />
+    </Sheet>
   );
 }

@@ -6,21 +6,35 @@ import { Button, Card, ErrorState, Icon, SectionHeading, Text } from '@/componen
 import { useLiveText } from '@/components/announce';
 import { shownRecord } from '@/data/database/read-records';
 import { useSiteQuery } from '@/data/hooks';
+import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
 import { explain } from '@/features/forms/explain';
 import { SyncBadge } from '@/features/records/badges';
 import { useNames } from '@/features/records/names';
 import { TubeRow } from '@/features/records/TubeRow';
+import { AliquotsNotice } from '@/features/samples/aliquots/AliquotsNotice';
 import { useCollection } from './collection';
 import { SubjectFrame, type Visit } from './SubjectFrame';
 import { useTubesToday } from './useTubesToday';
 
+/** Green only while nothing stands against the record. */
+const LOOKS = {
+  saved: { title: 'saved', icon: 'checkmark-circle', color: 'success' },
+  attention: { title: 'savedRefused', icon: 'alert-circle', color: 'error' },
+  setAside: { title: 'savedSetAside', icon: 'remove-circle', color: 'quiet' },
+  Invalid: { title: 'savedInvalid', icon: 'ban', color: 'error' },
+} as const;
+
 export function SavedStep({ subject, sample, onStop }: Visit & { sample: Sample }): ReactElement {
   const { t } = useTranslation('collect');
   const names = useNames();
-  const { collection } = useCollection();
-  // The confirmation waits for neither query.
+  const { collection, flow } = useCollection();
+  // The confirmation waits for no query.
   const shown = useSiteQuery(['saved tube', sample.id], (sql) =>
     shownRecord(sql, 'sample', sample.id),
+  ).data;
+  const oldId = sample.replacesSampleId;
+  const old = useSiteQuery(['saved tube', oldId], async (sql) =>
+    oldId ? shownRecord(sql, 'sample', oldId) : null,
   ).data;
   const today = useTubesToday(subject.id);
   const tube = shown?.record ?? sample;
@@ -29,7 +43,10 @@ export function SavedStep({ subject, sample, onStop }: Visit & { sample: Sample 
     volume: tube.volumeMl,
     number: subject.subjectNumber,
   });
-  useLiveText(`${t('saved')}. ${tube.tubeQr}. ${facts}`);
+  const standing =
+    shown?.sync === 'attention' || shown?.sync === 'setAside' ? shown.sync : tube.status;
+  const { title, icon, color } = LOOKS[standing as keyof typeof LOOKS] ?? LOOKS.saved;
+  useLiveText(`${t(title)}. ${tube.tubeQr}. ${facts}`);
 
   const footer = (
     <>
@@ -39,11 +56,13 @@ export function SavedStep({ subject, sample, onStop }: Visit & { sample: Sample 
   );
   return (
     <SubjectFrame subject={subject} onStop={onStop} footer={footer}>
+      <RefusedWorkNotice recordIds={flow.savedIds} />
+      {tube.replacesSampleId ? <AliquotsNotice oldId={tube.replacesSampleId} /> : null}
       <Card accessible role="status" className="items-center">
         <View className="max-w-full flex-row items-center gap-2">
-          <Icon name="checkmark-circle" color="success" size={36} />
-          <Text variant="heading" color="success" className="shrink">
-            {t('saved')}
+          <Icon name={icon} color={color} size={36} />
+          <Text variant="heading" color={color} className="shrink">
+            {t(title)}
           </Text>
         </View>
         <Text variant="heading" className="text-center">
@@ -54,6 +73,11 @@ export function SavedStep({ subject, sample, onStop }: Visit & { sample: Sample 
           <Text color="quiet" className="text-center">
             {showTime(tube.collectedAt)}
           </Text>
+          {tube.replacesSampleId ? (
+            <Text color="quiet" className="text-center">
+              {t('savedAgain', { code: old?.record.tubeQr ?? '' })}
+            </Text>
+          ) : null}
         </View>
         <View className="max-w-full">
           <SyncBadge sync={shown?.sync ?? 'pending'} />

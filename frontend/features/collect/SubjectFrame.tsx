@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Notice, SubScreen } from '@/components';
 import { useLiveText } from '@/components/announce';
 import { useNames } from '@/features/records/names';
-import type { Scan } from '@/features/scanner/useScanner';
+import type { Scan } from '@/features/scanner/scanning';
 import { useCollection } from './collection';
 
 /** What each step after the first is given. */
@@ -16,11 +16,12 @@ export interface Visit {
 
 interface Props extends Omit<Visit, 'card'> {
   children: ReactNode;
+  pinned?: ReactNode;
   footer?: ReactNode;
 }
 
 /** Keeps who the subject is in a bar that never scrolls away. */
-export function SubjectFrame({ subject, onStop, children, footer }: Props): ReactElement {
+export function SubjectFrame({ subject, onStop, children, ...body }: Props): ReactElement {
   const { t } = useTranslation('collect');
   const { collection, flow } = useCollection();
   const { subjectNumber: number, yearOfBirth: year } = subject;
@@ -34,7 +35,7 @@ export function SubjectFrame({ subject, onStop, children, footer }: Props): Reac
       subtitle={facts}
       onBack={() => collection.act({ type: 'wentBack' })}
       action={<IconButton icon="close" color="inverse" label={t('stop')} onPress={onStop} />}
-      footer={footer}
+      {...body}
     >
       {flow.formerNumber !== null && (
         <Notice tone="warning" message={t('renumbered', { from: flow.formerNumber, to: number })} />

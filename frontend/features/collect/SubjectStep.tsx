@@ -2,21 +2,25 @@ import { asActiveSubject, Refusal } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen } from '@/components';
+import { useSite } from '@/data/hooks';
+import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
 import { explain } from '@/features/forms/explain';
 import { ClockNotice } from '@/features/home/HomeNotices';
 import { AcceptedCode } from '@/features/scanner/AcceptedCode';
 import { Scanner } from '@/features/scanner/Scanner';
-import { useCollection } from './collection';
-import { isUnfinished, type FlowEvent } from './flow';
+import { holderOf, useCollection } from './collection';
+import type { FlowEvent } from './flow';
+import { KeptTubes } from './KeptTubes';
 import { OtherCard } from './OtherCard';
 import { StepIndicator } from './StepIndicator';
-import { UnfinishedTube } from './UnfinishedTube';
 import { WaitingCard } from './WaitingCard';
 
-export function SubjectStep({ onDiscard }: { onDiscard: () => void }): ReactElement {
+export function SubjectStep(): ReactElement {
   const { t } = useTranslation('collect');
+  const site = useSite();
   const { collection, flow } = useCollection();
-  const { subject, card, lapse, lastCard, otherCard, waitingCard } = flow;
+  const { subject, card, lapse, lastCard, lastTube, otherCard, waitingCard, replaces } = flow;
+
   // A scan made here is fresh, however long the screen has waited for it.
   const record = (event: FlowEvent): void => {
     collection.lapseIfIdle();
@@ -35,42 +39,46 @@ export function SubjectStep({ onDiscard }: { onDiscard: () => void }): ReactElem
       </Screen>
     );
   }
-  return (
-    <Screen title={t('title')}>
+  const scanning = (
+    <>
       <StepIndicator step="subject" />
-      <ClockNotice />
-      {otherCard ? (
-        <OtherCard {...otherCard} />
-      ) : (
-        <>
-          {lapse instanceof Refusal && (
-            <Notice tone="error" title={t('stopped')} message={explain(lapse)} />
-          )}
-          {isUnfinished(flow) ? (
-            <UnfinishedTube onDiscard={onDiscard} />
-          ) : (
-            typeof lapse === 'string' && (
-              <Notice title={t('scanAgainTitle')} message={t(`lapse.${lapse}`)} />
-            )
-          )}
-          {waitingCard && <WaitingCard key={waitingCard.code} scan={waitingCard} />}
-          <Scanner
-            key={lastCard}
-            tall
-            prompt={t('scanSubject')}
-            judge={asActiveSubject}
-            carried={lastCard ? [lastCard] : []}
-            carriedQuestion={t('lingering')}
-            onAccept={(holder, scan) => record({ type: 'cardScanned', subject: holder, scan })}
-            onRefuse={({ code }, scan) => {
-              const isNew = code === 'subject_unknown';
-              if (isNew || (waitingCard && scan.typed))
-                record({ type: 'cardLeftWaiting', scan: isNew ? scan : null });
-              return isNew;
-            }}
-          />
-        </>
+      <Scanner
+        prompt={t('scanSubject')}
+        judge={asActiveSubject}
+        carried={[lastCard, lastTube].flatMap((code) => code ?? [])}
+        tapOnly={lastCard ? [lastCard] : []}
+        offer={t('lingering')}
+        question={otherCard && <OtherCard {...otherCard} />}
+        onAccept={async (found, scan) =>
+          record({ type: 'cardScanned', holder: await holderOf(site, found), scan })
+        }
+        onRefuse={({ code }, scan) => {
+          const isNew = code === 'subject_unknown' && !otherCard;
+          if (isNew || (waitingCard && code !== 'code_is_tube'))
+            record({ type: 'cardLeftWaiting', scan: isNew ? scan : null });
+          return isNew;
+        }}
+      />
+      {waitingCard && <WaitingCard key={waitingCard.code} scan={waitingCard} />}
+    </>
+  );
+  return (
+    <Screen title={t('title')} pinned={scanning}>
+      <RefusedWorkNotice recordIds={flow.savedIds} />
+      {lapse instanceof Refusal && (
+        <Notice tone="error" title={t('stopped')} message={explain(lapse)} />
       )}
+      {typeof lapse === 'string' && lapse !== 'left' && (
+        <Notice title={t('scanAgainTitle')} message={t(`lapse.${lapse}`)} />
+      )}
+      {replaces && (
+        <Notice
+          message={t('againHow')}
+          action={{ label: t('againStop'), onPress: () => collection.act({ type: 'ended' }) }}
+        />
+      )}
+      <ClockNotice />
+      <KeptTubes />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ interface Props {
   compact?: boolean;
 }
 
-/** Tiles that share a row, so that the camera still fits beneath them. */
+/** Tiles that share a row, so that they fit beneath the camera. */
 export function TypePicker({ chosenId, onChoose, compact }: Props): ReactElement {
   const { t } = useTranslation(['collect', 'records']);
   const types = useReference().sampleTypes.filter(({ category }) => category === 'collection');

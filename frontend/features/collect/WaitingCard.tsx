@@ -1,16 +1,18 @@
 import { asActiveSubject, Refusal } from '@csc/domain';
 import { router, type Href } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorState, Notice, useInFront } from '@/components';
 import { useSite, useSyncStatus } from '@/data/hooks';
 import { explain } from '@/features/forms/explain';
+import { useAction } from '@/features/forms/useAction';
 import { useLastSyncText } from '@/features/home/SyncCard';
-import type { Scan } from '@/features/scanner/useScanner';
-import { useCollection } from './collection';
+import type { Scan } from '@/features/scanner/scanning';
+import { holderOf, useCollection } from './collection';
+import type { Holder } from './flow';
 
-/** Offers to register a card that nobody has, and goes on as soon as somebody does. */
+/** Offers to register a card that nobody has. If a sync brings its subject, going on takes a tap. */
 export function WaitingCard({ scan }: { scan: Scan }): ReactElement | null {
   const { t } = useTranslation('collect');
   const { collection } = useCollection();
@@ -18,46 +20,69 @@ export function WaitingCard({ scan }: { scan: Scan }): ReactElement | null {
   const inFront = useInFront();
   const revision = useSyncStatus((status) => status.revision);
   const lastSync = useLastSyncText();
-  const [problem, setProblem] = useState<unknown>(null);
-  const [isSyncing, setSyncing] = useState(false);
+  const [found, setFound] = useState<{ holder?: Holder; problem?: unknown }>({});
+  const isRegistering = useRef(false);
+
+  // Whoever has just asked for this card's subject has them at hand. A sync by itself asks nothing.
+  const lookUp = useCallback(
+    async (wasAsked: boolean) => {
+      try {
+        const subject = await site.scan(scan.code, asActiveSubject);
+        if (subject instanceof Refusal) throw subject;
+        const holder = await holderOf(site, subject);
+        if (collection.state.getState().waitingCard !== scan) return;
+        if (wasAsked) collection.act({ type: 'cardScanned', holder, scan });
+        else setFound({ holder });
+      } catch (problem) {
+        setFound({ problem });
+      }
+    },
+    [collection, site, scan],
+  );
+  const sync = useAction(() => site.sync.run().then(() => lookUp(true)));
 
   useEffect(() => {
     if (!inFront) return;
-    site.scan(scan.code, asActiveSubject).then((subject) => {
-      if (collection.state.getState().waitingCard !== scan) return;
-      if (subject instanceof Refusal) setProblem(subject);
-      else collection.act({ type: 'cardScanned', subject, scan });
-    }, setProblem);
-  }, [collection, site, scan, inFront, revision]);
+    void lookUp(isRegistering.current);
+    isRegistering.current = false;
+  }, [lookUp, inFront, revision]);
 
+  const { holder, problem } = found;
+  if (holder) {
+    const { subjectNumber: number } = holder.subject;
+    const onPress = (): void => void collection.act({ type: 'cardScanned', holder, scan });
+    return (
+      <Notice
+        small
+        message={t('cardArrived', { code: scan.code, number })}
+        action={{ label: t('continueWith', { number }), onPress }}
+      />
+    );
+  }
   if (!problem) return null;
   if (!(problem instanceof Refusal) || problem.code !== 'subject_unknown')
     return <ErrorState message={explain(problem)} />;
-  const form = `/subject/new?code=${scan.code}${scan.typed ? '&typed=1' : ''}`;
+  const register = (): void => {
+    isRegistering.current = true;
+    router.push(`/subject/new?code=${scan.code}${scan.typed ? '&typed=1' : ''}` as Href);
+  };
   return (
     <View className="gap-2">
       <Notice
+        small
         tone="warning"
         title={explain(problem)}
         message={`${lastSync}. ${t('unknownCardWhy')}`}
       />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          compact
-          className="grow"
-          label={t('register')}
-          onPress={() => router.push(form as Href)}
-        />
+        <Button compact className="grow" label={t('register')} onPress={register} />
         <Button
           compact
           className="grow"
           variant="secondary"
           label={t('syncNow')}
-          busy={isSyncing}
-          onPress={() => {
-            setSyncing(true);
-            void site.sync.run().then(() => setSyncing(false));
-          }}
+          busy={sync.busy}
+          onPress={sync.run}
         />
       </View>
     </View>

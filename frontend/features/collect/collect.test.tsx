@@ -1,6 +1,5 @@
-import { DAY_MS, instantOf, MINUTE_MS, showTimeOfDay, withCheckCharacter } from '@csc/domain';
+import { DAY_MS, instantOf, MINUTE_MS } from '@csc/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { phone } from '@/data/device/phone';
 import { newCode, pass, press, server, setOnline, type } from '@/test/app';
 import { entriesOf, nextSync, openCollect, pick, reachDetails, reachTube } from '@/test/collect';
@@ -61,7 +60,6 @@ describe('the main job', () => {
     }));
     await save();
     await press('Collect another for this subject');
-    await see(`${tube} is saved`);
     await scan(newCode('TUB-'));
     await press('Save Blood draw for 1001');
     await see('2 tubes from this subject today');
@@ -221,6 +219,32 @@ describe('the collection time', () => {
     expect((await synced()).collectedAt).toBe('2026-12-08T23:50:00.000-06:00');
   });
 
+  test('three digits that can mean two times are refused', async () => {
+    inZone('2026-12-08T22:00-06:00', chicago);
+    await reachDetails();
+    await type('Collection time', '213');
+    await save();
+    await see(/^213 can mean two times/);
+    await type('Collection time', '9:30 pm');
+    await save();
+    expect((await synced()).collectedAt).toBe('2026-12-08T21:30:00.000-06:00');
+  });
+
+  test('a time typed just after midnight never goes to the day before unasked', async () => {
+    inZone('2026-12-08T23:59-06:00', chicago);
+    await reachDetails();
+    await pass(2 * MINUTE_MS);
+    await type('Collection time', '0030');
+    await save();
+    await see(/in the future/);
+    await type('Collection time', '0003');
+    await save();
+    await see(/it can mean either day/);
+    await press('9 Dec 2026', 'radio');
+    await save();
+    expect((await synced()).collectedAt).toBe('2026-12-09T00:03:00.000-06:00');
+  });
+
   test('a time more than 24 hours ago is saved only once it is confirmed', async () => {
     inZone('2026-12-08T10:00-06:00', chicago);
     await reachDetails();
@@ -273,6 +297,27 @@ describe('the collection time', () => {
 });
 
 describe('Save', () => {
+  test('a refusal by the server shows with its way out, also at the next tube', async () => {
+    const { tube } = await reachDetails();
+    server.conflictOn(tube);
+    await save();
+    await see(`Not accepted: Collection of ${tube}`);
+    await see('Not accepted by the server');
+    expect(screen.queryByText('Sample saved')).toBeNull();
+    await press('Collect another for this subject');
+    await press('Resolve it');
+    await see('Use a new label');
+  });
+
+  test('an Invalid tube does not count among today’s', async () => {
+    await reachDetails(async (tech, { subjectId }) => {
+      const { sampleId } = await tech.save(tech.collection(subjectId));
+      await tech.save(tech.invalidation(sampleId));
+    });
+    await save();
+    await see('1 tube from this subject today');
+  });
+
   test('a double tap makes one sample', async () => {
     await reachDetails();
     const button = screen.getByRole('button', { name: /^Save / });
@@ -307,61 +352,5 @@ describe('Save', () => {
     await scan('TUB-000001O');
     await save();
     expect(await synced()).toMatchObject({ tubeQr: 'TUB-000001O', comments: 'Fasting' });
-  });
-});
-
-describe('recording an Invalid tube again', () => {
-  const withInvalidTube = async (tech, { subjectId }) => {
-    const collectedAt = tech.time(-40 * MINUTE_MS);
-    const old = await tech.save(tech.collection(subjectId, { collectedAt, volumeMl: 3.5 }));
-    await tech.save(tech.invalidation(old.sampleId));
-    return old;
-  };
-  const askAgain = ({ sampleId }) => act(async () => router.navigate(`/collect?again=${sampleId}`));
-
-  test('it takes fresh scans, and keeps the time, the volume and the old code', async () => {
-    const { first, prepared: old } = await reachTube(withInvalidTube);
-    await askAgain(old);
-    await see(`Recording ${old.tubeQr} again`);
-    await scan(first.qrCode);
-    await scan(old.tubeQr);
-    await see(/^Code already assigned/);
-    await scan(withCheckCharacter('TUB-NEW1'));
-    await pick('Urine');
-    expect(valueOf('Collection time')).toBe(showTimeOfDay(old.collectedAt));
-    await save();
-    expect(await synced()).toMatchObject({
-      subjectId: first.subjectId,
-      sampleTypeId: 'urine',
-      collectedAt: old.collectedAt,
-      volumeMl: 3.5,
-      comments: expect.stringContaining(old.tubeQr),
-    });
-  });
-
-  test('it can go to another subject, once the user has said so', async () => {
-    const { second, prepared: old } = await openCollect(withInvalidTube);
-    await askAgain(old);
-    await see(`Recording ${old.tubeQr} again`);
-    await scan(second.qrCode);
-    await press('It was taken from subject 1002');
-    await scan(newCode('TUB-'));
-    await save();
-    expect(await synced()).toMatchObject({ subjectId: second.subjectId, volumeMl: 3.5 });
-  });
-
-  test('it asks before it displaces an unfinished tube', async () => {
-    const { tube, prepared: old } = await reachDetails(withInvalidTube);
-    await askAgain(old);
-    await press('Cancel');
-    await pass(100);
-    await save();
-    expect(await synced()).toMatchObject({ tubeQr: tube, volumeMl: 5 });
-  });
-
-  test('a tube that is not Invalid cannot be recorded again', async () => {
-    const { prepared } = await openCollect((tech) => tech.collect());
-    await askAgain(prepared);
-    await see(/^Only an Invalid tube/);
   });
 });

@@ -1,13 +1,14 @@
 // The running collection: its state, and the clock that decides whether a card's scan still counts.
-import { MINUTE_MS } from '@csc/domain';
+import { MINUTE_MS, type Subject } from '@csc/domain';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '@/data/clock';
-import { START, type Flow, type FlowEvent } from './flow';
+import { keptDrafts } from '@/data/drafts';
+import type { SiteData } from '@/data/site';
+import { START, type Flow, type FlowEvent, type Holder, type TubeForm } from './flow';
 import { nextFlow } from './nextFlow';
 
-export const DRAFT = 'collect';
 const CARD_COUNTS_FOR_MS = 5 * MINUTE_MS;
 
 export class Collection {
@@ -41,6 +42,11 @@ export class Collection {
     this.note(event);
     return true;
   }
+}
+
+export async function holderOf(site: SiteData, subject: Subject): Promise<Holder> {
+  const drafts = await site.read(keptDrafts<TubeForm>);
+  return { subject, kept: drafts.find(({ recordId }) => recordId === subject.id) };
 }
 
 export const CollectionContext = createContext<Collection | null>(null);

@@ -1,6 +1,7 @@
 // What is known about one collection, and what can happen to it.
 import type { Refusal, Sample, SampleType, Subject, Time } from '@csc/domain';
-import type { Scan } from '@/features/scanner/useScanner';
+import type { Draft } from '@/data/drafts';
+import type { Scan } from '@/features/scanner/scanning';
 
 /** As typed. */
 export interface Details {
@@ -11,55 +12,76 @@ export interface Details {
 }
 
 /** Why the card must be scanned again. */
-export type Lapse = 'locked' | 'restarted' | 'idle' | 'left' | 'reassigned' | Refusal;
+export type Lapse = 'locked' | 'idle' | 'left' | 'reassigned' | Refusal;
 
-/** What is known of the tube in hand. This much survives a restart. */
-export interface Draft {
-  readonly subject: Subject | null;
+/** What is known of the tube in hand. This much is kept, whatever interrupts. */
+export interface TubeForm {
   readonly typeId: string | null;
   readonly tube: Scan | null;
   readonly details: Details;
   readonly isVolumeTyped: boolean;
   /** The Invalid tube that this one replaces. */
-  readonly replaces: Pick<Sample, 'tubeQr' | 'subjectId' | 'subjectNumber'> | null;
+  readonly replaces: Pick<Sample, 'id' | 'tubeQr' | 'subjectId' | 'subjectNumber'> | null;
 }
 
-export interface Flow extends Draft {
+/** Whose card it is, and the tube that is kept for them. */
+export interface Holder {
+  readonly subject: Subject;
+  readonly kept: Draft<TubeForm> | undefined;
+}
+
+export interface Flow extends TubeForm {
   readonly step: 'subject' | 'tube' | 'details' | 'saved';
-  /** The scan that vouches for `subject`. Without it, the only step is the first. */
+  readonly subject: Subject | null;
+  /** The scan that vouches for `subject`. Neither is known without the other. */
   readonly card: Scan | null;
+  /** Set once a label is scanned: from then on there is something to lose. */
+  readonly draftId: string | null;
   readonly lapse: Lapse | null;
-  /** A card that was dealt with, and may still lie in front of the camera. */
-  readonly lastCard: string | null;
   /** Someone else's card, which holds the flow until the user chooses. */
-  readonly otherCard: { readonly scan: Scan; readonly subject: Subject | null } | null;
-  /** A card to judge again once its subject may have been registered or synced. */
+  readonly otherCard: { readonly scan: Scan; readonly holder: Holder | null } | null;
+  /** A card whose subject may yet be registered or synced. */
   readonly waitingCard: Scan | null;
   readonly formerNumber: string | null;
+  /** The tube was kept for a while, so its label and time need a second look. */
+  readonly isResumed: boolean;
   readonly mustConfirmTime: boolean;
   readonly lastSaved: Sample | null;
+  /** What may still lie in front of the camera, whoever is in the chair now. */
+  readonly lastCard: string | null;
+  readonly lastTube: string | null;
+  /** The latest tubes saved here, in case the server refuses one. */
+  readonly savedIds: readonly string[];
 }
 
 export type FlowEvent =
-  | { readonly type: 'cardScanned'; readonly subject: Subject; readonly scan: Scan }
-  | { readonly type: 'otherCardSeen'; readonly subject: Subject | null; readonly scan: Scan }
+  | { readonly type: 'cardScanned'; readonly holder: Holder; readonly scan: Scan }
+  | { readonly type: 'otherCardSeen'; readonly holder: Holder | null; readonly scan: Scan }
   | { readonly type: 'cardLeftWaiting'; readonly scan: Scan | null }
   | { readonly type: 'subjectUpdated'; readonly subject: Subject }
   | { readonly type: 'typeChosen'; readonly sampleType: SampleType }
-  | { readonly type: 'tubeScanned'; readonly scan: Scan; readonly now: Time }
+  | {
+      readonly type: 'tubeScanned';
+      readonly scan: Scan;
+      readonly now: Time;
+      readonly draftId: string;
+    }
   | { readonly type: 'detailsEdited'; readonly details: Details }
   | { readonly type: 'saved'; readonly sample: Sample; readonly sampleType: SampleType }
   | { readonly type: 'lapsed'; readonly lapse: Lapse }
-  | { readonly type: 'draftFound'; readonly draft: Draft }
-  | { readonly type: 'againAsked'; readonly sample: Sample; readonly comments: string }
+  | { readonly type: 'resumed'; readonly draft: Draft<TubeForm> }
+  | { readonly type: 'againAsked'; readonly sample: Sample }
   | { readonly type: 'switched' | 'stayed' | 'wentBack' | 'wentOn' | 'ended' }
-  | { readonly type: 'cardDropped' | 'tubeDropped' | 'volumeTyped' };
+  | { readonly type: 'cardDropped' | 'tubeDropped' | 'tubeKept' | 'volumeTyped' };
 
 export const NO_TUBE = {
+  draftId: null,
+  typeId: null,
   tube: null,
   details: { collectedAt: '', volumeMl: '', storageTempC: '', comments: '' },
   isVolumeTyped: false,
   replaces: null,
+  isResumed: false,
   mustConfirmTime: false,
 } as const;
 
@@ -67,22 +89,20 @@ export const START: Flow = {
   ...NO_TUBE,
   step: 'subject',
   subject: null,
-  typeId: null,
   card: null,
   lapse: null,
-  lastCard: null,
   otherCard: null,
   waitingCard: null,
   formerNumber: null,
   lastSaved: null,
+  lastCard: null,
+  lastTube: null,
+  savedIds: [],
 };
 
-/** Whether there is anything to lose. A tube gets its time when it is first scanned. */
-export function isUnfinished({ details }: Draft): boolean {
-  return details.collectedAt !== '';
-}
-
-export function draftOf(flow: Flow): Draft | null {
-  const { subject, typeId, tube, details, isVolumeTyped, replaces } = flow;
-  return isUnfinished(flow) ? { subject, typeId, tube, details, isVolumeTyped, replaces } : null;
+export function draftOf(flow: Flow): Draft<TubeForm> | null {
+  const { draftId: id, subject, typeId, tube, details, isVolumeTyped, replaces } = flow;
+  if (id === null || !subject) return null;
+  const form = { typeId, tube, details, isVolumeTyped, replaces };
+  return { id, job: 'collect', recordId: subject.id, codes: tube ? [tube.code] : [], form };
 }

@@ -1,12 +1,16 @@
 // A collection, as a reducer over what has happened. Its one promise: a tube stays with the subject
 // whose card was scanned before it, and gets no further while that scan is out of date.
-import type { SampleType, Subject } from '@csc/domain';
-import type { Scan } from '@/features/scanner/useScanner';
-import { isUnfinished, NO_TUBE, START, type Flow, type FlowEvent, type Lapse } from './flow';
+import type { SampleType } from '@csc/domain';
+import type { Draft } from '@/data/drafts';
+import type { Scan } from '@/features/scanner/scanning';
+import { NO_TUBE, START, type Flow, type FlowEvent, type Holder, type TubeForm } from './flow';
+
+const MOST_WATCHED = 30;
 
 /** The furthest step that what is known allows. */
 function onward(flow: Flow): Flow {
   if (!flow.card) return { ...flow, step: 'subject' };
+  if (flow.otherCard) return { ...flow, step: 'tube' };
   return { ...flow, step: flow.tube && flow.typeId ? 'details' : 'tube' };
 }
 
@@ -15,51 +19,50 @@ function withType(flow: Flow, { id, defaultVolumeMl }: SampleType): Flow {
   return { ...flow, typeId: id, details: { ...flow.details, volumeMl } };
 }
 
-function withCard(flow: Flow, subject: Subject, card: Scan): Flow {
-  const owner = flow.subject?.id ?? flow.replaces?.subjectId;
-  const settled = { lapse: null, otherCard: null, waitingCard: null };
-  if (owner === subject.id) return onward({ ...flow, ...settled, subject, card });
-  if (isUnfinished(flow)) return { ...flow, waitingCard: null, otherCard: { subject, scan: card } };
-  return onward({ ...START, subject, card });
+/** Nobody is in the chair. A tube that was scanned stays kept for its own subject. */
+function ended({ lastCard, lastTube, savedIds }: Flow): Flow {
+  return { ...START, lastCard, lastTube, savedIds };
 }
 
-function switched(flow: Flow): Flow {
-  if (!flow.otherCard) return flow;
-  const { subject, scan } = flow.otherCard;
-  if (!subject) return { ...START, waitingCard: scan, lastCard: flow.card?.code ?? null };
-  // A tube that is being recorded again has no subject yet, and no label.
-  const kept = flow.subject ? START : flow;
-  return onward({ ...kept, lapse: null, otherCard: null, subject, card: scan });
+/** The same, except that a tube being recorded again waits for the next card, without its label. */
+function withoutCard(flow: Flow): Flow {
+  const { replaces, typeId, details, isVolumeTyped } = flow;
+  return replaces ? { ...ended(flow), replaces, typeId, details, isVolumeTyped } : ended(flow);
 }
 
-function lapsed(flow: Flow, lapse: Lapse): Flow {
-  const unvouched = { ...flow, otherCard: null, waitingCard: null };
-  if (!flow.card) return unvouched;
-  if (lapse === 'left' && !isUnfinished(flow)) return START;
-  return onward({
-    ...unvouched,
-    lapse,
-    card: null,
-    lastCard: lapse === 'left' ? null : flow.card.code,
-    lastSaved: null,
-    mustConfirmTime: isUnfinished(flow),
-  });
+function resumed(flow: Flow, { id, recordId, form }: Draft<TubeForm>): Flow {
+  if (recordId !== flow.subject?.id) return flow;
+  return onward({ ...flow, ...form, draftId: id, isResumed: true, mustConfirmTime: true });
+}
+
+function withCard(flow: Flow, { subject, kept }: Holder, card: Scan): Flow {
+  const seated = onward({ ...withoutCard(flow), subject, card, lastCard: card.code });
+  return kept && !flow.replaces ? resumed(seated, kept) : seated;
 }
 
 export function nextFlow(flow: Flow, event: FlowEvent): Flow {
   switch (event.type) {
-    case 'cardScanned':
-      return withCard(flow, event.subject, event.scan);
+    case 'cardScanned': {
+      const { holder, scan } = event;
+      const isMove = flow.replaces && flow.replaces.subjectId !== holder.subject.id;
+      if (!isMove) return withCard(flow, holder, scan);
+      return { ...flow, waitingCard: null, otherCard: { holder, scan } };
+    }
     case 'cardDropped':
-      return onward({ ...flow, card: null, lastCard: null, mustConfirmTime: isUnfinished(flow) });
+      return flow.draftId ? ended(flow) : withoutCard(flow);
     case 'cardLeftWaiting':
       return { ...flow, waitingCard: event.scan };
     case 'otherCardSeen':
-      return { ...flow, otherCard: { subject: event.subject, scan: event.scan } };
+      return flow.card
+        ? onward({ ...flow, otherCard: { holder: event.holder, scan: event.scan } })
+        : flow;
     case 'stayed':
-      return { ...flow, otherCard: null, lastCard: flow.otherCard?.scan.code ?? null };
-    case 'switched':
-      return switched(flow);
+      return { ...flow, otherCard: null };
+    case 'switched': {
+      if (!flow.otherCard) return flow;
+      const { holder, scan } = flow.otherCard;
+      return holder ? withCard(flow, holder, scan) : { ...withoutCard(flow), waitingCard: scan };
+    }
     case 'subjectUpdated': {
       const { subject } = event;
       if (subject.id !== flow.subject?.id) return flow;
@@ -71,11 +74,17 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
       return onward(withType(flow, event.sampleType));
     case 'tubeScanned': {
       if (!flow.card || flow.otherCard) return flow;
-      const collectedAt = flow.details.collectedAt || event.now;
-      return onward({ ...flow, tube: event.scan, details: { ...flow.details, collectedAt } });
+      const { scan: tube, now } = event;
+      const details = { ...flow.details, collectedAt: flow.details.collectedAt || now };
+      const draftId = flow.draftId ?? event.draftId;
+      return onward({ ...flow, tube, details, draftId, lastTube: tube.code });
     }
     case 'tubeDropped':
-      return onward({ ...flow, tube: null });
+      return onward({ ...flow, tube: null, lastTube: flow.tube?.code ?? null });
+    case 'tubeKept':
+      return onward({ ...flow, ...NO_TUBE });
+    case 'resumed':
+      return resumed(flow, event.draft);
     case 'detailsEdited': {
       const { details } = event;
       if (flow.step !== 'details') return flow;
@@ -84,36 +93,43 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
     }
     case 'volumeTyped':
       return { ...flow, isVolumeTyped: true };
-    case 'saved':
-      if (!flow.card) return { ...START, lapse: flow.lapse, lastCard: flow.lastCard };
-      return {
-        ...withType({ ...flow, ...NO_TUBE }, event.sampleType),
-        step: 'saved',
-        lastSaved: event.sample,
-      };
+    case 'saved': {
+      const { sample, sampleType } = event;
+      const savedIds = [sample.id, ...flow.savedIds].slice(0, MOST_WATCHED);
+      // The card may have lapsed while the tube was being stored.
+      if (flow.subject?.id !== sample.subjectId) return { ...flow, savedIds };
+      const cleared = { ...flow, ...NO_TUBE, savedIds, lastSaved: sample, lastTube: sample.tubeQr };
+      return { ...withType(cleared, sampleType), step: 'saved' };
+    }
     case 'wentBack':
-      if (flow.step === 'saved') return nextFlow(flow, { type: 'ended' });
-      return { ...flow, otherCard: null, step: flow.step === 'details' ? 'tube' : 'subject' };
+      if (flow.step === 'saved') return ended(flow);
+      // Going back is no answer to the question whose card that is.
+      if (flow.otherCard) return flow;
+      return { ...flow, step: flow.step === 'details' ? 'tube' : 'subject' };
     case 'wentOn':
       return flow.step === 'subject' && flow.card ? { ...flow, step: 'tube' } : onward(flow);
-    case 'lapsed':
-      return lapsed(flow, event.lapse);
-    case 'ended':
-      return { ...START, lastCard: flow.card?.code ?? flow.lastCard };
-    case 'draftFound':
-      return { ...START, ...event.draft, lapse: 'restarted', mustConfirmTime: true };
-    case 'againAsked': {
-      const { tubeQr, subjectId, subjectNumber, sampleTypeId, ...old } = event.sample;
+    case 'lapsed': {
+      const isOver = flow.draftId !== null || event.lapse === 'left';
+      const lapse = flow.card && event.lapse !== 'left' ? event.lapse : null;
       return {
-        ...START,
-        replaces: { tubeQr, subjectId, subjectNumber },
+        ...(isOver ? ended(flow) : withoutCard(flow)),
+        lapse: lapse ?? (isOver ? null : flow.lapse),
+      };
+    }
+    case 'ended':
+      return ended(flow);
+    case 'againAsked': {
+      const { id, tubeQr, subjectId, subjectNumber, sampleTypeId, ...old } = event.sample;
+      return {
+        ...ended(flow),
+        replaces: { id, tubeQr, subjectId, subjectNumber },
         typeId: sampleTypeId,
         isVolumeTyped: true,
         details: {
           collectedAt: old.collectedAt,
           volumeMl: String(old.volumeMl),
           storageTempC: String(old.storageTempC ?? ''),
-          comments: event.comments,
+          comments: old.comments,
         },
       };
     }

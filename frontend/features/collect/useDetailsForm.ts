@@ -9,7 +9,7 @@ import { checkedBy, checkedTime, showBesideField } from '@/features/forms/rules'
 import { useAction, type Action } from '@/features/forms/useAction';
 import { useOldTimeQuestion } from '@/features/forms/useOldTimeQuestion';
 import { typedCodes } from '@/features/scanner/typedCodes';
-import { DRAFT, useCollection } from './collection';
+import { useCollection } from './collection';
 import type { Details } from './flow';
 
 interface DetailsForm {
@@ -53,8 +53,8 @@ export function useDetailsForm(): DetailsForm {
     if (!(await question.confirm(details.collectedAt, flow.mustConfirmTime))) return;
     // The question may have stood for a long time.
     if (!collection.act({ type: 'detailsEdited', details })) return;
-    const { step, subject, card, tube, typeId } = collection.state.getState();
-    if (step !== 'details' || !subject || !card || !tube) return;
+    const { step, subject, card, tube, typeId, draftId, replaces } = collection.state.getState();
+    if (step !== 'details' || !subject || !card || !tube || !draftId) return;
     const sampleType = site.reference.sampleTypes.find(({ id }) => id === typeId);
     if (!sampleType) throw new Refusal('unknown_type', { category: 'collection' });
 
@@ -67,9 +67,10 @@ export function useDetailsForm(): DetailsForm {
       volumeMl: parseVolume(details.volumeMl),
       storageTempC: parseTemperature(details.storageTempC),
       comments: details.comments,
+      replacesSampleId: replaces?.id,
       manualEntry: typedCodes(card, tube),
     };
-    const { records } = await site.save({ name: 'sample.collect', payload }, DRAFT);
+    const { records } = await site.save({ name: 'sample.collect', payload }, draftId);
     collection.note({ type: 'saved', sample: records[0]?.record as Sample, sampleType });
   }
 

@@ -4,7 +4,7 @@ import { shownRecords, type Shown } from '@/data/database/read-records';
 import { useSession, useSiteQuery } from '@/data/hooks';
 import { useCollection } from './collection';
 
-/** The tubes drawn from a subject today, the last recorded first. */
+/** The valid tubes drawn from a subject today, the last recorded first. */
 export function useTubesToday(subjectId: string): UseQueryResult<Shown<Sample>[]> {
   const today = dayOf(useSession().clock.time());
   // In the key, so that a list from before the last save is never shown beneath its confirmation.
@@ -13,7 +13,7 @@ export function useTubesToday(subjectId: string): UseQueryResult<Shown<Sample>[]
     shownRecords(
       sql,
       'sample',
-      `where subject_id = ? and day = ? and parent_id is null and not set_aside
+      `where subject_id = ? and day = ? and parent_id is null and not set_aside and status <> 'Invalid'
        order by r.rowid desc`,
       subjectId,
       today,

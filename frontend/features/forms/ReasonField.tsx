@@ -1,8 +1,8 @@
 import { LONGEST_TEXT } from '@csc/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Choices, TextField } from '@/components';
+import { Chip, Choices, TextField } from '@/components';
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -11,6 +11,15 @@ interface Props<Values extends FieldValues, Output> {
   usual: readonly string[];
 }
 
+const JOINT = ': ';
+
+/** A sheet forgets its fields while it is hidden, and the form's value does not. */
+function partsOf(reason: string, usual: readonly string[]): { chosen: string; typed: string } {
+  const chosen = usual.find((one) => (reason + JOINT).startsWith(one + JOINT)) ?? '';
+  return { chosen, typed: chosen ? reason.slice(chosen.length + JOINT.length) : reason };
+}
+
+/** Holds the chosen reason, the typed one, or both. */
 export function ReasonField<Values extends FieldValues, Output>({
   control,
   name,
@@ -18,25 +27,33 @@ export function ReasonField<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const isUsual = usual.includes(field.value);
+  const [{ chosen, typed }, setParts] = useState(() => partsOf(field.value, usual));
+  function change(parts: { chosen: string; typed: string }): void {
+    setParts(parts);
+    field.onChange([parts.chosen, parts.typed.trim()].filter(Boolean).join(JOINT));
+  }
   return (
     <>
       <Choices
         compact
         label={t('reason')}
         options={usual.map((reason) => ({ value: reason, label: reason }))}
-        value={field.value}
-        onChange={field.onChange}
+        value={chosen}
+        onChange={(reason) => change({ chosen: reason, typed })}
       />
       <TextField
         multiline
         ref={field.ref}
         label={t('ownReason')}
-        limit={LONGEST_TEXT}
-        value={isUsual ? '' : field.value}
+        hint={chosen ? t('bothReasons') : undefined}
+        limit={LONGEST_TEXT - (chosen ? chosen.length + JOINT.length : 0)}
+        value={typed}
         error={fieldState.error?.message}
-        onChangeText={field.onChange}
+        onChangeText={(text) => change({ chosen, typed: text })}
       />
+      {chosen && typed ? (
+        <Chip label={chosen} onRemove={() => change({ chosen: '', typed })} />
+      ) : null}
     </>
   );
 }

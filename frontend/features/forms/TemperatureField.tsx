@@ -1,3 +1,4 @@
+import { plainText } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,8 +6,9 @@ import { Text, TextField, Touchable } from '@/components';
 import type { FormFieldProps } from './fieldProps';
 
 function withOtherSign(typed: string): string {
-  const digits = typed.replace(/^[\s+\u2010-\u2015\u2212-]+/, '');
-  return /^\s*[\u2010-\u2015\u2212-]/.test(typed) ? digits : `-${digits}`;
+  const text = plainText(typed).trimStart();
+  const digits = text.replace(/^[\s+-]+/, '');
+  return text.startsWith('-') ? digits : `-${digits}`;
 }
 
 /**

@@ -8,21 +8,31 @@ import { View } from 'react-native';
 import { Button, Choices, DateTimePicker, IconButton, Text, TextField } from '@/components';
 import { useSession } from '@/data/hooks';
 import type { FormFieldProps } from './fieldProps';
-import { entryOf, meaningsOf, problemWith, settle, typedIn, zoneFor } from './timeEntry';
+import {
+  acrossMidnight,
+  entryOf,
+  meaningsOf,
+  problemWith,
+  settle,
+  typedIn,
+  zoneFor,
+} from './timeEntry';
 
 export interface TimeShortcut {
   readonly label: string;
   readonly time: () => Time;
 }
 
+const isAhead = (time: Time, now: number): boolean =>
+  attempt(() => checkCollectionTime(time, now)) instanceof Refusal;
+
 /** Just after midnight, "23:50" lies in the future and most likely means the evening before. */
 function eveningBefore(value: string, zone: Zone, now: number): Time | null {
   if (!isTime(value)) return null;
-  const isAhead = attempt(() => checkCollectionTime(value, now)) instanceof Refusal;
   const earlier = timeAt(instantOf(value) - DAY_MS, offsetOf(value));
   const time = settle(wallTimeOf(earlier), zone, value);
   const age = now - instantOf(earlier);
-  return isAhead && isTime(time) && age >= 0 && age < DAY_MS / 2 ? time : null;
+  return isAhead(value, now) && isTime(time) && age >= 0 && age < DAY_MS / 2 ? time : null;
 }
 
 /**
@@ -45,6 +55,8 @@ export function TimeField<Values extends FieldValues, Output>({
   const [first] = useState(() => (isTime(value) ? value : clock.time()));
   /** Shown in place of the tidy form until the user leaves the field. */
   const [typing, setTyping] = useState<{ text: string; value: string } | null>(null);
+  /** The last time that was given whole. Typing changes its time of day. */
+  const [anchor, setAnchor] = useState(first);
   const [isPicking, setPicking] = useState(false);
 
   const now = clock.now();
@@ -52,12 +64,29 @@ export function TimeField<Values extends FieldValues, Output>({
   const isTyping = typing?.value === value;
   const isSettled = isTime(value);
   const meanings = isSettled ? [] : meaningsOf(value, zone);
-  const twins = meanings instanceof Refusal ? [] : meanings;
+  const onThisDay = meanings instanceof Refusal ? [] : meanings;
+  const onOtherDay =
+    onThisDay.length === 1 ? acrossMidnight(onThisDay[0] ?? '', anchor, zone) : undefined;
+  const twins = onOtherDay ? [onOtherDay, ...onThisDay] : onThisDay;
   const problem = problemWith(value, zone, now);
   const earlier = eveningBefore(value, zone, now);
   const offers = earlier
     ? [{ label: t('dayBefore', { time: showTime(earlier) }), time: () => earlier }]
     : shortcuts;
+
+  function take(time: string): void {
+    if (isTime(time)) setAnchor(time);
+    onChange(time);
+  }
+
+  function valueOfTyped(text: string): string {
+    const entry = entryOf(dayOf(anchor), text);
+    const time = settle(entry, zone, first);
+    const other = acrossMidnight(time, anchor, zone);
+    if (!other || isAhead(time, now)) return time;
+    // One in the future is refused, which is better than passing it off as the day before.
+    return isAhead(other, now) ? other : entry;
+  }
 
   return (
     <View className={`gap-2 ${className ?? ''}`}>
@@ -69,11 +98,11 @@ export function TimeField<Values extends FieldValues, Output>({
         hint={hint}
         placeholder={t('timeFormat')}
         keyboardType="number-pad"
-        maxLength={8}
+        maxLength={10}
         value={isTyping ? typing.text : isSettled ? showTimeOfDay(value) : typedIn(value)}
         error={fieldState.error?.message ?? (isTyping ? undefined : problem)}
         onChangeText={(text) => {
-          const next = settle(entryOf(dayOf(value), text), zone, first);
+          const next = valueOfTyped(text);
           setTyping({ text, value: next });
           onChange(next);
         }}
@@ -105,7 +134,7 @@ export function TimeField<Values extends FieldValues, Output>({
           label={t('dateAndTime')}
           value={wallTimeOf(isSettled ? value : (twins[0] ?? first))}
           maximum={wallTimeOf(timeAt(now, zone(now)))}
-          onChange={(wall) => wall && onChange(settle(wall, zone, first))}
+          onChange={(wall) => wall && take(settle(wall, zone, first))}
         />
       )}
       {twins[0] && (
@@ -113,11 +142,11 @@ export function TimeField<Values extends FieldValues, Output>({
           label={t('whichTime', { time: showTimeOfDay(twins[0]) })}
           options={twins.map((time, index) => ({
             value: time,
-            label: t(index === 0 ? 'beforeChange' : 'afterChange'),
+            label: onOtherDay ? showDay(time) : t(index === 0 ? 'beforeChange' : 'afterChange'),
             detail: showTime(time),
           }))}
           value={null}
-          onChange={onChange}
+          onChange={take}
         />
       )}
       {offers.map((offer) => (
@@ -127,7 +156,7 @@ export function TimeField<Values extends FieldValues, Output>({
           variant="secondary"
           icon="time-outline"
           label={offer.label}
-          onPress={() => onChange(offer.time())}
+          onPress={() => take(offer.time())}
         />
       ))}
     </View>

@@ -10,7 +10,11 @@ interface Stored {
 /** A refusal in the user's words. One from a newer server keeps that server's text. */
 export function explainRefusal({ code, reason = '', values }: Stored): string {
   if (!code || !(code in REFUSAL_TEXTS)) return reason;
-  return i18n.t(code as 'not_found', { ns: 'refusal', replace: values });
+  return i18n.t(code as 'not_found', {
+    ns: 'refusal',
+    replace: values,
+    context: values?.context as undefined,
+  });
 }
 
 /** Anything other than a refusal is the phone's storage failing. */

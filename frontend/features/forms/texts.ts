@@ -11,6 +11,7 @@ export const forms = {
   dateAndTime: 'Date and time',
   dayBefore: 'Use {{time}}',
   timeDoubled: 'The clocks went back, so that time came twice. Choose which one.',
+  dayUnclear: 'That is close to midnight, so it can mean either day. Choose which one.',
   whichTime: 'Which {{time}}?',
   beforeChange: 'The first, before the clocks went back',
   afterChange: 'The second, after the clocks went back',

@@ -13,7 +13,7 @@ export interface LeaveGuard {
 }
 
 /** Asks before the back arrow, button or swipe takes a screen with unsaved work away. */
-export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
+export function useLeaveGuard(hasUnsavedWork: boolean, onDiscard?: () => void): LeaveGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
@@ -35,7 +35,10 @@ export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
         message={t('unsaved.message')}
         confirmLabel={t('unsaved.discard')}
         cancelLabel={t('unsaved.keep')}
-        onConfirm={() => held && navigation.dispatch(held)}
+        onConfirm={() => {
+          onDiscard?.();
+          if (held) navigation.dispatch(held);
+        }}
         onCancel={() => setHeld(null)}
       />
     ),

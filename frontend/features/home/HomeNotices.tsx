@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
 import { useSession, useSignedIn, useSyncStatus } from '@/data/hooks';
-import { UnfinishedNotice } from '@/features/collect/UnfinishedTube';
+import { useKeptDrafts } from '@/features/drafts/useKeptDrafts';
 import { explain, explainRefusal } from '@/features/forms/explain';
 import { useNow } from '@/features/session/useNow';
 
@@ -20,6 +20,23 @@ export function ClockNotice(): ReactElement | null {
       title={t('clock')}
       message={t(errorMs < 0 ? 'clockAhead' : 'clockBehind', { error })}
     />
+  );
+}
+
+function UnsavedNotices(): ReactElement {
+  const { t } = useTranslation('drafts');
+  return (
+    <>
+      {useKeptDrafts().map(({ id, job, subjectNumber: number }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          title={t(`title.${job}`)}
+          message={t(`unsaved.${job}`, { number })}
+          action={{ label: t('finish'), onPress: () => router.navigate(`/${job}` as Href) }}
+        />
+      ))}
+    </>
   );
 }
 
@@ -42,7 +59,7 @@ export function HomeNotices(): ReactElement {
           action={{ label: t('review'), onPress: () => router.push('/attention' as Href) }}
         />
       )}
-      <UnfinishedNotice />
+      <UnsavedNotices />
       {!online && (
         <Notice
           tone="warning"

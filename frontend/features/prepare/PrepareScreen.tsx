@@ -1,68 +1,107 @@
-import { asParent, type Sample } from '@csc/domain';
+import { asParent, Refusal, type Sample } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, SubScreen } from '@/components';
-import { useSite } from '@/data/hooks';
+import { ErrorState, Notice, SubScreen } from '@/components';
+import { keptDrafts, type Draft, type KeptDraft } from '@/data/drafts';
+import { useSession, useSite } from '@/data/hooks';
 import { checkSettled } from '@/data/outbox/save';
-import { explainRefusal } from '@/features/forms/explain';
+import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
+import { KeptNotice } from '@/features/drafts/KeptNotice';
+import { useKeptDrafts } from '@/features/drafts/useKeptDrafts';
+import { explain, explainRefusal } from '@/features/forms/explain';
+import { useAction } from '@/features/forms/useAction';
 import { Scanner } from '@/features/scanner/Scanner';
-import type { Scan } from '@/features/scanner/useScanner';
+import type { Scan } from '@/features/scanner/scanning';
 import { PreparationForm } from './PreparationForm';
 import { Prepared } from './Prepared';
 import { PrepareSteps } from './PrepareSteps';
+import type { Preparation, Started } from './usePreparation';
 
-type Stage =
-  | { name: 'parent'; carried: string[] }
-  | { name: 'form'; parent: Sample; scan: Scan }
-  | { name: 'saved'; parent: Sample; childCodes: string[] };
+interface ParentProps {
+  /** The tubes just handled, which may still lie under the camera. */
+  handled: readonly string[];
+  savedIds: readonly string[];
+  onStart: (started: Started) => void;
+}
+
+function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
+  const { t } = useTranslation('prepare');
+  const { newId } = useSession();
+  const site = useSite();
+  const judge = asParent(site.actor);
+  const kept = useKeptDrafts().filter(({ job }) => job === 'prepare') as KeptDraft<Preparation>[];
+
+  async function start(parent: Sample, parentScan: Scan): Promise<void> {
+    await site.read((sql) => checkSettled(sql, [parent]));
+    const drafts = await site.read(keptDrafts<Preparation>);
+    const fresh = { id: newId(), form: { typeId: '', parentScan, children: [] } };
+    onStart({ parent, ...(drafts.find(({ recordId }) => recordId === parent.id) ?? fresh) });
+  }
+  const finish = useAction(async ({ form: { parentScan } }: Draft<Preparation>) => {
+    const parent = await site.scan(parentScan.code, judge);
+    if (parent instanceof Refusal) throw parent;
+    await start(parent, parentScan);
+  });
+
+  const scanning = (
+    <>
+      <PrepareSteps current="parent" />
+      <Scanner
+        prompt={t('scanParent')}
+        judge={judge}
+        carried={handled}
+        tapOnly={handled}
+        offer={t('stillInView')}
+        onAccept={start}
+      />
+    </>
+  );
+  return (
+    <SubScreen title={t('title')} pinned={scanning}>
+      <RefusedWorkNotice recordIds={savedIds} />
+      {finish.error ? <ErrorState message={explain(finish.error)} /> : null}
+      {kept.map((draft) => (
+        <KeptNotice key={draft.id} draft={draft} onFinish={() => finish.run(draft)} />
+      ))}
+    </SubScreen>
+  );
+}
 
 export function PrepareScreen(): ReactElement {
   const { t } = useTranslation('prepare');
-  const site = useSite();
-  const [stage, setStage] = useState<Stage>({ name: 'parent', carried: [] });
-  // The tubes just handled may still lie under the camera.
-  const restart = (...carried: string[]): void => setStage({ name: 'parent', carried });
+  const { actor } = useSite();
+  const [started, setStarted] = useState<Started | null>(null);
+  const [childIds, setChildIds] = useState<string[] | null>(null);
+  const [handled, setHandled] = useState<string[]>([]);
+  const [savedIds, setSavedIds] = useState<string[]>([]);
 
-  if (stage.name === 'saved') {
-    const { parent, childCodes } = stage;
+  if (actor.role !== 'lab_tech') {
     return (
-      <Prepared
-        parent={parent}
-        count={childCodes.length}
-        onAnother={() => restart(parent.tubeQr, ...childCodes)}
-      />
-    );
-  }
-  if (stage.name === 'form') {
-    const { parent } = stage;
-    return (
-      <PreparationForm
-        parent={parent}
-        parentScan={stage.scan}
-        onRescan={() => restart(parent.tubeQr)}
-        onSaved={(childCodes) => setStage({ name: 'saved', parent, childCodes })}
-      />
-    );
-  }
-  return (
-    <SubScreen title={t('title')}>
-      {site.actor.role === 'lab_tech' ? (
-        <>
-          <PrepareSteps current="parent" />
-          <Scanner
-            prompt={t('scanParent')}
-            carried={stage.carried}
-            carriedQuestion={t('stillInView')}
-            judge={asParent(site.actor)}
-            onAccept={async (parent, scan) => {
-              await site.read((sql) => checkSettled(sql, [parent]));
-              setStage({ name: 'form', parent, scan });
-            }}
-          />
-        </>
-      ) : (
+      <SubScreen title={t('title')}>
         <Notice message={explainRefusal({ code: 'technicians_only' })} />
-      )}
-    </SubScreen>
+      </SubScreen>
+    );
+  }
+  if (!started) {
+    const begin = (next: Started): void => {
+      setHandled([next.parent.tubeQr]);
+      setChildIds(null);
+      setStarted(next);
+    };
+    return <ParentStep handled={handled} savedIds={savedIds} onStart={begin} />;
+  }
+  const { parent } = started;
+  if (childIds)
+    return <Prepared parent={parent} childIds={childIds} onAnother={() => setStarted(null)} />;
+  return (
+    <PreparationForm
+      started={started}
+      onRescan={() => setStarted(null)}
+      onSaved={(children) => {
+        setHandled([...handled, ...children.map(({ tubeQr }) => tubeQr)]);
+        setSavedIds([...savedIds, parent.id]);
+        setChildIds(children.map(({ sampleId }) => sampleId));
+      }}
+    />
   );
 }

@@ -2,29 +2,32 @@ import type { Sample } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, SubScreen } from '@/components';
+import { LIST } from '@/data/database/database';
 import { shownRecords } from '@/data/database/read-records';
 import { usePagedQuery } from '@/data/hooks';
+import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
 import { RecordList } from '@/features/records/RecordList';
 import { TubeRow } from '@/features/records/TubeRow';
 
 interface Props {
   parent: Sample;
-  count: number;
+  childIds: readonly string[];
   onAnother: () => void;
 }
 
-export function Prepared({ parent, count, onAnother }: Props): ReactElement {
+export function Prepared({ parent, childIds, onAnother }: Props): ReactElement {
   const { t } = useTranslation('prepare');
-  const children = usePagedQuery(['just prepared', parent.id], (sql, limit, offset) =>
+  const children = usePagedQuery(['just prepared', childIds], (sql, limit, offset) =>
     shownRecords(
       sql,
       'sample',
-      'where parent_id = ? and not set_aside order by rowid limit ? offset ?',
-      parent.id,
+      `where id in ${LIST} order by rowid limit ? offset ?`,
+      JSON.stringify(childIds),
       limit,
       offset,
     ),
   );
+  const sync = children.rows[0]?.sync;
   return (
     <SubScreen
       title={t('title')}
@@ -35,11 +38,17 @@ export function Prepared({ parent, count, onAnother }: Props): ReactElement {
         paged={children}
         renderItem={(tube) => <TubeRow tube={tube} />}
         header={
-          <Notice
-            tone="success"
-            title={t('saved', { count })}
-            message={t('savedWhy', { code: parent.tubeQr })}
-          />
+          sync === 'attention' ? (
+            <RefusedWorkNotice recordIds={[parent.id]} />
+          ) : sync === 'setAside' ? (
+            <Notice tone="neutral" message={t('setAside')} />
+          ) : (
+            <Notice
+              tone="success"
+              title={t('saved', { count: childIds.length })}
+              message={t('savedWhy', { code: parent.tubeQr })}
+            />
+          )
         }
       />
     </SubScreen>

@@ -1,6 +1,16 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { colleague, newCode, pass, press, server, setOnline, startAs, type } from '@/test/app';
+import {
+  colleague,
+  newCode,
+  pass,
+  press,
+  relaunch,
+  server,
+  setOnline,
+  startAs,
+  type,
+} from '@/test/app';
 import { camera } from '@/test/device';
 
 const children = () => server.tables.samples.filter(({ parentSampleId }) => parentSampleId);
@@ -75,6 +85,7 @@ test('a repeated tube and a bad value are refused, and a removed row is not save
   await type('Code', kept.toLowerCase());
   await press('Use this code');
   await screen.findByText(`${kept} is already in this list.`);
+  await type('Code', '');
 
   await fill(kept, 'Volume', '1.5');
   await fill(dropped, 'Storage', '-300');
@@ -129,4 +140,62 @@ test('site staff have no Prepare tile, and its address tells them why', async ()
   await act(async () => router.push('/prepare'));
   await screen.findByText('Only a laboratory technician can do this.');
   expect(camera.isRunning()).toBe(false);
+});
+
+test('a code left in the Code box joins the list, and the parent is not Processed without it', async () => {
+  await startWithParent();
+  await scanChild();
+  await press('Type the code');
+  await type('Code', newCode('TUB-'));
+  await press('Save preparation');
+  await screen.findByText(/was still in the Code box/);
+  await press('Save preparation');
+  await screen.findByText('2 tubes prepared');
+});
+
+test('a removed tube comes back with Undo, as it was typed', async () => {
+  await startWithParent();
+  const child = await scanChild();
+  await fill(child, 'Volume', '1.25');
+  await press(`Remove ${child}`);
+  await press('Undo');
+  expect(field(child, 'Volume').props.value).toBe('1.25');
+});
+
+test('another type brings its default volume, but not over a typed one', async () => {
+  await startWithParent();
+  const [usual, typed] = [await scanChild(), await scanChild()];
+  await fill(typed, 'Volume', '0.5');
+  await press('Change type');
+  await press('Aliquoting', 'radio');
+  expect([usual, typed].map((code) => field(code, 'Volume').props.value)).toEqual(['1', '0.5']);
+});
+
+test('a half-finished preparation survives a restart, and is gone once it is saved', async () => {
+  await startWithParent();
+  const child = await scanChild();
+  await fill(child, 'Storage', '-20');
+  await pass(100);
+  relaunch();
+  await press('Finish it');
+  await screen.findByText('Scan the parent tube');
+  await press('Finish it');
+  await press('Save preparation');
+  await press('Prepare another');
+  await pass(1000);
+  expect(children()).toMatchObject([{ tubeQr: child, storageTempC: -20 }]);
+  expect(screen.queryByText('Unfinished preparation')).toBeNull();
+});
+
+test('a preparation that the server refuses stops saying saved, and marks the taken label', async () => {
+  await startWithParent();
+  const [good, taken] = [await scanChild(), await scanChild()];
+  server.conflictOn(taken);
+  await press('Save preparation');
+  await screen.findByText(/^Not accepted: Preparation from/);
+  expect(screen.queryByText('2 tubes prepared')).toBeNull();
+  await press('Resolve it');
+  await press('Use a new label');
+  await screen.findByText(`Replace ${taken}, which is taken`);
+  expect(screen.getByText(`Replace ${good}`)).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ export const prepare = {
   type: 'Preparation type',
   each: '{{volume}} mL each',
   otherParent: 'Scan another parent',
-  from: 'From {{code}}',
+  from: '{{type}} from {{code}}',
   changeType: 'Change type',
   scanChild: 'Scan each new tube',
   full: 'One preparation makes at most {{limit}} tubes.',
@@ -19,5 +19,7 @@ export const prepare = {
   saved_one: '{{count}} tube prepared',
   saved_other: '{{count}} tubes prepared',
   savedWhy: '{{code}} is now Processed.',
+  setAside: 'This preparation was set aside, so these tubes have no record.',
+  putBack: 'This tube was taken off the list.',
   another: 'Prepare another',
 } as const;

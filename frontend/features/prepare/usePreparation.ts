@@ -1,12 +1,14 @@
-import { parseTemperature, parseVolume, type Sample, type SampleType } from '@csc/domain';
+import { parseTemperature, parseVolume, Refusal, type Sample, type SampleType } from '@csc/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useFieldArray, useForm, type Control } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useFieldArray, useForm, useWatch, type Control } from 'react-hook-form';
 import { array, boolean, object, string, type InferType } from 'yup';
-import { useSession, useSite } from '@/data/hooks';
+import type { Draft } from '@/data/drafts';
+import { useReference, useSession, useSite } from '@/data/hooks';
 import { checkedBy } from '@/features/forms/rules';
 import { useAction, type Action } from '@/features/forms/useAction';
+import type { Scan } from '@/features/scanner/scanning';
 import { typedCodes } from '@/features/scanner/typedCodes';
-import type { Scan } from '@/features/scanner/useScanner';
 
 const child = object({
   code: string().defined(),
@@ -14,63 +16,110 @@ const child = object({
   volume: checkedBy(parseVolume),
   temperature: checkedBy(parseTemperature),
 });
-const rules = object({ children: array(child).defined() });
+const rules = object({
+  typeId: string().defined(),
+  parentScan: object({ code: string().defined(), typed: boolean().defined() }),
+  children: array(child).defined(),
+});
 
 export type Preparation = InferType<typeof rules>;
+type Child = InferType<typeof child>;
+
+/** A preparation that is starting, or one that was kept. */
+export interface Started extends Pick<Draft<Preparation>, 'id' | 'form'> {
+  readonly parent: Sample;
+}
 
 interface PreparationForm {
   readonly control: Control<Preparation>;
+  readonly type: SampleType | undefined;
   /** Newest first, so that the tube in hand stands under the camera. */
   readonly rows: readonly { id: string; code: string }[];
-  readonly add: (scan: Scan, type: SampleType) => void;
+  /** The tubes taken off the list, the last first. */
+  readonly removed: readonly Child[];
+  readonly chooseType: (type: SampleType) => void;
+  readonly add: (scan: Scan) => void;
   readonly remove: (index: number) => void;
-  readonly save: Action<[SampleType]>;
+  readonly undoRemoval: () => void;
+  readonly discard: () => void;
+  readonly save: Action<[]>;
 }
 
 export function usePreparation(
-  parent: Sample,
-  parentScan: Scan,
-  onSaved: (childCodes: string[]) => void,
+  { id, parent, form: first }: Started,
+  onSaved: (children: { sampleId: string; tubeQr: string }[]) => void,
 ): PreparationForm {
   const { newId } = useSession();
   const site = useSite();
-  const { control, getValues, handleSubmit } = useForm<Preparation>({
-    defaultValues: { children: [] },
+  const { control, getValues, setValue, handleSubmit, subscribe } = useForm<Preparation>({
+    defaultValues: first,
     resolver: yupResolver(rules),
   });
   const { fields, prepend, remove } = useFieldArray({ control, name: 'children' });
+  const [removed, setRemoved] = useState<Child[]>([]);
+  const typeId = useWatch({ control, name: 'typeId' });
+  const type = useReference().sampleTypes.find((one) => one.id === typeId);
 
-  const save = useAction((type: SampleType) =>
-    handleSubmit(async ({ children }) => {
-      const payload = {
-        parentSampleId: parent.id,
-        sampleTypeId: type.id,
-        children: [...children].reverse().map(({ code, volume, temperature }) => ({
-          sampleId: newId(),
-          tubeQr: code,
-          volumeMl: parseVolume(volume),
-          storageTempC: parseTemperature(temperature),
-        })),
-        manualEntry: typedCodes(parentScan, ...children),
-      };
-      await site.save({ name: 'sample.prepare', payload });
-      onSaved(children.map(({ code }) => code));
-    })(),
+  const save = useAction(
+    handleSubmit(async (values) => {
+      const children = [...values.children].reverse().map(({ code, volume, temperature }) => ({
+        sampleId: newId(),
+        tubeQr: code,
+        volumeMl: parseVolume(volume),
+        storageTempC: parseTemperature(temperature),
+      }));
+      const manualEntry = typedCodes(values.parentScan, ...values.children);
+      const payload = { parentSampleId: parent.id, sampleTypeId: typeId, children, manualEntry };
+      await site.save({ name: 'sample.prepare', payload }, id);
+      onSaved(children);
+    }),
   );
+
+  // A change made while it is being saved would bring the draft back.
+  useEffect(() => {
+    if (save.busy) return;
+    return subscribe({
+      formState: { values: true },
+      callback({ values: form }) {
+        const codes = form.children.map(({ code }) => code);
+        const draft = { id, job: 'prepare', recordId: parent.id, codes, form } as const;
+        // If the storage has failed, Save says so.
+        (codes.length > 0 ? site.keepDraft(draft) : site.discardDraft(id)).catch(() => undefined);
+      },
+    });
+  }, [subscribe, site, id, parent.id, save.busy]);
+
+  function put(tube: Child): void {
+    prepend(tube, { shouldFocus: false });
+    setRemoved(removed.filter(({ code }) => code !== tube.code));
+    save.reset();
+  }
 
   return {
     control,
+    type,
     rows: fields,
+    removed,
     save,
-    add(scan, type) {
+    chooseType(next) {
+      getValues('children').forEach(({ volume }, index) => {
+        if (volume === String(type?.defaultVolumeMl))
+          setValue(`children.${index}.volume`, String(next.defaultVolumeMl));
+      });
+      setValue('typeId', next.id);
+    },
+    add(scan) {
+      if (save.busy) throw new Refusal('tube_processed', { code: parent.tubeQr });
       const [before] = getValues('children');
-      const volume = before?.volume ?? String(type.defaultVolumeMl);
-      prepend({ ...scan, volume, temperature: before?.temperature ?? '' }, { shouldFocus: false });
-      save.reset();
+      const volume = before?.volume ?? String(type?.defaultVolumeMl);
+      put({ ...scan, volume, temperature: before?.temperature ?? '' });
     },
     remove(index) {
+      setRemoved([{ ...getValues(`children.${index}`) }, ...removed]);
       remove(index);
       save.reset();
     },
+    undoRemoval: () => removed[0] && put(removed[0]),
+    discard: () => void site.discardDraft(id).catch(() => undefined),
   };
 }

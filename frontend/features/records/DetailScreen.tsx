@@ -22,6 +22,7 @@ import { explain } from '@/features/forms/explain';
 interface Props {
   /** What sort of record it is, such as "Sample". */
   kind: string;
+  pinned?: ReactNode;
   /** The actions, pinned at the bottom. */
   footer?: ReactNode;
   /** False for a child that scrolls by itself, as PagedList does. */

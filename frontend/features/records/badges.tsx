@@ -41,12 +41,14 @@ export function SyncBadge({ sync }: { sync: SyncState }): ReactElement {
 /** Whatever is out of the ordinary about a listed record; usually nothing. */
 export function Flags({ sync, tube }: { sync: SyncState; tube?: Sample }): ReactElement | null {
   const { t } = useTranslation('records');
-  if (sync === 'synced' && !tube?.parentInvalid && !tube?.lateInvalidation) return null;
+  const isMarked = tube?.parentInvalid || tube?.lateInvalidation || tube?.replacedBySampleId;
+  if (sync === 'synced' && !isMarked) return null;
   return (
     <View className="flex-row flex-wrap gap-1">
       {sync !== 'synced' && <SyncBadge sync={sync} />}
       {tube?.parentInvalid && <Badge tone="error" label={t('parentInvalid')} />}
       {tube?.lateInvalidation ? <Badge tone="error" label={t('doNotTest')} /> : null}
+      {tube?.replacedBySampleId ? <Badge label={t('replaced')} /> : null}
     </View>
   );
 }

@@ -28,6 +28,9 @@ export const records = {
   },
   notFound: 'Not on this phone',
   notFoundHint: 'This record belongs to another site, or has not synced to this phone yet.',
+  notArrived: 'This site’s data has not arrived',
+  notArrivedHint: 'The first download is not complete. It goes on by itself when there is signal.',
+  syncNow: 'Sync now',
   refused: 'The server refused work on this record.',
   showQr: 'Show QR',
   subject: 'Subject {{number}}',
@@ -35,5 +38,6 @@ export const records = {
   temperature: '{{celsius}} °C',
   preparedAndDrawn: 'Prepared {{prepared}}\nDrawn {{drawn}}',
   parentInvalid: 'Parent is Invalid',
-  doNotTest: 'Do not test: invalidated after sending',
+  doNotTest: 'Do not test',
+  replaced: 'Recorded again',
 } as const;

@@ -1,6 +1,6 @@
 // A tube's routes. They remember that its code was typed, for the note on the audit entry.
 import { router, useLocalSearchParams, type Href } from 'expo-router';
-import type { Scan } from '@/features/scanner/useScanner';
+import type { Scan } from '@/features/scanner/scanning';
 
 export interface TubeRoute {
   readonly id: string;
@@ -9,7 +9,7 @@ export interface TubeRoute {
 
 export function openTube(
   { id, wasTyped }: TubeRoute,
-  page: '' | '/edit' | '/invalidate' = '',
+  page: '' | '/edit' | '/invalidate' | '/aliquots' = '',
 ): void {
   router.push(`/sample/${id}${page}${wasTyped ? '?typed=1' : ''}` as Href);
 }

@@ -12,6 +12,9 @@ export interface TubeFacts extends Shown<Sample> {
   /** The topmost ancestor on this phone and all that derives from it, this tube included. */
   readonly family: readonly Sample[];
   readonly recordedBy: string | null;
+  /** The same specimen's record before and after this one, where this site has them. */
+  readonly replaces: Sample | null;
+  readonly replacedBy: Sample | null;
 }
 
 function familyOf(sql: Sql, id: string): Promise<Sample[]> {
@@ -38,13 +41,17 @@ async function recorderOf(sql: Sql, id: string): Promise<string | null> {
 export async function readTube(sql: Sql, id: string): Promise<TubeFacts | null> {
   const tube = await shownRecord(sql, 'sample', id);
   if (!tube) return null;
-  const { subjectId, shipmentId } = tube.record;
+  const { subjectId, shipmentId, replacesSampleId, replacedBySampleId } = tube.record;
+  const otherTube = async (other: string | null): Promise<Sample | null> =>
+    other ? ((await shownRecord(sql, 'sample', other))?.record ?? null) : null;
   return {
     ...tube,
     subject: (await shownRecord(sql, 'subject', subjectId))?.record ?? null,
     shipment: shipmentId
       ? ((await shownRecord(sql, 'shipment', shipmentId))?.record ?? null)
       : null,
+    replaces: await otherTube(replacesSampleId),
+    replacedBy: await otherTube(replacedBySampleId),
     family: await familyOf(sql, id),
     recordedBy: await recorderOf(sql, id),
   };

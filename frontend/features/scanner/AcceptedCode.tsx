@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text } from '@/components';
 import { useLiveText } from '@/components/announce';
-import type { Scan } from './useScanner';
+import type { Scan } from './scanning';
 
 /** Large, so that it can be held against the label. */
 export function AcceptedCode({

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { Concealed } from '@/components';
+import { Concealed, Sheet } from '@/components';
 import { camera, setAppState, vibrations } from '@/test/device';
 import { CameraPane } from './CameraPane';
 import { vibrateAccepted, vibrateRefused } from './feedback';
@@ -21,15 +21,16 @@ test('the torch can be turned on', async () => {
   expect(camera.isTorchOn()).toBe(true);
 });
 
-const pane = ({ locked = false, active = true } = {}) => (
+const pane = ({ locked = false, covered = false } = {}) => (
   <Concealed value={locked}>
-    <CameraPane active={active} onCode={() => {}} />
+    <CameraPane onCode={() => {}} />
+    <Sheet visible={covered} title="History" onClose={() => {}} />
   </Concealed>
 );
 
 test.each([
   ['the app is locked', () => screen.rerender(pane({ locked: true }))],
-  ['scanning is paused', () => screen.rerender(pane({ active: false }))],
+  ['a sheet covers it', () => screen.rerender(pane({ covered: true }))],
   ['the app is in the background', () => act(() => setAppState('background'))],
 ])('the camera is released when %s', async (_, leave) => {
   render(pane());

@@ -2,12 +2,15 @@ import clsx from 'clsx';
 import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ErrorState, IconButton, Text, useInFront, type Tone } from '@/components';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ErrorState, IconButton, Text, useInFront, useIsUnderSheet, type Tone } from '@/components';
+import { useIsKeyboardUp } from '@/components/keyboard';
 import { CameraDenied } from './CameraDenied';
 import { useCameraAccess } from './useCameraAccess';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+/** Of the window's height. */
+const SHARES = { low: 0.17, usual: 0.23, tall: 0.36 };
 const frames: Record<Tone, string> = {
   neutral: 'border-inverse',
   info: 'border-accent',
@@ -26,22 +29,27 @@ interface Props {
   /** Called again and again while a code is in view. Android reads one code a frame; others, all. */
   onCode: (raw: string) => void;
   onStart?: () => void;
-  /** False releases the camera. */
-  active?: boolean;
   tone?: Tone;
-  low?: boolean;
+  size?: keyof typeof SHARES;
 }
 
 /** The framed live view. It holds the camera only while the user can see it. */
 export function CameraPane({
   onCode,
   onStart,
-  active = true,
   tone = 'neutral',
-  low,
-}: Props): ReactElement {
+  size = 'usual',
+}: Props): ReactElement | null {
   const { t } = useTranslation('camera');
-  const { access, running, reportFailure, retry } = useCameraAccess(useInFront() && active);
+  const [inFront, isUnderSheet, isKeyboardUp] = [
+    useInFront(),
+    useIsUnderSheet(),
+    useIsKeyboardUp(),
+  ];
+  const { access, running, reportFailure, retry } = useCameraAccess(
+    inFront && !isUnderSheet && !isKeyboardUp,
+  );
+  const height = Math.round(useWindowDimensions().height * SHARES[size]);
   const [torch, setTorch] = useState(false);
 
   // On the web, the camera keeps its first callback and may finish a frame after it has stopped.
@@ -57,14 +65,14 @@ export function CameraPane({
     if (running) onStart?.();
   }, [running, onStart]);
 
+  // The field that is being typed in needs the room.
+  if (isKeyboardUp) return null;
   if (access === 'denied') return <CameraDenied />;
   if (access === 'failed') return <ErrorState message={t('failed')} onRetry={retry} />;
   return (
     <View
-      className={clsx(
-        'grow items-center justify-center overflow-hidden rounded-box bg-night',
-        low ? 'min-h-48' : 'min-h-64',
-      )}
+      className="items-center justify-center overflow-hidden rounded-box bg-night"
+      style={{ minHeight: height }}
     >
       {running && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -87,10 +95,10 @@ export function CameraPane({
           accessible
           role="img"
           aria-label={t('view')}
-          className={low ? 'h-40 w-40' : 'h-48 w-48'}
+          style={{ height: height - 24, width: height - 24 }}
         >
           {corners.map((corner) => (
-            <View key={corner} className={clsx('absolute h-10 w-10', corner, frames[tone])} />
+            <View key={corner} className={clsx('absolute h-7 w-7', corner, frames[tone])} />
           ))}
         </View>
       )}

@@ -1,70 +1,113 @@
-import clsx from 'clsx';
-import { useEffect, type ReactElement } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { announce, Button, Notice, Text } from '@/components';
-import { explain } from '@/features/forms/explain';
-import { AcceptedCode } from './AcceptedCode';
+import { useSession, useSite } from '@/data/hooks';
 import { CameraPane } from './CameraPane';
-import { ManualEntry } from './ManualEntry';
-import { useScanner, type ScannerRules } from './useScanner';
+import { CodeBox, type CodeBoxHandle } from './CodeBox';
+import { Scanning, type ScannerRules } from './scanning';
+import { InViewNotice, RefusalNotice, SeveralCodes } from './Verdict';
 
-const tones = { accepted: 'success', refused: 'error', several: 'warning' } as const;
+const tones = {
+  accepted: 'success',
+  asking: 'info',
+  refused: 'error',
+  several: 'warning',
+} as const;
 
-interface Props<T> extends ScannerRules<T> {
+export interface ScannerProps<T> extends Omit<ScannerRules<T>, 'isPaused'> {
   /** What to scan, such as "Scan the tube". */
   prompt: string;
-  /** Gives the camera whatever room the screen has left. */
+  /** For a screen with little else on it. */
   tall?: boolean;
-  /** Each accepted code becomes the top row of a list below, so the scanner leaves that in view. */
-  fillsList?: boolean;
+  /** Stands in the verdict's place. Until it is answered, the camera only watches. */
+  question?: ReactNode;
+  /** The words with which a code in view is offered. */
+  offer?: string;
+  codeBox?: Ref<CodeBoxHandle>;
 }
 
-/** Camera and manual entry. It goes on scanning for as long as it is shown. */
-export function Scanner<T>({ prompt, tall, fillsList, ...rules }: Props<T>): ReactElement {
+/** Camera, Code box and verdict. It belongs in a screen's `pinned` part, so that all stay in view. */
+export function Scanner<T>({
+  prompt,
+  tall,
+  question,
+  offer,
+  codeBox,
+  ...rules
+}: ScannerProps<T>): ReactElement {
   const { t } = useTranslation('scanner');
-  const { outcome, lingering, cameraStarted, see, submit, scanAgain } = useScanner(rules);
+  const [session, site] = [useSession(), useSite()];
+  const [scanning] = useState(() => new Scanning<T>(session, site));
+  const { outcome, inView } = useStore(scanning.state);
+  const [isTyping, setTyping] = useState(false);
+
+  useLayoutEffect(() => scanning.follow({ ...rules, isPaused: Boolean(question) }));
   useEffect(() => {
-    if (fillsList && outcome?.kind === 'accepted')
-      announce(`${t('accepted')}. ${outcome.scan.code}`);
-  }, [fillsList, outcome, t]);
+    const timer = setInterval(() => scanning.forgetIfGone(), 500);
+    return () => {
+      clearInterval(timer);
+      scanning.follow(null);
+    };
+  }, [scanning]);
+  useEffect(() => {
+    if (outcome?.kind === 'accepted') announce(`${t('accepted')}. ${outcome.scan.code}`);
+  }, [outcome, t]);
+
+  const choose = (code: string): void => void scanning.submit(code, 'chosen');
+  const hasVerdict = Boolean(question || inView || (outcome && outcome.kind !== 'accepted'));
   return (
-    <View className={clsx('gap-3', tall && 'grow')}>
-      <Text variant="label">{prompt}</Text>
-      {outcome?.kind === 'several' && (
-        <>
-          <Notice tone="warning" title={t('several')} message={t('severalWhich')} />
-          {outcome.codes.map((code) => (
-            <Button
-              key={code}
-              variant="secondary"
-              label={code}
-              onPress={() => void submit(code, false)}
-            />
-          ))}
-          <Button compact variant="plain" label={t('scanAgain')} onPress={scanAgain} />
-        </>
+    <View className="gap-2">
+      {isTyping ? (
+        <CodeBox
+          ref={codeBox}
+          prompt={prompt}
+          onSubmit={(typed) => scanning.submit(typed, 'typed')}
+        />
+      ) : (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label" className="grow basis-32">
+            {prompt}
+          </Text>
+          <Button
+            compact
+            variant="secondary"
+            icon="keypad-outline"
+            label={t('typeCode')}
+            onPress={() => setTyping(true)}
+          />
+        </View>
       )}
       <CameraPane
-        low={fillsList}
-        onCode={see}
-        onStart={cameraStarted}
-        tone={outcome ? tones[outcome.kind] : 'neutral'}
+        size={tall ? 'tall' : hasVerdict || isTyping ? 'low' : 'usual'}
+        onCode={scanning.see}
+        onStart={scanning.cameraStarted}
+        tone={question ? 'warning' : outcome ? tones[outcome.kind] : 'neutral'}
       />
-      {outcome?.kind === 'accepted' && !fillsList && <AcceptedCode scan={outcome.scan} />}
-      {outcome?.kind === 'refused' && !outcome.scan.typed && (
-        <Notice tone="error" title={t('refused')} message={explain(outcome.error)} />
+      {question || (
+        <>
+          {outcome?.kind === 'refused' && <RefusalNotice {...outcome} />}
+          {outcome?.kind === 'asking' && (
+            <Notice small message={t('asking', { code: outcome.scan.code })} />
+          )}
+          {outcome?.kind === 'several' && (
+            <SeveralCodes
+              codes={outcome.codes}
+              onChoose={choose}
+              onScanAgain={() => scanning.scanAgain()}
+            />
+          )}
+          {inView && <InViewNotice {...inView} offer={offer} onChoose={choose} />}
+        </>
       )}
-      {lingering && rules.carriedQuestion ? (
-        <Notice
-          message={rules.carriedQuestion}
-          action={{
-            label: t('useLingering', { code: lingering }),
-            onPress: () => void submit(lingering, false),
-          }}
-        />
-      ) : null}
-      <ManualEntry onSubmit={(typed) => submit(typed, true)} />
     </View>
   );
 }

@@ -1,45 +1,42 @@
 // The camera reports a code many times a second. This turns that into one result a presentation.
-import { attempt, codeKey, parseCode } from '@csc/domain';
+import { attempt, codeKey, tidyCode } from '@csc/domain';
 
 /** A code that is not seen for this long has left the view, and counts anew when it returns. */
-export const LEAVES_AFTER_MS = 1500;
+const LEAVES_AFTER_MS = 1500;
 /** A camera takes a while to start and to see what is still lying in front of it. */
 const CAMERA_START_MS = 4000;
 
-function keyOf(raw: string): string {
-  const code = attempt(() => parseCode(raw));
+export function keyOf(raw: string): string {
+  const code = attempt(() => tidyCode(raw));
   return typeof code === 'string' ? codeKey(code) : raw;
 }
 
+/** What one run of the camera has seen. */
 export class Sightings {
-  private readonly inViewUntil = new Map<string, number>();
+  private readonly seenAt = new Map<string, number>();
   private readonly carried: Set<string>;
+  private readonly startedAt: number;
 
-  /** `carried` were dealt with a step earlier, and may still be in view. */
-  constructor(carried: readonly string[]) {
+  /** `carried` were dealt with earlier, and nothing could be seen to leave while the camera was off. */
+  constructor(carried: readonly string[], now: number) {
     this.carried = new Set(carried.map(keyOf));
+    this.startedAt = now;
   }
 
-  /** Nothing could be seen to leave while the camera was off, as it is behind the lock. */
-  cameraStarted(now: number): void {
-    for (const key of this.carried) this.inViewUntil.set(key, now + CAMERA_START_MS);
-  }
-
-  /** True for a carried code that has not been out of view since. */
-  isCarried(raw: string): boolean {
-    return this.carried.has(keyOf(raw));
-  }
-
-  /** True the first time that a code comes into view. */
-  isNew(raw: string, now: number): boolean {
+  /** A lingering code is one that may have lain there all along, rather than been shown. */
+  see(raw: string, now: number): 'shown' | 'lingering' | 'again' {
     const key = keyOf(raw);
-    const wasInView = now < (this.inViewUntil.get(key) ?? -Infinity);
-    this.inViewUntil.set(key, now + LEAVES_AFTER_MS);
-    if (!wasInView) this.carried.delete(key);
-    return !wasInView;
+    const wasInView = this.wasSeenSince(raw, now - LEAVES_AFTER_MS);
+    this.seenAt.set(key, now);
+    if (wasInView) return 'again';
+    return this.carried.has(key) && now < this.startedAt + CAMERA_START_MS ? 'lingering' : 'shown';
+  }
+
+  wasSeenSince(raw: string, instant: number): boolean {
+    return (this.seenAt.get(keyOf(raw)) ?? -Infinity) > instant;
   }
 
   forget(raws: readonly string[]): void {
-    for (const raw of raws) this.inViewUntil.delete(keyOf(raw));
+    for (const raw of raws) this.seenAt.delete(keyOf(raw));
   }
 }

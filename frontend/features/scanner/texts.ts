@@ -10,4 +10,12 @@ export const scanner = {
   several: 'More than one code is in view',
   severalWhich: 'Check the label in your hand, and choose its code.',
   scanAgain: 'Scan again',
+  offer: 'The last label is in view. Use it only if you mean it.',
+  passedOver: 'Still in view. {{why}}',
+  asking: 'This phone does not have {{code}} yet. Asking the server…',
+  notAsked: 'Connection required to ask the server.',
+  resolve: 'Resolve it',
+  leftoverTaken:
+    'Not done yet: {{code}} was still in the Code box. It is taken now, so check it and go on.',
+  leftoverRefused: 'Not done yet: correct or clear what is in the Code box.',
 } as const;

@@ -1,4 +1,4 @@
-import type { Scan } from './useScanner';
+import type { Scan } from './scanning';
 
 /** A payload's `manualEntry`: those of its codes that were typed. */
 export function typedCodes(...scans: (Scan | null | undefined)[]): string[] | undefined {

@@ -14,7 +14,9 @@ export function LockScreen(): ReactElement {
   const [password, setPassword] = useState('');
   const unlock = useAction(async () => {
     // An empty field is a slip, and must not count toward the lockout.
-    if (password !== '') await session.unlock(password);
+    if (password === '') return;
+    setPassword('');
+    await session.unlock(password);
   });
   return (
     <Screen title={t('locked')}>

@@ -5,6 +5,10 @@ import { IconButton, TextField, type TextFieldProps } from '@/components';
 export function PasswordField(props: Omit<TextFieldProps, 'label'>): ReactElement {
   const { t } = useTranslation('session');
   const [isShown, setShown] = useState(false);
+  // Once it is emptied, the next password typed here is hidden again.
+  const [hadText, setHadText] = useState(false);
+  if (isShown && props.value === '' && hadText) setShown(false);
+  if (hadText !== Boolean(props.value)) setHadText(!hadText);
   return (
     <TextField
       label={t('password')}

@@ -19,7 +19,7 @@ export function SignInScreen(): ReactElement {
   const ending = useStore(session.state, (state) =>
     state.phase === 'signedOut' ? state.ending : null,
   );
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, resetField } = useForm({
     defaultValues: { email: '', password: '' },
     resolver: yupResolver(
       object({
@@ -28,7 +28,12 @@ export function SignInScreen(): ReactElement {
       }),
     ),
   });
-  const signIn = useAction(handleSubmit(({ email, password }) => session.signIn(email, password)));
+  const signIn = useAction(
+    handleSubmit(({ email, password }) =>
+      // The next user of the phone could reveal it.
+      session.signIn(email, password).finally(() => resetField('password')),
+    ),
+  );
   const problem = usePasswordError(signIn.error);
 
   return (

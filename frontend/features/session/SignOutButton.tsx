@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog } from '@/components';
 import { useSession, useSyncStatus } from '@/data/hooks';
+import { useKeptDrafts } from '@/features/drafts/useKeptDrafts';
 import { useAction } from '@/features/forms/useAction';
 
 /** Asks first only when signing out has a cost. */
@@ -12,7 +13,11 @@ export function SignOutButton(): ReactElement {
   const online = useSyncStatus((status) => status.online);
   const [isAsking, setAsking] = useState(false);
   const signOut = useAction(() => session.signOut());
+  const unsaved = useKeptDrafts().map(({ codes, subjectNumber: number }) =>
+    t('signOutUnsaved', { number, codes: codes.join(', ') || '…' }),
+  );
   const warnings = [
+    ...unsaved,
     unsent > 0 && t('signOutUnsent', { count: unsent }),
     !online && t('signOutOffline'),
   ].filter(Boolean);

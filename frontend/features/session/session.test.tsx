@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@csc/domain';
 import { screen } from '@testing-library/react-native';
 import {
+  colleague,
   launch,
   pass,
   press,
@@ -53,4 +54,26 @@ test('the app locks after 15 idle minutes, stays locked over a restart, and unlo
   expect(failures()).toMatchObject([
     { userId: 'riverside-staff', note: 'unlock, checked by the phone' },
   ]);
+});
+
+test('a failed sign-in leaves no password for the next user to reveal', async () => {
+  launch();
+  await press('Show password');
+  await signIn('stuff');
+  await screen.findByText('The e-mail address or password is wrong.');
+  expect(screen.getByLabelText('Password').props).toMatchObject({
+    value: '',
+    secureTextEntry: true,
+  });
+});
+
+test('old typos lock nothing once the server has stopped counting them', async () => {
+  launch();
+  for (let tries = 0; tries < 5; tries++) {
+    if (tries === 4) await colleague('staff');
+    await signIn('staff', 'wrong');
+    await screen.findByText('The e-mail address or password is wrong.');
+  }
+  await signIn();
+  await screen.findByText('Welcome,');
 });

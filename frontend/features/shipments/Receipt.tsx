@@ -13,7 +13,7 @@ import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
 import { MissingRecord } from '@/features/records/DetailScreen';
 import { AcceptedCode } from '@/features/scanner/AcceptedCode';
 import { typedCodes } from '@/features/scanner/typedCodes';
-import type { Scan } from '@/features/scanner/useScanner';
+import type { Scan } from '@/features/scanner/scanning';
 import { LostCallNotice, RefusedNotice, WarningsNotice } from './notices';
 import { manifestOf, viewShipment } from './queries';
 import { ShipmentFacts } from './ShipmentFacts';
@@ -82,6 +82,7 @@ export function Receipt({ shipmentId, scan }: { shipmentId: string; scan: Scan }
         <ShipmentFacts shipment={view.record} />
         {(!isReceived || isNoteUnsaved) && (
           <FormTextField
+            readOnly={confirm.busy}
             multiline
             control={control}
             name="note"

@@ -11,9 +11,11 @@ import type { Sending } from './useSending';
 export function SendButton({
   view,
   sending,
+  onClose,
 }: {
   view: ShipmentView;
   sending: Sending;
+  onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('shipments');
   const { control, manifest, close, send, reopen } = sending;
@@ -27,8 +29,8 @@ export function SendButton({
       <Button
         icon="paper-plane-outline"
         label={t('close')}
-        disabled={view.lostCall === 'unanswered'}
-        onPress={close.run}
+        disabled={view.lostCall === 'unanswered' || view.leftIn.length > 0}
+        onPress={onClose}
       />
       {manifest && (
         <Sheet

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/components';
+import { shipmentHistoryOf } from '@/data/history';
 import { History } from '@/features/audit/History';
 import { ShowQrButton } from '@/features/records/ShowQrButton';
 
@@ -28,7 +29,7 @@ export function ShipmentLinks({ shipment }: { shipment: Shipment }): ReactElemen
         onPress={() => setHistoryOpen(true)}
       />
       <Sheet visible={isHistoryOpen} title={shipment.qrCode} onClose={() => setHistoryOpen(false)}>
-        <History recordId={shipment.id} />
+        <History recordId={shipment.id} read={shipmentHistoryOf} />
       </Sheet>
     </View>
   );

@@ -2,10 +2,11 @@ import { showTime } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, ListRow, SectionHeading, SubScreen, Text } from '@/components';
+import { ListRow, SectionHeading, SubScreen, Text } from '@/components';
 import { usePagedQuery, useReference, useSite } from '@/data/hooks';
 import { Flags, StatusBadge } from '@/features/records/badges';
 import { openRecord } from '@/features/records/links';
+import { NothingHere } from '@/features/records/NothingHere';
 import { RecordList } from '@/features/records/RecordList';
 import { NewShipmentButton } from './NewShipmentButton';
 import { listShipments, type ListedShipment } from './queries';
@@ -57,7 +58,7 @@ export function ShipmentsScreen(): ReactElement {
             <ShipmentRow {...row} />
           </View>
         )}
-        empty={<EmptyState icon="cube-outline" title={t('none')} message={t('noneWhy')} />}
+        empty={<NothingHere icon="cube-outline" title={t('none')} message={t('noneWhy')} />}
       />
     </SubScreen>
   );

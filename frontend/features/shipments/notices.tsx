@@ -20,7 +20,14 @@ export function LostCallNotice({ view }: { view: ShipmentView }): ReactElement |
 
 export function RefusedNotice({ view }: { view: ShipmentView }): ReactElement | null {
   const { t } = useTranslation('shipments');
-  const { sync, disputedCodes } = view;
+  const { sync, disputedCodes, leftIn, record } = view;
+  if (leftIn.length > 0 && record.status !== 'Open')
+    return (
+      <Notice
+        tone="warning"
+        message={t('leftInSent', { codes: leftIn.map(({ tubeQr }) => tubeQr).join(', ') })}
+      />
+    );
   if (disputedCodes.length > 0)
     return <AttentionNotice message={t('disputed', { codes: disputedCodes.join(', ') })} />;
   return sync === 'attention' ? <AttentionNotice /> : null;

@@ -1,7 +1,7 @@
 import type { Sample, Shipment } from '@csc/domain';
 import { LIST, type Sql } from '@/data/database/database';
 import { shownRecord, shownRecords, type Shown } from '@/data/database/read-records';
-import { disputedTubesOf, lostCallOf } from '@/data/sync/shipment-calls';
+import { disputedTubesOf, lostCallOf, tubesLeftIn } from '@/data/sync/shipment-calls';
 
 const GROUPS = ['incoming', 'open', 'sent', 'finished'] as const;
 /** A shipment's place in `GROUPS`, for the site given as the first parameter. */
@@ -45,9 +45,10 @@ export interface ShipmentView extends Shown<Shipment> {
   readonly tubeCount: number;
   readonly lostCall: Awaited<ReturnType<typeof lostCallOf>>;
   readonly disputedCodes: string[];
+  readonly leftIn: Sample[];
 }
 
-/** Read after every scan, so it loads no tube. */
+/** Read after every scan, so it loads no packed tube. */
 export async function viewShipment(sql: Sql, id: string): Promise<ShipmentView | null> {
   const shown = await shownRecord(sql, 'shipment', id);
   if (!shown) return null;
@@ -60,6 +61,7 @@ export async function viewShipment(sql: Sql, id: string): Promise<ShipmentView |
     tubeCount: tubes?.count ?? 0,
     lostCall: await lostCallOf(sql, id),
     disputedCodes: (await disputedTubesOf(sql, id)).map(({ code }) => code),
+    leftIn: await tubesLeftIn(sql, id),
   };
 }
 

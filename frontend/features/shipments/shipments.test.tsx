@@ -354,7 +354,7 @@ describe('receiving', () => {
     const { qrCode } = await sentAfterLastSync();
     server.setOffline(true);
     await camera.show(qrCode);
-    await screen.findByText(/^Connection required/);
+    await screen.findByText(/Connection required/);
     await setOnline(true);
     await pass(2000);
     await camera.show(qrCode);
@@ -401,5 +401,80 @@ describe('receiving', () => {
       await camera.show(code);
       await screen.findByText(reason);
     }
+  });
+});
+
+describe('hurried packing', () => {
+  test('a removal can be undone, and the camera does not pack that tube again by itself', async () => {
+    const { tubes } = await collect(1);
+    const [{ tubeQr }] = tubes;
+    await startPacking();
+    await pack(tubes[0]);
+    await press(`Remove ${tubeQr}`);
+    await pass(5000);
+    await camera.show(tubeQr);
+    await screen.findByText(`Use ${tubeQr}`);
+    expect(statuses()).toEqual(['Collected']);
+    await press('Undo');
+    await pass(1000);
+    expect(statuses()).toEqual(['InShipment']);
+  });
+
+  test('the camera rests under the history, which lists what was packed and removed', async () => {
+    const { other, tubes, ids } = await collect(2);
+    await startPacking();
+    for (const tube of tubes) await pack(tube);
+    await press(`Remove ${tubes[0].tubeQr}`);
+    await pass(1000);
+    await other.pack('prep-lab', ids[0]);
+    await pass(31_000);
+    await press('History');
+    await screen.findByText('Created');
+    expect(camera.isRunning()).toBe(false);
+    expect(screen.getAllByText(/^(Packed|Removed) TUB/).map(({ props }) => props.children)).toEqual(
+      expect.arrayContaining([
+        `Packed ${tubes[0].tubeQr}`,
+        `Packed ${tubes[1].tubeQr}`,
+        `Removed ${tubes[0].tubeQr}`,
+      ]),
+    );
+    expect(screen.getAllByTestId('audit-event')).toHaveLength(4);
+  });
+
+  test('a code left in the Code box is packed before the box can be closed', async () => {
+    const { tubes } = await collect(2);
+    await startPacking();
+    await pack(tubes[0]);
+    await press('Type the code');
+    await type('Code', tubes[1].tubeQr);
+    await press('Close and send');
+    await screen.findByText(/was still in the Code box/);
+    await press('Close and send');
+    await screen.findByText(/^2 tubes go to Central Lab/);
+  });
+
+  test('a packed tube that a colleague invalidates is named until it is out of the box', async () => {
+    const { other, tubes, ids } = await collect(2);
+    await startPacking();
+    for (const tube of tubes) await pack(tube);
+    await pass(1000);
+    await other.save(other.invalidation(ids[0]));
+    // The sync that comes before sending is the first to hear of it.
+    await closeBox();
+    await press('Send shipment');
+    await screen.findByText(
+      `${tubes[0].tubeQr} was invalidated after it was packed. Take it out of the box.`,
+    );
+    expect(screen.getByRole('button', { name: 'Close and send' })).toBeDisabled();
+
+    await press(`${tubes[0].tubeQr} is out of the box`);
+    await screen.findByRole('button', { name: 'Close and send', disabled: false });
+    await press('Close and send');
+    await press('Send shipment');
+    await screen.findByText('Sent on');
+    expect(entries('remove_from_shipment').map(({ userId }) => userId)).toEqual([
+      'riverside-tech',
+      'riverside-staff',
+    ]);
   });
 });

@@ -21,6 +21,11 @@ export const shipments = {
   history: 'History',
   writeCode: 'Write this code on the box. The lab scans or types it on receipt.',
   scanTubes: 'Scan each tube as you pack it',
+  putBack: 'This tube was taken out of the box.',
+  leftIn: '{{code}} was invalidated after it was packed. Take it out of the box.',
+  leftInSent:
+    '{{codes}} was invalidated and is not on the list, but nobody confirmed that it left the box.',
+  isOut: '{{code}} is out of the box',
   cancel: 'Cancel shipment',
   cancelTitle: 'Cancel this shipment?',
   cancelWhy: 'It stays in the list as Cancelled and cannot be used again.',
@@ -37,14 +42,13 @@ export const shipments = {
   receive: 'Receive shipment',
   receiveTitle: 'Receive Shipment',
   scanBox: 'Scan the shipment’s code',
-  asking: 'This phone does not have that shipment yet. Asking the server…',
   note: 'Note',
   noteHint: 'Optional. Both sites see it.',
   confirm_one: 'Confirm receipt of {{count}} tube',
   confirm_other: 'Confirm receipt of {{count}} tubes',
   received: 'Shipment received',
   receivedWhy: 'Its tubes are now Received.',
-  noteUnsaved: 'Someone else confirmed it first, so your note was not saved.',
+  noteUnsaved: 'It was confirmed without this note, so the note was not saved.',
   lost: {
     checking: 'Checking with the server',
     send: {

@@ -13,10 +13,11 @@ import { showBesideField } from '@/features/forms/rules';
 import { useAction } from '@/features/forms/useAction';
 import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
 import { useLastSyncText } from '@/features/home/SyncCard';
-import { AcceptedCode } from '@/features/scanner/AcceptedCode';
-import { Scanner } from '@/features/scanner/Scanner';
+import { ScanField } from '@/features/scanner/ScanField';
 import { typedCodes } from '@/features/scanner/typedCodes';
+import { useCodeBox } from '@/features/scanner/useCodeBox';
 import { IdentityFields, identityRules } from './IdentityFields';
+import { useLookAlikeQuestion } from './useLookAlikeQuestion';
 
 /** A card that was scanned on another screen, and its study; otherwise a site's only study. */
 function startFrom(raw: unknown, studies: readonly Study[]): { qrCode: string; studyId: string } {
@@ -55,9 +56,12 @@ export function AddSubjectScreen(): ReactElement {
   const study = useController({ control, name: 'studyId' });
   const scan = { code: card.field.value, typed: useWatch({ control, name: 'typed' }) };
   const guard = useLeaveGuard(form.formState.isDirty);
+  const codeBox = useCodeBox();
+  const lookAlike = useLookAlikeQuestion();
 
   const save = useAction(
     form.handleSubmit(async ({ qrCode, studyId, subjectNumber, yearOfBirth }) => {
+      if (!(await lookAlike.isNewPerson({ id: '', studyId, subjectNumber }))) return;
       const payload = {
         subjectId: newId(),
         studyId,
@@ -76,29 +80,36 @@ export function AddSubjectScreen(): ReactElement {
   return (
     <SubScreen
       title={t('addTitle')}
-      footer={
-        <>
-          {save.error ? <Notice tone="error" message={explain(save.error)} /> : null}
-          {card.fieldState.error?.message ? (
-            <Notice tone="error" message={card.fieldState.error.message} />
-          ) : null}
-          <Button icon="save-outline" label={t('save')} busy={save.busy} onPress={save.run} />
-        </>
-      }
-    >
-      {scan.code ? (
-        <AcceptedCode scan={scan} onRescan={() => card.field.onChange('')} />
-      ) : (
-        <Scanner
+      pinned={
+        <ScanField
+          scan={scan.code ? scan : null}
+          onRescan={() => card.field.onChange('')}
           prompt={t('scanCard')}
           judge={asUnusedCode('subject', study.field.value || undefined)}
+          codeBox={codeBox.ref}
           onAccept={(label, { typed }) => {
             form.setValue('typed', typed);
             study.field.onChange(label.study?.id);
             card.field.onChange(label.code);
           }}
         />
-      )}
+      }
+      footer={
+        <>
+          {codeBox.notice}
+          {save.error ? <Notice tone="error" message={explain(save.error)} /> : null}
+          {card.fieldState.error?.message ? (
+            <Notice tone="error" message={card.fieldState.error.message} />
+          ) : null}
+          <Button
+            icon="save-outline"
+            label={t('save')}
+            busy={save.busy}
+            onPress={codeBox.before(save.run)}
+          />
+        </>
+      }
+    >
       <Choices
         label={t('study')}
         options={studies.map(({ id, code, name }) => ({ value: id, label: code, detail: name }))}
@@ -113,6 +124,7 @@ export function AddSubjectScreen(): ReactElement {
       <Text variant="small" color="quiet">
         {t('unsyncedSubjects', { lastSync })}
       </Text>
+      {lookAlike.dialog}
       {guard.question}
     </SubScreen>
   );

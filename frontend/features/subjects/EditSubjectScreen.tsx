@@ -1,4 +1,5 @@
 import {
+  asUnusedCode,
   parseReason,
   parseSubjectNumber,
   parseYearOfBirth,
@@ -18,10 +19,13 @@ import { checkedBy, showBesideField } from '@/features/forms/rules';
 import { useAction } from '@/features/forms/useAction';
 import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
 import { MissingRecord } from '@/features/records/DetailScreen';
+import { ScanField } from '@/features/scanner/ScanField';
+import { useCodeBox } from '@/features/scanner/useCodeBox';
 import { typedCodes } from '@/features/scanner/typedCodes';
-import type { Scan } from '@/features/scanner/useScanner';
+import type { Scan } from '@/features/scanner/scanning';
 import { CardField } from './CardField';
 import { IdentityFields, identityRules } from './IdentityFields';
+import { useLookAlikeQuestion } from './useLookAlikeQuestion';
 import { useSubject } from './useSubject';
 
 const isStale = (error: unknown): error is Refusal =>
@@ -38,6 +42,9 @@ function EditForm({ subject }: { subject: Subject }): ReactElement {
   // The values that the user has seen. A sync may change `subject` under the open form.
   const [seen, setSeen] = useState(subject);
   const [newCard, setNewCard] = useState<Scan | null>(null);
+  const [isReplacing, setReplacing] = useState(false);
+  const codeBox = useCodeBox();
+  const lookAlike = useLookAlikeQuestion();
   const form = useForm({
     defaultValues: {
       subjectNumber: seen.subjectNumber,
@@ -50,8 +57,17 @@ function EditForm({ subject }: { subject: Subject }): ReactElement {
 
   const save = useAction(
     form.handleSubmit(async ({ subjectNumber, yearOfBirth, reason }) => {
+      if (isReplacing && !newCard) throw new Refusal('card_required');
+      // An untouched number stays as it is stored, in whatever digits.
+      const number =
+        subjectNumber === seen.subjectNumber ? subjectNumber : parseSubjectNumber(subjectNumber);
+      if (
+        number !== seen.subjectNumber &&
+        !(await lookAlike.isNewPerson({ ...subject, subjectNumber }))
+      )
+        return;
       const changes = {
-        subjectNumber: change(seen.subjectNumber, parseSubjectNumber(subjectNumber)),
+        subjectNumber: change(seen.subjectNumber, number),
         yearOfBirth: change(seen.yearOfBirth, parseYearOfBirth(yearOfBirth, clock.time())),
         qrCode: change(seen.qrCode, newCard?.code ?? seen.qrCode),
       };
@@ -72,8 +88,24 @@ function EditForm({ subject }: { subject: Subject }): ReactElement {
   return (
     <SubScreen
       title={t('editTitle')}
+      pinned={
+        isReplacing && (
+          <ScanField
+            scan={newCard}
+            onRescan={() => setNewCard(null)}
+            prompt={t('scanNewCard')}
+            judge={asUnusedCode('subject', subject.studyId)}
+            codeBox={codeBox.ref}
+            onAccept={(_, scan) => {
+              setNewCard(scan);
+              save.reset();
+            }}
+          />
+        )
+      }
       footer={
         <>
+          {codeBox.notice}
           {isStale(save.error) ? (
             <Notice tone="warning" title={explain(save.error)} message={t('saveAgain')} />
           ) : save.error ? (
@@ -83,18 +115,26 @@ function EditForm({ subject }: { subject: Subject }): ReactElement {
             icon="save-outline"
             label={t('saveChanges')}
             busy={save.busy}
-            onPress={save.run}
+            onPress={codeBox.before(save.run)}
           />
         </>
       }
     >
       <IdentityFields control={form.control} />
-      <CardField subject={subject} newCard={newCard} onChange={setNewCard} />
+      <CardField
+        subject={subject}
+        isReplacing={isReplacing}
+        onChange={(replaces) => {
+          setReplacing(replaces);
+          setNewCard(null);
+        }}
+      />
       <ReasonField
         control={form.control}
         name="reason"
         usual={Object.values(t('editReasons', { returnObjects: true }))}
       />
+      {lookAlike.dialog}
       {guard.question}
     </SubScreen>
   );

@@ -3,12 +3,13 @@ import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, ListRow, Screen, SearchBox } from '@/components';
+import { Button, ListRow, Screen, SearchBox } from '@/components';
 import type { Shown } from '@/data/database/read-records';
 import { usePagedQuery } from '@/data/hooks';
 import { Flags, StatusBadge } from '@/features/records/badges';
 import { openRecord } from '@/features/records/links';
 import { useNames } from '@/features/records/names';
+import { NothingHere } from '@/features/records/NothingHere';
 import { RecordList } from '@/features/records/RecordList';
 import { findSubjects } from './queries';
 
@@ -37,9 +38,9 @@ export function SubjectsScreen(): ReactElement {
     onPress: () => router.push('/subject/new' as Href),
   } as const;
   const empty = search.trim() ? (
-    <EmptyState icon="search" title={t('noMatch')} message={t('noMatchWhy')} />
+    <NothingHere icon="search" title={t('noMatch')} message={t('noMatchWhy')} />
   ) : (
-    <EmptyState icon="people-outline" title={t('none')} message={t('noneWhy')} />
+    <NothingHere icon="people-outline" title={t('none')} message={t('noneWhy')} />
   );
   return (
     <Screen title={t('title')} scroll={false} footer={<Button {...add} />}>

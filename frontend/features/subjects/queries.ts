@@ -1,5 +1,5 @@
-import type { Sample, Subject } from '@csc/domain';
-import type { Sql } from '@/data/database/database';
+import { searchKeyOf, sortKeyOf, subjectNumberKey, type Sample, type Subject } from '@csc/domain';
+import { bodies, type Sql } from '@/data/database/database';
 import { shownRecords, type Shown } from '@/data/database/read-records';
 
 /** Subjects whose number contains the text, in the order of their numbers. */
@@ -9,23 +9,35 @@ export function findSubjects(
   limit: number,
   offset: number,
 ): Promise<Shown<Subject>[]> {
-  // SQLite folds the case of ASCII only, so other letters are looked for in each case.
-  const wanted = text.trim().replace(/\s+/g, ' ').normalize();
-  const patterns = [wanted, wanted.toUpperCase(), wanted.toLowerCase()].map(
-    (spelling) => `%${spelling.replace(/[\\%_]/g, '\\$&')}%`,
-  );
   return shownRecords(
     sql,
     'subject',
     `where rowid in (
-       select rowid from subjects indexed by subjects_by_number
-       where not set_aside and (${patterns.map(() => `subject_number like ? escape '\\'`).join(' or ')})
-       order by subject_number limit ? offset ?)
-     order by subject_number, rowid`,
-    ...patterns,
+       select rowid from subjects indexed by subjects_in_order
+       where not set_aside and instr(search_key, ?) order by sort_key, search_key limit ? offset ?)
+     order by sort_key, search_key, rowid`,
+    searchKeyOf(text),
     limit,
     offset,
   );
+}
+
+/** Another subject of the study whose number differs only in leading zeros, dashes or spaces. */
+export async function lookAlikeOf(
+  sql: Sql,
+  subject: Pick<Subject, 'id' | 'studyId' | 'subjectNumber'>,
+): Promise<Subject | undefined> {
+  const alike = await bodies<Subject>(
+    sql,
+    `select body from subjects where sort_key = ? and not set_aside and id <> ? and body ->> 'studyId' = ?`,
+    sortKeyOf(subject.subjectNumber),
+    subject.id,
+    subject.studyId,
+  );
+  // The very same number is for the rules to refuse.
+  return alike.some((one) => subjectNumberKey(one) === subjectNumberKey(subject))
+    ? undefined
+    : alike[0];
 }
 
 /** Newest first. */

@@ -1,6 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { colleague, newCode, pass, press, server, setOnline, startAs, type } from '@/test/app';
+import {
+  colleague,
+  launch,
+  newCode,
+  pass,
+  press,
+  server,
+  setOnline,
+  signIn,
+  startAs,
+  type,
+} from '@/test/app';
 import { camera } from '@/test/device';
 
 const entries = (action) => server.tables.auditEntries.filter((entry) => entry.action === action);
@@ -190,7 +201,7 @@ test('an edit overwrites nothing that a sync brought in unseen', async () => {
   await pass(31_000);
 
   await press('Save changes');
-  await screen.findByText('Someone else changed the year of birth to 1976.');
+  await screen.findByText(/^The record now has 1976 as its year of birth/);
   await press('Save changes');
   await pass(1000);
   expect(server.tables.subjects).toMatchObject([{ subjectNumber: 'R-010', yearOfBirth: 1977 }]);
@@ -212,4 +223,76 @@ test('withdrawing needs a reason, and is audited', async () => {
   ]);
   await press('Close');
   expect(screen).toHavePathname('/subjects');
+});
+
+test('subjects sort by number, and are found whatever the dashes and digits', async () => {
+  for (const subjectNumber of ['10', '2', '1', 'R-100']) await register({ subjectNumber });
+  await startAs();
+  await press('Subjects');
+  await screen.findByText('R-100');
+  const listed = () => screen.getAllByText(/^(R-)?\d+$/).map(({ props }) => props.children);
+  expect(listed()).toEqual(['1', '2', '10', 'R-100']);
+  await type('Search by subject number', 'r１００');
+  await pass(100);
+  expect(listed()).toEqual(['R-100']);
+});
+
+test('subject 7 beside subject 007 is saved only as another person', async () => {
+  await register({ subjectNumber: '007' });
+  await openForm();
+  await scanCard();
+  await type('Subject number', '7');
+  await press('Save subject');
+  await screen.findByText('Is this the same person?');
+  await press('Same person: do not save');
+  await pass(1000);
+  expect(server.tables.subjects).toHaveLength(1);
+  await press('Save subject');
+  await press('Another person: save 7');
+  await pass(1000);
+  expect(server.tables.subjects).toHaveLength(2);
+});
+
+test('a new card left in the Code box is not passed over by Save', async () => {
+  await register();
+  await openSubject();
+  await press('Edit');
+  await type('Year of birth', '1980');
+  await press('Card lost', 'radio');
+  await press('Replace card');
+  await press('Type the code');
+  const card = newCode('SUB-');
+  await type('Code', card);
+  await press('Save changes');
+  await screen.findByText(/was still in the Code box/);
+  await press('Save changes');
+  await pass(1000);
+  expect(server.tables.subjects).toMatchObject([{ qrCode: card, yearOfBirth: 1980 }]);
+});
+
+test.each([
+  ['starts like a usual one', 'Consent withdrawn, by letter', null, 'Consent withdrawn, by letter'],
+  ['comes before a usual one', 'By letter', 'Consent withdrawn', 'Consent withdrawn: By letter'],
+])('a typed reason that %s loses no word', async (_, typed, usual, reason) => {
+  await register();
+  await openSubject();
+  await press('Withdraw');
+  await type('Or write your own', typed);
+  if (usual) await press(usual, 'radio');
+  await press('Withdraw subject');
+  await pass(1000);
+  expect(entries('withdraw')).toMatchObject([{ reason }]);
+});
+
+test('if the first download is cut, nothing is called empty or unknown', async () => {
+  const { qrCode } = await register();
+  globalThis.fetch = (url, init) =>
+    url.includes('/sync/changes') ? Promise.reject(new TypeError('Cut')) : server.fetch(url, init);
+  launch();
+  await signIn();
+  await press('Subjects');
+  await screen.findByText('This site’s data has not arrived');
+  await press('Collect', 'tab');
+  await camera.show(qrCode);
+  await screen.findByText(/^This site’s data has not arrived on this phone yet/);
 });

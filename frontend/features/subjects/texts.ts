@@ -18,6 +18,12 @@ export const subjects = {
   save: 'Save subject',
   unsyncedSubjects:
     '{{lastSync}}. Anyone registered on another phone since then is not on this one yet.',
+  alike: {
+    title: 'Is this the same person?',
+    why: 'Subject {{number}} is already registered. Card: {{code}}. Year of birth: {{year}}. If they have lost that card, edit their record instead.',
+    other: 'Another person: save {{number}}',
+    same: 'Same person: do not save',
+  },
   detailTitle: 'Subject',
   site: 'Site',
   registered: 'Registered',

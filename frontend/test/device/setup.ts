@@ -1,5 +1,6 @@
 // Replaces the phone's hardware, and gives each test a fresh install.
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import '@/i18n';
 import { resetDevice } from '.';
 
@@ -15,15 +16,16 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaInsets: () => ({ top: 20, right: 0, bottom: 0, left: 0 }),
+}));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
 
+Dimensions.set({ window: { width: 375, height: 667, scale: 2, fontScale: 1 } });
 configure({ asyncUtilTimeout: 15_000 });
 beforeEach(resetDevice);

@@ -1,3 +1,4 @@
+import { awaitsNewLabel } from '@csc/domain';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,26 +13,46 @@ export function Actions({ tube }: { tube: TubeFacts }): ReactElement {
   const { t } = useTranslation('samples');
   const route = useTubeRoute();
   const obstacle = useObstacle('edit', tube);
-  const { id, status, parentSampleId } = tube.record;
+  const { record, sync } = tube;
+  const { id, status, parentSampleId, replacedBySampleId } = record;
+  const isDrawToReplace = status === 'Invalid' && parentSampleId === null && !replacedBySampleId;
+  const again = sync !== 'attention' &&
+    sync !== 'setAside' &&
+    (isDrawToReplace || awaitsNewLabel(record)) && (
+      <Button
+        compact
+        icon="refresh"
+        label={t('detail.again')}
+        onPress={() =>
+          isDrawToReplace
+            ? router.dismissTo(`/collect?again=${id}` as Href)
+            : openTube(route, '/aliquots')
+        }
+        className="min-h-button"
+      />
+    );
   if (obstacle === null) {
     return (
-      <View className="flex-row flex-wrap gap-3">
-        <Button
-          compact
-          variant="destructive"
-          icon="ban"
-          label={t('detail.invalidate')}
-          onPress={() => openTube(route, '/invalidate')}
-          className="min-h-button grow"
-        />
-        <Button
-          compact
-          icon="create-outline"
-          label={t('detail.edit')}
-          onPress={() => openTube(route, '/edit')}
-          className="min-h-button grow basis-32"
-        />
-      </View>
+      <>
+        {again}
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            compact
+            variant="destructive"
+            icon="ban"
+            label={t('detail.invalidate')}
+            onPress={() => openTube(route, '/invalidate')}
+            className="min-h-button grow"
+          />
+          <Button
+            compact
+            icon="create-outline"
+            label={t('detail.edit')}
+            onPress={() => openTube(route, '/edit')}
+            className="min-h-button grow basis-32"
+          />
+        </View>
+      </>
     );
   }
   return (
@@ -42,15 +63,7 @@ export function Actions({ tube }: { tube: TubeFacts }): ReactElement {
           {obstacle}
         </Text>
       </View>
-      {status === 'Invalid' && parentSampleId === null && (
-        <Button
-          compact
-          icon="refresh"
-          label={t('detail.again')}
-          onPress={() => router.dismissTo(`/collect?again=${id}` as Href)}
-          className="min-h-button"
-        />
-      )}
+      {again}
     </>
   );
 }

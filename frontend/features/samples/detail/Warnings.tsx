@@ -1,14 +1,26 @@
+import type { Sample } from '@csc/domain';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice, Text } from '@/components';
+import { ListRow, Notice, Text } from '@/components';
 import { SignatureBlock } from '@/features/audit/SignatureBlock';
 import { showInvalidReason } from '@/features/audit/values';
+import { openRecord } from '@/features/records/links';
+import { AliquotsNotice } from '../aliquots/AliquotsNotice';
 import type { TubeFacts } from '../tube';
 
+function OtherRecord({ title, tube }: { title: string; tube: Sample }): ReactElement {
+  const { t } = useTranslation('records');
+  const subtitle = t('subject', { number: tube.subjectNumber });
+  return (
+    <ListRow title={title} subtitle={subtitle} onPress={() => openRecord('sample', tube.id)} />
+  );
+}
+
 /** What must be read before anything else about the tube. */
-export function Warnings({ tube: { record, sync } }: { tube: TubeFacts }): ReactElement {
+export function Warnings({ tube }: { tube: TubeFacts }): ReactElement {
+  const { record, sync, replaces, replacedBy } = tube;
   const { t } = useTranslation(['samples', 'records']);
   const { invalidReason, invalidText, lateInvalidation, parentInvalid, signature } = record;
   const isCondemned = invalidReason !== null || lateInvalidation !== null;
@@ -32,7 +44,25 @@ export function Warnings({ tube: { record, sync } }: { tube: TubeFacts }): React
           {signature && <SignatureBlock signature={signature} />}
         </View>
       )}
-      {parentInvalid && (
+      {replacedBy && (
+        <OtherRecord
+          title={t('detail.replacedBy', { code: replacedBy.tubeQr })}
+          tube={replacedBy}
+        />
+      )}
+      {replaces && (
+        <OtherRecord title={t('detail.replaces', { code: replaces.tubeQr })} tube={replaces} />
+      )}
+      {replacedBy && <AliquotsNotice oldId={record.id} />}
+      {replaces && <AliquotsNotice oldId={replaces.id} />}
+      {record.parentReplaced && !replacedBy && (
+        <Notice
+          tone="error"
+          title={t('detail.parentReplaced')}
+          message={t('detail.parentReplacedWhy')}
+        />
+      )}
+      {parentInvalid && !record.parentReplaced && (
         <Notice
           tone="error"
           title={t('records:parentInvalid')}

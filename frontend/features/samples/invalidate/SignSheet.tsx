@@ -1,4 +1,4 @@
-import type { Payload } from '@csc/domain';
+import type { Payload, Sample } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, ValueRow } from '@/components';
@@ -14,12 +14,14 @@ export type Invalidation = Payload<'sample.invalidate'>;
 interface Props {
   tube: TubeFacts;
   invalidation: Invalidation;
+  /** For a tube that is Invalid already: those prepared from it that are to follow. */
+  only?: readonly Sample[];
   onSigned: () => void;
   onClose: () => void;
 }
 
-/** The confirmation. The password lives only here, and only until it is checked. */
-export function SignSheet({ tube, invalidation, onSigned, onClose }: Props): ReactElement {
+/** The password comes after all that it signs. It lives only here, and only until it is checked. */
+export function SignSheet({ tube, invalidation, only, onSigned, onClose }: Props): ReactElement {
   const { t } = useTranslation(['samples', 'records']);
   const session = useSession();
   const site = useSite();
@@ -37,7 +39,7 @@ export function SignSheet({ tube, invalidation, onSigned, onClose }: Props): Rea
     if (password === '') return;
     setPassword('');
     const passwordReceipt = await session.checkPassword(password, 'invalidate');
-    const descendantIds = includesUnshipped ? unshipped.map(({ id }) => id) : [];
+    const descendantIds = (only ?? (includesUnshipped ? unshipped : [])).map(({ id }) => id);
     await site.save({
       name: 'sample.invalidate',
       payload: { ...invalidation, descendantIds, passwordReceipt },
@@ -52,44 +54,47 @@ export function SignSheet({ tube, invalidation, onSigned, onClose }: Props): Rea
       title={t('invalidate.confirmTitle')}
       // Closing would look like cancelling, and the signature is already on its way.
       onClose={() => !sign.busy && onClose()}
-      footer={
-        <>
-          <PasswordField
-            value={password}
-            hint={t('invalidate.signing', { name: site.actor.displayName })}
-            error={isMissing ? t('invalidate.passwordRequired') : error}
-            onChangeText={(typed) => {
-              setPassword(typed);
-              setMissing(false);
-            }}
-            onSubmitEditing={() => sign.run()}
-          />
-          <Button
-            variant="destructive"
-            icon="ban"
-            label={t('invalidate.sign')}
-            busy={sign.busy}
-            onPress={sign.run}
-          />
-        </>
-      }
     >
       <Notice
+        small
         tone="warning"
         title={t('invalidate.final')}
-        message={t('invalidate.finalWhy', { code: record.tubeQr, subject: record.subjectNumber })}
+        message={t('invalidate.finalWhy', {
+          count: only?.length ?? 1,
+          code: (only ?? [record]).map(({ tubeQr }) => tubeQr).join(', '),
+          subject: record.subjectNumber,
+        })}
       />
       <ValueRow label={t('invalidate.because')}>
         {invalidation.text ? `${reason}: ${invalidation.text}` : reason}
       </ValueRow>
-      <Consequences
-        tube={record}
-        unshipped={unshipped}
-        shipped={shipped}
-        includesUnshipped={includesUnshipped}
-        onInclude={(includes) =>
-          !sign.busy && setChosenIds(includes ? unshipped.map(({ id }) => id) : [])
-        }
+      {!only && (
+        <Consequences
+          tube={record}
+          unshipped={unshipped}
+          shipped={shipped}
+          includesUnshipped={includesUnshipped}
+          onInclude={(includes) =>
+            !sign.busy && setChosenIds(includes ? unshipped.map(({ id }) => id) : [])
+          }
+        />
+      )}
+      <PasswordField
+        value={password}
+        hint={t('invalidate.signing', { name: site.actor.displayName })}
+        error={isMissing ? t('invalidate.passwordRequired') : error}
+        onChangeText={(typed) => {
+          setPassword(typed);
+          setMissing(false);
+        }}
+        onSubmitEditing={() => sign.run()}
+      />
+      <Button
+        variant="destructive"
+        icon="ban"
+        label={t('invalidate.sign')}
+        busy={sign.busy}
+        onPress={sign.run}
       />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components';
+import { NothingHere } from '@/features/records/NothingHere';
 
 export function NoTubes({
   siteHasTubes,
@@ -12,14 +12,14 @@ export function NoTubes({
 }): ReactElement {
   const { t } = useTranslation('samples');
   return siteHasTubes ? (
-    <EmptyState
+    <NothingHere
       icon="search"
       title={t('list.noMatch')}
       message={t('list.noMatchHint')}
       action={{ label: t('list.clear'), onPress: onClear }}
     />
   ) : (
-    <EmptyState
+    <NothingHere
       icon="flask-outline"
       title={t('list.none')}
       message={t('list.noneHint')}

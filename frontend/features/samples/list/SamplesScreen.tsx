@@ -101,6 +101,7 @@ export function SamplesScreen(): ReactElement {
       </Sheet>
       <Sheet visible={sheet === 'scan'} title={t('list.scan')} onClose={close}>
         <Scanner
+          looksAgain
           prompt={t('list.scanPrompt')}
           judge={asTube}
           onAccept={({ id }, scan) => {

@@ -1,5 +1,5 @@
 // Finds tubes in two steps: every match as a rowid, from one index, then only the rows on screen.
-import type { Sample, SampleStatus } from '@csc/domain';
+import { plainText, searchKeyOf, type Sample, type SampleStatus } from '@csc/domain';
 import { bodies, LIST, type Sql } from '@/data/database/database';
 import { NEEDING_ATTENTION, shownRecords, type Shown } from '@/data/database/read-records';
 
@@ -33,7 +33,11 @@ const LONGEST_SEARCH = 100;
 
 /** A GLOB for any part of a key, whatever the case, spaces and dashes. Null for no search. */
 function patternOf(typed: string): string | null {
-  const letters = [...typed.normalize().replace(/[\s\p{Pd}\p{Cc}\p{Cf}\u2212]/gu, '')];
+  const letters = [
+    ...plainText(typed)
+      .normalize()
+      .replace(/[\s\p{Pd}\p{Cc}\p{Cf}]/gu, ''),
+  ];
   const parts = letters.slice(0, LONGEST_SEARCH).map((letter) => {
     if (/[a-z]/i.test(letter)) return letter.toUpperCase();
     // SQLite upper-cases only ASCII, so a key may hold any other letter in either case.
@@ -43,6 +47,10 @@ function patternOf(typed: string): string | null {
   });
   return parts.length > 0 ? `*${parts.join('')}*` : null;
 }
+
+/** A number that was stored in another keyboard's digits is found through its subject. */
+const IN_OTHER_DIGITS = `(select upper(replace(replace(subject_number, '-', ''), ' ', ''))
+  from subjects where instr(search_key, ?) and subject_number glob '*[^ -~]*')`;
 
 /** The rowids of the matches, in order. A tube that was set aside is found only by searching. */
 export async function findTubes(sql: Sql, search: Search, limit = -1): Promise<number[]> {
@@ -56,7 +64,9 @@ export async function findTubes(sql: Sql, search: Search, limit = -1): Promise<n
   }).filter((test): test is [string, string] => test[1] !== undefined);
   const where = [
     ...tests.map(([test]) => test),
-    pattern ? '(code_key glob ? or subject_key glob ?)' : 'not set_aside',
+    pattern
+      ? `(code_key glob ? or subject_key glob ? or subject_key in ${IN_OTHER_DIGITS})`
+      : 'not set_aside',
     ...(needsAttention ? [`id in ${NEEDING_ATTENTION}`] : []),
   ];
   const { index: inOrder, by } = ORDERS[search.order];
@@ -69,7 +79,7 @@ export async function findTubes(sql: Sql, search: Search, limit = -1): Promise<n
     `select json_group_array(rowid) as rowids
      from (select rowid from samples ${source} where ${where.join(' and ')} order by ${by} limit ${limit})`,
     ...tests.map(([, value]) => value),
-    ...(pattern ? [pattern, pattern] : []),
+    ...(pattern ? [pattern, pattern, searchKeyOf(search.text)] : []),
   );
   return JSON.parse(found?.rowids ?? '[]');
 }
@@ -94,8 +104,10 @@ export async function subjectsWithTubes(
   const inFull = pattern.slice(1, -1);
   const keys = await sql.all<{ key: string }>(
     `select distinct subject_key as key from samples indexed by samples_by_number
-     where subject_key glob ?1 and subject_key <> ?2 and not set_aside order by subject_key limit ?3`,
+     where (subject_key glob ? or subject_key in ${IN_OTHER_DIGITS}) and subject_key <> ? and not set_aside
+     order by subject_key limit ?`,
     pattern,
+    searchKeyOf(typed),
     inFull,
     limit,
   );

@@ -54,10 +54,12 @@ describe('a tube’s detail', () => {
     await tech.save(tech.invalidation(tube.sampleId, { descendantIds: [child.sampleId] }));
     await openTube(child, 'lab');
     await sees('Do not test this tube');
-    await sees(/invalidated after it was sent: Spilled/);
+    await sees(/^It had been sent by the time.*: Spilled/);
     await sees('Parent is Invalid');
     await sees(`${child.tubeQr} was prepared from a tube at another site.`);
-    await sees(`${child.tubeQr} has already been shipped. Its record can no longer be changed.`);
+    await sees(
+      `${child.tubeQr} is on its way to this site. Receive its shipment first. Its record can no longer be changed.`,
+    );
     expect(screen.queryByRole('button', { name: /Edit|Invalidate|Subject/ })).toBeNull();
   });
 });

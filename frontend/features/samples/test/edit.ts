@@ -115,7 +115,7 @@ describe('editing a tube', () => {
       }),
     );
     await nextSync();
-    await sees('Changed by Someone Else');
+    await sees('This Tube Has Changed');
     expect(screen.queryByText('Save changes')).toBeNull();
     await press('Continue from these values');
     await save();

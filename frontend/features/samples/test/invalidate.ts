@@ -106,7 +106,9 @@ describe('invalidating a tube', () => {
     await sees(`${sent.tubeQr} (Central Lab)`);
     if (isTicked) {
       await press('Also invalidate the 2 unshipped tubes', 'checkbox');
-      await sees(`${packed.tubeQr} leaves open shipment ${shipmentCodeOf(shipmentId)}.`);
+      await sees(
+        `${packed.tubeQr} leaves open shipment ${shipmentCodeOf(shipmentId)}. Take it out of the box.`,
+      );
     }
     await sign();
     await sees('Invalid: Spilled');
@@ -121,11 +123,11 @@ describe('invalidating a tube', () => {
     const shipment = shipmentCodeOf(await tech.pack('central-lab', tube.sampleId));
     await openTube(tube);
     await confirm('Mislabelled');
-    await sees(`${tube.tubeQr} leaves open shipment ${shipment}.`);
+    await sees(`${tube.tubeQr} leaves open shipment ${shipment}. Take it out of the box.`);
     await sign();
     await sees('Invalid: Mislabelled');
     await expectNewestEvent(/Invalidated.*In shipment → Collected.*Collected → Invalid/);
     await press('Record again with a new label');
-    await sees(`Recording ${tube.tubeQr} again`);
+    await sees(new RegExp(`^Recording ${tube.tubeQr} again`));
   });
 });

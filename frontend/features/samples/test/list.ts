@@ -126,7 +126,7 @@ describe('the Samples list', () => {
     await press('Needs attention', 'checkbox');
     await press('Show 1 sample');
     await press(new RegExp(B));
-    await sees('Someone else changed the volume to 6.');
+    await sees(/^The record now has 6 as its volume/);
     await expectNewestEvent(/Refused by the server.*Volume 5 mL → 4 mL.*Not applied/);
     await press('Resolve it');
     expect(screen).toHavePathname('/attention');

@@ -1,0 +1,1 @@
+export { AliquotsScreen as default } from '@/features/samples/aliquots/AliquotsScreen';

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ErrorState, Notice } from '@/components';
+import type { KeptDraft } from '@/data/drafts';
+import { useSite } from '@/data/hooks';
+import { explain } from '@/features/forms/explain';
+import { useAction } from '@/features/forms/useAction';
+import { useQuestion } from '@/features/forms/useQuestion';
+
+interface Props {
+  draft: KeptDraft;
+  /** Without it, the notice says which card finishes the tube. */
+  onFinish?: () => void;
+}
+
+/** Tubes that wait to be saved, with the two ways to end that. */
+export function KeptNotice({ draft, onFinish }: Props): ReactElement {
+  const { t } = useTranslation('drafts');
+  const site = useSite();
+  const { id, job, userName, subjectNumber: number } = draft;
+  const codes = draft.codes.join(', ');
+  const question = useQuestion();
+  const discard = useAction(async () => {
+    const isSure = await question.ask({
+      destructive: true,
+      title: t('discardTitle'),
+      message: t('discardWhy', { codes: codes || t('noLabel') }),
+      confirmLabel: t('discard'),
+      cancelLabel: t('keep'),
+    });
+    if (isSure) await site.discardDraft(id);
+  });
+  const lines = [
+    t(`unsaved.${job}`, { number }),
+    [codes, userName && t('startedBy', { name: userName })].filter(Boolean).join(' · '),
+    !onFinish && t('how', { number }),
+  ];
+  return (
+    <View className="gap-2">
+      <Notice tone="warning" title={t(`title.${job}`)} message={lines.filter(Boolean).join('\n')} />
+      {discard.error ? <ErrorState message={explain(discard.error)} /> : null}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          compact
+          variant="secondary"
+          className="grow"
+          label={t('discard')}
+          onPress={discard.run}
+        />
+        {onFinish && <Button compact className="grow" label={t('finish')} onPress={onFinish} />}
+      </View>
+      {question.dialog}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+export const drafts = {
+  title: { collect: 'Unfinished collection', prepare: 'Unfinished preparation' },
+  unsaved: {
+    collect: 'A tube from subject {{number}} is not saved yet.',
+    prepare: 'Tubes prepared for subject {{number}} are not saved yet.',
+  },
+  startedBy: 'Started by {{name}}',
+  how: 'Scan the card of subject {{number}} to finish it.',
+  finish: 'Finish it',
+  discard: 'Discard it',
+  discardTitle: 'Discard it for good?',
+  discardWhy:
+    'There will be no record of {{codes}}. Do this only if nothing was taken into it, or it is thrown away.',
+  noLabel: 'this tube',
+  keep: 'Keep it',
+} as const;

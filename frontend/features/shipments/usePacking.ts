@@ -1,0 +1,42 @@
+import type { Sample } from '@csc/domain';
+import { useCallback, useState } from 'react';
+import { useSite } from '@/data/hooks';
+import type { Scan } from '@/features/scanner/scanning';
+import { typedCodes } from '@/features/scanner/typedCodes';
+
+interface Packing {
+  /** The codes that went into the box since this screen opened. */
+  readonly packed: readonly string[];
+  /** The tubes that came out and could go back, the last first. */
+  readonly removed: readonly Sample[];
+  readonly error: unknown;
+  readonly pack: (tube: Sample, scan?: Scan) => Promise<void>;
+  readonly remove: (tube: Sample) => void;
+  readonly undoRemoval: () => void;
+}
+
+export function usePacking(shipmentId: string): Packing {
+  const site = useSite();
+  const [packed, setPacked] = useState<string[]>([]);
+  const [removed, setRemoved] = useState<Sample[]>([]);
+  const [error, setError] = useState<unknown>(null);
+
+  async function pack({ id: sampleId, tubeQr }: Sample, scan?: Scan): Promise<void> {
+    setError(null);
+    setPacked((codes) => [...codes, tubeQr]);
+    const payload = { shipmentId, sampleId, manualEntry: typedCodes(scan) };
+    await site.save({ name: 'shipment.add', payload });
+    setRemoved((tubes) => tubes.filter(({ id }) => id !== sampleId));
+  }
+  const remove = useCallback(
+    (tube: Sample) => {
+      setError(null);
+      site
+        .save({ name: 'shipment.remove', payload: { shipmentId, sampleId: tube.id } })
+        .then(() => tube.status !== 'Invalid' && setRemoved((tubes) => [tube, ...tubes]), setError);
+    },
+    [site, shipmentId],
+  );
+  const undoRemoval = (): void => void (removed[0] && pack(removed[0]).catch(setError));
+  return { packed, removed, error, pack, remove, undoRemoval };
+}
