@@ -19,7 +19,7 @@ export class Phone {
   beforeUse: (what: string) => void = () => {};
   readonly databases = new Map<string, sqlite.Database>();
   readonly secrets = new Map<string, string>();
-  private readonly settings = new Map<string, string>();
+  readonly settings = new Map<string, string>();
   private life = { isOver: true };
   private sleptMs = 0;
 

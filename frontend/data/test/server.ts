@@ -9,6 +9,7 @@ import { openDatabase } from '../../../backend/src/db/open';
 import type { Database } from '../../../backend/src/db/tables';
 import { seedDemo } from '../../../backend/src/demo/seed';
 import { buildApp } from '../../../backend/src/http/app';
+import { RELEASED_AT, restoreReleased } from '../../../backend/test/released';
 import { signIn } from '../../../backend/test/support/client';
 
 export const PASSWORD = 'correct horse battery';
@@ -46,6 +47,13 @@ export class TestServer {
     await this.open();
     await seedDemo(this.db, PASSWORD);
     return this;
+  }
+
+  /** Starts on what the first release stored, at the time when it was stored. */
+  async startAsReleased() {
+    this.clock = RELEASED_AT;
+    await restoreReleased({ dataDir: this.dataDir });
+    await this.open();
   }
 
   async stop() {
