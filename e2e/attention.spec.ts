@@ -35,7 +35,7 @@ async function collect(page: Page, card: string, tubes: string[]) {
 
 async function expectHeldBack(page: Page, tube: string) {
   await show(page, tube);
-  await expect(seen(page, `${tube} needs attention. Resolve that first`)).toBeVisible();
+  await expect(seen(page, `${tube} is disputed`)).toBeVisible();
   await clear(page);
 }
 
@@ -59,7 +59,7 @@ test('two offline phones register one participant, and the tubes end on one subj
 
   await press(page, 'Sign out');
   await signIn(page, 'tech', server.password);
-  await expect(seen(page, '3 items need attention')).toBeVisible();
+  await expect(seen(page, '1 item needs attention')).toBeVisible();
   await press(page, 'Prepare sample');
   await expectHeldBack(page, tubes[0]);
   await page.goto(server.url);
@@ -81,7 +81,7 @@ test('two offline phones register one participant, and the tubes end on one subj
   await page.screenshot({ path: testInfo.outputPath('scan.png') });
   await expectAccessible(page);
   await show(page, card);
-  await expect(seen(page, 'Now on record')).toBeVisible();
+  await expect(seen(page, 'Entered here')).toBeVisible();
   await choose(page, 'Registered on two phones');
   await expectAccessible(page);
   await page.screenshot({ path: testInfo.outputPath('form.png') });

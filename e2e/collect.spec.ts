@@ -124,7 +124,7 @@ test('every step is accessible, and the tube step needs no scrolling', async ({ 
   await see(page, 'Not accepted');
   for (const part of [
     seen(page, 'DEMO-01 · Born 1974'),
-    page.getByRole('radiogroup'),
+    page.getByRole('radio', { name: 'Blood draw' }),
     page.getByRole('img', { name: /^Camera/ }),
     page.getByRole('button', { name: 'Type the code' }),
   ])
@@ -214,14 +214,15 @@ test('a new card is registered on the way, and an Invalid tube is recorded again
   await press(page, 'Record again with a new label');
   await see(page, `Recording ${oldTube} again`);
   await show(page, card);
-  await see(page, 'Scan the tube');
+  await press(page, `Use ${card}`);
+  await see(page, 'Scan the new label');
   await show(page, newCode('TUB-'));
   await press(page, 'Save Blood draw for 1002');
   await see(page, /^Synced$/);
   expect((await tech.pull()).samples.find(({ id }) => id !== old.id)).toMatchObject({
     collectedAt: old.collectedAt,
     volumeMl: 3.5,
-    comments: expect.stringContaining(oldTube),
+    replacesSampleId: old.id,
   });
 });
 

@@ -15,7 +15,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    viewport: { width: 408, height: 858 },
+    viewport: { width: 375, height: 667 },
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

@@ -91,6 +91,7 @@ test('a subject is found, given a new card and withdrawn, each with a reason', a
   await press(page, 'Edit');
   await press(page, 'Replace card');
   await show(page, withCheckCharacter('SUB-000099'));
+  await expect(seen(page, /^Accepted$/)).toBeVisible();
   await expect(seen(page, `${card} will no longer be accepted.`)).toBeVisible();
   await press(page, 'Back');
   await press(page, 'Keep working');

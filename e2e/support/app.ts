@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { test as base, expect, type Page } from '@playwright/test';
 import { startServer } from '../../backend/test/support';
 import { installCamera } from './camera';
+import { holdPhone } from './hands';
 
 export { newCode, signIn as colleague } from '../../backend/test/support';
 export { expect };
@@ -58,13 +59,19 @@ export const test = base.extend<
     await installCamera(context);
     await use(context);
   },
+  async page({ page }, use) {
+    await holdPhone(page);
+    await use(page);
+  },
   async newPhone({ browser }, use) {
     const phones = [];
     await use(async () => {
       const context = await browser.newContext();
       phones.push(context);
       await installCamera(context);
-      return context.newPage();
+      const page = await context.newPage();
+      await holdPhone(page);
+      return page;
     });
     await Promise.all(phones.map((context) => context.close()));
   },
