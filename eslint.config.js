@@ -8,6 +8,27 @@ const forbid = (message, ...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
 const server = ['@csc/backend*', '@csc/stand-in', '**/backend/**'];
+const lacking = (object, ...names) =>
+  names.map((property) => ({ object, property, message: 'Hermes lacks it.' }));
+// The app's compiler refuses all that is newer than ES2022, too.
+const notOnHermes = [
+  ...lacking(undefined, 'toSorted', 'groupBy'),
+  ...lacking(
+    'Intl',
+    'Segmenter',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'DisplayNames',
+    'Locale',
+  ),
+  { property: 'getTimezoneOffset', message: 'Hermes keeps its first zone. Use the clock’s.' },
+  {
+    object: 'Date',
+    property: 'parse',
+    message: 'Hermes takes month 13. Use isTime and instantOf.',
+  },
+];
 
 export default tseslint.config(
   { ignores: ['**/dist', '**/.expo', '**/.data', '**/test-results', '**/expo-env.d.ts'] },
@@ -30,7 +51,7 @@ export default tseslint.config(
     files: ['domain/src/**'],
     rules: {
       ...forbid('The rules do no I/O and import no other workspace.', '@csc/*', 'node:*', 'react*'),
-      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }, ...notOnHermes],
     },
   },
   {
@@ -43,6 +64,7 @@ export default tseslint.config(
     plugins: { 'react-hooks': reactHooks },
     rules: {
       ...forbid('The app does not import the server.', ...server),
+      'no-restricted-properties': ['error', ...notOnHermes],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },

@@ -45,9 +45,14 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: '#0F82FF' },
     ],
-    // Debug builds override this, so that a development phone reaches the demo over HTTP.
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    // Debug builds allow HTTP, to reach the demo. Builds with Xcode 27 need the scene life cycle.
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } },
+    ],
     './plugins/withoutDatabaseBackup',
+    './plugins/withoutScannerMetrics',
+    './plugins/withSecureWindow',
   ],
   experiments: { typedRoutes: true },
   extra: { apiUrl: process.env.API_URL },

@@ -17,15 +17,15 @@ export const EARLIEST_MS = Date.UTC(2000, 0, 1);
 export type Zone = (instant: number) => number;
 
 const SHAPE =
-  /^(19|2\d)\d\d-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+  /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
 export function isTime(text: string): boolean {
   // Only the 29th to the 31st can be missing from a month, and Date.parse would roll them over.
-  const parse = text.slice(8, 10) > '28' ? parseISO : Date.parse;
-  return SHAPE.test(text) && !Number.isNaN(Number(parse(text)));
+  return SHAPE.test(text) && (text.slice(8, 10) <= '28' || !Number.isNaN(Number(parseISO(text))));
 }
 
 export function instantOf(time: Time): number {
+  // eslint-disable-next-line no-restricted-properties -- a Time has passed isTime
   return Date.parse(time);
 }
 

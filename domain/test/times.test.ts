@@ -1,9 +1,10 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   checkCollectionTime,
   dayOf,
   instantOf,
+  isTime,
   MINUTE_MS,
   offsetOf,
   parseTimeOfDay,
@@ -92,4 +93,11 @@ test.each([
   ['9', 'time_of_day_malformed'],
 ])('the typed time of day %j gives %s', (typed, expected) => {
   expect(outcomeOf(() => parseTimeOfDay(typed))).toBe(expected);
+});
+
+test('no month or day is taken on the word of the engine’s own parser', () => {
+  const lenient = vi.spyOn(Date, 'parse').mockReturnValue(0);
+  const days = ['2026-13-01', '2026-00-10', '2026-01-00', '2026-02-29', '2028-02-29'];
+  expect(days.filter((day) => isTime(`${day}T10:00Z`))).toEqual(['2028-02-29']);
+  lenient.mockRestore();
 });
