@@ -67,12 +67,12 @@ export class Api {
     await this.get('/health').catch(() => undefined);
   }
 
-  post<Answer>(path: string, body: object): Promise<Answer> {
-    return this.postPacked(path, pack(JSON.stringify(body)));
+  post<Answer>(path: string, body: object, timeoutMs?: number): Promise<Answer> {
+    return this.postPacked(path, pack(JSON.stringify(body)), timeoutMs);
   }
 
-  postPacked<Answer>(path: string, { headers, body }: Packed): Promise<Answer> {
-    return this.call(path, 'POST', headers, body);
+  postPacked<Answer>(path: string, { headers, body }: Packed, timeoutMs?: number): Promise<Answer> {
+    return this.call(path, 'POST', headers, body, timeoutMs);
   }
 
   private async call<Answer>(
@@ -80,12 +80,13 @@ export class Api {
     method: string,
     ownHeaders: Record<string, string>,
     body?: BodyInit,
+    timeoutMs = TIMEOUT_MS,
   ): Promise<Answer> {
     const headers = this.token
       ? { ...ownHeaders, authorization: `Bearer ${this.token}` }
       : ownHeaders;
     const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    const timer = setTimeout(() => timeout.abort(), timeoutMs);
     const askedAt = this.device.now();
     try {
       const response = await this.device.fetch(this.device.apiUrl + path, {

@@ -5,18 +5,21 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { apiUrl } from './api-url';
 import type { Device } from './ports';
+import { hashCost } from './hash-cost';
 import { secrets } from './secrets';
+import { systemZone } from './zone';
 
 export const phone: Device = {
   apiUrl,
   fetch: (url, init) => fetch(url, init),
   openDatabase: (name) => openDatabaseAsync(name),
   secrets,
+  hashCost,
   settings: AsyncStorage,
   randomUuid: randomUUID,
   now: () => Date.now(),
   uptime: () => performance.now(),
-  zone: (instant) => -new Date(instant).getTimezoneOffset(),
+  zone: systemZone,
 };
 
 /** Calls back whenever the network comes, goes or changes. Returns the way to stop. */

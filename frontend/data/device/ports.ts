@@ -20,6 +20,8 @@ export interface Device {
   readonly fetch: (url: string, init: RequestInit) => Promise<Response>;
   readonly openDatabase: (name: string) => Promise<SqlConnection>;
   readonly secrets: KeyValueStore;
+  /** scrypt's N for the cached password. */
+  readonly hashCost: number;
   readonly settings: KeyValueStore;
   readonly randomUuid: () => string;
   /** The clock that the user can set, in epoch milliseconds. */

@@ -41,6 +41,10 @@ export class PasswordGuard {
     if (lock && (asking === 'phone' || !lock.byServer)) throw new LockedOut(this.leftOf(lock));
   }
 
+  async isOpen(): Promise<boolean> {
+    return !(await this.read()).lock;
+  }
+
   passed(): Promise<void> {
     return this.settings.removeItem(this.key);
   }

@@ -4,15 +4,17 @@ import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-/** As slow as a phone without a JIT can bear. */
-const COST = { N: 2 ** 13, r: 8, p: 1, dkLen: 32 };
+/** On a phone, each pause waits for a frame. */
+const WORK_BETWEEN_PAUSES_MS = 40;
 
 /** `secret` stays in secure storage, so a copy of the database alone allows no guessing. */
 export async function hashPassword(
   password: string,
   secret: string,
   salt: string,
+  cost: number,
 ): Promise<string> {
   const keyed = hmac(sha256, utf8ToBytes(secret), utf8ToBytes(password));
-  return bytesToHex(await scryptAsync(keyed, utf8ToBytes(salt), COST));
+  const options = { N: cost, r: 8, p: 1, dkLen: 32, asyncTick: WORK_BETWEEN_PAUSES_MS };
+  return bytesToHex(await scryptAsync(keyed, utf8ToBytes(salt), options));
 }

@@ -47,7 +47,10 @@ export class Session {
     const { settings, secrets, apiUrl } = this.device;
     try {
       await this.clock.load();
-      this.deviceId = (await settings.getItem(DEVICE_ID)) ?? this.device.randomUuid();
+      const knownId = await settings.getItem(DEVICE_ID);
+      // iOS keeps the keychain of an app that was removed.
+      if (knownId === null) await secrets.removeItem(CREDENTIALS);
+      this.deviceId = knownId ?? this.device.randomUuid();
       await settings.setItem(DEVICE_ID, this.deviceId);
       this.lastTouchMs = (await readJson<number>(settings, LAST_TOUCH)) ?? -Infinity;
       const credentials = await readJson<Credentials>(secrets, CREDENTIALS);

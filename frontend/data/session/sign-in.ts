@@ -18,6 +18,16 @@ import { PasswordGuard } from './password-guard';
 import { hashPassword } from './password-hash';
 
 const HASH = 'password hash';
+/** That of a hash which does not state its own. */
+const FIRST_COST = 2 ** 13;
+/** On Wi-Fi that leads nowhere, the phone does not keep its user waiting for what it can check. */
+const PATIENCE_MS = 3000;
+
+interface CachedHash {
+  readonly sessionId: string;
+  readonly hash: string;
+  readonly cost?: number;
+}
 
 export interface Credentials extends SignInAnswer {
   readonly apiUrl: string;
@@ -92,8 +102,10 @@ export class SignIn {
     const { sessionId } = this.credentials;
     this.hashing = this.hashing
       .then(async () => {
-        if (await this.cachedHash()) return;
-        await writeMeta(this.database, HASH, { sessionId, hash: await this.hashOf(password) });
+        const cost = this.around.device.hashCost;
+        if ((await this.cachedHash())?.cost === cost) return;
+        const hash = await this.hashOf(password, cost);
+        await writeMeta(this.database, HASH, { sessionId, hash, cost });
       })
       // Without the hash, an offline check says that it needs a connection.
       .catch(() => undefined);
@@ -107,8 +119,13 @@ export class SignIn {
       await guard.checkOpen('server');
       try {
         const body = { password, purpose, deviceId, deviceTime: clock.stamp().deviceTime };
+        const canDecide = (await this.cachedHash()) && (await guard.isOpen());
         const { receipt } = await this.api
-          .post<{ receipt: string | null }>('/auth/verify-password', body)
+          .post<{ receipt: string | null }>(
+            '/auth/verify-password',
+            body,
+            canDecide ? PATIENCE_MS : undefined,
+          )
           .catch(async (error) => {
             if (!isUndecided(error)) throw error;
             await guard.checkOpen('phone');
@@ -116,8 +133,8 @@ export class SignIn {
             return { receipt: null };
           });
         await guard.passed();
-        // The app may have been killed before the sign-in's own hash was stored.
-        if (receipt) this.cachePassword(password);
+        // The sign-in's own hash may be of an older cost, or the app was killed before it was stored.
+        this.cachePassword(password);
         return receipt;
       } catch (error) {
         throw await guard.failed(error);
@@ -131,20 +148,20 @@ export class SignIn {
     await writeMeta(this.database, HASH, null).finally(() => this.database.close());
   }
 
-  private hashOf(password: string): Promise<string> {
-    return hashPassword(password, this.credentials.hashSecret, this.credentials.sessionId);
+  private hashOf(password: string, cost: number): Promise<string> {
+    return hashPassword(password, this.credentials.hashSecret, this.credentials.sessionId, cost);
   }
 
-  private async cachedHash(): Promise<string | null> {
-    const cached = await readMeta<{ sessionId: string; hash: string }>(this.database, HASH);
-    return cached?.sessionId === this.credentials.sessionId ? cached.hash : null;
+  private async cachedHash(): Promise<CachedHash | null> {
+    const cached = await readMeta<CachedHash>(this.database, HASH);
+    return cached?.sessionId === this.credentials.sessionId ? cached : null;
   }
 
   private async checkCachedHash(password: string, purpose: PasswordPurpose): Promise<void> {
     await this.hashing;
     const cached = await this.cachedHash();
     if (!cached) throw new Refusal('connection_required');
-    if ((await this.hashOf(password)) !== cached) {
+    if ((await this.hashOf(password, cached.cost ?? FIRST_COST)) !== cached.hash) {
       await this.site.save({ name: 'session.sign_in_failed', payload: { purpose } });
       throw new Refusal('wrong_password');
     }

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import sqlite from 'node-sqlite3-wasm';
 import { shownRecord } from '../database/read-records';
+import { hashCost } from '../device/hash-cost';
 import type { Device } from '../device/ports';
 import { historyOf } from '../history';
 import { attentionItems } from '../outbox/attention';
@@ -56,6 +57,7 @@ export class Phone {
         };
       }),
       secrets: store(this.secrets),
+      hashCost,
       settings: store(this.settings),
       randomUuid: this.newId,
       now: () => server.now() + this.clockErrorMs,
