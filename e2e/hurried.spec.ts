@@ -2,7 +2,7 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { colleague, expect, newCode, press, seen, startAs, test } from './support/app';
-import { clear, isFilming, show } from './support/camera';
+import { clear, isFilming, show, showAt } from './support/camera';
 import { addTube, startPacking, startPreparing } from './support/handling';
 import { holdPhone, PHONES, tapTwice } from './support/hands';
 
@@ -182,4 +182,19 @@ test('on the smallest phone, what a signature does comes before its password', a
   await see(page, '1 to go');
   await picture(page, 'aliquots');
   await expectAccessible(page);
+});
+
+test('a tube that the camera decodes but does not show is not packed', async ({ page, server }) => {
+  const { tubeQr } = await (await colleague(server, 'tech')).collect();
+  await startAs(page, server);
+  await startPacking(page, 'Central Lab');
+  // The pane shows from about 90 to 390 of the frame's height.
+  for (const height of [60, 420]) {
+    await showAt(page, { height, width: 120 }, tubeQr);
+    await page.waitForTimeout(1500);
+    await see(page, '0 tubes');
+  }
+  await showAt(page, { height: 360, width: 120 }, tubeQr);
+  await see(page, '1 tube');
+  await picture(page, 'edge');
 });

@@ -4,7 +4,7 @@ import QRCode from 'qrcode';
 
 declare global {
   interface Window {
-    testCamera: { pictures: HTMLImageElement[]; tracks: MediaStreamTrack[] };
+    testCamera: { pictures: HTMLImageElement[]; tracks: MediaStreamTrack[]; height?: number };
   }
 }
 
@@ -35,7 +35,8 @@ export async function installCamera(target: Page | BrowserContext): Promise<void
         pen.fillRect(0, 0, 640, 480);
         pictures.forEach((picture, index) => {
           const centre = (640 * (index + 0.5)) / pictures.length;
-          pen.drawImage(picture, centre - picture.width / 2, 240 - picture.height / 2);
+          const middle = window.testCamera.height ?? 240;
+          pen.drawImage(picture, centre - picture.width / 2, middle - picture.height / 2);
         });
       }, 50);
       return stream;
@@ -44,13 +45,21 @@ export async function installCamera(target: Page | BrowserContext): Promise<void
 }
 
 /** Holds one or two codes in front of the camera until the next `show` or `clear`. */
-export async function show(page: Page, ...codes: string[]): Promise<void> {
-  const images = await Promise.all(codes.map((code) => QRCode.toDataURL(code, { width: 260 })));
-  await page.evaluate(async (sources) => {
-    const pictures = sources.map((src) => Object.assign(new Image(), { src }));
-    await Promise.all(pictures.map((picture) => picture.decode()));
-    window.testCamera.pictures = pictures;
-  }, images);
+export function show(page: Page, ...codes: string[]): Promise<void> {
+  return showAt(page, { height: 240, width: 260 }, ...codes);
+}
+
+/** `height` is that of the codes' middle in the frame of 480, and `width` their size. */
+export async function showAt(page: Page, { height, width }, ...codes: string[]): Promise<void> {
+  const images = await Promise.all(codes.map((code) => QRCode.toDataURL(code, { width })));
+  await page.evaluate(
+    async ({ sources, height }) => {
+      const pictures = sources.map((src) => Object.assign(new Image(), { src }));
+      await Promise.all(pictures.map((picture) => picture.decode()));
+      Object.assign(window.testCamera, { pictures, height });
+    },
+    { sources: images, height },
+  );
 }
 
 export function clear(page: Page): Promise<void> {

@@ -9,6 +9,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { i18n } from '@/i18n';
 import { KeyboardProvider } from './keyboard';
+import { SwitcherCover } from './SwitcherCover';
 import { usePalette } from './usePalette';
 import { LastDismissal } from './usePresented';
 
@@ -35,6 +36,7 @@ export function Appearance({ children }: { children: ReactNode }): ReactElement 
         <StatusBar style="auto" />
         <KeyboardProvider>
           <LastDismissal value={lastDismissal}>{children}</LastDismissal>
+          <SwitcherCover />
         </KeyboardProvider>
       </ThemeProvider>
     </I18nextProvider>

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from './keyboard';
 import { isSecondTap } from './secondTap';
 import { SheetDepth, useCountedAsOpen } from './sheets';
 import { SlideUp } from './SlideUp';
+import { SwitcherCover } from './SwitcherCover';
 import { Text } from './Text';
 import { useInFront } from './useInFront';
 import { usePresented } from './usePresented';
@@ -69,6 +70,7 @@ export function Sheet({ visible, title, onClose, children, footer }: Props): Rea
           </SlideUp>
         </View>
       </KeyboardAvoidingView>
+      <SwitcherCover />
     </Modal>
   );
 }

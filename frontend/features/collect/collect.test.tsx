@@ -4,7 +4,7 @@ import { phone } from '@/data/device/phone';
 import { newCode, pass, press, server, setOnline, type } from '@/test/app';
 import { entriesOf, nextSync, openCollect, pick, reachDetails, reachTube } from '@/test/collect';
 import { save, scan, see, synced, valueOf } from '@/test/collect';
-import { announcements, databases } from '@/test/device';
+import { announcements, databases, system } from '@/test/device';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -167,13 +167,9 @@ describe('volume, temperature and comments', () => {
 describe('the collection time', () => {
   const inZone = (now, zone) => {
     jest.setSystemTime(Date.parse(now));
-    jest.spyOn(phone, 'zone').mockImplementation(zone);
+    system.timeZone = zone;
   };
-  const chicago = () => -360;
-  const berlin = (instant) =>
-    instant >= Date.parse('2026-03-29T01:00Z') && instant < Date.parse('2026-10-25T01:00Z')
-      ? 120
-      : 60;
+  const [chicago, berlin] = ['America/Chicago', 'Europe/Berlin'];
   async function pickWallTime(wall) {
     await press('Pick a date and time');
     await press('Date and time');
@@ -217,6 +213,16 @@ describe('the collection time', () => {
     await press('Use 8 Dec 2026, 23:50 UTC-6');
     await save();
     expect((await synced()).collectedAt).toBe('2026-12-08T23:50:00.000-06:00');
+  });
+
+  test('after travel, a typed time is in the zone that the phone now has', async () => {
+    inZone('2026-12-08T10:00-06:00', chicago);
+    await reachTube();
+    system.timeZone = 'Asia/Kolkata';
+    await scan(newCode('TUB-'));
+    await type('Collection time', '2115');
+    await save();
+    expect((await synced()).collectedAt).toBe('2026-12-08T21:15:00.000+05:30');
   });
 
   test('three digits that can mean two times are refused', async () => {

@@ -95,7 +95,7 @@ test('a scan or a Save that comes too late does nothing, even before a timer has
   sleep(6 * MINUTE_MS);
   await scan(newCode('TUB-'));
   await see('Scan the subject again');
-  expect(vibrations).toEqual(['heavy', 'error']);
+  expect(vibrations).toEqual(['one', 'several']);
 
   await lookAway();
   await confirmCard(first.qrCode);

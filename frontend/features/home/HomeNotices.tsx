@@ -3,7 +3,9 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Notice } from '@/components';
+import { updates } from '@/data/device/updates';
 import { useSession, useSignedIn, useSyncStatus } from '@/data/hooks';
 import { useKeptDrafts } from '@/features/drafts/useKeptDrafts';
 import { explain, explainRefusal } from '@/features/forms/explain';
@@ -49,6 +51,8 @@ export function HomeNotices(): ReactElement {
   const attention = useSyncStatus((status) => status.attention);
   const missing = useSyncStatus((status) => status.missingOnServer);
   const now = useNow();
+  // Offered only here, where no form is open.
+  const { install } = useStore(updates);
   return (
     <>
       {attention > 0 && (
@@ -88,6 +92,13 @@ export function HomeNotices(): ReactElement {
         />
       )}
       <ClockNotice />
+      {install && (
+        <Notice
+          title={t('update')}
+          message={t('updateWhy')}
+          action={{ label: t('updateNow'), onPress: install }}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { Concealed, Sheet } from '@/components';
 import { camera, setAppState, vibrations } from '@/test/device';
 import { CameraPane } from './CameraPane';
@@ -57,5 +57,33 @@ test('a denied camera leads to settings, and works on coming back with permissio
 test('accepting and refusing a code feel different', () => {
   vibrateAccepted();
   vibrateRefused();
-  expect(vibrations).toEqual(['heavy', 'error']);
+  expect(vibrations).toEqual(['one', 'several']);
+});
+
+test.each([
+  ['ios', false],
+  ['android', true],
+])(
+  'on %s, a code outside the picture is not read, and it is %s that the pane says so',
+  async (system, saysSo) => {
+    const platform = jest.replaceProperty(Platform, 'OS', system);
+    const onCode = jest.fn();
+    render(<CameraPane onCode={onCode} />);
+    await camera.showOutside('TUB-1');
+    expect(screen.queryByText(/^A code outside the picture/) !== null).toBe(saysSo);
+    await camera.show('TUB-2');
+    expect(onCode.mock.calls).toEqual([['TUB-2']]);
+    platform.restore();
+  },
+);
+
+test('the zoom is remembered for the next camera', async () => {
+  render(<CameraPane onCode={() => {}} />);
+  fireEvent.press(await screen.findByRole('button', { name: 'Zoom, about 1 times' }));
+  const zoom = camera.zoom();
+  expect(zoom).toBeGreaterThan(0);
+  screen.unmount();
+  render(<CameraPane onCode={() => {}} />);
+  await screen.findByText('2×');
+  expect(camera.zoom()).toBe(zoom);
 });

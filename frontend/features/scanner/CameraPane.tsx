@@ -1,12 +1,23 @@
 import clsx from 'clsx';
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ErrorState, IconButton, Text, useInFront, useIsUnderSheet, type Tone } from '@/components';
+import {
+  ErrorState,
+  IconButton,
+  Text,
+  Touchable,
+  useInFront,
+  useIsUnderSheet,
+  type Tone,
+} from '@/components';
+import { useLiveText } from '@/components/announce';
 import { useIsKeyboardUp } from '@/components/keyboard';
 import { CameraDenied } from './CameraDenied';
 import { useCameraAccess } from './useCameraAccess';
+import { usePicture } from './usePicture';
+import { useZoom } from './useZoom';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 /** Of the window's height. */
@@ -52,14 +63,9 @@ export function CameraPane({
   const height = Math.round(useWindowDimensions().height * SHARES[size]);
   const [torch, setTorch] = useState(false);
 
-  // On the web, the camera keeps its first callback and may finish a frame after it has stopped.
-  const listener = useRef<Props['onCode']>(undefined);
-  useLayoutEffect(() => {
-    listener.current = running ? onCode : undefined;
-    return () => {
-      listener.current = undefined;
-    };
-  }, [running, onCode]);
+  const { step, zoom, next } = useZoom();
+  const { pane, onLayout, onRead, isBlocked } = usePicture(running ? onCode : undefined);
+  useLiveText(isBlocked ? t('outside') : undefined);
 
   useLayoutEffect(() => {
     if (running) onStart?.();
@@ -71,6 +77,9 @@ export function CameraPane({
   if (access === 'failed') return <ErrorState message={t('failed')} onRetry={retry} />;
   return (
     <View
+      ref={pane}
+      testID="camera-pane"
+      onLayout={onLayout}
       className="items-center justify-center overflow-hidden rounded-box bg-night"
       style={{ minHeight: height }}
     >
@@ -79,9 +88,10 @@ export function CameraPane({
           <CameraView
             style={StyleSheet.absoluteFill}
             facing="back"
+            zoom={zoom}
             enableTorch={torch}
             barcodeScannerSettings={QR_ONLY}
-            onBarcodeScanned={({ data }) => listener.current?.(data)}
+            onBarcodeScanned={onRead}
             onMountError={reportFailure}
           />
         </View>
@@ -101,6 +111,27 @@ export function CameraPane({
             <View key={corner} className={clsx('absolute h-7 w-7', corner, frames[tone])} />
           ))}
         </View>
+      )}
+      {isBlocked && (
+        <View role="status" className="absolute left-0 right-0 top-0 bg-night px-2 py-1">
+          <Text variant="small" color="inverse" className="text-center">
+            {t('outside')}
+          </Text>
+        </View>
+      )}
+      {running && (
+        <Touchable
+          aria-label={t('zoom', { times: step + 1 })}
+          onPress={next}
+          className={clsx(
+            'absolute bottom-2 left-2 items-center justify-center rounded-full',
+            step > 0 ? 'bg-primary' : 'bg-scrim',
+          )}
+        >
+          <Text bold variant="subheading" color="inverse">
+            {t('times', { times: step + 1 })}
+          </Text>
+        </Touchable>
       )}
       {running && (
         <IconButton

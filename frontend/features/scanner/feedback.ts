@@ -1,18 +1,19 @@
-// One tap against a long buzz: they can be told apart through a glove, without looking.
-import {
-  ImpactFeedbackStyle,
-  NotificationFeedbackType,
-  impactAsync,
-  notificationAsync,
-} from 'expo-haptics';
+// One short buzz against three long ones: they can be told apart through a glove, without looking.
+// Haptics would not do: iOS gives none while the camera runs, and Android's are faint.
+import { Platform, Vibration } from 'react-native';
 
-// A phone that cannot vibrate still shows the colour and the words.
-const withoutVibration = (): void => {};
+/** iOS takes only the pauses between buzzes of 400 ms, and a browser starts with a buzz. */
+const REFUSED = Platform.select({
+  ios: [0, 550, 550],
+  web: [300, 120, 300, 120, 300],
+  default: [0, 300, 120, 300, 120, 300],
+});
 
-export function vibrateAccepted(): void {
-  impactAsync(ImpactFeedbackStyle.Heavy).catch(withoutVibration);
+function vibrate(pattern: number | number[]): void {
+  // iOS ignores a vibration while another is under way.
+  Vibration.cancel();
+  Vibration.vibrate(pattern);
 }
 
-export function vibrateRefused(): void {
-  notificationAsync(NotificationFeedbackType.Error).catch(withoutVibration);
-}
+export const vibrateAccepted = (): void => vibrate(70);
+export const vibrateRefused = (): void => vibrate(REFUSED);

@@ -28,7 +28,7 @@ test('each wrong code at the subject step has its own message, and scanning goes
   }
   await scan(first.qrCode);
   await see('Subject 1001');
-  expect(vibrations).toEqual(['error', 'error', 'error', 'heavy']);
+  expect(vibrations).toEqual(['several', 'several', 'several', 'one']);
 });
 
 test('each wrong code at the tube step has its own message, and scanning goes on', async () => {
@@ -79,7 +79,7 @@ test('a code seen 30 times a second gives one result, and the card in view raise
   await see('Scan the tube');
   expect(screen.queryByText('Not accepted')).toBeNull();
   await hold('TUB-000001P', 30);
-  expect(vibrations).toEqual(['heavy', 'error']);
+  expect(vibrations).toEqual(['one', 'several']);
 });
 
 test('the tube just saved is named, with no error, while it stays in view', async () => {

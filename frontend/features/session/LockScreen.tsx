@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard } from 'react-native';
 import { Button, Screen, Text } from '@/components';
 import { useSession, useSignedIn } from '@/data/hooks';
 import { useAction } from '@/features/forms/useAction';
@@ -18,6 +19,15 @@ export function LockScreen(): ReactElement {
     setPassword('');
     await session.unlock(password);
   });
+  useEffect(() => {
+    // A field behind the lock would go on taking keys, and Android's Back would close its screen.
+    Keyboard.dismiss();
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
   return (
     <Screen title={t('locked')}>
       <Text>{t('lockedWhy', { name: user.displayName })}</Text>

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { phone } from '@/data/device/phone';
+import { keepStorage } from '@/data/device/updates';
 import { SessionContext } from '@/data/hooks';
 import { Session } from '@/data/session/session';
 import { UnavailableScreen } from './UnavailableScreen';
@@ -25,6 +26,11 @@ export function SessionRoot(): ReactElement | null {
       appState.remove();
     };
   }, [session]);
+
+  const isSignedIn = 'site' in state;
+  useEffect(() => {
+    if (isSignedIn) keepStorage();
+  }, [isSignedIn]);
 
   if (state.phase === 'starting') return null;
   if (state.phase === 'unavailable')

@@ -10,7 +10,7 @@ import type { SiteData } from '@/data/site';
 import { keepSynced } from '@/data/sync/schedule';
 import { isDetailRoute } from '@/features/records/links';
 import { LockScreen } from './LockScreen';
-import { ActivityWatch } from './platform';
+import { ActivityWatch, BEHIND_LOCK } from './platform';
 
 // Queries read SQLite, so the network means nothing to them and only a write makes them stale.
 const queries = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } as const;
@@ -51,7 +51,11 @@ export function SiteLayout(): ReactElement | null {
       <LiveSite key={state.expiresAt} site={state.site}>
         <ActivityWatch onActivity={touch}>
           <Concealed value={isLocked}>
-            <View aria-hidden={isLocked} style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}>
+            <View
+              aria-hidden={isLocked}
+              collapsable={false}
+              style={[{ flex: 1 }, isLocked && BEHIND_LOCK]}
+            >
               <Stack
                 screenOptions={({ route }) => ({
                   headerShown: false,
@@ -62,7 +66,11 @@ export function SiteLayout(): ReactElement | null {
               </Stack>
             </View>
           </Concealed>
-          {isLocked && <LockScreen />}
+          {isLocked && (
+            <View className="absolute inset-0">
+              <LockScreen />
+            </View>
+          )}
         </ActivityWatch>
       </LiveSite>
     </SignedInContext>

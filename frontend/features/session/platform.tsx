@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { Session } from '@/data/session/session';
+
+/** Not `display: 'none'`, with which iOS unmounts the stack's views and may pop its route. */
+export const BEHIND_LOCK: ViewStyle = { opacity: 0, pointerEvents: 'none' };
 
 /** Reports each touch on what it holds, sheets included. */
 export function ActivityWatch({

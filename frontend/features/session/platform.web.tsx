@@ -2,6 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 // Routes load when first opened, which for a scanning screen may be after the connection has gone.
 import '@/features/scanner/prepareDecoder';
 
+/** Only this keeps the keyboard and "find in page" out too. */
+export const BEHIND_LOCK = { display: 'none' } as const;
+
 const EVENTS = ['pointerdown', 'keydown', 'wheel'];
 
 /** Listens on the document, since sheets are drawn outside the app's own element. */

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@csc/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import {
   colleague,
   launch,
@@ -12,6 +13,7 @@ import {
   startAs,
   type,
 } from '@/test/app';
+import { pressBack, secrets, setAppState, uninstall } from '@/test/device';
 
 const failures = () =>
   server.tables.auditEntries.filter(({ action }) => action === 'sign_in_failed');
@@ -76,4 +78,61 @@ test('old typos lock nothing once the server has stopped counting them', async (
   }
   await signIn();
   await screen.findByText('Welcome,');
+});
+
+describe('on a real phone', () => {
+  async function lockOverForm() {
+    await startAs();
+    await press('Subjects');
+    await press('Add subject');
+    await type('Subject number', 'R-9');
+    await pass(15 * MINUTE_MS + 10_000);
+  }
+
+  test('the lock covers the screens without removing them, and Back does not reach them', async () => {
+    await lockOverForm();
+    expect(screen.queryByLabelText('Subject number')).toBeNull();
+    const hidden = screen.getByLabelText('Subject number', { includeHiddenElements: true });
+    const styles = [];
+    for (let view = hidden; view; view = view.parent)
+      styles.push(StyleSheet.flatten(view.props.style));
+    expect(styles).toContainEqual(expect.objectContaining({ opacity: 0, pointerEvents: 'none' }));
+    expect(styles).not.toContainEqual(expect.objectContaining({ display: 'none' }));
+
+    await act(async () => pressBack());
+    await type('Password', server.password);
+    await press('Unlock');
+    expect(await screen.findByDisplayValue('R-9')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard your work?')).toBeNull();
+  });
+
+  test('on Wi-Fi that leads nowhere, unlocking waits three seconds for the server', async () => {
+    await lockOverForm();
+    server.setDelay(60_000);
+    await type('Password', server.password);
+    await press('Unlock');
+    await pass(3200);
+    expect(screen.queryByText('App Locked')).toBeNull();
+  });
+
+  test('the app switcher shows neither a screen nor its sheet', async () => {
+    await startAs();
+    await press('Shipments');
+    await press('New shipment');
+    act(() => setAppState('inactive'));
+    expect(screen.getAllByTestId('switcher-cover', { includeHiddenElements: true })).toHaveLength(
+      2,
+    );
+    act(() => setAppState('active'));
+    expect(screen.queryByTestId('switcher-cover')).toBeNull();
+  });
+
+  test('after a reinstall, the keychain signs nobody in', async () => {
+    await startAs();
+    screen.unmount();
+    await uninstall();
+    launch();
+    await screen.findByLabelText('E-mail');
+    expect(secrets.size).toBe(0);
+  });
 });

@@ -1,18 +1,24 @@
 // What a test can do to the phone. Calls that reach a rendered screen belong inside `act`.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import { camera } from './camera';
-import { vibrations } from './haptics';
+import { system } from './localization';
 import { network } from './netinfo';
 import { secrets } from './secureStore';
 import { databases } from './sqlite';
+import { resetVibration, vibrations } from './vibration';
 
-export { camera, databases, network, secrets, vibrations };
+export { camera, databases, network, secrets, system, vibrations };
 
 /** What a screen reader was told to say, oldest first. */
 export const announcements = [];
 
 const appStateListeners = new Set();
+
+const backListeners = [];
+
+/** Android's Back: the latest listener hears it first, and may keep it from the others. */
+export const pressBack = () => backListeners.findLast((listener) => listener());
 
 export function setAppState(state) {
   AppState.currentState = state;
@@ -27,18 +33,28 @@ export function restartDevice() {
   AppState.currentState = 'active';
 }
 
-export async function resetDevice() {
+/** Removes the app's files. iOS keeps its keychain. */
+export async function uninstall() {
   restartDevice();
   databases.wipe();
+  await AsyncStorage.clear();
+}
+
+export async function resetDevice() {
+  await uninstall();
   secrets.clear();
   camera.reset();
   network.setOnline(true);
-  vibrations.length = 0;
+  resetVibration();
+  system.timeZone = 'UTC';
   announcements.length = 0;
   AccessibilityInfo.announceForAccessibilityWithOptions = (text) => announcements.push(text);
   AppState.addEventListener = (event, listener) => {
     if (event === 'change') appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   };
-  await AsyncStorage.clear();
+  BackHandler.addEventListener = (_, listener) => {
+    backListeners.push(listener);
+    return { remove: () => void backListeners.splice(backListeners.indexOf(listener) >>> 0, 1) };
+  };
 }

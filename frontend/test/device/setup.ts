@@ -7,7 +7,7 @@ import { resetDevice } from '.';
 jest.mock('expo-sqlite', () => require('./sqlite'));
 jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-camera', () => require('./camera'));
-jest.mock('expo-haptics', () => require('./haptics'));
+jest.mock('expo-localization', () => require('./localization'));
 jest.mock('expo-secure-store', () => require('./secureStore'));
 jest.mock('@react-native-community/netinfo', () => require('./netinfo'));
 jest.mock('@react-native-async-storage/async-storage', () =>
