@@ -2,7 +2,8 @@
 import { mod37_36 } from 'cdigit';
 import { digestOf } from './ids';
 import { plainText } from './keyboards';
-import type { Entity, Study } from './records';
+import type { Entity } from './entities';
+import type { Study } from './records';
 import { Refusal } from './refusals';
 
 export const SHIPMENT_PREFIX = 'SHP-';

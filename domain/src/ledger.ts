@@ -1,10 +1,12 @@
 // One action's changes. A rule can change a record only by writing its audit entry here.
 import { derivedId } from './ids';
-import type { Actor, AuditAction, AuditEntry, Entity, Records, Tagged, Time } from './records';
+import { KINDS, type Entity, type Records, type Tagged } from './entities';
+import { MEANINGS, type Actor, type Signature, type Signing, type Time } from './records';
 import { Refusal } from './refusals';
 import { instantOf } from './times';
 import { applyEntry, recordFrom, toAuditValue, type InitialValues } from './trail';
-import { NOUNS, type World } from './world';
+import type { AuditAction, AuditEntry } from './trail';
+import type { World } from './world';
 
 export const MANUAL_ENTRY = 'manual entry';
 
@@ -76,10 +78,12 @@ export class Ledger {
   readonly now: number;
   /** The note of each entry that names none. */
   readonly note: string | null;
+  private readonly signing: Signing | null;
   private readonly records = new Map<string, Tagged>();
   private readonly entries: AuditEntry[] = [];
 
-  constructor(world: World, context: Context, note: string | null) {
+  constructor(world: World, context: Context, note: string | null, signing: Signing | null) {
+    this.signing = signing;
     this.world = world;
     this.context = context;
     this.siteId = context.actor.siteId;
@@ -95,6 +99,18 @@ export class Ledger {
     return this.world.visible(entity, id, this.siteId);
   }
 
+  signature(): Signature {
+    if (!this.signing) throw new Error('This command is not defined as a signature.');
+    const { actor, correctedTime: signedAt, passwordCheckedBy } = this.context;
+    return {
+      userId: actor.id,
+      name: actor.displayName,
+      signedAt,
+      meaning: MEANINGS[this.signing],
+      passwordCheckedBy,
+    };
+  }
+
   log(facts: Facts): AuditEntry {
     const entry = auditEntry(this.context, facts, this.note);
     this.entries.push(entry);
@@ -108,7 +124,7 @@ export class Ledger {
     remarks?: Pick<Remarks, 'note'>,
   ): void {
     if (this.world.find(id) || this.records.has(id)) {
-      throw new Refusal('id_taken', { entity: NOUNS[entity] });
+      throw new Refusal('id_taken', { entity: KINDS[entity].noun });
     }
     const newValue = JSON.stringify(initial);
     const entry = this.log({

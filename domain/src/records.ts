@@ -1,66 +1,84 @@
-// The records, in the one shape that the wire and both databases share.
+// The records, in the one shape that the wire and both databases share. Their types, the defaults of
+// older stored bodies, the reading of audit values and the API's reference all derive from here.
+import * as v from 'valibot';
 
 /** ISO 8601 with an offset: the instant, and the zone in which it was entered. */
 export type Time = string;
 
-export type Role = 'site_staff' | 'lab_tech' | 'admin';
+export type Shaped<S extends v.GenericSchema> = Readonly<v.InferOutput<S>>;
 
-export interface User {
-  readonly id: string;
-  readonly email: string;
-  readonly displayName: string;
-  readonly role: Role;
-  readonly siteId: string;
-}
+const text = v.string();
+const number = v.number();
+export const TIME = v.pipe(v.string(), v.isoTimestamp());
 
+/** A field that starts empty, and so may be missing from a body stored before it existed. */
+const later = <S extends v.GenericSchema>(
+  shape: S,
+): v.OptionalSchema<v.NullableSchema<S, undefined>, null> => v.optional(v.nullable(shape), null);
+const flag = v.optional(v.boolean(), false);
+
+export const USER = v.object({
+  id: text,
+  email: text,
+  displayName: text,
+  role: v.picklist(['site_staff', 'lab_tech', 'admin']),
+  siteId: text,
+});
+export type User = Shaped<typeof USER>;
+export type Role = User['role'];
 export type Actor = Omit<User, 'email'>;
 
-export interface Study {
-  readonly id: string;
-  readonly code: string;
-  readonly name: string;
-  readonly subjectQrPrefix: string;
-  readonly tubeQrPrefix: string;
-}
+const STUDY = v.object({
+  id: text,
+  code: text,
+  name: text,
+  subjectQrPrefix: text,
+  tubeQrPrefix: text,
+});
+export type Study = Shaped<typeof STUDY>;
 
-export interface Site {
-  readonly id: string;
-  readonly name: string;
-  readonly kind: 'clinical' | 'prep_lab' | 'central_lab';
-}
+const SITE = v.object({
+  id: text,
+  name: text,
+  kind: v.picklist(['clinical', 'prep_lab', 'central_lab']),
+});
+export type Site = Shaped<typeof SITE>;
 
-export interface SampleType {
-  readonly id: string;
-  readonly name: string;
-  readonly category: 'collection' | 'preparation';
-  readonly defaultVolumeMl: number;
-}
+const SAMPLE_TYPE = v.object({
+  id: text,
+  name: text,
+  category: v.picklist(['collection', 'preparation']),
+  defaultVolumeMl: number,
+});
+export type SampleType = Shaped<typeof SAMPLE_TYPE>;
 
-export interface Reference {
-  readonly studies: readonly Study[];
-  readonly sites: readonly Site[];
-  readonly sampleTypes: readonly SampleType[];
-}
+/** What the administrator sets up, by the name of its list on the wire. */
+export const REFERENCE_LISTS = { studies: STUDY, sites: SITE, sampleTypes: SAMPLE_TYPE };
+export type Reference = {
+  readonly [L in keyof typeof REFERENCE_LISTS]: readonly Shaped<(typeof REFERENCE_LISTS)[L]>[];
+};
 
-interface Tracked {
-  readonly id: string;
-  readonly createdBy: string;
-  readonly createdAt: Time;
-  readonly updatedAt: Time;
-  readonly version: number;
-}
+export const STAMPS = {
+  id: text,
+  createdBy: text,
+  createdAt: TIME,
+  updatedAt: TIME,
+  version: number,
+};
 
-export interface Subject extends Tracked {
-  readonly studyId: string;
-  readonly siteId: string;
-  readonly subjectNumber: string;
-  readonly qrCode: string;
+export const SUBJECT = v.object({
+  ...STAMPS,
+  studyId: text,
+  siteId: text,
+  subjectNumber: text,
+  qrCode: text,
   /** The codes of lost cards, which stay taken. */
-  readonly formerCodes: readonly string[];
-  readonly yearOfBirth: number | null;
-  readonly status: 'Active' | 'Withdrawn';
-  readonly withdrawnAt: Time | null;
-}
+  formerCodes: v.optional(v.array(text), []),
+  yearOfBirth: v.nullable(number),
+  status: v.picklist(['Active', 'Withdrawn']),
+  withdrawnAt: later(TIME),
+});
+export type Subject = Shaped<typeof SUBJECT>;
 
 export const SAMPLE_STATUSES = [
   'Collected',
@@ -82,123 +100,78 @@ export const INVALID_REASONS = [
 ] as const;
 export type InvalidReason = (typeof INVALID_REASONS)[number];
 
-export interface Signature {
-  readonly userId: string;
-  readonly name: string;
-  readonly signedAt: Time;
-  readonly meaning: 'invalidation';
-  readonly passwordCheckedBy: 'server' | 'phone';
+/** What a password can be entered to sign, and what that signature then means. */
+export const MEANINGS = { invalidate: 'invalidation' } as const;
+export type Signing = keyof typeof MEANINGS;
+export const PASSWORD_PURPOSE = v.picklist(['unlock', ...(Object.keys(MEANINGS) as Signing[])]);
+export type PasswordPurpose = v.InferOutput<typeof PASSWORD_PURPOSE>;
+
+export function isSigning(purpose: string): purpose is Signing {
+  return Object.hasOwn(MEANINGS, purpose);
 }
+
+const SIGNATURE = v.object({
+  userId: text,
+  name: text,
+  signedAt: TIME,
+  meaning: v.picklist(Object.values(MEANINGS)),
+  passwordCheckedBy: v.picklist(['server', 'phone']),
+});
+export type Signature = Shaped<typeof SIGNATURE>;
 
 /**
  * A destination sees neither the subject nor the parent, so a tube carries what a lab needs of
- * them: `studyId`, `subjectNumber`, `drawnAt` and `parentInvalid`.
+ * them: `studyId`, `subjectNumber`, `drawnAt` and its parent's warnings.
  */
-export interface Sample extends Tracked {
-  readonly tubeQr: string;
-  readonly subjectId: string;
-  readonly studyId: string;
-  readonly subjectNumber: string;
-  readonly siteId: string;
-  readonly parentSampleId: string | null;
-  readonly sampleTypeId: string;
+export const SAMPLE = v.object({
+  ...STAMPS,
+  tubeQr: text,
+  subjectId: text,
+  studyId: text,
+  subjectNumber: text,
+  siteId: text,
+  parentSampleId: v.nullable(text),
+  sampleTypeId: text,
   /** For a derived tube, when it was prepared. */
-  readonly collectedAt: Time;
-  readonly drawnAt: Time;
+  collectedAt: TIME,
+  drawnAt: TIME,
   /** Always whole hundredths; sums go through `hundredths`. */
-  readonly volumeMl: number;
-  readonly storageTempC: number | null;
-  readonly comments: string;
-  readonly status: SampleStatus;
-  readonly invalidReason: InvalidReason | null;
-  readonly invalidText: string | null;
-  readonly signature: Signature | null;
+  volumeMl: number,
+  storageTempC: v.nullable(number),
+  comments: text,
+  status: v.picklist(SAMPLE_STATUSES),
+  invalidReason: later(v.picklist(INVALID_REASONS)),
+  invalidText: later(text),
+  signature: later(SIGNATURE),
   /** True when any tube that this one derives from is Invalid. */
-  readonly parentInvalid: boolean;
+  parentInvalid: flag,
   /** The reason of an invalidation that arrived after the tube was sent. */
-  readonly lateInvalidation: string | null;
+  lateInvalidation: later(text),
   /** The Invalid record of the same specimen, under its former label. */
-  readonly replacesSampleId: string | null;
-  readonly replacedBySampleId: string | null;
+  replacesSampleId: later(text),
+  replacedBySampleId: later(text),
   /** True when any tube that this one derives from was recorded again. */
-  readonly parentReplaced: boolean;
-  /** The box that it was in when it was invalidated, until someone confirms that it is out. */
-  readonly leftInShipmentId: string | null;
-  readonly shipmentId: string | null;
-  readonly scannedAt: Time | null;
-  readonly scannedBy: string | null;
+  parentReplaced: flag,
+  /** The shipment that it was in when it was invalidated, until someone confirms that it is out. */
+  leftInShipmentId: later(text),
+  shipmentId: later(text),
+  scannedAt: later(TIME),
+  scannedBy: later(text),
   /** Set by sending and never cleared: it marks a tube that was ever shipped. */
-  readonly destinationSiteId: string | null;
-}
+  destinationSiteId: later(text),
+});
+export type Sample = Shaped<typeof SAMPLE>;
 
-export interface Shipment extends Tracked {
-  readonly qrCode: string;
-  readonly fromSiteId: string;
-  readonly toSiteId: string;
-  readonly status: 'Open' | 'Sent' | 'Received' | 'Cancelled';
-  readonly courierRef: string | null;
-  readonly sentAt: Time | null;
-  readonly receivedAt: Time | null;
-  readonly receivedBy: string | null;
-  readonly receiptNote: string | null;
-}
-
-export interface Records {
-  subject: Subject;
-  sample: Sample;
-  shipment: Shipment;
-}
-export type Entity = keyof Records;
-export const ENTITIES = ['subject', 'sample', 'shipment'] as const;
-
-export type Tagged = { [E in Entity]: { entity: E; record: Records[E] } }[Entity];
-
-export type AuditAction =
-  | 'create'
-  | 'update'
-  | 'invalidate'
-  | 'withdraw'
-  | 'link_qr'
-  | 'add_to_shipment'
-  | 'remove_from_shipment'
-  | 'send'
-  | 'receive'
-  | 'cancel'
-  | 'resolve'
-  | 'sign_in'
-  | 'sign_out'
-  | 'sign_in_failed';
-
-export interface AuditEntry {
-  readonly id: string;
-  /** Shared by all the entries of one action. */
-  readonly operationId: string;
-  readonly entity: Entity | 'user' | 'operation';
-  readonly recordId: string;
-  readonly recordVersion: number | null;
-  readonly action: AuditAction;
-  readonly userId: string;
-  readonly userName: string;
-  readonly deviceId: string;
-  readonly deviceTime: Time;
-  /** `deviceTime` less the known error of the device's clock. */
-  readonly correctedTime: Time;
-  readonly serverTime: Time | null;
-  readonly field: string | null;
-  readonly oldValue: string | null;
-  /** For `create`, the initial values as JSON. */
-  readonly newValue: string | null;
-  /** Fields that move with `field`, such as the signature of an invalidation. */
-  readonly alsoSet: Readonly<Record<string, unknown>> | null;
-  readonly reason: string | null;
-  readonly note: string | null;
-}
-
-/** The sites that may see a record and its audit entries. The list only ever grows. */
-export function audienceOf({ entity, record }: Tagged): string[] {
-  if (entity === 'subject') return [record.siteId];
-  if (entity === 'shipment') {
-    return record.sentAt ? [record.fromSiteId, record.toSiteId] : [record.fromSiteId];
-  }
-  return record.destinationSiteId ? [record.siteId, record.destinationSiteId] : [record.siteId];
-}
+export const SHIPMENT = v.object({
+  ...STAMPS,
+  qrCode: text,
+  fromSiteId: text,
+  toSiteId: text,
+  status: v.picklist(['Open', 'Sent', 'Received', 'Cancelled']),
+  courierRef: later(text),
+  sentAt: later(TIME),
+  receivedAt: later(TIME),
+  receivedBy: later(text),
+  receiptNote: later(text),
+});
+export type Shipment = Shaped<typeof SHIPMENT>;

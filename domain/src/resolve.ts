@@ -1,16 +1,10 @@
 // The ways out for a refused operation: replay it with a correction, or set it aside.
-import {
-  ONLINE_ONLY,
-  parseCommand,
-  parseShape,
-  targetOf,
-  uuid,
-  type Payload,
-} from './command-shapes';
-import { decide, refused, type Decision, type DirectCommand } from './decide';
+import { definitionOf, parseCommand, targetOf, type DirectCommand, type Payload } from './commands';
+import { decide, refused, type Decision } from './decide';
 import { parseReason } from './fields';
 import { auditEntry, MANUAL_ENTRY, type Context } from './ledger';
 import { attempt, inField, Refusal } from './refusals';
+import { parseShape, uuid } from './shapes';
 import { toAuditValue } from './trail';
 import { canonicalJson } from './wire';
 import type { World } from './world';
@@ -32,18 +26,11 @@ export function correctedCommand(
 ): DirectCommand | null {
   if (!correction) return null;
   const command = parseCommand(original.name, { ...Object(original.payload), ...correction });
+  const { signing, fixes } = definitionOf(command.name);
   // A signature covers exactly what its signer saw, and only its signer can give it.
-  const altersSignature =
-    command.name === 'sample.invalidate' &&
-    (Object.keys(correction).length > 0 || !original.context);
-  if (
-    command.name === 'operation.resolve' ||
-    command.name.startsWith('session.') ||
-    ONLINE_ONLY.includes(command.name) ||
-    altersSignature
-  ) {
+  const altersSignature = signing && (Object.keys(correction).length > 0 || !original.context);
+  if (command.name === 'operation.resolve' || !fixes || altersSignature)
     throw new Refusal('not_correctable');
-  }
   return command;
 }
 

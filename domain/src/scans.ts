@@ -1,10 +1,10 @@
 // What a scanned or typed code means to a site. Screens and commands use the same judges.
 import { codeKey, labelOf, parseCode, respell, tidyCode, type Label } from './codes';
-import { audienceOf } from './records';
-import type { Actor, Entity, Records, Sample, Shipment, Study, Subject, Tagged } from './records';
+import { audienceOf, KINDS, type Entity, type Records, type Tagged } from './entities';
+import type { Actor, Sample, Shipment, Study, Subject } from './records';
 import { Refusal } from './refusals';
 import { checkAction } from './tube-actions';
-import { NOUNS, type World } from './world';
+import type { World } from './world';
 
 export interface View {
   readonly world: World;
@@ -22,7 +22,7 @@ export type ScanJudge<T> = (view: View, raw: string) => T;
 
 function checkKind(found: Entity, expected: Entity): void {
   if (found !== expected) {
-    throw new Refusal(`code_is_${NOUNS[found]}`, { expected: NOUNS[expected] });
+    throw new Refusal(`code_is_${KINDS[found].noun}`, { expected: KINDS[expected].noun });
   }
 }
 
@@ -79,7 +79,7 @@ function findRecord(view: View, raw: string, expected?: Entity): Tagged {
     throw new Refusal(entity === 'subject' ? 'card_set_aside' : 'tube_set_aside', { code });
   }
   if (!owner || !audienceOf(owner).includes(siteId)) {
-    throw new Refusal(`${NOUNS[entity]}_unknown`, { code });
+    throw new Refusal(`${KINDS[entity].noun}_unknown`, { code });
   }
   // A lost card may now be in someone else's hands.
   if (owner.entity === 'subject' && codeKey(owner.record.qrCode) !== codeKey(code)) {

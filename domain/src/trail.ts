@@ -1,74 +1,81 @@
 // How audit entries make a record. Replaying a record's entries gives the record.
-import type { AuditEntry, Entity, Records } from './records';
+import * as v from 'valibot';
+import { completed, ENTITIES, KINDS, type Entity, type Records } from './entities';
+import { TIME, type Shaped, type STAMPS } from './records';
 
-/** The fields that no `create` sets. */
-const BLANKS = {
-  subject: { formerCodes: [], withdrawnAt: null },
-  sample: {
-    invalidReason: null,
-    invalidText: null,
-    signature: null,
-    parentInvalid: false,
-    lateInvalidation: null,
-    replacesSampleId: null,
-    replacedBySampleId: null,
-    parentReplaced: false,
-    leftInShipmentId: null,
-    shipmentId: null,
-    scannedAt: null,
-    scannedBy: null,
-    destinationSiteId: null,
-  },
-  shipment: {
-    courierRef: null,
-    sentAt: null,
-    receivedAt: null,
-    receivedBy: null,
-    receiptNote: null,
-  },
-} as const;
+const text = v.string();
+const maybeText = v.nullable(text);
 
-type Stamps = 'id' | 'createdBy' | 'createdAt' | 'updatedAt' | 'version';
-export type InitialValues<E extends Entity> = Omit<Records[E], Stamps | keyof (typeof BLANKS)[E]> &
-  Partial<Omit<Records[E], Stamps>>;
+export const AUDIT_ENTRY = v.object({
+  id: text,
+  /** Shared by all the entries of one action. */
+  operationId: text,
+  entity: v.picklist([...ENTITIES, 'user', 'operation']),
+  recordId: text,
+  recordVersion: v.nullable(v.number()),
+  action: v.picklist([
+    ...(['create', 'update', 'invalidate', 'withdraw', 'link_qr', 'resolve'] as const),
+    ...(['add_to_shipment', 'remove_from_shipment', 'send', 'receive', 'cancel'] as const),
+    ...(['sign_in', 'sign_out', 'sign_in_failed'] as const),
+  ]),
+  userId: text,
+  userName: text,
+  deviceId: text,
+  deviceTime: TIME,
+  /** `deviceTime` less the known error of the device's clock. */
+  correctedTime: TIME,
+  serverTime: v.nullable(TIME),
+  field: maybeText,
+  oldValue: maybeText,
+  /** For `create`, the initial values as JSON. */
+  newValue: maybeText,
+  /** Fields that move with `field`, such as the signature of an invalidation. */
+  alsoSet: v.nullable(v.record(text, v.unknown())),
+  reason: maybeText,
+  note: maybeText,
+});
+export type AuditEntry = Shaped<typeof AUDIT_ENTRY>;
+export type AuditAction = AuditEntry['action'];
 
-const NOT_TEXT = new Set([
-  'volumeMl',
-  'storageTempC',
-  'yearOfBirth',
-  'parentInvalid',
-  'parentReplaced',
-]);
+export type InitialValues<E extends Entity> = Omit<
+  v.InferInput<(typeof KINDS)[E]['shape']>,
+  keyof typeof STAMPS
+>;
 
 export function toAuditValue(value: unknown): string | null {
   if (value === null || value === undefined || value === '') return null;
   return typeof value === 'string' ? value : JSON.stringify(value);
 }
 
-function fromAuditValue(field: string, value: string | null): unknown {
-  if (value === null) return field === 'comments' ? '' : null;
-  return NOT_TEXT.has(field) ? JSON.parse(value) : value;
+type FieldShape = v.GenericSchema & { wrapped?: FieldShape };
+
+/** The trail keeps text as it is, anything else as JSON, and nothing for empty text. */
+export function fromAuditValue(shape: FieldShape, value: string | null): unknown {
+  if (value === null) return v.is(shape, null) ? null : '';
+  if (shape.wrapped) return fromAuditValue(shape.wrapped, value);
+  return shape.type === 'string' || shape.type === 'picklist' ? value : JSON.parse(value);
 }
 
 export function recordFrom(created: AuditEntry, initial: object): Records[Entity] {
-  return {
+  return completed(created.entity as Entity, {
     id: created.recordId,
-    ...BLANKS[created.entity as Entity],
     ...initial,
     createdBy: created.userId,
     createdAt: created.correctedTime,
     updatedAt: created.correctedTime,
     version: 1,
-  } as Records[Entity];
+  });
 }
 
 export function applyEntry<R extends Records[Entity] | undefined>(record: R, entry: AuditEntry): R {
-  const { action, field, newValue } = entry;
+  const { entity, action, field, newValue } = entry;
   if (action === 'create') return recordFrom(entry, JSON.parse(newValue ?? '{}')) as R;
   if (!record || action === 'resolve' || field === null) return record;
+  const shape = (KINDS[entity as Entity].shape.entries as Record<string, FieldShape>)[field];
+  if (!shape) throw new Error(`A ${entity} has no field ${field}.`);
   return {
     ...record,
-    [field]: fromAuditValue(field, newValue),
+    [field]: fromAuditValue(shape, newValue),
     ...entry.alsoSet,
     updatedAt: entry.correctedTime,
     version: entry.recordVersion,

@@ -1,9 +1,11 @@
 // What phone and server say to each other.
 import { configure } from 'safe-stable-stringify';
 import * as v from 'valibot';
-import { uuid } from './command-shapes';
-import type { AuditEntry, Reference, Sample, Shipment, Subject, Time, User } from './records';
-import type { RefusalCode, RefusalValues } from './refusals';
+import { KINDS, type Entity, type Records } from './entities';
+import { REFERENCE_LISTS, TIME, USER, type Reference, type Shaped } from './records';
+import { REFUSAL_TEXTS, type RefusalCode } from './refusals';
+import { uuid } from './shapes';
+import { AUDIT_ENTRY } from './trail';
 import { HOUR_MS, isTime, MINUTE_MS } from './times';
 
 export const MOST_OPERATIONS = 1000;
@@ -15,6 +17,9 @@ export const SESSION_MS = 12 * HOUR_MS;
 
 /** On every answer, in epoch milliseconds. Its absence tells a portal's page from the server. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** On every request of the app. */
+export const APP_VERSION_HEADER = 'x-app-version';
 
 const CENTURY_MS = 100 * 366 * 24 * HOUR_MS;
 const name = v.pipe(v.string(), v.regex(/^[\x20-\x7e]{1,200}$/));
@@ -56,51 +61,65 @@ export function signedText(operation: Operation, content: string = contentOf(ope
   return `${id}\n${deviceId}\n${deviceTime}\n${clockOffsetMs ?? 0}\n${content}`;
 }
 
-export interface OperationResult {
-  readonly id: string | null;
-  readonly status: 'ok' | 'conflict' | 'rejected';
-  readonly code?: RefusalCode;
-  readonly reason?: string;
-  readonly values?: RefusalValues;
-}
+const text = v.string();
+const code = v.picklist(Object.keys(REFUSAL_TEXTS) as RefusalCode[]);
+const values = v.optional(v.record(text, v.union([text, v.number()])));
 
-export interface ErrorBody {
-  readonly code: RefusalCode;
-  readonly message: string;
-  readonly values?: RefusalValues;
-  readonly retryAt?: Time;
-}
+export const OPERATION_RESULT = v.object({
+  id: v.nullable(text),
+  status: v.picklist(['ok', 'conflict', 'rejected']),
+  code: v.optional(code),
+  reason: v.optional(text),
+  values,
+});
+export type OperationResult = Shaped<typeof OPERATION_RESULT>;
 
-export interface SignInAnswer {
-  readonly token: string;
-  readonly expiresAt: Time;
-  readonly user: User;
-  readonly siteName: string;
-  readonly sessionId: string;
+export const ERROR_BODY = v.object({ code, message: text, values, retryAt: v.optional(TIME) });
+export type ErrorBody = Shaped<typeof ERROR_BODY>;
+
+export const SIGN_IN_ANSWER = v.object({
+  token: text,
+  expiresAt: TIME,
+  user: USER,
+  siteName: text,
+  sessionId: text,
   /** Its UTF-8 bytes key the proofs of this sign-in's operations. */
-  readonly proofKey: string;
-}
+  proofKey: text,
+});
+export type SignInAnswer = Shaped<typeof SIGN_IN_ANSWER>;
 
-export interface ShipmentItem {
-  readonly shipmentId: string;
-  readonly sampleId: string;
-  readonly scannedAt: Time;
-  readonly scannedBy: string;
-}
-
-/** The reference lists are all empty on a page where none has changed. */
-export interface ChangesPage extends Reference {
-  readonly subjects: readonly Subject[];
-  readonly samples: readonly Sample[];
-  readonly shipments: readonly Shipment[];
+const PAGE_REST = v.object({
   /** One for each of the page's samples that is in a shipment. */
-  readonly shipmentItems: readonly ShipmentItem[];
+  shipmentItems: v.array(
+    v.object({ shipmentId: text, sampleId: text, scannedAt: TIME, scannedBy: text }),
+  ),
   /** In the order in which the server recorded them. */
-  readonly auditEntries: readonly AuditEntry[];
-  readonly cursor: string;
-  readonly hasMore: boolean;
+  auditEntries: v.array(AUDIT_ENTRY),
+  cursor: text,
+  hasMore: v.boolean(),
   /** How many records and entries come after this page. */
-  readonly remaining: number;
+  remaining: v.number(),
   /** The cursor was not this database's, so the page starts from the beginning. */
-  readonly restarted: boolean;
+  restarted: v.boolean(),
+});
+const LISTS = [
+  ...Object.values(KINDS).map(({ list, shape }) => [list, shape] as const),
+  ...Object.entries(REFERENCE_LISTS),
+];
+
+/** The lists of records and of reference data that this version knows. */
+export const LIST_NAMES: readonly string[] = LISTS.map(([name]) => name);
+
+export const CHANGES_PAGE = v.object({
+  ...Object.fromEntries(LISTS.map(([name, shape]) => [name, v.array(shape)])),
+  ...PAGE_REST.entries,
+});
+/** The reference lists are all empty on a page where none has changed. */
+export type ChangesPage = Shaped<typeof PAGE_REST> &
+  Reference & { readonly [E in Entity as (typeof KINDS)[E]['list']]: readonly Records[E][] };
+
+/** The reference lists among these, with any that is missing empty. */
+export function referenceIn(lists: Partial<Reference>): Reference {
+  const names = Object.keys(REFERENCE_LISTS) as (keyof Reference)[];
+  return Object.fromEntries(names.map((name) => [name, lists[name] ?? []])) as unknown as Reference;
 }

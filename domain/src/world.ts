@@ -1,20 +1,19 @@
 // The records that a set of commands concerns, held in memory while they are decided.
 import { codeKey } from './codes';
 import { subjectNumberKey } from './fields';
-import { audienceOf } from './records';
-import type { Entity, Records, Reference, Sample, Subject, Tagged } from './records';
+import { audienceOf, codesOf, KINDS, type Entity, type Records, type Tagged } from './entities';
+import type { SampleLink } from './needs';
+import type { Reference, Sample, Subject } from './records';
 import { Refusal } from './refusals';
 
-export type SampleLink = 'subjectId' | 'parentSampleId' | 'shipmentId';
+/** The ways in which a record is looked up. */
+export type Question = 'id' | 'code' | 'number' | SampleLink;
 
 type Numbered = Pick<Subject, 'studyId' | 'subjectNumber'>;
 
-export const NOUNS = { subject: 'subject', sample: 'tube', shipment: 'shipment' } as const;
-
 /** Every code that a record holds, in the form in which codes are compared. */
-export function codeKeysOf({ entity, record }: Tagged): string[] {
-  if (entity === 'sample') return [codeKey(record.tubeQr)];
-  return [record.qrCode, ...(entity === 'subject' ? record.formerCodes : [])].map(codeKey);
+export function codeKeysOf(tagged: Tagged): string[] {
+  return codesOf(tagged).map(codeKey);
 }
 
 export class World {
@@ -24,8 +23,32 @@ export class World {
   /** Twins such as 1001 and １００１ may have been stored before digits were compared. */
   private readonly idsByNumber = new Map<string, Set<string>>();
 
-  constructor(reference: Reference) {
+  private readonly asked = new Map<Question, Set<string>>();
+  /** Ids that the database does not have, so that nothing there can link to them. */
+  private readonly absent = new Set<string>();
+  private readonly isWhole: boolean;
+
+  /** A partial world throws when it is asked what its database was not, rather than find nothing. */
+  constructor(reference: Reference, extent: 'whole' | 'partial' = 'whole') {
     this.reference = reference;
+    this.isWhole = extent === 'whole';
+  }
+
+  noteAsked(question: Question, keys: readonly string[]): void {
+    const asked = this.asked.get(question) ?? new Set();
+    this.asked.set(question, asked);
+    for (const key of keys) asked.add(key);
+  }
+
+  noteAbsent(): void {
+    for (const id of this.asked.get('id') ?? []) if (!this.byId.has(id)) this.absent.add(id);
+  }
+
+  private checkAsked(question: Question, key: string): void {
+    if (this.isWhole || this.asked.get(question)?.has(key) || this.absent.has(key)) return;
+    throw new Error(
+      `A rule looked up the ${question} ${key}, which its command's "reads" left out.`,
+    );
   }
 
   /** Of two records that claim one code, the one put last holds it. */
@@ -39,23 +62,27 @@ export class World {
   }
 
   find(id: string): Tagged | undefined {
-    return this.byId.get(id);
+    const found = this.byId.get(id);
+    if (!found) this.checkAsked('id', id);
+    return found;
   }
 
   /** A record of another site is refused exactly like one that does not exist. */
   visible<E extends Entity>(entity: E, id: string, siteId: string): Records[E] {
-    const found = this.byId.get(id);
+    const found = this.find(id);
     if (found?.entity !== entity || !audienceOf(found).includes(siteId)) {
-      throw new Refusal('unknown_record', { entity: NOUNS[entity] });
+      throw new Refusal('unknown_record', { entity: KINDS[entity].noun });
     }
     return found.record as Records[E];
   }
 
   ownerOf(code: string): Tagged | undefined {
+    this.checkAsked('code', codeKey(code));
     return this.byId.get(this.idByCode.get(codeKey(code)) ?? '');
   }
 
   idsWithNumber(subject: Numbered): string[] {
+    this.checkAsked('number', subjectNumberKey(subject));
     return [...this.holdersOf(subject)];
   }
 
@@ -67,6 +94,7 @@ export class World {
   }
 
   samplesWith(link: SampleLink, id: string): Sample[] {
+    this.checkAsked(link, id);
     const samples: Sample[] = [];
     for (const { entity, record } of this.byId.values()) {
       if (entity === 'sample' && record[link] === id) samples.push(record);
@@ -76,7 +104,8 @@ export class World {
 
   /** The records that one specimen has had, from this one on along the given link. */
   chainFrom(sample: Sample, link: 'replacesSampleId' | 'replacedBySampleId'): Sample[] {
-    const next = this.byId.get(sample[link] ?? '');
+    const id = sample[link];
+    const next = id === null ? undefined : this.find(id);
     return next?.entity === 'sample' ? [sample, ...this.chainFrom(next.record, link)] : [sample];
   }
 

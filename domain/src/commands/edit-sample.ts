@@ -1,4 +1,4 @@
-import type { Payload } from '../command-shapes';
+import * as v from 'valibot';
 import { checkTemperature, parseReason, parseText } from '../fields';
 import type { Ledger } from '../ledger';
 import { checkChildrenLater } from '../lineage';
@@ -8,6 +8,8 @@ import { checkCollectionTime, instantOf, showTime } from '../times';
 import { checkAction } from '../tube-actions';
 import { checkChildrenFit, checkVolume } from '../volumes';
 import { checkSomethingChanged, editedValue } from './edits';
+import { change, manualEntry, number, text, uuid } from '../shapes';
+import { defineCommand } from './define';
 
 function parentOf(ledger: Ledger, sample: Sample): Sample | null {
   return sample.parentSampleId === null ? null : ledger.get('sample', sample.parentSampleId);
@@ -32,45 +34,68 @@ function checkTimeInLineage(ledger: Ledger, sample: Sample, time: Time): void {
   checkChildrenLater({ collectedAt: time }, ledger.world.samplesWith('parentSampleId', sample.id));
 }
 
-export function editSample(ledger: Ledger, payload: Payload<'sample.edit'>): void {
-  const reason = inField('reason', () => parseReason(payload.reason));
-  const sample = ledger.get('sample', payload.sampleId);
-  checkAction('edit', sample, ledger.context.actor, ledger.world.reference);
+export const editSample = defineCommand({
+  shape: v.object({
+    sampleId: uuid,
+    changes: v.strictObject({
+      volumeMl: change(number),
+      collectedAt: change(text),
+      storageTempC: change(v.nullable(number)),
+      comments: change(v.nullable(text)),
+    }),
+    reason: text,
+    manualEntry,
+  }),
+  channel: 'outbox',
+  signing: null,
+  fixes: {
+    edit_stale: ['overCurrent'],
+    time_in_future: ['time'],
+    before_parent: ['time'],
+    after_children: ['time'],
+  },
+  target: ({ sampleId }) => sampleId,
+  reads: (needs, { sampleId }) => needs.lineage(sampleId),
+  rule(ledger, payload) {
+    const reason = inField('reason', () => parseReason(payload.reason));
+    const sample = ledger.get('sample', payload.sampleId);
+    checkAction('edit', sample, ledger.context.actor, ledger.world.reference);
 
-  const { changes } = payload;
-  const volume = editedValue('volumeMl', sample.volumeMl, changes.volumeMl, checkVolume);
-  const time = editedValue('collectedAt', sample.collectedAt, changes.collectedAt, (value) =>
-    checkCollectionTime(value, ledger.now),
-  );
-  const celsius = editedValue(
-    'storageTempC',
-    sample.storageTempC,
-    changes.storageTempC,
-    checkTemperature,
-  );
-  const comments = editedValue('comments', sample.comments, changes.comments, (value) =>
-    parseText(value ?? ''),
-  );
-  checkSomethingChanged(volume, time, celsius, comments);
+    const { changes } = payload;
+    const volume = editedValue('volumeMl', sample.volumeMl, changes.volumeMl, checkVolume);
+    const time = editedValue('collectedAt', sample.collectedAt, changes.collectedAt, (value) =>
+      checkCollectionTime(value, ledger.now),
+    );
+    const celsius = editedValue(
+      'storageTempC',
+      sample.storageTempC,
+      changes.storageTempC,
+      checkTemperature,
+    );
+    const comments = editedValue('comments', sample.comments, changes.comments, (value) =>
+      parseText(value ?? ''),
+    );
+    checkSomethingChanged(volume, time, celsius, comments);
 
-  const edit = { action: 'update', reason } as const;
-  if (volume !== undefined) {
-    checkVolumeInLineage(ledger, sample, volume);
-    ledger.change('sample', sample.id, { ...edit, field: 'volumeMl', to: volume });
-  }
-  if (time !== undefined) {
-    checkTimeInLineage(ledger, sample, time);
-    const isDraw = sample.parentSampleId === null;
-    const alsoSet = isDraw ? { drawnAt: time } : undefined;
-    ledger.change('sample', sample.id, { ...edit, field: 'collectedAt', to: time, alsoSet });
-    for (const tube of isDraw ? ledger.world.descendantsOf(sample.id) : []) {
-      ledger.change('sample', tube.id, { ...edit, field: 'drawnAt', to: time });
+    const edit = { action: 'update', reason } as const;
+    if (volume !== undefined) {
+      checkVolumeInLineage(ledger, sample, volume);
+      ledger.change('sample', sample.id, { ...edit, field: 'volumeMl', to: volume });
     }
-  }
-  if (celsius !== undefined) {
-    ledger.change('sample', sample.id, { ...edit, field: 'storageTempC', to: celsius });
-  }
-  if (comments !== undefined) {
-    ledger.change('sample', sample.id, { ...edit, field: 'comments', to: comments });
-  }
-}
+    if (time !== undefined) {
+      checkTimeInLineage(ledger, sample, time);
+      const isDraw = sample.parentSampleId === null;
+      const alsoSet = isDraw ? { drawnAt: time } : undefined;
+      ledger.change('sample', sample.id, { ...edit, field: 'collectedAt', to: time, alsoSet });
+      for (const tube of isDraw ? ledger.world.descendantsOf(sample.id) : []) {
+        ledger.change('sample', tube.id, { ...edit, field: 'drawnAt', to: time });
+      }
+    }
+    if (celsius !== undefined) {
+      ledger.change('sample', sample.id, { ...edit, field: 'storageTempC', to: celsius });
+    }
+    if (comments !== undefined) {
+      ledger.change('sample', sample.id, { ...edit, field: 'comments', to: comments });
+    }
+  },
+});

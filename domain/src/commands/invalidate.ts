@@ -1,27 +1,19 @@
-import type { Payload } from '../command-shapes';
+import * as v from 'valibot';
 import { parseReason, parseText } from '../fields';
 import type { Ledger } from '../ledger';
-import type { Sample, Signature } from '../records';
+import { INVALID_REASONS, type Sample } from '../records';
 import { inField, Refusal } from '../refusals';
 import { whyNot } from '../tube-actions';
 import { unpack } from './shipments';
-
-function signatureOf({ context }: Ledger): Signature {
-  return {
-    userId: context.actor.id,
-    name: context.actor.displayName,
-    signedAt: context.correctedTime,
-    meaning: 'invalidation',
-    passwordCheckedBy: context.passwordCheckedBy,
-  };
-}
+import { ids, manualEntry, text, uuid } from '../shapes';
+import { defineCommand } from './define';
 
 /** The tube cannot become Invalid any more, but no lab may test it or its children unknowingly. */
 function warnLab(ledger: Ledger, shipped: Sample[], reason: string): void {
   const tubes = shipped.flatMap((tube) => [tube, ...ledger.world.descendantsOf(tube.id)]);
   for (const tube of new Set(tubes)) {
     if (tube.lateInvalidation !== null || tube.status === 'Invalid') continue;
-    const alsoSet = { signature: signatureOf(ledger) };
+    const alsoSet = { signature: ledger.signature() };
     ledger.change('sample', tube.id, {
       action: 'update',
       field: 'lateInvalidation',
@@ -32,55 +24,72 @@ function warnLab(ledger: Ledger, shipped: Sample[], reason: string): void {
   }
 }
 
-/** Returns, rather than throws, the refusal for a shipped tube, so that its warning is kept. */
-export function invalidateSample(
-  ledger: Ledger,
-  payload: Payload<'sample.invalidate'>,
-): Refusal | void {
-  const { invalidReason } = payload;
-  const descendantIds = payload.descendantIds ?? [];
-  const parse = invalidReason === 'other' ? parseReason : parseText;
-  const invalidText = inField('text', () => parse(payload.text ?? '')) || null;
-  const reason = invalidText ? `${invalidReason}: ${invalidText}` : invalidReason;
+/** The refusal for a shipped tube is returned rather than thrown, so that its warning is kept. */
+export const invalidateSample = defineCommand({
+  shape: v.object({
+    sampleId: uuid,
+    invalidReason: v.picklist(INVALID_REASONS),
+    text: v.nullish(text),
+    descendantIds: v.nullish(ids),
+    passwordReceipt: v.nullish(text),
+    manualEntry,
+  }),
+  channel: 'outbox',
+  signing: 'invalidate',
+  fixes: {},
+  target: ({ sampleId }) => sampleId,
+  reads(needs, { sampleId, descendantIds }) {
+    needs.lineage(sampleId);
+    for (const id of descendantIds ?? []) needs.record('sample', id);
+  },
+  rule(ledger, payload) {
+    const { invalidReason } = payload;
+    const descendantIds = payload.descendantIds ?? [];
+    const parse = invalidReason === 'other' ? parseReason : parseText;
+    const invalidText = inField('text', () => parse(payload.text ?? '')) || null;
+    const reason = invalidText ? `${invalidReason}: ${invalidText}` : invalidReason;
 
-  const sample = ledger.get('sample', payload.sampleId);
-  const descendants = ledger.world.descendantsOf(sample.id);
-  const chosen = descendants.filter(
-    ({ id, siteId }) => descendantIds.includes(id) && siteId === ledger.siteId,
-  );
-  const refusal = whyNot('invalidate', sample, ledger.context.actor, ledger.world.reference);
-  if (refusal?.code === 'tube_shipped' && sample.siteId === ledger.siteId) {
-    warnLab(ledger, [sample], reason);
-    return refusal;
-  }
-  // Aliquots that were left out at first can follow their parent later, under one signature.
-  const takesOthers = chosen.some(({ status }) => status !== 'Invalid');
-  if (refusal && !(refusal.code === 'tube_invalid' && takesOthers)) throw refusal;
-  if (descendantIds.some((id) => ledger.world.find(id) && !chosen.some((tube) => tube.id === id))) {
-    throw new Refusal('not_descendant', { code: sample.tubeQr });
-  }
+    const sample = ledger.get('sample', payload.sampleId);
+    const descendants = ledger.world.descendantsOf(sample.id);
+    const chosen = descendants.filter(
+      ({ id, siteId }) => descendantIds.includes(id) && siteId === ledger.siteId,
+    );
+    const refusal = whyNot('invalidate', sample, ledger.context.actor, ledger.world.reference);
+    if (refusal?.code === 'tube_shipped' && sample.siteId === ledger.siteId) {
+      warnLab(ledger, [sample], reason);
+      return refusal;
+    }
+    // Aliquots that were left out at first can follow their parent later, under one signature.
+    const takesOthers = chosen.some(({ status }) => status !== 'Invalid');
+    if (refusal && !(refusal.code === 'tube_invalid' && takesOthers)) throw refusal;
+    if (
+      descendantIds.some((id) => ledger.world.find(id) && !chosen.some((tube) => tube.id === id))
+    ) {
+      throw new Refusal('not_descendant', { code: sample.tubeQr });
+    }
 
-  const alsoSet = { invalidReason, invalidText, signature: signatureOf(ledger) };
-  const shipped = chosen.filter(({ destinationSiteId }) => destinationSiteId !== null);
-  warnLab(ledger, shipped, reason);
-  for (const tube of [sample, ...chosen]) {
-    if (tube.status === 'Invalid' || shipped.includes(tube)) continue;
-    if (tube.shipmentId !== null)
-      unpack(ledger, tube, reason, { leftInShipmentId: tube.shipmentId });
-    ledger.change('sample', tube.id, {
-      action: 'invalidate',
-      field: 'status',
-      to: 'Invalid',
-      alsoSet,
-      reason,
-    });
-  }
-  for (const tube of descendants.filter(({ parentInvalid }) => !parentInvalid)) {
-    ledger.change('sample', tube.id, {
-      action: 'update',
-      field: 'parentInvalid',
-      to: true,
-      reason,
-    });
-  }
-}
+    const alsoSet = { invalidReason, invalidText, signature: ledger.signature() };
+    const shipped = chosen.filter(({ destinationSiteId }) => destinationSiteId !== null);
+    warnLab(ledger, shipped, reason);
+    for (const tube of [sample, ...chosen]) {
+      if (tube.status === 'Invalid' || shipped.includes(tube)) continue;
+      if (tube.shipmentId !== null)
+        unpack(ledger, tube, reason, { leftInShipmentId: tube.shipmentId });
+      ledger.change('sample', tube.id, {
+        action: 'invalidate',
+        field: 'status',
+        to: 'Invalid',
+        alsoSet,
+        reason,
+      });
+    }
+    for (const tube of descendants.filter(({ parentInvalid }) => !parentInvalid)) {
+      ledger.change('sample', tube.id, {
+        action: 'update',
+        field: 'parentInvalid',
+        to: true,
+        reason,
+      });
+    }
+  },
+});

@@ -1,6 +1,6 @@
 // The two ways that a tube comes to be: drawn from a subject, or prepared from another tube.
+import * as v from 'valibot';
 import { codeKey, parseCode } from '../codes';
-import type { Payload } from '../command-shapes';
 import { checkTemperature, parseText } from '../fields';
 import type { Ledger } from '../ledger';
 import type { Sample, SampleType } from '../records';
@@ -10,9 +10,17 @@ import { checkCollectionTime, instantOf } from '../times';
 import { checkAction } from '../tube-actions';
 import { checkChildrenFit, checkVolume } from '../volumes';
 import { createInPlaceOf } from './record-again';
+import { manualEntry, MOST_CHILDREN, number, text, uuid } from '../shapes';
+import { defineCommand } from './define';
 
 type Contents = Pick<Sample, 'tubeQr' | 'volumeMl' | 'storageTempC'>;
-type GivenContents = Omit<Payload<'sample.prepare'>['children'][number], 'sampleId'>;
+
+const NEW_TUBE = v.object({
+  sampleId: uuid,
+  tubeQr: text,
+  volumeMl: number,
+  storageTempC: v.nullish(number),
+});
 
 function checkType(ledger: Ledger, id: string, category: SampleType['category']): void {
   const { sampleTypes } = ledger.world.reference;
@@ -20,7 +28,11 @@ function checkType(ledger: Ledger, id: string, category: SampleType['category'])
   throw new Refusal('unknown_type', { category }, 'sampleTypeId');
 }
 
-function checkContents(ledger: Ledger, studyId: string, tube: GivenContents): Contents {
+function checkContents(
+  ledger: Ledger,
+  studyId: string,
+  tube: v.InferOutput<typeof NEW_TUBE>,
+): Contents {
   return {
     volumeMl: inField('volumeMl', () => checkVolume(tube.volumeMl)),
     storageTempC: inField('storageTempC', () => checkTemperature(tube.storageTempC ?? null)),
@@ -28,85 +40,126 @@ function checkContents(ledger: Ledger, studyId: string, tube: GivenContents): Co
   };
 }
 
-export function collectSample(ledger: Ledger, payload: Payload<'sample.collect'>): void {
-  const { sampleTypeId } = payload;
-  checkType(ledger, sampleTypeId, 'collection');
-  const collectedAt = inField('collectedAt', () =>
-    checkCollectionTime(payload.collectedAt, ledger.now),
-  );
-  const comments = inField('comments', () => parseText(payload.comments ?? ''));
-  const subject = ledger.get('subject', payload.subjectId);
-  const { tubeQr, volumeMl, storageTempC } = checkContents(ledger, subject.studyId, payload);
+export const collectSample = defineCommand({
+  shape: v.object({
+    ...NEW_TUBE.entries,
+    subjectId: uuid,
+    sampleTypeId: text,
+    collectedAt: text,
+    comments: v.nullish(text),
+    replacesSampleId: v.nullish(uuid),
+    manualEntry,
+  }),
+  channel: 'outbox',
+  signing: null,
+  fixes: { code_taken: ['code'], time_in_future: ['time'], unknown_record: ['subject'] },
+  target: ({ sampleId }) => sampleId,
+  reads(needs, { sampleId, subjectId, tubeQr, replacesSampleId }) {
+    needs.newId(sampleId).record('subject', subjectId).code(tubeQr);
+    if (replacesSampleId) needs.lineage(replacesSampleId);
+  },
+  rule(ledger, payload) {
+    const { sampleTypeId } = payload;
+    checkType(ledger, sampleTypeId, 'collection');
+    const collectedAt = inField('collectedAt', () =>
+      checkCollectionTime(payload.collectedAt, ledger.now),
+    );
+    const comments = inField('comments', () => parseText(payload.comments ?? ''));
+    const subject = ledger.get('subject', payload.subjectId);
+    const { tubeQr, volumeMl, storageTempC } = checkContents(ledger, subject.studyId, payload);
 
-  const savedBeforeWithdrawal =
-    ledger.context.afterTheFact &&
-    subject.withdrawnAt !== null &&
-    ledger.now < instantOf(subject.withdrawnAt);
-  if (!savedBeforeWithdrawal) inField('subjectId', () => checkActive(subject));
+    const savedBeforeWithdrawal =
+      ledger.context.afterTheFact &&
+      subject.withdrawnAt !== null &&
+      ledger.now < instantOf(subject.withdrawnAt);
+    if (!savedBeforeWithdrawal) inField('subjectId', () => checkActive(subject));
 
-  const draw = {
-    tubeQr,
-    subjectId: subject.id,
-    studyId: subject.studyId,
-    subjectNumber: subject.subjectNumber,
-    siteId: ledger.siteId,
-    parentSampleId: null,
-    sampleTypeId,
-    collectedAt,
-    drawnAt: collectedAt,
-    volumeMl,
-    storageTempC,
-    comments,
-    status: 'Collected',
-  } as const;
-  if (!payload.replacesSampleId) return ledger.create('sample', payload.sampleId, draw);
-  const old = ledger.get('sample', payload.replacesSampleId);
-  if (old.parentSampleId !== null || old.siteId !== ledger.siteId)
-    throw new Refusal('not_replaceable');
-  createInPlaceOf(ledger, old, payload.sampleId, draw);
-}
-
-export function prepareSample(ledger: Ledger, payload: Payload<'sample.prepare'>): void {
-  const { sampleTypeId, children } = payload;
-  const { actor, correctedTime } = ledger.context;
-  checkType(ledger, sampleTypeId, 'preparation');
-  if (children.length === 0) throw new Refusal('no_children');
-  const parent = ledger.get('sample', payload.parentSampleId);
-  checkAction('prepare', parent, actor, ledger.world.reference);
-
-  const typedKeys = (payload.manualEntry ?? []).map((raw) =>
-    attempt(() => codeKey(parseCode(raw))),
-  );
-  const noteFor = (...codes: string[]): string | null =>
-    codes.some((code) => typedKeys.includes(codeKey(code))) ? ledger.note : null;
-  // A parent may be dated a few minutes ahead, and no child precedes it.
-  const collectedAt =
-    ledger.now < instantOf(parent.collectedAt) ? parent.collectedAt : correctedTime;
-
-  const usedKeys = new Set<string>();
-  for (const child of children) {
-    const contents = checkContents(ledger, parent.studyId, child);
-    const code = contents.tubeQr;
-    if (usedKeys.has(codeKey(code))) throw new Refusal('code_repeated', { code }, 'tubeQr');
-    usedKeys.add(codeKey(code));
-    const initial = {
-      ...contents,
-      subjectId: parent.subjectId,
-      studyId: parent.studyId,
-      subjectNumber: parent.subjectNumber,
+    const draw = {
+      tubeQr,
+      subjectId: subject.id,
+      studyId: subject.studyId,
+      subjectNumber: subject.subjectNumber,
       siteId: ledger.siteId,
-      parentSampleId: parent.id,
+      parentSampleId: null,
       sampleTypeId,
       collectedAt,
-      drawnAt: parent.drawnAt,
-      comments: '',
-      status: 'Prepared',
-      parentInvalid: parent.parentInvalid,
-      lateInvalidation: parent.lateInvalidation,
+      drawnAt: collectedAt,
+      volumeMl,
+      storageTempC,
+      comments,
+      status: 'Collected',
     } as const;
-    ledger.create('sample', child.sampleId, initial, { note: noteFor(code, parent.tubeQr) });
-  }
-  checkChildrenFit(parent.volumeMl, children);
-  const note = noteFor(parent.tubeQr);
-  ledger.change('sample', parent.id, { action: 'update', field: 'status', to: 'Processed', note });
-}
+    if (!payload.replacesSampleId) return ledger.create('sample', payload.sampleId, draw);
+    const old = ledger.get('sample', payload.replacesSampleId);
+    if (old.parentSampleId !== null || old.siteId !== ledger.siteId)
+      throw new Refusal('not_replaceable');
+    createInPlaceOf(ledger, old, payload.sampleId, draw);
+  },
+});
+
+export const prepareSample = defineCommand({
+  shape: v.object({
+    parentSampleId: uuid,
+    sampleTypeId: text,
+    children: v.pipe(v.array(NEW_TUBE), v.maxLength(MOST_CHILDREN)),
+    manualEntry,
+  }),
+  channel: 'outbox',
+  signing: null,
+  fixes: { code_taken: ['code'] },
+  target: ({ parentSampleId }) => parentSampleId,
+  reads(needs, { parentSampleId, children }) {
+    // A later command of the batch may look at a child's lineage.
+    needs.lineage(parentSampleId);
+    for (const { sampleId, tubeQr } of children) needs.newId(sampleId).code(tubeQr);
+  },
+  rule(ledger, payload) {
+    const { sampleTypeId, children } = payload;
+    const { actor, correctedTime } = ledger.context;
+    checkType(ledger, sampleTypeId, 'preparation');
+    if (children.length === 0) throw new Refusal('no_children');
+    const parent = ledger.get('sample', payload.parentSampleId);
+    checkAction('prepare', parent, actor, ledger.world.reference);
+
+    const typedKeys = (payload.manualEntry ?? []).map((raw) =>
+      attempt(() => codeKey(parseCode(raw))),
+    );
+    const noteFor = (...codes: string[]): string | null =>
+      codes.some((code) => typedKeys.includes(codeKey(code))) ? ledger.note : null;
+    // A parent may be dated a few minutes ahead, and no child precedes it.
+    const collectedAt =
+      ledger.now < instantOf(parent.collectedAt) ? parent.collectedAt : correctedTime;
+
+    const usedKeys = new Set<string>();
+    for (const child of children) {
+      const contents = checkContents(ledger, parent.studyId, child);
+      const code = contents.tubeQr;
+      if (usedKeys.has(codeKey(code))) throw new Refusal('code_repeated', { code }, 'tubeQr');
+      usedKeys.add(codeKey(code));
+      const initial = {
+        ...contents,
+        subjectId: parent.subjectId,
+        studyId: parent.studyId,
+        subjectNumber: parent.subjectNumber,
+        siteId: ledger.siteId,
+        parentSampleId: parent.id,
+        sampleTypeId,
+        collectedAt,
+        drawnAt: parent.drawnAt,
+        comments: '',
+        status: 'Prepared',
+        parentInvalid: parent.parentInvalid,
+        lateInvalidation: parent.lateInvalidation,
+      } as const;
+      ledger.create('sample', child.sampleId, initial, { note: noteFor(code, parent.tubeQr) });
+    }
+    checkChildrenFit(parent.volumeMl, children);
+    const note = noteFor(parent.tubeQr);
+    ledger.change('sample', parent.id, {
+      action: 'update',
+      field: 'status',
+      to: 'Processed',
+      note,
+    });
+  },
+});

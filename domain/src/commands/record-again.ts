@@ -1,5 +1,5 @@
 // A good specimen on an Invalid record gets a new label and a new record, once. So do its aliquots.
-import type { Payload } from '../command-shapes';
+import * as v from 'valibot';
 import type { Ledger } from '../ledger';
 import { checkChildrenLater } from '../lineage';
 import type { InvalidReason, Sample } from '../records';
@@ -7,6 +7,8 @@ import { inField, Refusal } from '../refusals';
 import { asUnusedCode } from '../scans';
 import type { InitialValues } from '../trail';
 import { checkChildrenFit } from '../volumes';
+import { manualEntry, text, uuid } from '../shapes';
+import { defineCommand } from './define';
 
 /** These are faults of the specimen, which no new record mends. */
 const SPOILT: readonly (InvalidReason | null)[] = ['haemolysed', 'spilled'];
@@ -14,7 +16,7 @@ const SPOILT: readonly (InvalidReason | null)[] = ['haemolysed', 'spilled'];
 /** Whether an aliquot is still to follow a tube above it that was recorded again. */
 export function awaitsNewLabel(aliquot: Sample): boolean {
   const isHere = aliquot.destinationSiteId === null && !SPOILT.includes(aliquot.invalidReason);
-  return isHere && aliquot.parentReplaced === true && !aliquot.replacedBySampleId;
+  return isHere && aliquot.parentReplaced && !aliquot.replacedBySampleId;
 }
 
 function checkReplaceable(old: Sample, byId: string): void {
@@ -67,22 +69,31 @@ export function createInPlaceOf(
   }
 }
 
-export function replaceAliquot(ledger: Ledger, payload: Payload<'sample.replace_aliquot'>): void {
-  const old = ledger.get('sample', payload.replacesSampleId);
-  checkReplaceable(old, payload.sampleId);
-  const oldParent = old.parentSampleId === null ? old : ledger.get('sample', old.parentSampleId);
-  const parent = ledger.world.chainFrom(oldParent, 'replacedBySampleId').slice(1).pop();
-  if (!parent) throw new Refusal('parent_not_replaced', { code: old.tubeQr });
-  if (parent.status === 'Invalid') throw new Refusal('tube_invalid', { code: parent.tubeQr });
-  const asNewLabel = asUnusedCode('sample', parent.studyId);
-  const tubeQr = inField('tubeQr', () => asNewLabel(ledger, payload.tubeQr).code);
-  checkChildrenFollow(parent, aliquotsOf(ledger, parent));
+export const replaceAliquot = defineCommand({
+  shape: v.object({ sampleId: uuid, replacesSampleId: uuid, tubeQr: text, manualEntry }),
+  channel: 'outbox',
+  signing: null,
+  fixes: { code_taken: ['code'] },
+  target: ({ sampleId }) => sampleId,
+  reads: (needs, { sampleId, replacesSampleId, tubeQr }) =>
+    needs.newId(sampleId).lineage(replacesSampleId).code(tubeQr),
+  rule(ledger, payload) {
+    const old = ledger.get('sample', payload.replacesSampleId);
+    checkReplaceable(old, payload.sampleId);
+    const oldParent = old.parentSampleId === null ? old : ledger.get('sample', old.parentSampleId);
+    const parent = ledger.world.chainFrom(oldParent, 'replacedBySampleId').slice(1).pop();
+    if (!parent) throw new Refusal('parent_not_replaced', { code: old.tubeQr });
+    if (parent.status === 'Invalid') throw new Refusal('tube_invalid', { code: parent.tubeQr });
+    const asNewLabel = asUnusedCode('sample', parent.studyId);
+    const tubeQr = inField('tubeQr', () => asNewLabel(ledger, payload.tubeQr).code);
+    checkChildrenFollow(parent, aliquotsOf(ledger, parent));
 
-  const { subjectId, studyId, subjectNumber, siteId, drawnAt, parentInvalid } = parent;
-  const { sampleTypeId, collectedAt, volumeMl, storageTempC, comments } = old;
-  createInPlaceOf(ledger, old, payload.sampleId, {
-    ...{ tubeQr, subjectId, studyId, subjectNumber, siteId, parentSampleId: parent.id },
-    ...{ sampleTypeId, collectedAt, drawnAt, volumeMl, storageTempC, comments, parentInvalid },
-    status: 'Prepared',
-  });
-}
+    const { subjectId, studyId, subjectNumber, siteId, drawnAt, parentInvalid } = parent;
+    const { sampleTypeId, collectedAt, volumeMl, storageTempC, comments } = old;
+    createInPlaceOf(ledger, old, payload.sampleId, {
+      ...{ tubeQr, subjectId, studyId, subjectNumber, siteId, parentSampleId: parent.id },
+      ...{ sampleTypeId, collectedAt, drawnAt, volumeMl, storageTempC, comments, parentInvalid },
+      status: 'Prepared',
+    });
+  },
+});
