@@ -50,7 +50,7 @@ test('an administrator can neither read nor change any table directly', async ()
 test.each([
   `update console.sites set name = 'X'`,
   `select console_parts.audit('user', 'x', 'create', null, null, null, null)`,
-  `select append_audit_entry(null, json_build_object('id', gen_random_uuid()))`,
+  `select append_to_trail(null, array[gen_random_uuid()], '{user}', '{x}', array['{}'::json])`,
   `select console.add_administrator('postgres')`,
   `create table public.notes ()`,
 ])('an administrator is refused: %s', async (statement) => {

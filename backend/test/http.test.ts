@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { MOST_BODY_BYTES, ONLINE_ONLY, PAYLOADS, REFUSAL_TEXTS } from '@csc/domain';
+import { MOST_BODY_BYTES, isOnlineOnly, COMMAND_NAMES, REFUSAL_TEXTS } from '@csc/domain';
 import { beforeAll, expect, test } from 'vitest';
 import { request, signIn } from './support';
 import { useBackend } from './support/backend';
@@ -77,9 +77,7 @@ test('the reference page documents every call, operation and refusal, from local
   const { body } = await request(server, '/docs/json');
   expect(Object.keys(body.paths)).toHaveLength(8);
   const { Error: error, ...operations } = body.components.schemas;
-  expect(Object.keys(operations)).toEqual(
-    Object.keys(PAYLOADS).filter((name) => !ONLINE_ONLY.includes(name)),
-  );
+  expect(Object.keys(operations)).toEqual(COMMAND_NAMES.filter((name) => !isOnlineOnly(name)));
   expect(operations['sample.collect'].properties.payload.required).toContain('tubeQr');
   expect(error.properties.code.enum).toEqual(Object.keys(REFUSAL_TEXTS));
   expect(await (await fetch(`${server.url}/docs`)).text()).toMatch(

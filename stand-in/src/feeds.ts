@@ -4,6 +4,7 @@ import { DEMO_REFERENCE } from '@csc/backend/demo/data';
 import type { FeedItems } from '@csc/backend/services/batch/ports';
 import { slicesOf } from '@csc/backend/services/changes';
 import type { Cursor, FeedMark, FeedPage } from '@csc/backend/services/store';
+import { ENTITIES, KINDS, type RecordList } from '@csc/domain';
 import { pick, type Tables } from './tables';
 
 const randomToken = (): string => randomBytes(16).toString('hex');
@@ -44,12 +45,14 @@ export class Feeds {
     const items = samples.flatMap(({ id, shipmentId, scannedAt, scannedBy }) =>
       shipmentId ? { shipmentId, sampleId: id, scannedAt, scannedBy } : [],
     );
+    const lists = ENTITIES.map((entity) => [
+      KINDS[entity].list,
+      joined(pick<object>(tables.records[entity], idsOf(entity))),
+    ]);
     const entryIds = new Set(idsOf('entries'));
     const cursor = this.cursorAt(slices.at(-1) ?? mark);
     return {
-      subjects: joined(pick(tables.records.subject, idsOf('subject'))),
-      samples: joined(samples),
-      shipments: joined(pick(tables.records.shipment, idsOf('shipment'))),
+      ...(Object.fromEntries(lists) as Record<RecordList, string>),
       shipmentItems: joined(items),
       auditEntries: joined([...tables.entries.values()].filter(({ id }) => entryIds.has(id))),
       reference: mark && after.referenceVersion === this.referenceVersion ? null : DEMO_REFERENCE,

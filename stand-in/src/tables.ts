@@ -7,7 +7,7 @@ import type {
   Verdict,
 } from '@csc/backend/services/batch/ports';
 import { DEMO_REFERENCE } from '@csc/backend/demo/data';
-import { subjectNumberKey } from '@csc/domain';
+import { perEntity, subjectNumberKey } from '@csc/domain';
 import type { AuditEntry, Entity, Records, Sample, SampleLink, Subject, Tagged } from '@csc/domain';
 
 export function pick<T>(map: ReadonlyMap<string, T>, keys: readonly string[]): T[] {
@@ -15,11 +15,7 @@ export function pick<T>(map: ReadonlyMap<string, T>, keys: readonly string[]): T
 }
 
 export class Tables implements BatchSource {
-  readonly records: { [E in Entity]: Map<string, Records[E]> } = {
-    subject: new Map(),
-    sample: new Map(),
-    shipment: new Map(),
-  };
+  readonly records: { [E in Entity]: Map<string, Records[E]> } = perEntity(() => new Map());
   /** In the order in which they were recorded. */
   readonly entries = new Map<string, AuditEntry>();
   readonly sessionsById = new Map<string, Session>();

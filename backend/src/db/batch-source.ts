@@ -1,10 +1,18 @@
 // The look-ups that deciding a batch needs.
-import { ENTITIES, type Entity, type Records, type Reference, type Tagged } from '@csc/domain';
+import {
+  completed,
+  ENTITIES,
+  KINDS,
+  type Entity,
+  type Records,
+  type Reference,
+  type Tagged,
+} from '@csc/domain';
 import { sql } from 'kysely';
 import type { BatchSource } from '../services/batch/ports';
 import { sessionFrom } from './accounts';
 import { anyOf } from './bulk';
-import { RECORD_TABLES, type Database } from './tables';
+import type { Database } from './tables';
 
 const LINK_COLUMNS = {
   subjectId: 'subject_id',
@@ -24,9 +32,9 @@ export function batchSourceOf(db: Database): BatchSource {
     type: 'uuid' | 'text' = 'uuid',
   ): Promise<Records[E][]> {
     const { rows } = await sql<{ body: Records[E] }>`
-      select body from ${sql.id(RECORD_TABLES[entity])}
+      select body from ${sql.id(KINDS[entity].list)}
       where ${sql.id(column)} = ${anyOf(type, keys)}`.execute(db);
-    return rows.map(({ body }) => body);
+    return rows.map(({ body }) => completed(entity, body));
   }
 
   return {

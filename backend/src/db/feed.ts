@@ -1,4 +1,5 @@
 // Reads a site's feed. Bodies stay text all the way.
+import { ENTITIES, KINDS } from '@csc/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Cursor, FeedPage, Store } from '../services/store';
 import type { Database } from './tables';
@@ -11,6 +12,17 @@ const inSlices = (column: string): RawBuilder<unknown> =>
 
 const lastListedIn = (column: string): RawBuilder<unknown> =>
   sql`${inSlices(column)} and written_in in (select written_in from slices)`;
+
+const LISTED = ENTITIES.map(
+  (entity) => sql`${sql.id(`listed_${entity}`)} as (
+    select * from ${sql.id(KINDS[entity].list)} where ${lastListedIn(`${entity}_ids`)})`,
+);
+const LISTS = ENTITIES.map(
+  (
+    entity,
+  ) => sql`(select coalesce(string_agg(body::text, ','), '') from ${sql.id(`listed_${entity}`)})
+    as ${sql.id(KINDS[entity].list)}`,
+);
 
 export function feedOf(db: Database): Pick<Store, 'feedHead' | 'feedPage'> {
   return {
@@ -36,19 +48,13 @@ export function feedOf(db: Database): Pick<Store, 'feedHead' | 'feedPage'> {
         ), last as (
           select position, token from slices union all select position, token from mark
           union all select 0, '' order by position desc limit 1
-        ), tubes as materialized (
-          select id, shipment_id, body from samples where ${lastListedIn('sample_ids')}
-        )
+        ), ${sql.join(LISTED)}
         select
-          (select coalesce(string_agg(body::text, ','), '') from subjects
-            where ${lastListedIn('subject_ids')}) as subjects,
-          (select coalesce(string_agg(body::text, ','), '') from tubes) as samples,
-          (select coalesce(string_agg(body::text, ','), '') from shipments
-            where ${lastListedIn('shipment_ids')}) as shipments,
+          ${sql.join(LISTS)},
           (select coalesce(string_agg(json_build_object(
               'shipmentId', shipment_id, 'sampleId', id,
               'scannedAt', body->'scannedAt', 'scannedBy', body->'scannedBy')::text, ','), '')
-            from tubes where shipment_id is not null) as "shipmentItems",
+            from listed_sample where shipment_id is not null) as "shipmentItems",
           (select coalesce(string_agg(body::text, ',' order by sequence), '') from audit_entries
             where ${inSlices('entry_ids')}) as "auditEntries",
           case when reference_version <> ${after.referenceVersion} or not exists (table mark)

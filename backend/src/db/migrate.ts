@@ -4,6 +4,7 @@ import { records } from './migrations/002-records';
 import { feeds } from './migrations/003-feeds';
 import { adminConsole } from './migrations/004-console';
 import { plainNumbers } from './migrations/005-plain-numbers';
+import { installRoutines } from './routines/install';
 import type { Database } from './tables';
 
 /** Applied in the order of their names. One that has been released never changes. */
@@ -24,4 +25,5 @@ export async function migrate(db: Database): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
+  await installRoutines(db);
 }

@@ -16,7 +16,8 @@ export async function openDatabase(location: DatabaseLocation): Promise<Database
     return db;
   } catch (error) {
     await db.destroy();
-    const { message, code } = Object(error);
-    throw new Error(`The database could not be opened: ${message || code}`, { cause: error });
+    const { message, code, detail } = Object(error);
+    const cause = [message || code, detail].filter(Boolean).join(': ');
+    throw new Error(`The database could not be opened: ${cause}`, { cause: error });
   }
 }

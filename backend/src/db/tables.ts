@@ -52,9 +52,3 @@ export interface Tables {
 }
 
 export type Database = Kysely<Tables>;
-
-export const RECORD_TABLES = {
-  subject: 'subjects',
-  sample: 'samples',
-  shipment: 'shipments',
-} as const;

@@ -1,17 +1,18 @@
 // Stores what a batch decided, in one statement with a step for each table.
-import { ENTITIES, subjectNumberKey } from '@csc/domain';
-import type { AuditEntry, Entity, Records, Tagged } from '@csc/domain';
+import { ENTITIES, KINDS, subjectNumberKey } from '@csc/domain';
+import type { Entity, Records, Tagged } from '@csc/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { BatchWrites, Verdict } from '../services/batch/ports';
 import { slicesOf } from '../services/changes';
 import { anyOf, arrayOf, insertAll, updateAll, type Columns } from './bulk';
-import { RECORD_TABLES, type Database } from './tables';
+import type { Database } from './tables';
 
 const jsonOrNull = (value: unknown): string | null => (value ? JSON.stringify(value) : null);
 
 const WHOLE: Columns<{ id: string }> = { id: ['uuid', ({ id }) => id], body: ['json', jsonOrNull] };
 
-const RECORD_COLUMNS: { [E in Entity]: Columns<Records[E]> } = {
+/** For the kinds that are looked up by more than their id. */
+const RECORD_COLUMNS: { [E in Entity]?: Columns<Records[E]> } = {
   subject: { ...WHOLE, number_key: ['text', subjectNumberKey] },
   sample: {
     ...WHOLE,
@@ -19,7 +20,6 @@ const RECORD_COLUMNS: { [E in Entity]: Columns<Records[E]> } = {
     parent_sample_id: ['uuid', (sample) => sample.parentSampleId],
     shipment_id: ['uuid', (sample) => sample.shipmentId],
   },
-  shipment: WHOLE,
 };
 
 const CODE_COLUMNS: Columns<BatchWrites['newCodes'][number]> = {
@@ -38,19 +38,30 @@ const VERDICT_COLUMNS: Columns<Verdict> = {
   resolved_by: ['uuid', ({ refusal }) => refusal?.resolvedBy ?? null],
 };
 
-function entryColumns(siteId: string | null): Columns<AuditEntry> {
-  return {
-    ...WHOLE,
-    site_id: ['text', () => siteId],
-    entity: ['text', (entry) => entry.entity],
-    record_id: ['text', (entry) => entry.recordId],
-  };
+function trailCall({ entries }: BatchWrites, siteId: string | null): RawBuilder<unknown>[] {
+  if (entries.length === 0) return [];
+  const lists = [
+    arrayOf(
+      'uuid',
+      entries.map(({ id }) => id),
+    ),
+    arrayOf(
+      'text',
+      entries.map(({ entity }) => entity),
+    ),
+    arrayOf(
+      'text',
+      entries.map(({ recordId }) => recordId),
+    ),
+    arrayOf('json', entries.map(jsonOrNull)),
+  ];
+  return [sql`append_to_trail(${siteId}, ${sql.join(lists)})`];
 }
 
 function recordSteps<E extends Entity>(entity: E, writes: BatchWrites): RawBuilder<unknown>[] {
   const among = (list: readonly Tagged[]): Records[E][] =>
     list.filter((tagged) => tagged.entity === entity).map(({ record }) => record as Records[E]);
-  const [table, columns] = [RECORD_TABLES[entity], RECORD_COLUMNS[entity]];
+  const [table, columns] = [KINDS[entity].list, RECORD_COLUMNS[entity] ?? WHOLE];
   return [
     ...updateAll(table, columns, among(writes.changed)),
     ...insertAll(table, columns, among(writes.created)),
@@ -59,8 +70,8 @@ function recordSteps<E extends Entity>(entity: E, writes: BatchWrites): RawBuild
 
 function feedCalls({ feeds }: BatchWrites): RawBuilder<unknown>[] {
   return [...feeds].flatMap(([siteId, items]) =>
-    slicesOf(items).map(({ subject, sample, shipment, entries }) => {
-      const lists = [subject, sample, shipment, entries].map((ids) => arrayOf('uuid', ids));
+    slicesOf(items).map((slice) => {
+      const lists = [...ENTITIES, 'entries' as const].map((kind) => arrayOf('uuid', slice[kind]));
       return sql`append_to_feed(${siteId}, ${sql.join(lists)})`;
     }),
   );
@@ -81,7 +92,6 @@ export async function writeBatch(
   const steps = [
     ...insertAll('codes', CODE_COLUMNS, writes.newCodes),
     ...ENTITIES.flatMap((entity) => recordSteps(entity, writes)),
-    ...insertAll('audit_entries', entryColumns(siteId), writes.entries),
     ...insertAll('operations', VERDICT_COLUMNS, writes.newVerdicts),
     ...updateAll('operations', VERDICT_COLUMNS, writes.changedVerdicts),
   ];
@@ -90,7 +100,9 @@ export async function writeBatch(
     const spent = anyOf('uuid', writes.spentReceiptIds);
     steps.push(sql`update password_receipts set spent = true where id = ${spent}`);
   }
-  if (steps.length === 0) return;
+  const calls = [...trailCall(writes, siteId), ...feedCalls(writes)];
+  if (steps.length + calls.length === 0) return;
   const named = steps.map((step, index) => sql`${sql.id(`step_${index}`)} as (${step})`);
-  await sql`with ${sql.join(named)} select ${sql.join(feedCalls(writes))}`.execute(db);
+  const first = named.length > 0 ? sql`with ${sql.join(named)}` : sql``;
+  await sql`${first} select ${sql.join(calls)}`.execute(db);
 }

@@ -1,9 +1,11 @@
 // The API's reference page, made from the shapes and the catalogue that the server runs on.
 import {
+  COMMAND_NAMES,
+  definitionOf,
+  ERROR_BODY,
+  isOnlineOnly,
   MOST_BODY_BYTES,
-  ONLINE_ONLY,
   OPERATION,
-  PAYLOADS,
   Refusal,
   REFUSAL_TEXTS,
   SERVER_TIME_HEADER,
@@ -15,12 +17,11 @@ import { toJsonSchema } from '@valibot/to-json-schema';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { statusOf } from '../routes/answer';
-import { ERROR } from '../routes/answer-shapes';
 import type { Endpoint } from '../routes/endpoint';
 import { ENDPOINTS } from '../routes/endpoints';
 import { ANY_OPERATION } from '../routes/sync';
 
-const QUEUED = Object.entries(PAYLOADS).filter(([name]) => !ONLINE_ONLY.includes(name));
+const QUEUED = COMMAND_NAMES.filter((name) => !isOnlineOnly(name));
 
 const INTRODUCTION = `Bodies are JSON of up to ${MOST_BODY_BYTES / 2 ** 20} MiB, and may be gzip.
 Times are ISO 8601 with an offset, and volumes are in mL. Every answer has the server's clock, in
@@ -43,9 +44,7 @@ function schemaOf(shape: v.GenericSchema): object {
     // Trimming and the like have no JSON Schema.
     errorMode: 'ignore',
     overrideSchema: ({ valibotSchema }) =>
-      valibotSchema === ANY_OPERATION
-        ? { oneOf: QUEUED.map(([name]) => reference(name)) }
-        : undefined,
+      valibotSchema === ANY_OPERATION ? { oneOf: QUEUED.map(reference) } : undefined,
   });
   return schema;
 }
@@ -103,7 +102,10 @@ function documentOf(): object {
     endpoint.path.replace(/:(\w+)/g, '{$1}'),
     { [endpoint.method.toLowerCase()]: describe(endpoint) },
   ]);
-  const operations = QUEUED.map(([name, payload]) => [name, operationSchemaOf(name, payload)]);
+  const operations = QUEUED.map((name) => [
+    name,
+    operationSchemaOf(name, definitionOf(name).shape),
+  ]);
   return {
     openapi: '3.1.0',
     info: { title: 'Clinical Sample Collection', version: '1', description: INTRODUCTION },
@@ -112,7 +114,7 @@ function documentOf(): object {
       securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
       schemas: {
         ...Object.fromEntries(operations),
-        Error: { ...schemaOf(ERROR), description: codes.map(lineFor).join('\n') },
+        Error: { ...schemaOf(ERROR_BODY), description: codes.map(lineFor).join('\n') },
       },
     },
   };

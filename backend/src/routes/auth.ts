@@ -1,6 +1,6 @@
+import { PASSWORD_PURPOSE, SIGN_IN_ANSWER } from '@csc/domain';
 import * as v from 'valibot';
 import { signIn, signOut, verifyPassword } from '../services/sessions';
-import { SIGNED_IN } from './answer-shapes';
 import { DEVICE, DIRECT_CALL } from './call-fields';
 import { bodyOf, signedInPost, type Endpoint } from './endpoint';
 
@@ -30,7 +30,7 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
     description: 'The fifth wrong password in a row locks the address for 15 minutes.',
     needsToken: false,
     request: CREDENTIALS,
-    answer: SIGNED_IN,
+    answer: SIGN_IN_ANSWER,
     refusals: ['wrong_credentials', 'locked', 'too_many_failures'],
     handle: (call) => signIn(call.services, bodyOf(call, CREDENTIALS), call.address),
   },
@@ -40,10 +40,10 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
       summary: 'Check a re-entered password',
       description:
         'A wrong one counts toward the lock, and leaves the session alive. The receipt goes into ' +
-        'one invalidation, within ten minutes, to show that the server checked its password.',
+        'one signature, within ten minutes, to show that the server checked its password.',
       request: v.object({
         password,
-        purpose: v.nullish(v.picklist(['unlock', 'invalidate'])),
+        purpose: v.nullish(PASSWORD_PURPOSE),
         ...DEVICE,
       }),
       answer: v.object({ receipt: v.string() }),

@@ -1,7 +1,6 @@
-import { MOST_TUBES_IN_LIST, Refusal, uuid } from '@csc/domain';
+import { MOST_TUBES_IN_LIST, Refusal, SHIPMENT, uuid } from '@csc/domain';
 import * as v from 'valibot';
 import { handOver } from '../services/shipments';
-import { SHIPMENT } from './answer-shapes';
 import { DIRECT_CALL } from './call-fields';
 import { signedInPost, type Call, type Endpoint } from './endpoint';
 

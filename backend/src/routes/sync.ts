@@ -1,8 +1,13 @@
-import { MOST_OPERATIONS, Refusal, type OperationResult } from '@csc/domain';
+import {
+  CHANGES_PAGE,
+  MOST_OPERATIONS,
+  OPERATION_RESULT,
+  Refusal,
+  type OperationResult,
+} from '@csc/domain';
 import * as v from 'valibot';
 import { changesSince } from '../services/changes';
 import { runOperations } from '../services/operations';
-import { CHANGES, RESULTS } from './answer-shapes';
 import { signedInPost, tokenOf, type Endpoint } from './endpoint';
 
 /** Each is parsed on its own, so that a malformed one is rejected alone. */
@@ -25,7 +30,7 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
         'They are decided in order, and each gets its own result. A resend gets the first ' +
         'verdict and changes nothing, except after `unknown_record`, which is decided again.',
       request: v.object({ operations: v.array(ANY_OPERATION) }),
-      answer: RESULTS,
+      answer: v.object({ results: v.array(OPERATION_RESULT) }),
       refusals: [],
     },
     async ({ services }, caller, { operations }) => {
@@ -46,7 +51,7 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
       'and whenever one changes. `restarted` says that `since` was not from this database.',
     needsToken: true,
     query: { since: 'The `cursor` of the last page. Leave it out to start from the beginning.' },
-    answer: CHANGES,
+    answer: CHANGES_PAGE,
     refusals: [],
     handle: (call) => changesSince(call.services, tokenOf(call), String(call.params.since ?? '')),
   },

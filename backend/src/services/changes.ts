@@ -1,6 +1,6 @@
 // A site's feed: slices of the ids that it may see, each numbered by the count of ids so far.
-import { Refusal } from '@csc/domain';
-import type { FeedItems } from './batch/ports';
+import { ENTITIES, KINDS, referenceIn, Refusal, type RecordList } from '@csc/domain';
+import { noFeedItems, type FeedItems } from './batch/ports';
 import type { Services } from './services';
 import { hashOfToken } from './sessions';
 import type { Cursor, FeedPage } from './store';
@@ -9,17 +9,22 @@ const PAGE_ITEMS = 2000;
 const SLICE_ITEMS = 1000;
 const CURSOR = /^(\d{1,15})\.([0-9a-f]{0,32})\.([0-9a-f]{32})$/;
 const BEGINNING: Cursor = { position: 0, token: '', referenceVersion: '' };
-const NO_ITEMS = { subjects: '', samples: '', shipments: '', shipmentItems: '', auditEntries: '' };
+const NO_ITEMS = {
+  ...(Object.fromEntries(ENTITIES.map((entity) => [KINDS[entity].list, ''])) as Record<
+    RecordList,
+    string
+  >),
+  shipmentItems: '',
+  auditEntries: '',
+};
 
 /** Records come before their entries, and no slice is larger than a page. */
 export function slicesOf(items: FeedItems): FeedItems[] {
   const slices: FeedItems[] = [];
   let count = 0;
-  for (const kind of ['subject', 'shipment', 'sample', 'entries'] as const) {
+  for (const kind of [...ENTITIES, 'entries'] as const) {
     for (const id of items[kind]) {
-      if (count++ % SLICE_ITEMS === 0) {
-        slices.push({ subject: [], sample: [], shipment: [], entries: [] });
-      }
+      if (count++ % SLICE_ITEMS === 0) slices.push(noFeedItems());
       slices.at(-1)?.[kind].push(id);
     }
   }
@@ -38,7 +43,7 @@ function cursorIn(text: string): Cursor {
 function jsonOf(page: FeedPage, restarted: boolean): string {
   const { cursor, reference, remaining, resumed, ...lists } = page;
   const rest = JSON.stringify({
-    ...(reference ?? { studies: [], sites: [], sampleTypes: [] }),
+    ...referenceIn(reference ?? {}),
     cursor: textOf(cursor),
     hasMore: remaining > 0,
     remaining,

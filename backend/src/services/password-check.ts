@@ -2,6 +2,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import {
   auditEntry,
+  isSigning,
   LOCKOUT_MS,
   MOST_WRONG_PASSWORDS,
   offsetOf,
@@ -9,14 +10,16 @@ import {
   timeAt,
   type Actor,
   type Operation,
+  type PasswordPurpose,
 } from '@csc/domain';
+import { noFeedItems } from './batch/ports';
 import type { Services } from './services';
 import type { Account, Lockout, Transaction } from './store';
 
 export interface PasswordAttempt {
   readonly email: string;
   readonly password: string;
-  readonly purpose: 'sign_in' | 'unlock' | 'invalidate';
+  readonly purpose: 'sign_in' | PasswordPurpose;
   readonly device: Pick<Operation, 'deviceId' | 'deviceTime'>;
 }
 
@@ -71,7 +74,7 @@ function audit(
       note: purpose === 'sign_in' ? null : `${purpose}, checked by the server`,
     },
   );
-  const items = { subject: [], sample: [], shipment: [], entries: [entry.id] };
+  const items = { ...noFeedItems(), entries: [entry.id] };
   const writes = {
     created: [],
     changed: [],
@@ -110,8 +113,8 @@ export async function checkPassword<T>(
       await audit(tx, attempt, account, 'sign_in_failed', now);
       return refusalOf(attempt, lockout);
     }
-    // An invalidation's own entry carries the signature.
-    if (attempt.purpose !== 'invalidate') await audit(tx, attempt, account, 'sign_in', now);
+    // A signature is in the entry of what it signs.
+    if (!isSigning(attempt.purpose)) await audit(tx, attempt, account, 'sign_in', now);
     return grant(tx, account, now);
   });
   if (outcome instanceof Refusal) throw outcome;

@@ -1,6 +1,12 @@
 // Signing in and out, and re-entering the password.
 import { hash, randomBytes, randomUUID } from 'node:crypto';
-import { Refusal, SESSION_MS, type SignInAnswer } from '@csc/domain';
+import {
+  isSigning,
+  Refusal,
+  SESSION_MS,
+  type PasswordPurpose,
+  type SignInAnswer,
+} from '@csc/domain';
 import type { Session } from './batch/ports';
 import { deviceFieldsOf, type Device } from './device';
 import { runDirectly, type DirectCall } from './operations';
@@ -55,7 +61,7 @@ export async function signIn(
 export async function verifyPassword(
   services: Services,
   caller: Session,
-  request: Device & { password: string; purpose?: 'unlock' | 'invalidate' | null },
+  request: Device & { password: string; purpose?: PasswordPurpose | null },
 ): Promise<{ receipt: string }> {
   const attempt = {
     email: await services.store.emailOf(caller.actor.id),
@@ -66,7 +72,7 @@ export async function verifyPassword(
   return checkPassword(services, attempt, async (tx, { user }, issuedAt) => {
     const receipt = { id: randomUUID(), userId: user.id, issuedAt };
     // A password typed to unlock the phone signs nothing, so its receipt is never honoured.
-    if (attempt.purpose === 'invalidate') await tx.issueReceipt(receipt);
+    if (isSigning(attempt.purpose)) await tx.issueReceipt(receipt);
     return { receipt: receipt.id };
   });
 }

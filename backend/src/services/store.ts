@@ -1,5 +1,5 @@
 // What the services ask of a database. PostgreSQL and the stand-in's maps both provide it.
-import type { Reference, User } from '@csc/domain';
+import type { RecordList, Reference, User } from '@csc/domain';
 import type { BatchSource, BatchWrites, Receipt, Session } from './batch/ports';
 
 export interface Account {
@@ -26,10 +26,7 @@ export interface Cursor extends FeedMark {
 }
 
 /** Each list is its items' JSON joined by commas, so that a pull parses nothing. */
-export interface FeedPage {
-  readonly subjects: string;
-  readonly samples: string;
-  readonly shipments: string;
+export interface FeedPage extends Readonly<Record<RecordList, string>> {
   readonly shipmentItems: string;
   readonly auditEntries: string;
   /** Null when the cursor's version is current. */

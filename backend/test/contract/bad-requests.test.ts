@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { MOST_BODY_BYTES, PAYLOADS, REFUSAL_TEXTS, SERVER_TIME_HEADER } from '@csc/domain';
+import { MOST_BODY_BYTES, COMMAND_NAMES, REFUSAL_TEXTS, SERVER_TIME_HEADER } from '@csc/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { newCode, post, request } from '../support';
@@ -138,7 +138,7 @@ test('no odd value in any field of an operation, or of its correction, fails the
     ...{ shipmentId, toSiteId: 'prep-lab', reason: 'Why', invalidReason: 'other', text: 'Why' },
     changes: name === 'sample.edit' ? { comments: { from: '', to: 'New' } } : {},
   });
-  const names = Object.keys(PAYLOADS).filter((name) => name !== 'session.sign_out');
+  const names = COMMAND_NAMES.filter((name) => name !== 'session.sign_out');
   const picks = fc.tuple(fc.constantFrom(...names), fc.noBias(fc.nat(999)), oddValues);
 
   for (let round = 0; round < 4; round++) {
@@ -153,7 +153,7 @@ test('no odd value in any field of an operation, or of its correction, fails the
         });
         const slots = [
           ...Object.keys(operation).map((field) => [operation, field]),
-          ...Object.keys(PAYLOADS[name].entries).map((field) => [payload, field]),
+          ...Object.keys(COMMAND_NAMES[name].entries).map((field) => [payload, field]),
         ];
         const [holder, field] = slots[place % slots.length];
         const correction = { [field]: holder[field] };

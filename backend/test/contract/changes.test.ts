@@ -1,7 +1,7 @@
 import { DEMO_REFERENCE } from '@csc/stand-in';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
-import { CHANGES } from '../../src/routes/answer-shapes';
+import { CHANGES_PAGE } from '@csc/domain';
 import { useBackend, useUsers } from '../support/backend';
 
 const users = useUsers(useBackend());
@@ -39,7 +39,7 @@ test('a page has exactly the fields that the reference documents', async () => {
   await staff.ship('central-lab', (await staff.collect()).sampleId);
   await staff.save(staff.invalidation((await staff.collect()).sampleId));
   const page = await staff.page();
-  expect(v.parse(CHANGES, page)).toEqual(page);
+  expect(v.parse(CHANGES_PAGE, page)).toEqual(page);
 });
 
 test("a cursor that is garbage, ahead, another database's or another site's starts afresh", async () => {

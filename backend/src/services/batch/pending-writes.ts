@@ -7,7 +7,7 @@ import {
   type Tagged,
   type World,
 } from '@csc/domain';
-import type { BatchSource, BatchWrites, FeedItems } from './ports';
+import { noFeedItems, type BatchSource, type BatchWrites, type FeedItems } from './ports';
 
 export class PendingWrites {
   private readonly world: World;
@@ -51,7 +51,7 @@ export class PendingWrites {
   private async feeds(source: BatchSource): Promise<Map<string, FeedItems>> {
     const feeds = new Map<string, FeedItems>();
     const feedOf = (siteId: string): FeedItems => {
-      const feed = feeds.get(siteId) ?? { subject: [], sample: [], shipment: [], entries: [] };
+      const feed = feeds.get(siteId) ?? noFeedItems();
       feeds.set(siteId, feed);
       return feed;
     };

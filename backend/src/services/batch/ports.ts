@@ -1,8 +1,10 @@
 // What deciding a batch asks of a database, and what it hands back to be stored.
+import { perEntity } from '@csc/domain';
 import type {
   Actor,
   AuditEntry,
   Context,
+  Entity,
   OperationResult,
   RecordSource,
   Reference,
@@ -57,11 +59,10 @@ export interface BatchSource extends RecordSource {
 }
 
 /** The ids of what a site gets to see, with entries in the order in which they were recorded. */
-export interface FeedItems {
-  readonly subject: string[];
-  readonly sample: string[];
-  readonly shipment: string[];
-  readonly entries: string[];
+export type FeedItems = Readonly<Record<Entity | 'entries', string[]>>;
+
+export function noFeedItems(): FeedItems {
+  return { ...perEntity(() => []), entries: [] };
 }
 
 /** To be stored in one transaction, holding the lock of every site in `feeds`. */

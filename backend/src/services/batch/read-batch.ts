@@ -7,7 +7,8 @@ import {
   contentOf,
   correctedCommand,
   loadWorld,
-  ONLINE_ONLY,
+  definitionOf,
+  isOnlineOnly,
   OPERATION,
   parseCommand,
   parseShape,
@@ -48,11 +49,11 @@ function idIn(value: unknown): string | null {
 }
 
 function commandOf(operation: Operation, channel: Channel): Command {
-  const name = commandNameOf(operation);
-  if (channel === 'outbox' && ONLINE_ONLY.includes(name)) {
+  const command = parseCommand(commandNameOf(operation), operation.payload);
+  if (channel === 'outbox' && isOnlineOnly(command.name)) {
     throw new Refusal('operation_malformed', { problem: `${operation.op} has its own endpoint.` });
   }
-  return parseCommand(name, operation.payload);
+  return command;
 }
 
 function readItem(raw: unknown, channel: Channel): Item {
@@ -84,8 +85,8 @@ async function loadById<T extends { id: string }>(
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-export function receiptIdOf(command: Command): string | null {
-  return command.name === 'sample.invalidate' ? idIn(command.payload.passwordReceipt) : null;
+export function receiptIdOf({ name, payload }: Command): string | null {
+  return definitionOf(name).signing ? idIn(Object(payload).passwordReceipt) : null;
 }
 
 export async function readBatch(

@@ -1,5 +1,7 @@
-// The administrator's functions and views. Usage of the schema `console` is the only key to them.
+// The database's functions and views, which hold no data and so need no migration. Usage of the
+// schema `console` is an administrator's only key to them.
 import { accountFunctions } from './accounts';
+import { appending } from './appending';
 import { foundations } from './foundations';
 import { labelFunctions } from './labels';
 import { referenceFunctions } from './reference';
@@ -7,7 +9,8 @@ import { setupViews } from './setup-views';
 import { studyFunctions } from './studies';
 import { studyViews } from './study-views';
 
-export const adminConsole = [
+export const ROUTINES = [
+  appending,
   foundations,
   studyFunctions,
   labelFunctions,
@@ -17,3 +20,7 @@ export const adminConsole = [
   studyViews,
   'grant select on all tables in schema console to public;',
 ].join('\n');
+
+/** These hold whatever the owner has granted since. Only the owner chooses the administrators. */
+export const RESTRICTIONS =
+  'revoke execute on function console.add_administrator, console.remove_administrator from public;';

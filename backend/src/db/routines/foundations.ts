@@ -5,21 +5,6 @@ const FIXED_PATH = 'set search_path = public, console_parts, pg_temp';
 export const AS_OWNER = `language plpgsql security definer ${FIXED_PATH}`;
 
 export const foundations = String.raw`
-do $$ begin
-  if current_setting('server_encoding') <> 'UTF8' then
-    raise exception 'Its encoding is %. Create it with UTF8.', current_setting('server_encoding');
-  end if;
-end $$;
-
-create extension if not exists pgcrypto;
-revoke create on schema public from public;
-create schema console;
-create schema console_parts;
-
--- Set by the first "serve", so that no demo can move in before the first study does.
-alter table installation add is_real boolean not null default false,
-  add check (not (is_real and is_demo));
-
 -- One administrator at a time, so that a check still holds when its change is committed.
 create function console_parts.take_turn() returns void language plpgsql as $$
 begin
@@ -59,16 +44,18 @@ create function console_parts.audit(
   entity text, record_id text, action text, field text, old_value text, new_value text,
   reason text, operation_id uuid default gen_random_uuid()
 ) returns void language plpgsql as $$
-declare moment text := to_char(clock_timestamp() at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+declare
+  moment text := to_char(clock_timestamp() at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+  id uuid := gen_random_uuid();
 begin
   if action <> 'create' then reason := required('reason', reason, 500); end if;
-  perform append_audit_entry(null, json_build_object(
-    'id', gen_random_uuid(), 'operationId', operation_id, 'entity', entity, 'recordId', record_id,
+  perform append_to_trail(null, array[id], array[entity], array[record_id], array[json_build_object(
+    'id', id, 'operationId', operation_id, 'entity', entity, 'recordId', record_id,
     'recordVersion', null, 'action', action,
     'userId', 'console:' || session_user, 'userName', session_user, 'deviceId', 'console',
     'deviceTime', moment, 'correctedTime', moment, 'serverTime', moment,
     'field', field, 'oldValue', old_value, 'newValue', new_value, 'alsoSet', null,
-    'reason', reason, 'note', null));
+    'reason', reason, 'note', null)]);
 end $$;
 
 -- One entry for a new row, or one for each field that differs.
@@ -108,7 +95,4 @@ begin
   perform audit('administrator', database_role, 'update', 'active', 'true', 'false', reason);
   return database_role;
 end $$;
-
--- Only the database's owner chooses the administrators.
-revoke execute on function console.add_administrator, console.remove_administrator from public;
 `;

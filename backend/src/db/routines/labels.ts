@@ -2,19 +2,6 @@
 import { AS_OWNER } from './foundations';
 
 export const labelFunctions = String.raw`
-create table labels (
-  key text collate "C" primary key,
-  code text not null,
-  study_id identifier not null references studies,
-  kind text not null,
-  -- The record id of the audit entry.
-  run uuid not null,
-  issued_by text not null default session_user,
-  issued_at timestamptz not null default now()
-);
-create trigger permanent before update or delete or truncate on labels
-  execute function refuse_change();
-
 -- Returns those of the candidates that were neither issued before nor in use.
 create function console.issue_labels(study text, kind text, candidates text[])
 returns setof text ${AS_OWNER} as $$
