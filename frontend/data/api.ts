@@ -1,5 +1,11 @@
 // The only code that talks to the server.
-import { Refusal, REFUSAL_TEXTS, SERVER_TIME_HEADER, type ErrorBody } from '@csc/domain';
+import {
+  APP_VERSION_HEADER,
+  Refusal,
+  REFUSAL_TEXTS,
+  SERVER_TIME_HEADER,
+  type ErrorBody,
+} from '@csc/domain';
 import { gzipSync, strToU8 } from 'fflate';
 import type { Clock } from './clock';
 import type { Device } from './device/ports';
@@ -82,9 +88,11 @@ export class Api {
     body?: BodyInit,
     timeoutMs = TIMEOUT_MS,
   ): Promise<Answer> {
-    const headers = this.token
-      ? { ...ownHeaders, authorization: `Bearer ${this.token}` }
-      : ownHeaders;
+    const headers = {
+      ...ownHeaders,
+      [APP_VERSION_HEADER]: this.device.appVersion,
+      ...(this.token && { authorization: `Bearer ${this.token}` }),
+    };
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), timeoutMs);
     const askedAt = this.device.now();

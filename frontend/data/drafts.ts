@@ -1,5 +1,5 @@
 // Tubes that were scanned and not yet saved. They exist, so anyone at the site sees and can finish them.
-import { bodies, type Sql } from './database/database';
+import { bodies, type Sql, type Writer } from './database/database';
 
 export interface Draft<Form = unknown> {
   readonly id: string;
@@ -29,8 +29,8 @@ export function keptDrafts<Form>(sql: Sql): Promise<KeptDraft<Form>[]> {
 }
 
 /** A draft that a merge has moved to another subject stays there. */
-export async function keepDraft(sql: Sql, draft: Draft, userName: string): Promise<void> {
-  await sql.all(
+export async function keepDraft(sql: Writer, draft: Draft, userName: string): Promise<void> {
+  await sql.write(
     `insert into drafts values (?, ?, ?, ?, ?, ?)
      on conflict (id) do update set codes = excluded.codes, body = excluded.body`,
     draft.id,
@@ -42,10 +42,10 @@ export async function keepDraft(sql: Sql, draft: Draft, userName: string): Promi
   );
 }
 
-export async function discardDraft(sql: Sql, id: string): Promise<void> {
-  await sql.all('delete from drafts where id = ?', id);
+export async function discardDraft(sql: Writer, id: string): Promise<void> {
+  await sql.write('delete from drafts where id = ?', id);
 }
 
-export async function moveDrafts(sql: Sql, fromId: string, toId: string): Promise<void> {
-  await sql.all('update drafts set record_id = ? where record_id = ?', toId, fromId);
+export async function moveDrafts(sql: Writer, fromId: string, toId: string): Promise<void> {
+  await sql.write('update drafts set record_id = ? where record_id = ?', toId, fromId);
 }

@@ -44,7 +44,7 @@ const entriesWhere = (test: string): string => `
       when o.resolved_by = o.id or exists (select 1 from local_entries where record_id = o.id)
       then 'setAside' else 'corrected' end as resolution
   from local_entries e cross join outbox o on o.id = e.operation_id
-  where ${test}
+  where ${test} and o.state <> 'confirmed'
     and not exists (select 1 from server_entries s where s.record_id = e.record_id and s.id = e.id)
   union all
   select body, rowid, 0, 'confirmed', null, null from server_entries e where ${test}

@@ -1,6 +1,13 @@
 // One site's data on this phone, as the signed-in user works with it.
 import { attempt, labelOf, Refusal, tidyCode } from '@csc/domain';
-import type { Actor, Changes, DirectCommand, Reference, ScanJudge } from '@csc/domain';
+import type {
+  Actor,
+  Changes,
+  DirectCommand,
+  OnlineCommand,
+  Reference,
+  ScanJudge,
+} from '@csc/domain';
 import type { Api } from './api';
 import type { Database, Sql } from './database/database';
 import { discardDraft, keepDraft, type Draft } from './drafts';
@@ -9,10 +16,10 @@ import { countItems } from './outbox/attention';
 import { correct, mergeIntoSubject, setAside, type Merge } from './outbox/resolve';
 import { rehearse, save, type Desk } from './outbox/save';
 import { spellingOf, viewOfCode } from './scans';
-import { callShipment, type ShipmentCall } from './sync/shipment-calls';
+import { callShipment } from './sync/shipment-calls';
 import type { Sync } from './sync/sync';
 
-export type LocalCommand = Exclude<DirectCommand, ShipmentCall>;
+export type LocalCommand = Exclude<DirectCommand, OnlineCommand>;
 
 /** Whether a sync might change the verdict, as the phone may only lack the record. */
 export function isUnknown(verdict: unknown, { studies }: Reference): boolean {
@@ -81,7 +88,7 @@ export class SiteData {
   }
 
   /** Online only. It first uploads what is pending and pulls what is new. */
-  call(call: ShipmentCall): Promise<'done' | 'unanswered'> {
+  call(call: OnlineCommand): Promise<'done' | 'unanswered'> {
     return this.sync.afterSync(() => callShipment(this.api, (work) => this.atDesk(work), call));
   }
 
@@ -106,7 +113,7 @@ export class SiteData {
     return this.atDesk(({ sql }) => discardDraft(sql, id));
   }
 
-  private deskAt(sql: Sql): Desk {
+  private deskAt<Access extends Sql>(sql: Access): Desk<Access> {
     return { sql, author: this.author, reference: this.reference };
   }
 

@@ -134,6 +134,11 @@ const SECOND = `
       (select id from samples where code_key = replace(value ->> '$.replaces.tubeQr', '-', '')))
   from meta where key glob 'draft collect *' and value <> 'null';
   delete from meta where key glob 'draft *';
+
+  drop trigger outbox_keeps_work;
+  create trigger outbox_keeps_work before delete on outbox
+  when old.state in ('pending', 'failed', 'waiting', 'confirmed')
+  begin select raise(abort, 'saved work allows no delete'); end;
 `;
 
 export const MIGRATIONS: readonly string[] = [FIRST, SECOND];

@@ -14,7 +14,7 @@ export async function openDatabase(
     await connection.execAsync(
       'pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = full; pragma cache_size = -48000',
     );
-    const [row] = await database.all<{ user_version: number }>('pragma user_version');
+    const [row] = await database.all<{ user_version: number }>('select * from pragma_user_version');
     const version = row?.user_version ?? 0;
     if (version > migrations.length)
       throw new Error('This data was saved by a newer version of the app.');

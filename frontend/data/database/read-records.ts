@@ -1,17 +1,7 @@
 // Reads records as the phone shows them: the server's, with this phone's unsent work on top.
-import { ENTITIES } from '@csc/domain';
-import type {
-  Entity,
-  Records,
-  RecordSource,
-  Sample,
-  SampleLink,
-  Subject,
-  Tagged,
-} from '@csc/domain';
-import { bodies, LIST, type Sql } from './database';
-
-export const TABLES = { subject: 'subjects', sample: 'samples', shipment: 'shipments' } as const;
+import { completed, ENTITIES, KINDS } from '@csc/domain';
+import type { Entity, Records, RecordSource, SampleLink, Tagged } from '@csc/domain';
+import { bodies, LIST, recordsFrom, type Sql } from './database';
 
 const LINKS: Record<SampleLink, string> = {
   subjectId: 'subject_id',
@@ -23,19 +13,19 @@ const HAS_KEY = `id in (select subject_id from subject_keys where key in ${LIST}
 /** What the rules see: nothing that was set aside, and none of `hiddenIds`. */
 export function recordSource(sql: Sql, hiddenIds: readonly string[] = []): RecordSource {
   // The server's records come last, so that they hold a code that a refused one also claims.
-  const select = async <R extends Records[Entity]>(
-    entity: Entity,
+  const select = async <E extends Entity>(
+    entity: E,
     where: string,
     values: string[],
-  ): Promise<R[]> => {
-    const query = `select body from ${TABLES[entity]} where ${where} and not set_aside order by generation`;
-    const records = await bodies<R>(sql, query, JSON.stringify(values));
+  ): Promise<Records[E][]> => {
+    const query = `select body from ${KINDS[entity].list} where ${where} and not set_aside order by generation`;
+    const records = await recordsFrom(sql, entity, query, JSON.stringify(values));
     return records.filter(({ id }) => !hiddenIds.includes(id));
   };
   return {
     byId: (entity, ids) => select(entity, `id in ${LIST}`, ids),
-    byNumberKey: (keys) => select<Subject>('subject', HAS_KEY, keys),
-    samplesWith: (link, ids) => select<Sample>('sample', `${LINKS[link]} in ${LIST}`, ids),
+    byNumberKey: (keys) => select('subject', HAS_KEY, keys),
+    samplesWith: (link, ids) => select('sample', `${LINKS[link]} in ${LIST}`, ids),
     async byCodeKey(keys) {
       const holders = await holdersOf(sql, keys);
       return holders
@@ -45,15 +35,18 @@ export function recordSource(sql: Sql, hiddenIds: readonly string[] = []): Recor
   };
 }
 
+type Holder = Tagged & { isSetAside: 0 | 1 };
+
 /** The server's records come last. One statement, since every scan waits for it. */
-export function holdersOf(sql: Sql, keys: string[]): Promise<(Tagged & { isSetAside: 0 | 1 })[]> {
-  const holders = ENTITIES.map(
+export async function holdersOf(sql: Sql, keys: string[]): Promise<Holder[]> {
+  const holders = ENTITIES.filter((entity) => KINDS[entity].codes).map(
     (entity) => `select generation,
         json_object('entity', '${entity}', 'record', json(body), 'isSetAside', set_aside) as body
-      from ${TABLES[entity]} where ${entity === 'subject' ? HAS_KEY : `code_key in ${LIST}`}`,
+      from ${KINDS[entity].list} where ${entity === 'subject' ? HAS_KEY : `code_key in ${LIST}`}`,
   );
   const query = `${holders.join(' union all ')} order by generation`;
-  return bodies(sql, query, ...holders.map(() => JSON.stringify(keys)));
+  const found = await bodies<Holder>(sql, query, ...holders.map(() => JSON.stringify(keys)));
+  return found.map((one) => ({ ...one, record: completed(one.entity, one.record) }) as Holder);
 }
 
 export type SyncState = 'synced' | 'pending' | 'attention' | 'setAside';
@@ -84,10 +77,10 @@ export async function shownRecords<E extends Entity>(
          select 1 from local_entries e cross join outbox o on o.id = e.operation_id
          where e.record_id = r.id and o.state = 'pending') then 'pending'
        else 'synced' end as sync
-     from ${TABLES[entity]} r ${rest}`,
+     from ${KINDS[entity].list} r ${rest}`,
     ...params,
   );
-  return rows.map(({ body, sync }) => ({ record: JSON.parse(body), sync }));
+  return rows.map(({ body, sync }) => ({ record: completed(entity, JSON.parse(body)), sync }));
 }
 
 export async function shownRecord<E extends Entity>(

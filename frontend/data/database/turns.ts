@@ -1,5 +1,5 @@
 // A long write takes the database in short turns, so that a scan or save never waits for all of it.
-import type { Database, Sql } from './database';
+import type { Database, Writer } from './database';
 
 const TURN_MS = 25;
 const FIRST_ITEMS = 250;
@@ -18,7 +18,7 @@ export class Turns {
   async take<Item>(
     kind: string,
     items: readonly Item[],
-    write: (sql: Sql, part: Item[], isLast: boolean) => Promise<void>,
+    write: (sql: Writer, part: Item[], isLast: boolean) => Promise<void>,
   ): Promise<void> {
     let from = 0;
     do {

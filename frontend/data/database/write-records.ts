@@ -2,23 +2,24 @@
 import {
   applyEntry,
   codeKeysOf,
+  completed,
   ENTITIES,
+  KINDS,
   searchKeyOf,
   sortKeyOf,
   subjectNumberKey,
 } from '@csc/domain';
 import type { AuditEntry, Entity, Records, Subject, Tagged } from '@csc/domain';
-import { bodies, LIST, type Sql } from './database';
-import { TABLES } from './read-records';
+import { bodies, LIST, recordsFrom, type Writer } from './database';
 
-async function indexSubjects(sql: Sql, subjects: readonly Subject[]): Promise<void> {
+async function indexSubjects(sql: Writer, subjects: readonly Subject[]): Promise<void> {
   const keys = subjects.flatMap((record) =>
     [subjectNumberKey(record), ...codeKeysOf({ entity: 'subject', record })].map((key) => [
       key,
       record.id,
     ]),
   );
-  await sql.all(
+  await sql.write(
     'insert or ignore into subject_keys select value ->> 0, value ->> 1 from json_each(?)',
     JSON.stringify(keys),
   );
@@ -27,7 +28,7 @@ async function indexSubjects(sql: Sql, subjects: readonly Subject[]): Promise<vo
     searchKeyOf(number),
     sortKeyOf(number),
   ]);
-  await sql.all(
+  await sql.write(
     `update subjects set search_key = value ->> 1, sort_key = value ->> 2
      from json_each(?) given where subjects.id = given.value ->> 0`,
     JSON.stringify(numbers),
@@ -35,21 +36,25 @@ async function indexSubjects(sql: Sql, subjects: readonly Subject[]): Promise<vo
 }
 
 /** A migration asks for a subject's keys to be made again by emptying its `sort_key`. */
-export async function indexOlderSubjects(sql: Sql): Promise<void> {
-  const subjects = await bodies<Subject>(sql, 'select body from subjects where sort_key is null');
+export async function indexOlderSubjects(sql: Writer): Promise<void> {
+  const subjects = await recordsFrom(
+    sql,
+    'subject',
+    'select body from subjects where sort_key is null',
+  );
   if (subjects.length > 0) await indexSubjects(sql, subjects);
 }
 
 /** `generation` is null for a proposal, which keeps the server's version to return to. */
 export async function storeRecords(
-  sql: Sql,
+  sql: Writer,
   entity: Entity,
   records: readonly Records[Entity][],
   generation: number | null,
 ): Promise<void> {
   if (records.length === 0) return;
-  await sql.all(
-    `insert into ${TABLES[entity]} (id, body, generation, proposed)
+  await sql.write(
+    `insert into ${KINDS[entity].list} (id, body, generation, proposed)
      select value ->> 'id', value, ?, ? from json_each(?) where true
      on conflict (id) do update set
        server_body = case when not excluded.proposed then null when proposed then server_body else body end,
@@ -62,7 +67,7 @@ export async function storeRecords(
   if (entity === 'subject') await indexSubjects(sql, records as Subject[]);
 }
 
-export async function propose(sql: Sql, changed: readonly Tagged[]): Promise<void> {
+export async function propose(sql: Writer, changed: readonly Tagged[]): Promise<void> {
   for (const entity of ENTITIES) {
     const records = changed
       .filter((tagged) => tagged.entity === entity)
@@ -72,14 +77,15 @@ export async function propose(sql: Sql, changed: readonly Tagged[]): Promise<voi
 }
 
 /** Lays entries, oldest first, over the records that they belong to. */
-export async function overlay(sql: Sql, entries: readonly AuditEntry[]): Promise<void> {
+export async function overlay(sql: Writer, entries: readonly AuditEntry[]): Promise<void> {
   for (const entity of ENTITIES) {
     const own = entries.filter((entry) => entry.entity === entity && entry.action !== 'create');
     if (own.length === 0) continue;
     const ids = JSON.stringify(own.map(({ recordId }) => recordId));
-    const stored = await bodies<Records[Entity]>(
+    const stored = await recordsFrom(
       sql,
-      `select body from ${TABLES[entity]} where id in ${LIST}`,
+      entity,
+      `select body from ${KINDS[entity].list} where id in ${LIST}`,
       ids,
     );
     const records = new Map(stored.map((record) => [record.id, record]));
@@ -92,9 +98,10 @@ export async function overlay(sql: Sql, entries: readonly AuditEntry[]): Promise
 }
 
 /** Puts unsent work back on top of the records that a pull has just replaced. */
-export async function overlayPending(sql: Sql): Promise<void> {
+export async function overlayPending(sql: Writer): Promise<void> {
   const replaced = ENTITIES.map(
-    (entity) => `exists (select 1 from ${TABLES[entity]} where id = e.record_id and not proposed)`,
+    (entity) =>
+      `exists (select 1 from ${KINDS[entity].list} where id = e.record_id and not proposed)`,
   );
   const entries = await bodies<AuditEntry>(
     sql,
@@ -107,25 +114,28 @@ export async function overlayPending(sql: Sql): Promise<void> {
 }
 
 /** Returns each changed record to the server's values. A record new to the server stays. */
-export async function dropProposals(sql: Sql): Promise<void> {
+export async function dropProposals(sql: Writer): Promise<void> {
   for (const entity of ENTITIES) {
-    const restored = await bodies<Subject>(
-      sql,
-      `update ${TABLES[entity]} set body = server_body, server_body = null, proposed = 0
+    const restored = await sql.write<{ body: string }>(
+      `update ${KINDS[entity].list} set body = server_body, server_body = null, proposed = 0
        where proposed and server_body is not null ${entity === 'subject' ? 'returning body' : ''}`,
     );
-    if (restored.length > 0) await indexSubjects(sql, restored);
+    if (restored.length > 0)
+      await indexSubjects(
+        sql,
+        restored.map(({ body }) => completed('subject', JSON.parse(body))),
+      );
   }
 }
 
 export async function markSetAside(
-  sql: Sql,
+  sql: Writer,
   ids: readonly string[],
   isSetAside: boolean,
 ): Promise<void> {
   for (const entity of ids.length > 0 ? ENTITIES : []) {
-    await sql.all(
-      `update ${TABLES[entity]} set set_aside = ? where id in ${LIST} and generation is null`,
+    await sql.write(
+      `update ${KINDS[entity].list} set set_aside = ? where id in ${LIST} and generation is null`,
       Number(isSetAside),
       JSON.stringify(ids),
     );

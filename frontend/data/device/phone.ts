@@ -1,6 +1,7 @@
 // The real device, through Expo.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { apiUrl } from './api-url';
@@ -11,6 +12,7 @@ import { systemZone } from './zone';
 
 export const phone: Device = {
   apiUrl,
+  appVersion: Constants.expoConfig?.version ?? '',
   fetch: (url, init) => fetch(url, init),
   openDatabase: (name) => openDatabaseAsync(name),
   secrets,

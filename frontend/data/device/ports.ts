@@ -17,6 +17,7 @@ export interface KeyValueStore {
 
 export interface Device {
   readonly apiUrl: string;
+  readonly appVersion: string;
   readonly fetch: (url: string, init: RequestInit) => Promise<Response>;
   readonly openDatabase: (name: string) => Promise<SqlConnection>;
   readonly secrets: KeyValueStore;

@@ -18,9 +18,10 @@ export function currentPayload({ operation, correction }: OutboxItem): Record<st
 
 /** Each refused item, with those that name a record which it, or one of those in turn, creates. */
 async function refusedItems(sql: Sql, lastSeq = Number.MAX_SAFE_INTEGER): Promise<AttentionItem[]> {
+  // "+seq" keeps SQLite to the index of states, and off the many confirmed items.
   const creations = await sql.all<{ recordId: string; id: string }>(
     `select e.record_id as recordId, o.id from outbox o cross join local_entries e
-     on e.operation_id = o.id where ${UNRESOLVED} and seq <= ? and e.body ->> 'action' = 'create'`,
+     on e.operation_id = o.id where ${UNRESOLVED} and +seq <= ? and e.body ->> 'action' = 'create'`,
     lastSeq,
   );
   const creatorOf = new Map(creations.map(({ recordId, id }) => [recordId, id]));
@@ -28,7 +29,7 @@ async function refusedItems(sql: Sql, lastSeq = Number.MAX_SAFE_INTEGER): Promis
   const blockersOf = new Map<string | undefined, string[]>();
   for (const item of await itemsWhere(
     sql,
-    `${UNRESOLVED} and seq <= ? and name <> 'operation.resolve'`,
+    `${UNRESOLVED} and +seq <= ? and name <> 'operation.resolve'`,
     lastSeq,
   )) {
     const named = JSON.stringify(currentPayload(item)).match(UUIDS) ?? [];

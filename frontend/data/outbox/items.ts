@@ -1,5 +1,4 @@
 // The outbox: one item for each action.
-import { commandNameOf, parseCommand, targetOf } from '@csc/domain';
 import type {
   Actor,
   AuditEntry,
@@ -8,14 +7,15 @@ import type {
   Operation,
   OperationResult,
 } from '@csc/domain';
-import { bodies, type Sql } from '../database/database';
+import { bodies, type Sql, type Writer } from '../database/database';
 import type { SqlValue } from '../device/ports';
 import { propose } from '../database/write-records';
 
 export type ItemState =
   | 'pending'
-  /** The server has it. The item goes once a pull has brought its effect back. */
+  /** The server has it, and `confirmed` once a pull has brought its effect back. */
   | 'accepted'
+  | 'confirmed'
   | 'failed'
   /** It depends on a record that the server does not have yet. */
   | 'waiting'
@@ -49,27 +49,9 @@ export function itemsWhere(sql: Sql, where: string, ...params: SqlValue[]): Prom
   );
 }
 
-export async function addItem(
-  sql: Sql,
-  operation: Operation,
-  author: Actor,
-  state: ItemState,
-): Promise<void> {
-  const name = commandNameOf(operation);
-  await sql.all(
-    'insert into outbox (id, name, record_id, state, author, operation) values (?, ?, ?, ?, ?, ?)',
-    operation.id,
-    name,
-    targetOf(parseCommand(name, operation.payload)),
-    state,
-    JSON.stringify(author),
-    JSON.stringify(operation),
-  );
-}
-
-export async function storeChanges(sql: Sql, { records, entries }: Changes): Promise<void> {
+export async function storeChanges(sql: Writer, { records, entries }: Changes): Promise<void> {
   await propose(sql, records);
-  await sql.all(
+  await sql.write(
     `insert into local_entries
      select value ->> 'recordId', value ->> 'id', value ->> 'operationId', value from json_each(?)`,
     JSON.stringify(entries),

@@ -6,8 +6,9 @@ import { markSetAside, propose } from '../database/write-records';
 import { moveDrafts } from '../drafts';
 import { attentionItem, currentPayload, type AttentionItem } from './attention';
 import { contextOf } from './author';
-import { addItem, idsCreatedBy, storeChanges, type OutboxItem } from './items';
+import { idsCreatedBy, storeChanges, type OutboxItem } from './items';
 import { save, type Desk } from './save';
+import * as outbox from './transitions';
 import { withTyped, type Correction } from './ways-out';
 
 async function open({ sql }: Desk, operationId: string): Promise<AttentionItem> {
@@ -42,24 +43,19 @@ async function queueResolution(
   // Storing the replay brings back each record that it still creates.
   await markSetAside(sql, created, true);
   await storeChanges(sql, decision);
-  await addItem(sql, operation, author.actor, 'pending');
-  await sql.all(
-    'update outbox set resolved_by = ?, correction = coalesce(?, correction) where id = ?',
-    operation.id,
-    correction && JSON.stringify(correction),
-    item.id,
-  );
+  await outbox.queue(sql, operation, author.actor);
+  await outbox.markResolved(sql, item.id, operation.id, correction);
 }
 
 /** Moves an item behind the resolution that it waits for, so that they go up in that order. */
 async function requeue(desk: Desk, item: OutboxItem, reason: string): Promise<void> {
   const { sql, reference } = desk;
-  await sql.all('update outbox set seq = (select max(seq) + 1 from outbox) where id = ?', item.id);
+  await outbox.moveToEnd(sql, item.id);
   // The reason that vouches for a registration also vouches for what the same sign-in built on it.
   const isLate = item.lastError?.code === 'sign_in_ended';
   if (isLate || item.correction) return replayIfPossible(desk, item, reason, {});
   if (item.state === 'failed') return;
-  await sql.all(`update outbox set state = 'pending' where id = ?`, item.id);
+  await outbox.stopWaiting(sql, item.id);
 
   // Decided again, so that its tubes show the subject and number that they will have on the server.
   const command = { name: item.name, payload: item.operation.payload } as DirectCommand;
@@ -136,11 +132,6 @@ async function replayIfPossible(
     await queueResolution(desk, item, reason, correction);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    await desk.sql.all(
-      'update outbox set correction = ?, last_error = ? where id = ?',
-      JSON.stringify({ ...item.correction, ...correction }),
-      JSON.stringify({ code: error.code, reason: error.message, values: error.values }),
-      item.id,
-    );
+    await outbox.keepCorrection(desk.sql, item.id, { ...item.correction, ...correction }, error);
   }
 }

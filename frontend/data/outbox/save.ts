@@ -1,14 +1,15 @@
 // Runs a command on the phone: its records, audit entries and outbox item, in one transaction.
 import { decide, loadWorld, parseCommand, Refusal } from '@csc/domain';
 import type { Changes, DirectCommand, Operation, Reference, Sample, World } from '@csc/domain';
-import { LIST, type Sql } from '../database/database';
+import { LIST, type Sql, type Writer } from '../database/database';
 import { NEEDING_ATTENTION, recordSource } from '../database/read-records';
 import { contextOf, type Author } from './author';
-import { addItem, storeChanges } from './items';
+import { storeChanges } from './items';
+import { queue } from './transitions';
 
 /** One transaction, and who works in it. */
-export interface Desk {
-  readonly sql: Sql;
+export interface Desk<Access extends Sql = Writer> {
+  readonly sql: Access;
   readonly author: Author;
   readonly reference: Reference;
 }
@@ -36,7 +37,7 @@ function tubesUsedBy({ name, payload }: DirectCommand, world: World): Pick<Sampl
 
 /** Decides a command and stores nothing. Throws its refusal. */
 export async function rehearse(
-  { sql, author, reference }: Desk,
+  { sql, author, reference }: Desk<Sql>,
   given: DirectCommand,
 ): Promise<{ operation: Operation; changes: Changes }> {
   const command = parseCommand(given.name, given.payload) as DirectCommand;
@@ -52,6 +53,6 @@ export async function rehearse(
 export async function save(desk: Desk, command: DirectCommand): Promise<Changes> {
   const { operation, changes } = await rehearse(desk, command);
   await storeChanges(desk.sql, changes);
-  await addItem(desk.sql, operation, desk.author.actor, 'pending');
+  await queue(desk.sql, operation, desk.author.actor);
   return changes;
 }

@@ -1,33 +1,9 @@
 // Which ways out fit a refused item, and the correction that each makes.
-import { ONLINE_ONLY, type CommandName, type RefusalCode } from '@csc/domain';
+import { definitionOf, type CommandName, type Fix, type RefusalCode } from '@csc/domain';
 
 export type Correction = Record<string, unknown>;
 
-/** What a correction can replace. `overCurrent` makes an edit again over the present values. */
-export type Fix = 'code' | 'number' | 'time' | 'subject' | 'overCurrent';
 export type WayOut = 'samePerson' | 'correct' | 'tryAgain' | 'setAside';
-
-const SUBJECT_FIXES: Partial<Record<RefusalCode, Fix[]>> = {
-  code_taken: ['number', 'code'],
-  subject_number_taken: ['number', 'code'],
-};
-const FIXES: Partial<Record<CommandName, Partial<Record<RefusalCode, Fix[]>>>> = {
-  'subject.create': SUBJECT_FIXES,
-  'subject.edit': {
-    code_taken: ['code'],
-    subject_number_taken: ['number'],
-    edit_stale: ['overCurrent'],
-  },
-  'sample.collect': { code_taken: ['code'], time_in_future: ['time'], unknown_record: ['subject'] },
-  'sample.replace_aliquot': { code_taken: ['code'] },
-  'sample.prepare': { code_taken: ['code'] },
-  'sample.edit': {
-    edit_stale: ['overCurrent'],
-    time_in_future: ['time'],
-    before_parent: ['time'],
-    after_children: ['time'],
-  },
-};
 
 /** Nothing that anyone does later can lift these. */
 const FOR_GOOD: readonly RefusalCode[] = [
@@ -46,13 +22,13 @@ const FOR_GOOD: readonly RefusalCode[] = [
 
 /** `refusals` are all that the item has met: mending one can bring the next to light. */
 export function fixesFor(name: CommandName, refusals: readonly RefusalCode[]): Fix[] {
-  return [...new Set(refusals.flatMap((code) => FIXES[name]?.[code] ?? []))];
+  return [...new Set(refusals.flatMap((code) => definitionOf(name).fixes?.[code] ?? []))];
 }
 
 export function waysOut(name: CommandName, refusals: readonly RefusalCode[]): WayOut[] {
-  const isUnsigned = name === 'sample.invalidate' && refusals.includes('proof_invalid');
-  if (ONLINE_ONLY.includes(name) || isUnsigned || refusals.some((code) => FOR_GOOD.includes(code)))
-    return ['setAside'];
+  const { signing, fixes } = definitionOf(name);
+  const isUnsigned = signing && refusals.includes('proof_invalid');
+  if (!fixes || isUnsigned || refusals.some((code) => FOR_GOOD.includes(code))) return ['setAside'];
   if (fixesFor(name, refusals).length === 0) return ['tryAgain', 'setAside'];
   if (name === 'subject.create') return ['samePerson', 'correct', 'setAside'];
   // The other side may give way: the other subject is renumbered, or the missing record arrives.

@@ -1,12 +1,14 @@
 // Who is using the phone: sign-in, the idle lock, expiry and sign-out.
-import { IDLE_LOCK_MS, instantOf, Refusal, type SignInAnswer } from '@csc/domain';
+import { definitionOf, IDLE_LOCK_MS, instantOf, Refusal } from '@csc/domain';
+import type { Changes, PasswordPurpose, SignInAnswer } from '@csc/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api } from '../api';
 import { Clock } from '../clock';
 import { newIdOn, readJson, type Device } from '../device/ports';
+import type { LocalCommand } from '../site';
 import type { Sync } from '../sync/sync';
 import { LockedOut, PasswordGuard } from './password-guard';
-import { SignIn, type Credentials, type PasswordPurpose } from './sign-in';
+import { SignIn, type Credentials } from './sign-in';
 import { nextState, type Ending, type SessionEvent, type SessionState } from './state';
 
 const CREDENTIALS = 'credentials';
@@ -109,6 +111,18 @@ export class Session {
       if (error instanceof Refusal && error.code === 'session_ended') await this.endAsTold();
       throw error;
     });
+  }
+
+  /** Saves a command that is a signature, once its author's password is checked. */
+  async sign({ name, payload }: LocalCommand, password: string): Promise<Changes> {
+    const { signing } = definitionOf(name);
+    if (!signing) throw new Error(`${name} is not a signature.`);
+    const passwordReceipt = await this.checkPassword(password, signing);
+    if (!this.current) throw new Refusal('session_ended');
+    return this.current.site.save({
+      name,
+      payload: { ...payload, passwordReceipt },
+    } as LocalCommand);
   }
 
   async unlock(password: string): Promise<void> {

@@ -1,5 +1,5 @@
 // One sign-in while it lasts: its database, its sync and its password checks.
-import { digestOf, Refusal, type SignInAnswer } from '@csc/domain';
+import { digestOf, Refusal, type PasswordPurpose, type SignInAnswer } from '@csc/domain';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { Api, isUndecided } from '../api';
 import type { Clock } from '../clock';
@@ -39,8 +39,6 @@ export interface Surroundings {
   readonly clock: Clock;
   readonly deviceId: string;
 }
-
-export type PasswordPurpose = 'unlock' | 'invalidate';
 
 /** Each server and site has its own database, so a user from another site sees nothing of it. */
 export function databaseNameOf(apiUrl: string, siteId: string): string {

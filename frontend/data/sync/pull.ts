@@ -1,19 +1,12 @@
 // Brings the site's feed down a page at a time.
-import {
-  ENTITIES,
-  ONLINE_ONLY,
-  type AuditEntry,
-  type ChangesPage,
-  type Entity,
-  type Records,
-  type Reference,
-} from '@csc/domain';
+import { ENTITIES, KINDS, LIST_NAMES, referenceIn } from '@csc/domain';
+import type { AuditEntry, ChangesPage, Entity, Records, Reference } from '@csc/domain';
 import type { Api } from '../api';
-import { LIST, type Database, type Sql } from '../database/database';
+import type { Database, Sql, Writer } from '../database/database';
 import { readMeta, writeMeta } from '../database/meta';
-import { TABLES } from '../database/read-records';
 import { Turns } from '../database/turns';
 import { dropProposals, overlayPending, storeRecords } from '../database/write-records';
+import { confirmAccepted } from '../outbox/transitions';
 
 export interface FeedPosition {
   readonly cursor: string | null;
@@ -23,6 +16,8 @@ export interface FeedPosition {
   /** Records that the server once sent and no longer has. They stay on the phone. */
   readonly missingOnServer: number;
   readonly reference: Reference;
+  /** The lists that were stored all the way up to the cursor. */
+  readonly lists: readonly string[];
 }
 
 const START: FeedPosition = {
@@ -30,45 +25,51 @@ const START: FeedPosition = {
   generation: 1,
   isRestarting: false,
   missingOnServer: 0,
-  reference: { studies: [], sites: [], sampleTypes: [] },
+  reference: referenceIn({}),
+  lists: [],
 };
 
+/** What a position that names no lists was read with. */
+const FIRST_LISTS = ['subjects', 'samples', 'shipments', 'studies', 'sites', 'sampleTypes'];
+
 export async function readPosition(sql: Sql): Promise<FeedPosition> {
-  return (await readMeta<FeedPosition>(sql, 'feed')) ?? START;
+  const stored = (await readMeta<Partial<FeedPosition>>(sql, 'feed')) ?? {};
+  return {
+    ...START,
+    lists: FIRST_LISTS,
+    ...stored,
+    reference: referenceIn(stored.reference ?? {}),
+  };
 }
 
+/** An older server leaves out the lists that it does not have. */
+const recordsOn = (page: ChangesPage, entity: Entity): readonly Records[Entity][] =>
+  page[KINDS[entity].list] ?? [];
+const listsOn = (page: ChangesPage): string[] => LIST_NAMES.filter((name) => name in page);
+
 export function sizeOf(page: ChangesPage): number {
-  return (
-    page.subjects.length + page.samples.length + page.shipments.length + page.auditEntries.length
+  return ENTITIES.reduce(
+    (size, entity) => size + recordsOn(page, entity).length,
+    page.auditEntries.length,
   );
 }
 
 async function countMissing(sql: Sql, generation: number): Promise<number> {
   const counts = ENTITIES.map(
-    (entity) => `(select count(*) from ${TABLES[entity]} where generation < ${generation})`,
+    (entity) => `(select count(*) from ${KINDS[entity].list} where generation < ${generation})`,
   );
   const [row] = await sql.all<{ missing: number }>(`select ${counts.join(' + ')} as missing`);
   return row?.missing ?? 0;
 }
 
-/** The phone now has the effect of everything that the server accepted before this pull began. */
-async function settle(sql: Sql): Promise<void> {
+async function settle(sql: Writer): Promise<void> {
   await dropProposals(sql);
-  // Unless the server has lost it since, as in a restore: then it goes up again.
-  await sql.all(
-    `update outbox set state = 'pending'
-     where state = 'accepted' and name not in ${LIST} and not exists (
-       select 1 from local_entries e cross join server_entries s
-       on s.record_id = e.record_id and s.id = e.id where e.operation_id = outbox.id)`,
-    JSON.stringify(ONLINE_ONLY),
-  );
-  await sql.all(`delete from outbox where state = 'accepted'`);
-  await sql.all(`update outbox set state = 'checked' where state = 'unanswered'`);
+  await confirmAccepted(sql);
   await overlayPending(sql);
 }
 
-function storeEntries(sql: Sql, entries: readonly AuditEntry[]): Promise<unknown> {
-  return sql.all(
+function storeEntries(sql: Writer, entries: readonly AuditEntry[]): Promise<unknown> {
+  return sql.write(
     `insert or ignore into server_entries
      select value ->> 'recordId', value ->> 'id', value from json_each(?)`,
     JSON.stringify(entries),
@@ -76,12 +77,11 @@ function storeEntries(sql: Sql, entries: readonly AuditEntry[]): Promise<unknown
 }
 
 async function storePosition(
-  sql: Sql,
+  sql: Writer,
   page: ChangesPage,
   last: FeedPosition,
   generation: number,
 ): Promise<FeedPosition> {
-  const { studies, sites, sampleTypes } = page;
   const wasRestarted = last.isRestarting || page.restarted;
   const position = {
     cursor: page.cursor,
@@ -89,7 +89,8 @@ async function storePosition(
     isRestarting: wasRestarted && page.hasMore,
     missingOnServer:
       wasRestarted && !page.hasMore ? await countMissing(sql, generation) : last.missingOnServer,
-    reference: sites.length > 0 ? { studies, sites, sampleTypes } : last.reference,
+    reference: page.sites.length > 0 ? referenceIn(page) : last.reference,
+    lists: listsOn(page),
   };
   await writeMeta(sql, 'feed', position);
   return position;
@@ -103,7 +104,7 @@ async function storePage(
 ): Promise<FeedPosition> {
   const generation = last.generation + Number(page.restarted);
   for (const entity of ENTITIES) {
-    const all: readonly Records[Entity][] = page[TABLES[entity]];
+    const all = recordsOn(page, entity);
     if (all.length === 0) continue;
     await turns.take(entity, all, async (sql, records) => {
       await storeRecords(sql, entity, records, generation);
@@ -134,7 +135,11 @@ export async function pullAll(
   const turns = new Turns(database);
   let position = from;
   let page: ChangesPage | null = await fetchPage(position.cursor);
-  if (page.cursor === position.cursor && !page.restarted && !mustSettle) return;
+  // An older app, or an older server, left a list out of the pages so far.
+  const hasSkipped =
+    position.cursor !== null && listsOn(page).some((name) => !position.lists.includes(name));
+  if (hasSkipped && !page.restarted) page = await fetchPage(null);
+  else if (page.cursor === position.cursor && !page.restarted && !mustSettle) return;
   while (page) {
     const current: ChangesPage = page;
     // The next page travels while this one is stored; its failure is met when it is awaited.

@@ -1,7 +1,8 @@
 // Sends the outbox in order, one batch at a time.
 import { MOST_OPERATIONS, Refusal, type OperationResult } from '@csc/domain';
 import { NoAnswer, pack, type Api, type Packed } from '../api';
-import { LIST, type Database } from '../database/database';
+import type { Database } from '../database/database';
+import { noteFailedUpload } from '../outbox/transitions';
 import { storeVerdicts } from './verdicts';
 
 /** Well under the server's limit even if every character takes three bytes. */
@@ -82,11 +83,7 @@ export class Pusher {
       // A smaller batch may get through a slow link or a strict proxy.
       if (!(error instanceof NoAnswer) || error.timedOut)
         this.batchSize = Math.ceil(seqs.length / 2);
-      await this.database.all(
-        `update outbox set attempts = attempts + 1, last_error = ? where seq in ${LIST}`,
-        JSON.stringify({ code: error.code, reason: error.message, values: error.values }),
-        JSON.stringify(seqs),
-      );
+      await noteFailedUpload(this.database, seqs, error);
       throw error;
     }
   }

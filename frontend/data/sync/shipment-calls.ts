@@ -1,11 +1,10 @@
 // Send and receive happen on the server or not at all.
-import { Refusal, type Command, type Sample } from '@csc/domain';
+import { Refusal, type OnlineCommand, type Sample } from '@csc/domain';
 import { isUndecided, ServerRefusal, type Api } from '../api';
-import { bodies, type Sql } from '../database/database';
-import { addItem, itemsWhere, storeChanges } from '../outbox/items';
+import { recordsFrom, type Sql } from '../database/database';
+import { itemsWhere, storeChanges } from '../outbox/items';
 import { rehearse, type Desk } from '../outbox/save';
-
-export type ShipmentCall = Extract<Command, { name: 'shipment.send' | 'shipment.receive' }>;
+import * as outbox from '../outbox/transitions';
 
 /** What came of a call whose answer was lost: not known yet, or the record now shows the truth. */
 export async function lostCallOf(
@@ -32,8 +31,9 @@ export function disputedTubesOf(sql: Sql, shipmentId: string): Promise<{ code: s
 
 /** Tubes that an invalidation took off the list, and that nobody has yet taken out of the box. */
 export function tubesLeftIn(sql: Sql, shipmentId: string): Promise<Sample[]> {
-  return bodies(
+  return recordsFrom(
     sql,
+    'sample',
     `select body from samples where status = 'Invalid' and body ->> 'leftInShipmentId' = ?`,
     shipmentId,
   );
@@ -43,18 +43,16 @@ export function tubesLeftIn(sql: Sql, shipmentId: string): Promise<Sample[]> {
 export async function callShipment(
   api: Api,
   atDesk: <T>(work: (desk: Desk) => Promise<T>) => Promise<T>,
-  call: ShipmentCall,
+  call: OnlineCommand,
 ): Promise<'done' | 'unanswered'> {
   const { shipmentId, ...fields } = call.payload;
-  // Stored before the call, so that even a killed app knows that it has to ask.
   const { operation, changes } = await atDesk(async (desk) => {
     const [disputed] = await disputedTubesOf(desk.sql, shipmentId);
     if (disputed) throw new Refusal('needs_attention', disputed);
     const [leftIn] = call.name === 'shipment.send' ? await tubesLeftIn(desk.sql, shipmentId) : [];
     if (leftIn) throw new Refusal('tube_still_packed', { code: leftIn.tubeQr });
     const rehearsed = await rehearse(desk, call);
-    await desk.sql.all(`delete from outbox where state = 'checked' and record_id = ?`, shipmentId);
-    await addItem(desk.sql, rehearsed.operation, desk.author.actor, 'unanswered');
+    await outbox.beginCall(desk.sql, rehearsed.operation, desk.author.actor, shipmentId);
     return rehearsed;
   });
   const { id, op, deviceId, deviceTime, clockOffsetMs } = operation;
@@ -76,19 +74,14 @@ export async function callShipment(
   } catch (error) {
     // Only a conflict is the verdict on the first try too: a session may have ended in between.
     if (isRepeat && !isConflict(error)) return 'unanswered';
-    await atDesk(({ sql }) => storeRefusal(sql, id, error));
+    await atDesk(({ sql }) =>
+      isConflict(error) ? outbox.refuseCall(sql, id, error) : outbox.forgetCall(sql, id),
+    );
     throw error;
   }
   const stored = atDesk(async ({ sql }) => {
     await storeChanges(sql, changes);
-    await sql.all(`update outbox set state = 'accepted' where id = ?`, id);
-    // An earlier refusal of the same call no longer needs anyone's attention.
-    await sql.all(
-      `update outbox set resolved_by = ? where state = 'failed' and resolved_by is null and name = ? and record_id = ?`,
-      id,
-      call.name,
-      shipmentId,
-    );
+    await outbox.acceptCall(sql, id);
   });
   // It has happened even if this phone cannot store that, and the next pull will show it.
   return stored.then(
@@ -99,20 +92,4 @@ export async function callShipment(
 
 function isConflict(error: unknown): error is ServerRefusal {
   return error instanceof ServerRefusal && error.httpStatus === 409;
-}
-
-function storeRefusal(sql: Sql, operationId: string, error: unknown): Promise<unknown> {
-  if (!isConflict(error)) {
-    return sql.all('delete from outbox where id = ?', operationId);
-  }
-  const lastError = JSON.stringify({
-    code: error.code,
-    reason: error.message,
-    values: error.values,
-  });
-  return sql.all(
-    `update outbox set state = 'failed', attempts = 1, last_error = ? where id = ?`,
-    lastError,
-    operationId,
-  );
 }

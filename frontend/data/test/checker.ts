@@ -1,8 +1,8 @@
 // The promises that must hold once every phone has synced.
-import { applyEntry, codeKeysOf, ENTITIES, subjectNumberKey } from '@csc/domain';
+import { applyEntry, codeKeysOf, ENTITIES, KINDS, subjectNumberKey } from '@csc/domain';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { shownRecords, TABLES } from '../database/read-records';
+import { shownRecords } from '../database/read-records';
 import type { Phone } from './phone';
 import type { TestServer, TestSite } from './server';
 
@@ -19,7 +19,7 @@ const entriesFor = (feed, id) => feed.auditEntries.filter(({ recordId }) => reco
 
 function checkServer(feed) {
   const records = ENTITIES.flatMap((entity) =>
-    feed[TABLES[entity]].map((record) => ({ entity, record })),
+    feed[KINDS[entity].list].map((record) => ({ entity, record })),
   );
   const keys = [...records.flatMap(codeKeysOf), ...feed.subjects.map(subjectNumberKey)];
   expect(keys, 'a code or number used twice').toEqual([...new Set(keys)]);
@@ -37,7 +37,7 @@ async function checkPhone(phone: Phone, feed) {
   expect(phone.status, 'a phone that cannot finish').toMatchObject({ pending: 0, problem: null });
   for (const entity of ENTITIES) {
     const shown = await phone.site.read((sql) => shownRecords(sql, entity, ''));
-    const onServer = new Map(feed[TABLES[entity]].map((record) => [record.id, record]));
+    const onServer = new Map(feed[KINDS[entity].list].map((record) => [record.id, record]));
     // A record that only the phone has must be flagged.
     const unflagged = shown.filter(
       ({ record, sync }) => onServer.has(record.id) || !['attention', 'setAside'].includes(sync),

@@ -46,6 +46,7 @@ export class Phone {
     });
     return {
       apiUrl: server.url,
+      appVersion: 'test',
       fetch: port((url, init) => this.network(() => server.fetch(url, init), url, init)),
       openDatabase: port((name) => {
         const database = this.databases.get(name) ?? new sqlite.Database(':memory:');
@@ -129,7 +130,7 @@ export class Phone {
   }
 
   outbox() {
-    return this.site.read((sql) => itemsWhere(sql, 'true'));
+    return this.site.read((sql) => itemsWhere(sql, `state <> 'confirmed'`));
   }
 
   attention() {

@@ -185,7 +185,7 @@ describe('Upgrade', () => {
   test('a step that would drop unsent work fails, and changes nothing', async () => {
     const { phone } = await phoneWithUnsentTube();
     const step = 'drop view unsettled; delete from outbox';
-    await expect(upgrade(phone, step)).rejects.toThrow('unsent work allows no delete');
+    await expect(upgrade(phone, step)).rejects.toThrow('saved work allows no delete');
     await phone.restart();
     expect(phone.status.pending).toBe(1);
   });

@@ -1,4 +1,4 @@
-import { parseReason, parseSubjectNumber, Refusal } from '@csc/domain';
+import { parseReason, parseSubjectNumber, Refusal, type Fix } from '@csc/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,7 +7,7 @@ import { object, string } from 'yup';
 import { Button, FormTextField, goBack, Notice, SubScreen, Text } from '@/components';
 import { useSession, useSite } from '@/data/hooks';
 import { currentPayload } from '@/data/outbox/attention';
-import { enteredValue, type Fix, type WayOut } from '@/data/outbox/ways-out';
+import { enteredValue, type WayOut } from '@/data/outbox/ways-out';
 import { showField } from '@/features/audit/values';
 import { explain } from '@/features/forms/explain';
 import { ReasonField } from '@/features/forms/ReasonField';

@@ -1,8 +1,8 @@
 // What the user has answered, and the resolution that it makes.
-import type { Subject } from '@csc/domain';
+import type { Fix, Subject } from '@csc/domain';
 import { currentPayload } from '@/data/outbox/attention';
 import { overCurrent, withCode, withTyped, withValue } from '@/data/outbox/ways-out';
-import type { Correction, Fix, WayOut } from '@/data/outbox/ways-out';
+import type { Correction, WayOut } from '@/data/outbox/ways-out';
 import type { SiteData } from '@/data/site';
 import type { Scan } from '@/features/scanner/scanning';
 import { typedCodes } from '@/features/scanner/typedCodes';

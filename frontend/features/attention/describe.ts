@@ -1,9 +1,9 @@
 // An outbox item in the user's words.
-import { shipmentCodeOf, showTime } from '@csc/domain';
+import { shipmentCodeOf, showTime, type Fix } from '@csc/domain';
 import { currentPayload } from '@/data/outbox/attention';
 import { contextOf } from '@/data/outbox/author';
 import type { OutboxItem } from '@/data/outbox/items';
-import { codesIn, type Fix, type WayOut } from '@/data/outbox/ways-out';
+import { codesIn, type WayOut } from '@/data/outbox/ways-out';
 import { isKnownField, showField, showInvalidReason, showValue } from '@/features/audit/values';
 import type { Glossary } from '@/features/audit/values';
 import { i18n } from '@/i18n';

@@ -1,3 +1,5 @@
+import type { DirectCommand } from '@csc/domain';
+
 export const attention = {
   title: 'Needs Attention',
   intro: 'The server did not accept this work. It stays on this phone until someone resolves it.',
@@ -20,7 +22,7 @@ export const attention = {
     'shipment.cancel': 'Cancellation of {{record}}',
     'shipment.send': 'Sending of {{record}}',
     'shipment.receive': 'Receipt of {{record}}',
-  },
+  } satisfies Record<Exclude<DirectCommand['name'], `session.${string}`>, string>,
   by: '{{name}} · {{time}}',
   byUnconfirmed: 'Said to be by {{name}} · {{time}}',
   against: 'Not accepted',

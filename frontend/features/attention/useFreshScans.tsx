@@ -1,9 +1,9 @@
 // The scans that a way out asks for: the card of an existing subject, or new labels.
-import { asRecord, asUnusedCode, Refusal, type Subject } from '@csc/domain';
+import { asRecord, asUnusedCode, Refusal, type Subject, type Fix } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentPayload } from '@/data/outbox/attention';
-import { codesIn, type Fix } from '@/data/outbox/ways-out';
+import { codesIn } from '@/data/outbox/ways-out';
 import { Scanner } from '@/features/scanner/Scanner';
 import { useCodeBox, type CodeBoxGuard } from '@/features/scanner/useCodeBox';
 import type { Answers, CardAnswer, NewLabels } from './answers';

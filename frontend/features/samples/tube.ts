@@ -1,7 +1,7 @@
 // A tube with everything around it that this site may see.
 import type { Sample, Shipment, Subject } from '@csc/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { bodies, type Sql } from '@/data/database/database';
+import { recordsFrom, type Sql } from '@/data/database/database';
 import { shownRecord, type Shown } from '@/data/database/read-records';
 import { useSiteQuery } from '@/data/hooks';
 
@@ -18,8 +18,9 @@ export interface TubeFacts extends Shown<Sample> {
 }
 
 function familyOf(sql: Sql, id: string): Promise<Sample[]> {
-  return bodies<Sample>(
+  return recordsFrom(
     sql,
+    'sample',
     `with recursive
        up (id) as (select ?1 union select parent_id from up cross join samples using (id)),
        down (id) as (

@@ -1,5 +1,5 @@
 import { searchKeyOf, sortKeyOf, subjectNumberKey, type Sample, type Subject } from '@csc/domain';
-import { bodies, type Sql } from '@/data/database/database';
+import { recordsFrom, type Sql } from '@/data/database/database';
 import { shownRecords, type Shown } from '@/data/database/read-records';
 
 /** Subjects whose number contains the text, in the order of their numbers. */
@@ -27,8 +27,9 @@ export async function lookAlikeOf(
   sql: Sql,
   subject: Pick<Subject, 'id' | 'studyId' | 'subjectNumber'>,
 ): Promise<Subject | undefined> {
-  const alike = await bodies<Subject>(
+  const alike = await recordsFrom(
     sql,
+    'subject',
     `select body from subjects where sort_key = ? and not set_aside and id <> ? and body ->> 'studyId' = ?`,
     sortKeyOf(subject.subjectNumber),
     subject.id,

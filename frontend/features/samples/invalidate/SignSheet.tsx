@@ -38,12 +38,11 @@ export function SignSheet({ tube, invalidation, only, onSigned, onClose }: Props
     setMissing(password === '');
     if (password === '') return;
     setPassword('');
-    const passwordReceipt = await session.checkPassword(password, 'invalidate');
     const descendantIds = (only ?? (includesUnshipped ? unshipped : [])).map(({ id }) => id);
-    await site.save({
-      name: 'sample.invalidate',
-      payload: { ...invalidation, descendantIds, passwordReceipt },
-    });
+    await session.sign(
+      { name: 'sample.invalidate', payload: { ...invalidation, descendantIds } },
+      password,
+    );
     onSigned();
   });
   const error = usePasswordError(sign.error);

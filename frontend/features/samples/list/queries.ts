@@ -1,6 +1,6 @@
 // Finds tubes in two steps: every match as a rowid, from one index, then only the rows on screen.
 import { plainText, searchKeyOf, type Sample, type SampleStatus } from '@csc/domain';
-import { bodies, LIST, type Sql } from '@/data/database/database';
+import { recordsFrom, LIST, type Sql } from '@/data/database/database';
 import { NEEDING_ATTENTION, shownRecords, type Shown } from '@/data/database/read-records';
 
 export type SubjectOfTube = Pick<Sample, 'subjectId' | 'subjectNumber' | 'studyId'>;
@@ -113,8 +113,9 @@ export async function subjectsWithTubes(
   );
   // A number typed in full comes first, however many others contain it.
   const wanted = [inFull, ...keys.map(({ key }) => key)];
-  const tubes = await bodies<Sample>(
+  const tubes = await recordsFrom(
     sql,
+    'sample',
     `select body from samples where rowid in (
        select min(rowid) from samples where subject_key in ${LIST} and not set_aside group by subject_id)
      order by subject_key <> ?, subject_key`,
