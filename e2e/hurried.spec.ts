@@ -178,6 +178,7 @@ test('on the smallest phone, what a signature does comes before its password', a
   await see(page, '2 aliquots are still on the old record');
   await picture(page, 'again-saved');
   await press(page, 'Record the aliquots again');
+  await page.getByRole('radio').first().click();
   await show(page, newCode('TUB-'));
   await see(page, '1 to go');
   await picture(page, 'aliquots');

@@ -16,6 +16,7 @@ const SYMBOLOGY = /^\][A-Za-z]\d/;
 const SHAPE = /^[A-Za-z0-9][A-Za-z0-9-]{4,38}[A-Za-z0-9]$/;
 /** What the keys of a code give on French, German, Czech, Greek or Cyrillic layouts. */
 const OTHER_LAYOUT = /^(?=.*[àéèç§ßěščřžýáí\u0391-\u044f])[^\s/:]{6,40}$/;
+export const SHORTEST_CODE = 6;
 const LONGEST_INPUT = 200;
 /** No I, L, O or U, for codes that are copied by hand. */
 export const HANDWRITING = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -76,15 +77,26 @@ export function labelOf(code: string, studies: readonly Study[]): Label | undefi
   return undefined;
 }
 
+/** A reader adds its code to whatever is in the field, and one such pair in 36 passes the check. */
+export function checkSingleCode(code: string, studies: readonly Study[]): void {
+  for (let start = SHORTEST_CODE; start <= code.length - SHORTEST_CODE; start++) {
+    const tail = code.slice(start);
+    const prefix = labelOf(tail, studies)?.prefix ?? '';
+    // A short prefix may occur in a code by chance.
+    if (prefix.length > 2 && tail.startsWith(prefix) && mod37_36.validate(tail))
+      throw new Refusal('code_doubled');
+  }
+}
+
 /**
- * A typed code with the hyphens that its label has: those of a known code of the same prefix and
- * length, or else those that this product prints.
+ * A typed code with the hyphens that its label has: those that this product prints, unless it was
+ * typed otherwise and a known code of the same prefix and length has others.
  */
 export function respell(code: string, { prefix }: Label, known: readonly string[] = []): string {
   const key = codeKey(code);
+  const body = key.slice(codeKey(prefix).length);
+  const printed = prefix + (PRINTED_BODY.test(body) ? inGroups(body) : body);
   const model = known.find((one) => one.startsWith(prefix) && codeKey(one).length === key.length);
   let next = 0;
-  if (model) return model.replace(/[^-]/g, () => key.charAt(next++));
-  const body = key.slice(codeKey(prefix).length);
-  return prefix + (PRINTED_BODY.test(body) ? inGroups(body) : body);
+  return model && code !== printed ? model.replace(/[^-]/g, () => key.charAt(next++)) : printed;
 }

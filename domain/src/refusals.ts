@@ -4,6 +4,7 @@
 const REJECTIONS = {
   code_malformed: 'Invalid code: a code has 6 to 40 letters, digits and hyphens.',
   code_check_failed: 'Invalid code: the last character does not match. Check it or scan again.',
+  code_doubled: 'Invalid code: two codes have run together. Clear the field, and read one.',
   code_keyboard_layout:
     'Invalid code: the reader’s keyboard layout may be wrong. Set it and this phone to English (US).',
   code_unknown_prefix: "Invalid code: {{code}} is not one of this study's labels.",
@@ -31,6 +32,7 @@ const REJECTIONS = {
   text_unreadable: 'The text has a character that cannot be stored. Type it again.',
   reason_required: 'Give a reason.',
   subject_number_required: 'Enter the subject number.',
+  aliquot_required: 'First scan the aliquot’s old label, or choose it from the list.',
   card_required: 'Scan the new card, or keep the current one.',
   courier_required: 'Enter the courier reference.',
   nothing_changed: 'Nothing has changed.',
@@ -76,8 +78,10 @@ const CONFLICTS = {
   tube_not_invalid: 'Invalidate {{code}} before recording it again.',
   already_replaced: '{{code}} has already been recorded again.',
   parent_replaced:
-    '{{code}} comes from a tube that was recorded again. Open it, and record it again too.',
+    '{{code}} comes from a tube that was recorded again, so it cannot be used under this label.',
   parent_not_replaced: 'Record the tube that {{code}} was prepared from again first.',
+  tube_in_preparation:
+    'Tubes prepared from {{code}} are not saved yet. Finish or discard that first.',
   tube_still_packed: 'Take {{code}} out of the box first: it is Invalid.',
   tube_processed: '{{code}} has already been processed into other tubes.',
   tube_in_shipment: '{{code}} is already in shipment {{shipment}}.',

@@ -17,6 +17,7 @@ export function whyNot(
   if (sample.status === 'Invalid') return new Refusal('tube_invalid', { code });
   const usesTheTube = action === 'prepare' || action === 'ship';
   if (usesTheTube && sample.status === 'Processed') return new Refusal('tube_processed', { code });
+  if (usesTheTube && sample.parentReplaced) return new Refusal('parent_replaced', { code });
   if (sample.destinationSiteId === actor.siteId) {
     const isHere = (context: string): Refusal => new Refusal('tube_shipped', { code, context });
     if (sample.status === 'Shipped') return isHere('arriving');
@@ -27,7 +28,6 @@ export function whyNot(
     return isPreparationLab ? null : isHere('testing');
   }
   if (sample.destinationSiteId !== null) return new Refusal('tube_shipped', { code });
-  if (usesTheTube && sample.parentReplaced) return new Refusal('parent_replaced', { code });
   if (usesTheTube && sample.shipmentId !== null) {
     return new Refusal('tube_in_shipment', { code, shipment: shipmentCodeOf(sample.shipmentId) });
   }

@@ -14,6 +14,7 @@ export interface Draft<Form = unknown> {
 export interface KeptDraft<Form = unknown> extends Draft<Form> {
   readonly userName: string | null;
   readonly subjectNumber: string;
+  readonly isWithdrawn: 0 | 1;
 }
 
 /** Oldest first. */
@@ -22,17 +23,17 @@ export function keptDrafts<Form>(sql: Sql): Promise<KeptDraft<Form>[]> {
     sql,
     `select json_object('id', d.id, 'job', job, 'recordId', record_id, 'codes', json(codes),
        'form', json(d.body), 'userName', user_name,
+       'isWithdrawn', s.status is 'Withdrawn',
        'subjectNumber', coalesce(s.subject_number, t.subject_number)) as body
      from drafts d left join subjects s on s.id = record_id left join samples t on t.id = record_id
      order by d.rowid`,
   );
 }
 
-/** A draft that a merge has moved to another subject stays there. */
 export async function keepDraft(sql: Writer, draft: Draft, userName: string): Promise<void> {
   await sql.write(
     `insert into drafts values (?, ?, ?, ?, ?, ?)
-     on conflict (id) do update set codes = excluded.codes, body = excluded.body`,
+     on conflict (id) do update set record_id = excluded.record_id, codes = excluded.codes, body = excluded.body`,
     draft.id,
     draft.job,
     draft.recordId,

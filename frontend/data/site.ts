@@ -1,5 +1,5 @@
 // One site's data on this phone, as the signed-in user works with it.
-import { attempt, labelOf, Refusal, tidyCode } from '@csc/domain';
+import { attempt, checkSingleCode, labelOf, Refusal, tidyCode } from '@csc/domain';
 import type {
   Actor,
   Changes,
@@ -10,6 +10,7 @@ import type {
 } from '@csc/domain';
 import type { Api } from './api';
 import type { Database, Sql } from './database/database';
+import { readMeta, writeMeta } from './database/meta';
 import { discardDraft, keepDraft, type Draft } from './drafts';
 import type { Author } from './outbox/author';
 import { countItems } from './outbox/attention';
@@ -18,6 +19,8 @@ import { rehearse, save, type Desk } from './outbox/save';
 import { spellingOf, viewOfCode } from './scans';
 import { callShipment } from './sync/shipment-calls';
 import type { Sync } from './sync/sync';
+
+const LAST_CARDS = 'last cards';
 
 export type LocalCommand = Exclude<DirectCommand, OnlineCommand>;
 
@@ -69,6 +72,7 @@ export class SiteData {
   async spell(raw: string, wasTyped: boolean): Promise<string> {
     const code = attempt(() => tidyCode(raw));
     if (code instanceof Refusal) return raw;
+    if (wasTyped) checkSingleCode(code, this.reference.studies);
     const label = labelOf(code, this.reference.studies);
     if (!wasTyped && code.startsWith(label?.prefix ?? '')) return code;
     return this.read((sql) => spellingOf(sql, this.reference, code));
@@ -111,6 +115,15 @@ export class SiteData {
 
   discardDraft(id: string): Promise<void> {
     return this.atDesk(({ sql }) => discardDraft(sql, id));
+  }
+
+  /** The subjects' cards that were last in front of this phone, whoever was using it. */
+  async lastCards(): Promise<string[]> {
+    return (await readMeta<string[]>(this.database, LAST_CARDS)) ?? [];
+  }
+
+  keepLastCards(codes: readonly string[]): Promise<void> {
+    return writeMeta(this.database, LAST_CARDS, codes);
   }
 
   private deskAt<Access extends Sql>(sql: Access): Desk<Access> {

@@ -42,10 +42,14 @@ export async function press(name, role = 'button') {
 }
 
 /** Adds to what the field shows, one key at a time. */
-export async function keyIn(label, text) {
+export async function keyIn(label, text, keyMs = 50) {
   const field = await screen.findByLabelText(label);
-  for (const key of text)
-    await act(async () => fireEvent.changeText(field, field.props.value + key));
+  for (const key of text) {
+    await act(async () => {
+      jest.advanceTimersByTime(keyMs);
+      fireEvent.changeText(field, field.props.value + key);
+    });
+  }
 }
 
 /** Replaces the field's text. All but the last keys of a long text are pasted. */

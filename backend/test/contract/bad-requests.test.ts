@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { MOST_BODY_BYTES, COMMAND_NAMES, REFUSAL_TEXTS, SERVER_TIME_HEADER } from '@csc/domain';
+import {
+  definitionOf,
+  MOST_BODY_BYTES,
+  COMMAND_NAMES,
+  REFUSAL_TEXTS,
+  SERVER_TIME_HEADER,
+} from '@csc/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { newCode, post, request } from '../support';
@@ -153,7 +159,7 @@ test('no odd value in any field of an operation, or of its correction, fails the
         });
         const slots = [
           ...Object.keys(operation).map((field) => [operation, field]),
-          ...Object.keys(COMMAND_NAMES[name].entries).map((field) => [payload, field]),
+          ...Object.keys(definitionOf(name).shape.entries).map((field) => [payload, field]),
         ];
         const [holder, field] = slots[place % slots.length];
         const correction = { [field]: holder[field] };

@@ -93,3 +93,18 @@ test('an aliquot goes under the latest record of a tube that was recorded again 
   expect(await tech.sample(third.sampleId)).toMatchObject({ status: 'Processed' });
   expect(await tech.sample(sampleId)).toMatchObject({ parentSampleId: third.sampleId });
 });
+
+test('an aliquot under the wrong subject is neither sent nor prepared at a lab', async () => {
+  const { tech, prep } = users;
+  const old = await tech.collect();
+  const [packed, shipped] = (await tech.save(tech.preparation(old.sampleId, [2, 2]))).children;
+  await prep.receive(await tech.ship('prep-lab', shipped.sampleId));
+  const shipmentId = await tech.pack('prep-lab', packed.sampleId);
+  await invalidate(old);
+  await tech.save(again(await tech.save(tech.registration()), old));
+  expect(await tech.send(shipmentId)).toMatchObject({
+    status: 409,
+    body: { code: 'parent_replaced' },
+  });
+  expect(await prep.verdicts(prep.preparation(shipped.sampleId, [1]))).toEqual(['parent_replaced']);
+});

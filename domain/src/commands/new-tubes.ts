@@ -3,10 +3,16 @@ import * as v from 'valibot';
 import { codeKey, parseCode } from '../codes';
 import { checkTemperature, parseText } from '../fields';
 import type { Ledger } from '../ledger';
-import type { Sample, SampleType } from '../records';
+import type { Sample, SampleType, Time } from '../records';
 import { attempt, inField, Refusal } from '../refusals';
 import { asUnusedCode, checkActive } from '../scans';
-import { checkCollectionTime, instantOf } from '../times';
+import {
+  checkCollectionTime,
+  CLOCK_TOLERANCE_MINUTES,
+  instantOf,
+  MINUTE_MS,
+  showTime,
+} from '../times';
 import { checkAction } from '../tube-actions';
 import { checkChildrenFit, checkVolume } from '../volumes';
 import { createInPlaceOf } from './record-again';
@@ -38,6 +44,17 @@ function checkContents(
     storageTempC: inField('storageTempC', () => checkTemperature(tube.storageTempC ?? null)),
     tubeQr: inField('tubeQr', () => asUnusedCode('sample', studyId)(ledger, tube.tubeQr).code),
   };
+}
+
+function timeOfPreparation(ledger: Ledger, parent: Sample, given: Time | null | undefined): Time {
+  const time = given
+    ? inField('preparedAt', () => checkCollectionTime(given, ledger.now))
+    : ledger.context.correctedTime;
+  const earlyMs = instantOf(parent.collectedAt) - instantOf(time);
+  if (given && earlyMs > CLOCK_TOLERANCE_MINUTES * MINUTE_MS)
+    throw new Refusal('before_parent', { time: showTime(parent.collectedAt) }, 'preparedAt');
+  // A parent may be dated a few minutes ahead, and no child precedes it.
+  return earlyMs > 0 ? parent.collectedAt : time;
 }
 
 export const collectSample = defineCommand({
@@ -102,6 +119,7 @@ export const prepareSample = defineCommand({
     parentSampleId: uuid,
     sampleTypeId: text,
     children: v.pipe(v.array(NEW_TUBE), v.maxLength(MOST_CHILDREN)),
+    preparedAt: v.nullish(text),
     manualEntry,
   }),
   channel: 'outbox',
@@ -115,7 +133,7 @@ export const prepareSample = defineCommand({
   },
   rule(ledger, payload) {
     const { sampleTypeId, children } = payload;
-    const { actor, correctedTime } = ledger.context;
+    const { actor } = ledger.context;
     checkType(ledger, sampleTypeId, 'preparation');
     if (children.length === 0) throw new Refusal('no_children');
     const parent = ledger.get('sample', payload.parentSampleId);
@@ -126,9 +144,7 @@ export const prepareSample = defineCommand({
     );
     const noteFor = (...codes: string[]): string | null =>
       codes.some((code) => typedKeys.includes(codeKey(code))) ? ledger.note : null;
-    // A parent may be dated a few minutes ahead, and no child precedes it.
-    const collectedAt =
-      ledger.now < instantOf(parent.collectedAt) ? parent.collectedAt : correctedTime;
+    const collectedAt = timeOfPreparation(ledger, parent, payload.preparedAt);
 
     const usedKeys = new Set<string>();
     for (const child of children) {

@@ -64,7 +64,9 @@ export function createInPlaceOf(
   } as const;
   ledger.change('sample', old.id, { ...echo, field: 'replacedBySampleId', to: id });
   for (const tube of ledger.world.descendantsOf(old.id)) {
-    if (tube.parentReplaced) continue;
+    // One that has left can get no new label, so it stays usable unless its subject was wrong.
+    const hasLeft = tube.destinationSiteId !== null || tube.siteId !== old.siteId;
+    if (tube.parentReplaced || (hasLeft && !isMoved)) continue;
     ledger.change('sample', tube.id, { ...echo, field: 'parentReplaced', to: true });
   }
 }

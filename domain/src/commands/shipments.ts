@@ -162,6 +162,8 @@ export const sendShipment = defineCommand({
     const note = notesOf(ledger, payload.note).all;
     const tubes = confirmedTubes(ledger, shipment, payload.sampleIds);
     if (tubes.length === 0) throw new Refusal('shipment_empty');
+    const stale = tubes.find(({ parentReplaced }) => parentReplaced);
+    if (stale) throw new Refusal('parent_replaced', { code: stale.tubeQr });
 
     const move = { action: 'send', field: 'status' } as const;
     const alsoSet = { courierRef, sentAt: ledger.context.correctedTime };

@@ -28,6 +28,19 @@ export async function checkSettled(sql: Sql, tubes: readonly Pick<Sample, 'id'>[
   if (flagged) throw new Refusal('needs_attention', flagged);
 }
 
+/** Its record still has its whole volume, and could not become Processed once it has left. */
+async function checkNotInPreparation(
+  sql: Sql,
+  tubes: readonly Pick<Sample, 'id'>[],
+): Promise<void> {
+  const [parent] = await sql.all<{ code: string }>(
+    `select t.body ->> 'tubeQr' as code from drafts d cross join samples t on t.id = d.record_id
+     where d.record_id in ${LIST}`,
+    JSON.stringify(tubes.map(({ id }) => id)),
+  );
+  if (parent) throw new Refusal('tube_in_preparation', parent);
+}
+
 function tubesUsedBy({ name, payload }: DirectCommand, world: World): Pick<Sample, 'id'>[] {
   if (name === 'sample.prepare') return [{ id: payload.parentSampleId }];
   if ('replacesSampleId' in payload) return [{ id: payload.replacesSampleId ?? '' }];
@@ -47,6 +60,8 @@ export async function rehearse(
   if (refusal) throw refusal;
   const tubes = tubesUsedBy(command, world);
   if (tubes.length > 0) await checkSettled(sql, tubes);
+  if (command.name.startsWith('shipment.') && tubes.length > 0)
+    await checkNotInPreparation(sql, tubes);
   return { operation, changes };
 }
 

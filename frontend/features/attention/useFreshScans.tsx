@@ -34,7 +34,7 @@ export function useFreshScans(
   const [newLabels, setNewLabels] = useState<NewLabels>({});
   const [handled, setHandled] = useState<string[]>([]);
   const codeBox = useCodeBox();
-  const shared = { workId: item.id, codeBox: codeBox.ref, carried: handled };
+  const shared = { workId: item.id, codeBox, carried: handled };
 
   function scanner(): ReactElement | null {
     if (needsCard && !card) {

@@ -30,7 +30,7 @@ function CurrentStep({ isDraftLost }: { isDraftLost: boolean }): ReactElement {
   const inFront = useInFront();
   const [leavingFor, setLeavingFor] = useState<string | null>(null);
   const { step, subject, card, tube, lastSaved } = flow;
-  const isAtWork = flow.draftId !== null;
+  const isAtWork = card !== null && flow.draftId !== null;
 
   useEffect(() => {
     if (inFront && isAtWork) return askBeforeLeaving(setLeavingFor);

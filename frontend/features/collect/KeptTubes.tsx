@@ -17,6 +17,7 @@ export function KeptTubes(): ReactElement {
         <KeptNotice
           key={draft.id}
           draft={draft}
+          replaces={(draft.form as TubeForm).replaces?.tubeQr}
           onFinish={
             draft.recordId === flow.subject?.id && !flow.otherCard
               ? () => collection.act({ type: 'resumed', draft: draft as Draft<TubeForm> })

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '@/components';
 import { useSite } from '@/data/hooks';
-import { useCollection } from './collection';
+import { discardTube, useCollection } from './collection';
 
 interface Props {
   /** Where the user wants to go, or null while nothing is being asked. */
@@ -14,7 +14,7 @@ interface Props {
 export function LeaveSheet({ tab, onClose }: Props): ReactElement {
   const { t } = useTranslation('collect');
   const site = useSite();
-  const { collection, flow } = useCollection();
+  const { collection } = useCollection();
   const leaveFor = (name: string | null): void => {
     onClose();
     collection.note({ type: 'ended' });
@@ -29,8 +29,7 @@ export function LeaveSheet({ tab, onClose }: Props): ReactElement {
         variant="destructive"
         label={t('discard')}
         onPress={() => {
-          // If this fails, the tube is still listed as kept.
-          site.discardDraft(flow.draftId ?? '').catch(() => undefined);
+          discardTube(site, collection);
           leaveFor(tab);
         }}
       />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Notice } from '@/components';
+import { SwitchQuestion } from '@/features/scanner/SwitchQuestion';
 import { useCollection } from './collection';
 import type { Flow } from './flow';
 
@@ -24,26 +23,16 @@ export function OtherCard({ scan, holder }: NonNullable<Flow['otherCard']>): Rea
           message: t('otherCardWhy', { number, code: scan.code }),
           switch: to ? t('switchTo', { number: to }) : t('switchToCard'),
         };
-  const message = draftId ? `${words.message} ${t('otherCardKeeps', { number })}` : words.message;
+  const message =
+    draftId && !replaces ? `${words.message} ${t('otherCardKeeps', { number })}` : words.message;
   return (
-    <>
-      <Notice small tone="warning" icon="hand-left" title={words.title} message={message} />
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          compact
-          className="grow"
-          icon="swap-horizontal"
-          label={words.switch}
-          onPress={() => collection.act({ type: 'switched' })}
-        />
-        <Button
-          compact
-          className="grow"
-          variant="secondary"
-          label={t('stayWith', { number })}
-          onPress={() => collection.act({ type: 'stayed' })}
-        />
-      </View>
-    </>
+    <SwitchQuestion
+      title={words.title}
+      message={message}
+      switchLabel={words.switch}
+      stayLabel={t('stayWith', { number })}
+      onSwitch={() => collection.act({ type: 'switched' })}
+      onStay={() => collection.act({ type: 'stayed' })}
+    />
   );
 }

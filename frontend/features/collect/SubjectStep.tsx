@@ -8,7 +8,8 @@ import { explain } from '@/features/forms/explain';
 import { ClockNotice } from '@/features/home/HomeNotices';
 import { AcceptedCode } from '@/features/scanner/AcceptedCode';
 import { Scanner } from '@/features/scanner/Scanner';
-import { holderOf, useCollection } from './collection';
+import { isAmong } from '@/features/scanner/sightings';
+import { discardTube, holderOf, useCollection } from './collection';
 import type { FlowEvent } from './flow';
 import { KeptTubes } from './KeptTubes';
 import { OtherCard } from './OtherCard';
@@ -19,7 +20,7 @@ export function SubjectStep(): ReactElement {
   const { t } = useTranslation('collect');
   const site = useSite();
   const { collection, flow } = useCollection();
-  const { subject, card, lapse, lastCard, lastTube, otherCard, waitingCard, replaces } = flow;
+  const { subject, card, lapse, lastLabels, otherCard, waitingCard, replaces } = flow;
 
   // A scan made here is fresh, however long the screen has waited for it.
   const record = (event: FlowEvent): void => {
@@ -45,13 +46,14 @@ export function SubjectStep(): ReactElement {
       <Scanner
         prompt={t('scanSubject')}
         judge={asActiveSubject}
-        carried={[lastCard, lastTube].flatMap((code) => code ?? [])}
-        tapOnly={lastCard ? [lastCard] : []}
+        carried={lastLabels}
+        needsTap={(_, code) => isAmong(code, collection.state.getState().lastCards)}
         offer={t('lingering')}
         question={otherCard && <OtherCard {...otherCard} />}
-        onAccept={async (found, scan) =>
-          record({ type: 'cardScanned', holder: await holderOf(site, found), scan })
-        }
+        onAccept={async (found, scan, codes) => {
+          collection.note({ type: 'labelsSeen', codes });
+          record({ type: 'cardScanned', holder: await holderOf(site, found), scan });
+        }}
         onRefuse={({ code }, scan) => {
           const isNew = code === 'subject_unknown' && !otherCard;
           if (isNew || (waitingCard && code !== 'code_is_tube'))
@@ -74,7 +76,7 @@ export function SubjectStep(): ReactElement {
       {replaces && (
         <Notice
           message={t('againHow')}
-          action={{ label: t('againStop'), onPress: () => collection.act({ type: 'ended' }) }}
+          action={{ label: t('againStop'), onPress: () => discardTube(site, collection) }}
         />
       )}
       <ClockNotice />

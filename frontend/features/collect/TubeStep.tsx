@@ -35,9 +35,10 @@ export function TubeStep({ card, ...visit }: Visit): ReactElement {
   const { clock, newId } = useSession();
   const site = useSite();
   const { collection, flow } = useCollection();
-  const { tube, typeId, otherCard, lastTube, lastSaved, replaces } = flow;
+  const { tube, typeId, otherCard, lastLabels, lastSaved, replaces } = flow;
 
-  function takeTube(_: unknown, scan: Scan): void {
+  function takeTube(_: unknown, scan: Scan, codes: string[]): void {
+    collection.note({ type: 'labelsSeen', codes });
     // Thrown, so that the phone does not vibrate as if it had taken the tube.
     if (!collection.act({ type: 'tubeScanned', scan, now: clock.time(), draftId: newId() }))
       throw new Error('The card was scanned too long ago.');
@@ -62,7 +63,7 @@ export function TubeStep({ card, ...visit }: Visit): ReactElement {
           prompt={t(replaces ? 'scanNewLabel' : lastSaved ? 'scanNextTube' : 'scanTube')}
           judge={asUnusedCode('sample', visit.subject.studyId)}
           workId={flow.draftId ?? undefined}
-          carried={[card.code, lastTube, replaces?.tubeQr].flatMap((code) => code ?? [])}
+          carried={[card.code, ...lastLabels, ...(replaces ? [replaces.tubeQr] : [])]}
           question={otherCard && <OtherCard {...otherCard} />}
           onAccept={takeTube}
           onRefuse={stopForOtherCard}

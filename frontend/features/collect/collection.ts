@@ -49,6 +49,13 @@ export async function holderOf(site: SiteData, subject: Subject): Promise<Holder
   return { subject, kept: drafts.find(({ recordId }) => recordId === subject.id) };
 }
 
+/** If the storage fails, the tube is still listed as kept. */
+export function discardTube(site: SiteData, collection: Collection): void {
+  const { draftId } = collection.state.getState();
+  if (draftId) site.discardDraft(draftId).catch(() => undefined);
+  collection.note({ type: 'ended' });
+}
+
 export const CollectionContext = createContext<Collection | null>(null);
 
 export function useCollection(): { collection: Collection; flow: Flow } {

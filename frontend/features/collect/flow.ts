@@ -48,8 +48,8 @@ export interface Flow extends TubeForm {
   readonly mustConfirmTime: boolean;
   readonly lastSaved: Sample | null;
   /** What may still lie in front of the camera, whoever is in the chair now. */
-  readonly lastCard: string | null;
-  readonly lastTube: string | null;
+  readonly lastCards: readonly string[];
+  readonly lastLabels: readonly string[];
   /** The latest tubes saved here, in case the server refuses one. */
   readonly savedIds: readonly string[];
 }
@@ -57,6 +57,7 @@ export interface Flow extends TubeForm {
 export type FlowEvent =
   | { readonly type: 'cardScanned'; readonly holder: Holder; readonly scan: Scan }
   | { readonly type: 'otherCardSeen'; readonly holder: Holder | null; readonly scan: Scan }
+  | { readonly type: 'cardsRemembered' | 'labelsSeen'; readonly codes: readonly string[] }
   | { readonly type: 'cardLeftWaiting'; readonly scan: Scan | null }
   | { readonly type: 'subjectUpdated'; readonly subject: Subject }
   | { readonly type: 'typeChosen'; readonly sampleType: SampleType }
@@ -95,8 +96,8 @@ export const START: Flow = {
   waitingCard: null,
   formerNumber: null,
   lastSaved: null,
-  lastCard: null,
-  lastTube: null,
+  lastCards: [],
+  lastLabels: [],
   savedIds: [],
 };
 

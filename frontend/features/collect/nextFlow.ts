@@ -19,24 +19,38 @@ function withType(flow: Flow, { id, defaultVolumeMl }: SampleType): Flow {
   return { ...flow, typeId: id, details: { ...flow.details, volumeMl } };
 }
 
+const latest = (codes: readonly string[]): string[] => [...new Set(codes)].slice(0, MOST_WATCHED);
+
 /** Nobody is in the chair. A tube that was scanned stays kept for its own subject. */
-function ended({ lastCard, lastTube, savedIds }: Flow): Flow {
-  return { ...START, lastCard, lastTube, savedIds };
+function ended({ lastCards, lastLabels, savedIds }: Flow): Flow {
+  return { ...START, lastCards, lastLabels, savedIds };
 }
 
 /** The same, except that a tube being recorded again waits for the next card, without its label. */
 function withoutCard(flow: Flow): Flow {
-  const { replaces, typeId, details, isVolumeTyped } = flow;
-  return replaces ? { ...ended(flow), replaces, typeId, details, isVolumeTyped } : ended(flow);
+  const { replaces, draftId, typeId, details, isVolumeTyped } = flow;
+  return replaces
+    ? { ...ended(flow), replaces, draftId, typeId, details, isVolumeTyped }
+    : ended(flow);
 }
 
-function resumed(flow: Flow, { id, recordId, form }: Draft<TubeForm>): Flow {
+function resumed(flow: Flow, { id, recordId, codes, form }: Draft<TubeForm>): Flow {
   if (recordId !== flow.subject?.id) return flow;
-  return onward({ ...flow, ...form, draftId: id, isResumed: true, mustConfirmTime: true });
+  const lastLabels = latest([...codes, ...flow.lastLabels]);
+  return onward({
+    ...flow,
+    ...form,
+    lastLabels,
+    draftId: id,
+    isResumed: true,
+    mustConfirmTime: true,
+  });
 }
 
 function withCard(flow: Flow, { subject, kept }: Holder, card: Scan): Flow {
-  const seated = onward({ ...withoutCard(flow), subject, card, lastCard: card.code });
+  // The card that gives way to another may well stay on the table.
+  const lastCards = latest([card.code, ...(flow.card ? flow.lastCards : [])]);
+  const seated = onward({ ...withoutCard(flow), subject, card, lastCards });
   return kept && !flow.replaces ? resumed(seated, kept) : seated;
 }
 
@@ -49,7 +63,11 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
       return { ...flow, waitingCard: null, otherCard: { holder, scan } };
     }
     case 'cardDropped':
-      return flow.draftId ? ended(flow) : withoutCard(flow);
+      return withoutCard(flow);
+    case 'cardsRemembered':
+      return { ...flow, lastCards: latest([...flow.lastCards, ...event.codes]) };
+    case 'labelsSeen':
+      return { ...flow, lastLabels: latest([...event.codes, ...flow.lastLabels]) };
     case 'cardLeftWaiting':
       return { ...flow, waitingCard: event.scan };
     case 'otherCardSeen':
@@ -57,7 +75,12 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
         ? onward({ ...flow, otherCard: { holder: event.holder, scan: event.scan } })
         : flow;
     case 'stayed':
-      return { ...flow, otherCard: null };
+      if (!flow.otherCard) return flow;
+      return {
+        ...flow,
+        otherCard: null,
+        lastCards: latest([...flow.lastCards, flow.otherCard.scan.code]),
+      };
     case 'switched': {
       if (!flow.otherCard) return flow;
       const { holder, scan } = flow.otherCard;
@@ -77,10 +100,16 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
       const { scan: tube, now } = event;
       const details = { ...flow.details, collectedAt: flow.details.collectedAt || now };
       const draftId = flow.draftId ?? event.draftId;
-      return onward({ ...flow, tube, details, draftId, lastTube: tube.code });
+      return onward({
+        ...flow,
+        tube,
+        details,
+        draftId,
+        lastLabels: latest([tube.code, ...flow.lastLabels]),
+      });
     }
     case 'tubeDropped':
-      return onward({ ...flow, tube: null, lastTube: flow.tube?.code ?? null });
+      return onward({ ...flow, tube: null });
     case 'tubeKept':
       return onward({ ...flow, ...NO_TUBE });
     case 'resumed':
@@ -98,7 +127,7 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
       const savedIds = [sample.id, ...flow.savedIds].slice(0, MOST_WATCHED);
       // The card may have lapsed while the tube was being stored.
       if (flow.subject?.id !== sample.subjectId) return { ...flow, savedIds };
-      const cleared = { ...flow, ...NO_TUBE, savedIds, lastSaved: sample, lastTube: sample.tubeQr };
+      const cleared = { ...flow, ...NO_TUBE, savedIds, lastSaved: sample };
       return { ...withType(cleared, sampleType), step: 'saved' };
     }
     case 'wentBack':
@@ -109,12 +138,8 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
     case 'wentOn':
       return flow.step === 'subject' && flow.card ? { ...flow, step: 'tube' } : onward(flow);
     case 'lapsed': {
-      const isOver = flow.draftId !== null || event.lapse === 'left';
-      const lapse = flow.card && event.lapse !== 'left' ? event.lapse : null;
-      return {
-        ...(isOver ? ended(flow) : withoutCard(flow)),
-        lapse: lapse ?? (isOver ? null : flow.lapse),
-      };
+      const isNews = flow.card && event.lapse !== 'left';
+      return { ...withoutCard(flow), lapse: isNews ? event.lapse : flow.lapse };
     }
     case 'ended':
       return ended(flow);

@@ -2,7 +2,7 @@ import { MINUTE_MS, showTimeOfDay } from '@csc/domain';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { newCode, pass, press, server, type } from '@/test/app';
-import { entriesOf, lookAway, openCollect, pick, reachDetails } from '@/test/collect';
+import { confirmCard, entriesOf, lookAway, openCollect, pick, reachDetails } from '@/test/collect';
 import { save, scan, see, synced, valueOf } from '@/test/collect';
 
 const withInvalidTube =
@@ -80,13 +80,15 @@ test('its aliquots are signed off and relabelled under the new record', async ()
   await press('Continue');
   await type('Password', server.password);
   await press('Sign and invalidate');
-  const labels = new Map();
-  while (labels.size < 2) {
-    const prompt = await see(/^Put a new label on/);
-    const [code] = /TUB-\w+/.exec(prompt.props.children);
-    labels.set(code, newCode('TUB-'));
-    await scan(labels.get(code));
-    await see(`${code} is now ${labels.get(code)}.`);
+  const labels = new Map(old.aliquots.map(({ tubeQr }) => [tubeQr, newCode('TUB-')]));
+  await see('Scan an aliquot’s old label');
+  await scan(newCode('TUB-'));
+  await see(/^First scan the aliquot’s old label/);
+  for (const [code, label] of [...labels].reverse()) {
+    await scan(code);
+    await see(`Put a new label on ${code}, and scan it`);
+    await scan(label);
+    await see(`${code} is now ${label}.`);
   }
   await see('No aliquot is left on the old record');
   await pass(1000);
@@ -118,3 +120,35 @@ test('a tube that is not Invalid cannot be recorded again', async () => {
   await act(async () => router.navigate(`/collect?again=${prepared.sampleId}`));
   await see(/^Only an Invalid tube/);
 });
+
+test.each([
+  [
+    'going back to rescan the card',
+    () =>
+      press('Back')
+        .then(() => press('Back'))
+        .then(() => press('Rescan')),
+  ],
+  ['five idle minutes', () => pass(6 * MINUTE_MS)],
+])(
+  'after its label is scanned and %s, another card still records it again',
+  async (_, interrupt) => {
+    const { first, second, prepared: old } = await openCollect(withInvalidTube());
+    const label = newCode('TUB-');
+    await askAgain(old);
+    await scan(first.qrCode);
+    await scan(label);
+    await see('Step 3 of 3: Details');
+    await interrupt();
+    await banner(old);
+    await scan(second.qrCode);
+    await press('It was taken from subject 1002');
+    await confirmCard(label);
+    await save();
+    expect(await synced()).toMatchObject({
+      tubeQr: label,
+      subjectId: second.subjectId,
+      replacesSampleId: old.sampleId,
+    });
+  },
+);

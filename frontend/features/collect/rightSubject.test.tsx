@@ -1,8 +1,8 @@
 // A tube must never land on the previous subject.
 import { MINUTE_MS } from '@csc/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { newCode, pass, press, relaunch, server, signIn, type } from '@/test/app';
+import { keyIn, newCode, pass, press, relaunch, server, signIn, type } from '@/test/app';
 import {
   confirmCard,
   lookAway,
@@ -64,9 +64,7 @@ describe.each(interruptions)('after %s', (_, interrupt) => {
     const time = valueOf('Collection time');
     await interrupt();
     await see(/Scan the card of subject 1001/);
-    await press('Type the code');
-    await type('Code', first.qrCode);
-    await press('Use this code');
+    await confirmCard(first.qrCode);
     await save();
     await see('Confirm the collection time');
     await press('Yes, the time is right');
@@ -123,6 +121,7 @@ test.each([
 });
 
 test.each([
+  ['a restart', async () => (relaunch(), press('Collect', 'tab'))],
   ['a visit to Home', () => press('Home', 'tab').then(() => press('Collect sample'))],
   ['five idle minutes', () => pass(5 * MINUTE_MS + 5000)],
 ])(
@@ -155,6 +154,19 @@ test('a card that a sync brings later is offered, and forgotten once another is 
   await see(FIRST_STEP);
   await press('Continue with subject 1004');
   await see('Subject 1004');
+});
+
+test('a label that lay in view under one subject needs a tap under the next', async () => {
+  const { second } = await reachTube();
+  const [taken, left] = [newCode('TUB-'), newCode('TUB-')];
+  await scan(taken, left);
+  await press(taken);
+  await save();
+  await press('Next subject');
+  await scan(second.qrCode);
+  await see('Subject 1002');
+  await scan(left);
+  await see(`Use ${left}`);
 });
 
 test('the offer to use the last card ends when that card is taken away', async () => {
@@ -282,6 +294,29 @@ describe('another card at the tube step', () => {
     await see('Subject 1002');
     await scan(first.qrCode);
     await see('Switch to subject 1001');
+  });
+
+  test('a card that the user stayed against never opens its subject by itself', async () => {
+    const { second } = await reachTube();
+    await scan(second.qrCode);
+    await press('Stay with subject 1001');
+    await pass(6 * MINUTE_MS);
+    await scan(second.qrCode);
+    await see(`Use ${second.qrCode}`);
+  });
+
+  test('with a barcode reader, the next tube’s step is listening for it too', async () => {
+    const { second } = await reachTube();
+    const read = async (code) => {
+      await keyIn('Code', code, 5);
+      await act(async () => fireEvent(screen.getByLabelText('Code'), 'submitEditing'));
+    };
+    await press('Type the code');
+    await read(newCode('TUB-'));
+    await save();
+    await press('Collect another for this subject');
+    await read(second.qrCode);
+    await see('This is another subject’s card');
   });
 
   test('the subject’s own former card is not called someone else’s', async () => {

@@ -29,7 +29,15 @@ export function useLapses(collection: Collection): void {
   const inFront = useInFront();
 
   useEffect(() => {
+    // A card can lie there through a restart or a change of user. If the storage fails, Save says so.
+    site.lastCards().then(
+      (codes) => collection.note({ type: 'cardsRemembered', codes }),
+      () => undefined,
+    );
     const stops = [
+      collection.state.subscribe(({ lastCards }, before) => {
+        if (lastCards !== before.lastCards) site.keepLastCards(lastCards).catch(() => undefined);
+      }),
       session.state.subscribe(({ phase }) => {
         if (phase === 'locked') collection.note({ type: 'lapsed', lapse: 'locked' });
       }),

@@ -10,12 +10,14 @@ import { useQuestion } from '@/features/forms/useQuestion';
 
 interface Props {
   draft: KeptDraft;
+  /** The code of the tube that it records again. */
+  replaces?: string;
   /** Without it, the notice says which card finishes the tube. */
   onFinish?: () => void;
 }
 
 /** Tubes that wait to be saved, with the two ways to end that. */
-export function KeptNotice({ draft, onFinish }: Props): ReactElement {
+export function KeptNotice({ draft, replaces, onFinish }: Props): ReactElement {
   const { t } = useTranslation('drafts');
   const site = useSite();
   const { id, job, userName, subjectNumber: number } = draft;
@@ -34,7 +36,8 @@ export function KeptNotice({ draft, onFinish }: Props): ReactElement {
   const lines = [
     t(`unsaved.${job}`, { number }),
     [codes, userName && t('startedBy', { name: userName })].filter(Boolean).join(' · '),
-    !onFinish && t('how', { number }),
+    replaces && t('replaces', { code: replaces }),
+    !onFinish && t(draft.isWithdrawn ? 'withdrawn' : 'how', { number }),
   ];
   return (
     <View className="gap-2">

@@ -6,6 +6,10 @@ export const drafts = {
   },
   startedBy: 'Started by {{name}}',
   how: 'Scan the card of subject {{number}} to finish it.',
+  replaces:
+    'It is the new label of {{code}}. If its subject is wrong, discard it and start from that tube again.',
+  withdrawn:
+    'Subject {{number}} has withdrawn since, so it cannot be saved. Tell the study’s coordinator.',
   finish: 'Finish it',
   discard: 'Discard it',
   discardTitle: 'Discard it for good?',

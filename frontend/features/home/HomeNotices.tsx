@@ -27,6 +27,7 @@ export function ClockNotice(): ReactElement | null {
 
 function UnsavedNotices(): ReactElement {
   const { t } = useTranslation('drafts');
+  const { role } = useSignedIn().user;
   return (
     <>
       {useKeptDrafts().map(({ id, job, subjectNumber: number }) => (
@@ -35,7 +36,11 @@ function UnsavedNotices(): ReactElement {
           tone="warning"
           title={t(`title.${job}`)}
           message={t(`unsaved.${job}`, { number })}
-          action={{ label: t('finish'), onPress: () => router.navigate(`/${job}` as Href) }}
+          action={
+            job === 'prepare' && role !== 'lab_tech'
+              ? undefined
+              : { label: t('finish'), onPress: () => router.navigate(`/${job}` as Href) }
+          }
         />
       ))}
     </>

@@ -1,28 +1,40 @@
-import { asChildOf, MOST_CHILDREN } from '@csc/domain';
+import { asChildOf, asParent, MOST_CHILDREN, Refusal, type Sample } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Choices, Notice, SectionHeading, SubScreen, UndoNotice } from '@/components';
 import { shownRecord } from '@/data/database/read-records';
-import { useReference, useSiteQuery } from '@/data/hooks';
+import { useReference, useSite, useSiteQuery } from '@/data/hooks';
 import { explain } from '@/features/forms/explain';
 import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
 import { Flags } from '@/features/records/badges';
 import { TubeRow } from '@/features/records/TubeRow';
 import { Scanner } from '@/features/scanner/Scanner';
 import { useCodeBox } from '@/features/scanner/useCodeBox';
+import type { Scan } from '@/features/scanner/scanning';
+import { isAmong } from '@/features/scanner/sightings';
 import { ChildRow } from './ChildRow';
+import { OtherParent } from './OtherParent';
 import { PrepareSteps } from './PrepareSteps';
 import { usePreparation, type Started } from './usePreparation';
 import { VolumeLeft } from './VolumeLeft';
 
 interface Props {
   started: Started;
+  /** The tubes of the last preparation, which may still stand in view. */
+  handled: readonly string[];
   onRescan: () => void;
+  onSwitch: (parent: Sample, scan: Scan) => void;
   onSaved: Parameters<typeof usePreparation>[1];
 }
 
-export function PreparationForm({ started, onRescan, onSaved }: Props): ReactElement {
+export function PreparationForm({
+  started,
+  handled,
+  onRescan,
+  onSwitch,
+  onSaved,
+}: Props): ReactElement {
   const { t } = useTranslation('prepare');
   const { parent } = started;
   const types = useReference().sampleTypes.filter(({ category }) => category === 'preparation');
@@ -36,6 +48,16 @@ export function PreparationForm({ started, onRescan, onSaved }: Props): ReactEle
     shownRecord(sql, 'sample', parent.id),
   );
   const codes = rows.map(({ code }) => code);
+  const site = useSite();
+  const [other, setOther] = useState<{ tube: Sample; scan: Scan } | null>(null);
+
+  async function stopForOtherSubject({ code }: Refusal, scan: Scan): Promise<boolean> {
+    if (code !== 'code_taken' || isAmong(scan.code, handled)) return false;
+    const tube = await site.scan(scan.code, asParent(site.actor));
+    if (tube instanceof Refusal || tube.subjectId === parent.subjectId) return false;
+    setOther({ tube, scan });
+    return true;
+  }
 
   if (!type || isChoosing) {
     return (
@@ -67,10 +89,21 @@ export function PreparationForm({ started, onRescan, onSaved }: Props): ReactEle
       prompt={t('scanChild')}
       judge={asChildOf(parent, codes)}
       workId={started.id}
-      carried={[parent.tubeQr, ...codes]}
-      tapOnly={removed.map(({ code }) => code)}
+      carried={[parent.tubeQr, ...codes, ...handled]}
+      needsTap={(code) => removed.some((tube) => tube.code === code)}
+      onRefuse={stopForOtherSubject}
+      question={
+        other && (
+          <OtherParent
+            parent={parent}
+            other={other.tube}
+            onSwitch={() => onSwitch(other.tube, other.scan)}
+            onStay={() => setOther(null)}
+          />
+        )
+      }
       offer={t('putBack')}
-      codeBox={codeBox.ref}
+      codeBox={codeBox}
       onAccept={(_, scan) => preparation.add(scan)}
     />
   );

@@ -5,6 +5,7 @@ import { ErrorState, Notice, SubScreen } from '@/components';
 import { keptDrafts, type Draft, type KeptDraft } from '@/data/drafts';
 import { useSession, useSite } from '@/data/hooks';
 import { checkSettled } from '@/data/outbox/save';
+import type { SiteData } from '@/data/site';
 import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
 import { KeptNotice } from '@/features/drafts/KeptNotice';
 import { useKeptDrafts } from '@/features/drafts/useKeptDrafts';
@@ -12,6 +13,7 @@ import { explain, explainRefusal } from '@/features/forms/explain';
 import { useAction } from '@/features/forms/useAction';
 import { Scanner } from '@/features/scanner/Scanner';
 import type { Scan } from '@/features/scanner/scanning';
+import { isAmong } from '@/features/scanner/sightings';
 import { PreparationForm } from './PreparationForm';
 import { Prepared } from './Prepared';
 import { PrepareSteps } from './PrepareSteps';
@@ -24,6 +26,19 @@ interface ParentProps {
   onStart: (started: Started) => void;
 }
 
+/** The preparation that was kept for this parent, or else a new one. */
+async function startFrom(
+  site: SiteData,
+  parent: Sample,
+  parentScan: Scan,
+  id: string,
+): Promise<Started> {
+  await site.read((sql) => checkSettled(sql, [parent]));
+  const drafts = await site.read(keptDrafts<Preparation>);
+  const fresh = { id, form: { typeId: '', scannedAt: '', parentScan, children: [] } };
+  return { parent, ...(drafts.find(({ recordId }) => recordId === parent.id) ?? fresh) };
+}
+
 function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
   const { t } = useTranslation('prepare');
   const { newId } = useSession();
@@ -31,12 +46,8 @@ function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
   const judge = asParent(site.actor);
   const kept = useKeptDrafts().filter(({ job }) => job === 'prepare') as KeptDraft<Preparation>[];
 
-  async function start(parent: Sample, parentScan: Scan): Promise<void> {
-    await site.read((sql) => checkSettled(sql, [parent]));
-    const drafts = await site.read(keptDrafts<Preparation>);
-    const fresh = { id: newId(), form: { typeId: '', parentScan, children: [] } };
-    onStart({ parent, ...(drafts.find(({ recordId }) => recordId === parent.id) ?? fresh) });
-  }
+  const start = async (parent: Sample, scan: Scan): Promise<void> =>
+    onStart(await startFrom(site, parent, scan, newId()));
   const finish = useAction(async ({ form: { parentScan } }: Draft<Preparation>) => {
     const parent = await site.scan(parentScan.code, judge);
     if (parent instanceof Refusal) throw parent;
@@ -50,7 +61,7 @@ function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
         prompt={t('scanParent')}
         judge={judge}
         carried={handled}
-        tapOnly={handled}
+        needsTap={(_, code) => isAmong(code, handled)}
         offer={t('stillInView')}
         onAccept={start}
       />
@@ -69,13 +80,19 @@ function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
 
 export function PrepareScreen(): ReactElement {
   const { t } = useTranslation('prepare');
-  const { actor } = useSite();
+  const { newId } = useSession();
+  const site = useSite();
   const [started, setStarted] = useState<Started | null>(null);
   const [childIds, setChildIds] = useState<string[] | null>(null);
   const [handled, setHandled] = useState<string[]>([]);
   const [savedIds, setSavedIds] = useState<string[]>([]);
 
-  if (actor.role !== 'lab_tech') {
+  function begin(next: Started): void {
+    setChildIds(null);
+    setStarted(next);
+  }
+
+  if (site.actor.role !== 'lab_tech') {
     return (
       <SubScreen title={t('title')}>
         <Notice message={explainRefusal({ code: 'technicians_only' })} />
@@ -83,11 +100,6 @@ export function PrepareScreen(): ReactElement {
     );
   }
   if (!started) {
-    const begin = (next: Started): void => {
-      setHandled([next.parent.tubeQr]);
-      setChildIds(null);
-      setStarted(next);
-    };
     return <ParentStep handled={handled} savedIds={savedIds} onStart={begin} />;
   }
   const { parent } = started;
@@ -95,10 +107,19 @@ export function PrepareScreen(): ReactElement {
     return <Prepared parent={parent} childIds={childIds} onAnother={() => setStarted(null)} />;
   return (
     <PreparationForm
+      key={started.id}
       started={started}
-      onRescan={() => setStarted(null)}
+      handled={handled}
+      onRescan={() => {
+        setHandled([parent.tubeQr]);
+        setStarted(null);
+      }}
+      // If that tube cannot be started, scanning it as the parent says why.
+      onSwitch={(tube, scan) =>
+        void startFrom(site, tube, scan, newId()).then(begin, () => setStarted(null))
+      }
       onSaved={(children) => {
-        setHandled([...handled, ...children.map(({ tubeQr }) => tubeQr)]);
+        setHandled([parent.tubeQr, ...children.map(({ tubeQr }) => tubeQr)]);
         setSavedIds([...savedIds, parent.id]);
         setChildIds(children.map(({ sampleId }) => sampleId));
       }}

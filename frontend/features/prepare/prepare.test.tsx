@@ -199,3 +199,34 @@ test('a preparation that the server refuses stops saying saved, and marks the ta
   await screen.findByText(`Replace ${taken}, which is taken`);
   expect(screen.getByText(`Replace ${good}`)).toBeOnTheScreen();
 });
+
+test('another subject’s tube stops the list, and switching keeps it for its own parent', async () => {
+  const { other, sampleId, tubeQr } = await startWithParent();
+  const next = await other.collect();
+  await pass(31_000);
+  const child = await scanChild();
+  const scannedAt = Date.now();
+  await camera.show(next.tubeQr);
+  await screen.findByText('This is another subject’s tube');
+  await press(/^Switch to subject/);
+  await press('Serum separation', 'radio');
+  await screen.findByText('0 new tubes');
+
+  await press('Back');
+  await press('Shipments');
+  await press('New shipment');
+  await press('Central Lab', 'radio');
+  await press('Start packing');
+  await camera.show(tubeQr);
+  await screen.findByText(
+    `Tubes prepared from ${tubeQr} are not saved yet. Finish or discard that first.`,
+  );
+
+  await pass(600_000);
+  await act(async () => router.push('/prepare'));
+  await press('Finish it');
+  await press('Save preparation');
+  await pass(1000);
+  expect(children()).toMatchObject([{ tubeQr: child, parentSampleId: sampleId }]);
+  expect(Date.parse(children()[0].collectedAt)).toBeLessThanOrEqual(scannedAt);
+});

@@ -21,5 +21,10 @@ export const prepare = {
   savedWhy: '{{code}} is now Processed.',
   setAside: 'This preparation was set aside, so these tubes have no record.',
   putBack: 'This tube was taken off the list.',
+  otherSubject: 'This is another subject’s tube',
+  otherSubjectWhy:
+    '{{code}} is from subject {{other}}, and this list is for subject {{number}}. Switching keeps it unsaved.',
+  switchTo: 'Switch to subject {{number}}',
+  stayWith: 'Stay with subject {{number}}',
   another: 'Prepare another',
 } as const;

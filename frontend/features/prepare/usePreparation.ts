@@ -18,6 +18,8 @@ const child = object({
 });
 const rules = object({
   typeId: string().defined(),
+  /** When its last tube was scanned. That is its time, since Save may come much later. */
+  scannedAt: string().defined(),
   parentScan: object({ code: string().defined(), typed: boolean().defined() }),
   children: array(child).defined(),
 });
@@ -49,7 +51,7 @@ export function usePreparation(
   { id, parent, form: first }: Started,
   onSaved: (children: { sampleId: string; tubeQr: string }[]) => void,
 ): PreparationForm {
-  const { newId } = useSession();
+  const { clock, newId } = useSession();
   const site = useSite();
   const { control, getValues, setValue, handleSubmit, subscribe } = useForm<Preparation>({
     defaultValues: first,
@@ -69,7 +71,14 @@ export function usePreparation(
         storageTempC: parseTemperature(temperature),
       }));
       const manualEntry = typedCodes(values.parentScan, ...values.children);
-      const payload = { parentSampleId: parent.id, sampleTypeId: typeId, children, manualEntry };
+      const preparedAt = values.scannedAt || undefined;
+      const payload = {
+        parentSampleId: parent.id,
+        sampleTypeId: typeId,
+        children,
+        preparedAt,
+        manualEntry,
+      };
       await site.save({ name: 'sample.prepare', payload }, id);
       onSaved(children);
     }),
@@ -110,6 +119,7 @@ export function usePreparation(
     },
     add(scan) {
       if (save.busy) throw new Refusal('tube_processed', { code: parent.tubeQr });
+      setValue('scannedAt', clock.time());
       const [before] = getValues('children');
       const volume = before?.volume ?? String(type?.defaultVolumeMl);
       put({ ...scan, volume, temperature: before?.temperature ?? '' });

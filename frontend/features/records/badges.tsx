@@ -46,7 +46,10 @@ export function Flags({ sync, tube }: { sync: SyncState; tube?: Sample }): React
   return (
     <View className="flex-row flex-wrap gap-1">
       {sync !== 'synced' && <SyncBadge sync={sync} />}
-      {tube?.parentInvalid && <Badge tone="error" label={t('parentInvalid')} />}
+      {tube?.parentInvalid && !tube.parentReplaced && (
+        <Badge tone="error" label={t('parentInvalid')} />
+      )}
+      {tube?.parentReplaced && <Badge tone="error" label={t('parentReplaced')} />}
       {tube?.lateInvalidation ? <Badge tone="error" label={t('doNotTest')} /> : null}
       {tube?.replacedBySampleId ? <Badge label={t('replaced')} /> : null}
     </View>

@@ -39,5 +39,6 @@ export const records = {
   preparedAndDrawn: 'Prepared {{prepared}}\nDrawn {{drawn}}',
   parentInvalid: 'Parent is Invalid',
   doNotTest: 'Do not test',
+  parentReplaced: 'Do not use: its parent was recorded again',
   replaced: 'Recorded again',
 } as const;

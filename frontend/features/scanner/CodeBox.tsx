@@ -1,55 +1,84 @@
+import { SHORTEST_CODE } from '@csc/domain';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, TextField } from '@/components';
+import { useSite } from '@/data/hooks';
+import type { SiteData } from '@/data/site';
+import { explain } from '@/features/forms/explain';
 import type { Outcome } from './scanning';
 
-const SHORTEST_CODE = 6;
+/** No hand types a whole code at this pace. */
+const READER_KEY_MS = 35;
+
+/** Once a reader has been used, every scanner opens ready for it, or its next code would go unseen. */
+export const sitesWithReader = new WeakSet<SiteData>();
 
 export interface CodeBoxHandle {
-  /** Judges what is in the box. Null if it is empty and nothing from it is still being judged. */
+  /** Judges what is in the field. Null if it is empty and nothing from it is still being judged. */
   takeLeftover(): Promise<Outcome | null> | null;
 }
 
 interface Props {
   prompt: string;
   onSubmit: (typed: string) => Promise<Outcome | null>;
+  onClose: () => void;
+  onEdit?: () => void;
   ref?: Ref<CodeBoxHandle>;
 }
 
 /** Also takes a keyboard-style barcode reader, which types a code and then Enter. */
-export function CodeBox({ prompt, onSubmit, ref }: Props): ReactElement {
+export function CodeBox({ prompt, onSubmit, onClose, onEdit, ref }: Props): ReactElement {
   const { t } = useTranslation('scanner');
+  const site = useSite();
   const [text, setText] = useState('');
-  // A reader types faster than the screen draws, so the box's state is read from here.
-  const box = useRef({ text: '', refused: '', judging: null as Promise<Outcome | null> | null });
-  const show = (typed: string): void => setText((box.current.text = typed));
+  const [missed, setMissed] = useState<string>();
+  // A reader types faster than the screen draws, so the field's state is read from here.
+  const field = useRef({
+    text: '',
+    refused: '',
+    keyTimes: [] as number[],
+    judging: null as Promise<Outcome | null> | null,
+  });
+  const show = (typed: string): void => setText((field.current.text = typed));
 
   function submit(): Promise<Outcome | null> | null {
-    const { text: whole, refused, judging } = box.current;
+    const { text: whole, refused, keyTimes, judging } = field.current;
     // A refused code stays to be corrected, and a reader adds its next code to that.
     const added = whole.startsWith(refused) ? whole.slice(refused.length) : '';
-    const typed = added.trim().length >= SHORTEST_CODE ? added : whole;
+    const typed = Math.min(refused.length, added.trim().length) >= SHORTEST_CODE ? added : whole;
     if (typed.trim() === '') return judging;
+    const burstMs = (keyTimes.at(-1) ?? NaN) - (keyTimes.at(-SHORTEST_CODE) ?? NaN);
+    if (burstMs < SHORTEST_CODE * READER_KEY_MS) sitesWithReader.add(site);
     show('');
-    box.current.refused = '';
+    Object.assign(field.current, { refused: '', keyTimes: [] });
     const verdict = onSubmit(typed).then((outcome) => {
-      if (box.current.judging !== verdict) return outcome;
-      box.current.judging = null;
-      if (outcome?.kind === 'refused' && box.current.text === '')
-        show((box.current.refused = typed));
+      const isLatest = field.current.judging === verdict;
+      if (isLatest) field.current.judging = null;
+      if (outcome?.kind !== 'refused') return outcome;
+      if (isLatest && field.current.text === '') show((field.current.refused = typed));
+      // The next code's verdict is about to replace this one's.
+      else setMissed(t('missed', { code: typed, why: explain(outcome.error) }));
       return outcome;
     });
-    return (box.current.judging = verdict);
+    return (field.current.judging = verdict);
   }
   useImperativeHandle(ref, () => ({ takeLeftover: submit }));
+
+  function close(): void {
+    sitesWithReader.delete(site);
+    onEdit?.();
+    onClose();
+  }
 
   return (
     <TextField
       autoFocus
+      showSoftInputOnFocus={!sitesWithReader.has(site)}
       label={prompt}
       aria-label={t('code')}
       placeholder={t('code')}
       value={text}
+      error={missed}
       autoCapitalize="characters"
       autoCorrect={false}
       autoComplete="off"
@@ -57,18 +86,23 @@ export function CodeBox({ prompt, onSubmit, ref }: Props): ReactElement {
       submitBehavior="submit"
       blurOnSubmit={false}
       onChangeText={(typed) => {
-        if (!typed.startsWith(box.current.refused)) box.current.refused = '';
+        if (!typed.startsWith(field.current.refused)) field.current.refused = '';
+        field.current.keyTimes.push(performance.now());
         show(typed);
+        onEdit?.();
       }}
       onSubmitEditing={() => void submit()}
       right={
-        <IconButton
-          icon="arrow-forward"
-          color="inverse"
-          label={t('useCode')}
-          onPress={() => void submit()}
-          className="w-14 self-stretch rounded-r-box bg-primary"
-        />
+        <>
+          <IconButton icon="close" color="quiet" label={t('stopTyping')} onPress={close} />
+          <IconButton
+            icon="arrow-forward"
+            color="inverse"
+            label={t('useCode')}
+            onPress={() => void submit()}
+            className="w-14 self-stretch rounded-r-box bg-primary"
+          />
+        </>
       }
     />
   );

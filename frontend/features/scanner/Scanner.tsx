@@ -1,19 +1,13 @@
-import {
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { announce, Button, Notice, Text } from '@/components';
 import { useSession, useSite } from '@/data/hooks';
 import { CameraPane } from './CameraPane';
-import { CodeBox, type CodeBoxHandle } from './CodeBox';
+import { CodeBox, sitesWithReader } from './CodeBox';
 import { Scanning, type ScannerRules } from './scanning';
+import type { CodeBoxGuard } from './useCodeBox';
 import { InViewNotice, RefusalNotice, SeveralCodes } from './Verdict';
 
 const tones = {
@@ -32,7 +26,7 @@ export interface ScannerProps<T> extends Omit<ScannerRules<T>, 'isPaused'> {
   question?: ReactNode;
   /** The words with which a code in view is offered. */
   offer?: string;
-  codeBox?: Ref<CodeBoxHandle>;
+  codeBox?: Pick<CodeBoxGuard, 'ref' | 'onEdit'>;
 }
 
 /** Camera, Code box and verdict. It belongs in a screen's `pinned` part, so that all stay in view. */
@@ -48,7 +42,7 @@ export function Scanner<T>({
   const [session, site] = [useSession(), useSite()];
   const [scanning] = useState(() => new Scanning<T>(session, site));
   const { outcome, inView } = useStore(scanning.state);
-  const [isTyping, setTyping] = useState(false);
+  const [isTyping, setTyping] = useState(sitesWithReader.has(site));
 
   useLayoutEffect(() => scanning.follow({ ...rules, isPaused: Boolean(question) }));
   useEffect(() => {
@@ -58,6 +52,15 @@ export function Scanner<T>({
       scanning.follow(null);
     };
   }, [scanning]);
+  // A code that was refused for want of the site's data is judged again once that has come.
+  useEffect(
+    () =>
+      site.sync.status.subscribe(
+        (now, before) =>
+          before.lastSyncAt === null && now.lastSyncAt !== null && scanning.scanAgain(),
+      ),
+    [site, scanning],
+  );
   useEffect(() => {
     if (outcome?.kind === 'accepted') announce(`${t('accepted')}. ${outcome.scan.code}`);
   }, [outcome, t]);
@@ -68,7 +71,9 @@ export function Scanner<T>({
     <View className="gap-2">
       {isTyping ? (
         <CodeBox
-          ref={codeBox}
+          ref={codeBox?.ref}
+          onEdit={codeBox?.onEdit}
+          onClose={() => setTyping(false)}
           prompt={prompt}
           onSubmit={(typed) => scanning.submit(typed, 'typed')}
         />

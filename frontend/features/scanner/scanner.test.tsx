@@ -104,9 +104,10 @@ test('two unused tubes in view are asked about, but a used neighbour is passed o
   await see(right);
 
   await press('Rescan');
-  await scan(used.tubeQr, left);
+  const fresh = newCode('TUB-');
+  await scan(used.tubeQr, fresh);
   await save();
-  expect(await synced()).toMatchObject({ tubeQr: left });
+  expect(await synced()).toMatchObject({ tubeQr: fresh });
 });
 
 test.each([' tub-000001o ', 'TUB–000001O'])(
@@ -227,4 +228,11 @@ test('the camera is released on another tab', async () => {
   await camera.show();
   await press('Home', 'tab');
   expect(camera.isRunning()).toBe(false);
+});
+
+test('two codes that have run together are never taken as one', async () => {
+  await reachTube();
+  await press('Type the code');
+  await enter('TUB-0000015TUB-000003K');
+  await see(/two codes have run together/);
 });

@@ -31,8 +31,8 @@ export interface Scan {
 
 export interface ScannerRules<T> {
   judge: ScanJudge<T>;
-  /** May throw, and the code is then shown as refused. */
-  onAccept: (value: T, scan: Scan) => void | Promise<void>;
+  /** May throw, and the code is then shown as refused. `beside` were in view with it. */
+  onAccept: (value: T, scan: Scan, beside: string[]) => void | Promise<void>;
   /**
    * Hears of every refused code, even while a question is open. Return true to take over: a code
    * seen beside this one then needs a tap.
@@ -40,8 +40,8 @@ export interface ScannerRules<T> {
   onRefuse?: (refusal: Refusal, scan: Scan) => boolean | Promise<boolean>;
   /** Codes from the step before. One that is in view as the camera starts is offered, not taken. */
   carried?: readonly string[];
-  /** Codes that the camera only ever offers, such as a tube that was just taken off the list. */
-  tapOnly?: readonly string[];
+  /** True for what the camera only ever offers, such as a tube that was taken off the list. */
+  needsTap?: (value: T, code: string) => boolean | Promise<boolean>;
   /** The draft or refused item that the code is for. */
   workId?: string;
   /** Syncs and looks again before calling a code unknown. */
@@ -69,7 +69,12 @@ export interface ScanningState {
 interface Reading {
   readonly raw: string;
   readonly how: 'shown' | 'lingering' | 'chosen' | 'typed';
+  /** Other codes that were seen since then count as beside it. */
+  readonly since: number;
 }
+
+const codesIn = (outcome: Outcome): readonly string[] =>
+  'codes' in outcome ? outcome.codes : [outcome.scan.code];
 
 export class Scanning<T> {
   readonly state: StoreApi<ScanningState> = createStore<ScanningState>(() => ({
@@ -104,19 +109,20 @@ export class Scanning<T> {
   };
 
   readonly see = (raw: string): void => {
-    const how = this.sightings.see(raw, this.session.clock.now());
-    if (how === 'again' || this.gathered.push({ raw, how }) > 1) return;
+    const now = this.session.clock.now();
+    const how = this.sightings.see(raw, now);
+    if (how === 'again' || this.gathered.push({ raw, how, since: now - TOGETHER_MS }) > 1) return;
     setTimeout(() => void this.handle(this.gathered.splice(0)), TOGETHER_MS);
   };
 
   /** Judges one code that the user typed or chose. */
   submit(raw: string, how: 'typed' | 'chosen'): Promise<Outcome | null> {
-    return this.handle([{ raw, how }]);
+    return this.handle([{ raw, how, since: this.session.clock.now() - OFFERED_FOR_MS }]);
   }
 
   scanAgain(): void {
     const { outcome } = this.state.getState();
-    if (outcome?.kind === 'several') this.sightings.forget(outcome.codes);
+    if (outcome) this.sightings.forget(codesIn(outcome));
     this.state.setState({ outcome: null });
   }
 
@@ -162,7 +168,7 @@ export class Scanning<T> {
   /** Null when the job took over, and undefined when nothing was meant. */
   private async decideAmong(
     readings: Reading[],
-    { judge, workId, tapOnly = [], looksAgain }: ScannerRules<T>,
+    { judge, workId, looksAgain }: ScannerRules<T>,
     hasSynced: boolean,
   ): Promise<Outcome | null | undefined> {
     const { site } = this;
@@ -187,16 +193,23 @@ export class Scanning<T> {
     for (const { scan, how, value } of judged) {
       const { code } = scan;
       const isSeen = how === 'shown' || how === 'lingering';
-      const needsTap =
-        how === 'lingering' || [...tapOnly.map(keyOf), ...this.offered].includes(keyOf(code));
       if (isSeen ? this.isPaused() : this.rules?.isPaused) this.skipped.push(code);
       else if (value instanceof Refusal) {
         if (how !== 'lingering') bad.push({ scan, error: value });
         else if (!WRONG_KIND.includes(value.code))
           this.state.setState({ inView: { code, refusal: value } });
-      } else if (isSeen && needsTap) {
+      } else if (
+        isSeen &&
+        (how === 'lingering' ||
+          this.offered.has(keyOf(code)) ||
+          (await this.rules?.needsTap?.(value, code)))
+      ) {
         this.offered.add(keyOf(code));
-        this.state.setState({ inView: { code, refusal: null } });
+        // What was said of it before no longer holds.
+        this.state.setState(({ outcome }) => ({
+          inView: { code, refusal: null },
+          outcome: outcome && codesIn(outcome).includes(code) ? null : outcome,
+        }));
       } else good.push({ scan, value });
     }
 
@@ -214,7 +227,13 @@ export class Scanning<T> {
     if (rivals.length > 1) return { kind: 'several', codes: rivals.map(({ scan }) => scan.code) };
     if (!this.rules) return undefined;
     try {
-      await this.rules.onAccept(first.value, first.scan);
+      const { outcome } = this.state.getState();
+      const seen = [
+        ...this.sightings.seenSince(readings[0]?.since ?? Infinity),
+        ...(outcome?.kind === 'several' ? outcome.codes : []),
+      ];
+      const beside = seen.filter((code) => keyOf(code) !== keyOf(first.scan.code));
+      await this.rules.onAccept(first.value, first.scan, beside);
       return { kind: 'accepted', scan: first.scan };
     } catch (error) {
       return { kind: 'refused', scan: first.scan, error };
@@ -226,6 +245,6 @@ export class Scanning<T> {
     await this.site.sync.run();
     const { code, typed } = asking.scan;
     if (this.state.getState().outcome === asking)
-      await this.handle([{ raw: code, how: typed ? 'typed' : 'chosen' }], true);
+      await this.handle([{ raw: code, how: typed ? 'typed' : 'chosen', since: Infinity }], true);
   }
 }

@@ -36,7 +36,15 @@ export class Sightings {
     return (this.seenAt.get(keyOf(raw)) ?? -Infinity) > instant;
   }
 
+  seenSince(instant: number): string[] {
+    return [...this.seenAt].flatMap(([key, at]) => (at >= instant ? key : []));
+  }
+
   forget(raws: readonly string[]): void {
     for (const raw of raws) this.seenAt.delete(keyOf(raw));
   }
+}
+
+export function isAmong(code: string, codes: readonly string[]): boolean {
+  return codes.map(keyOf).includes(keyOf(code));
 }

@@ -1,6 +1,8 @@
 export const scanner = {
   typeCode: 'Type the code',
   code: 'Code',
+  stopTyping: 'Stop typing codes',
+  missed: '{{code}} was left out. {{why}}',
   useCode: 'Use this code',
   useLingering: 'Use {{code}}',
   accepted: 'Accepted',

@@ -5,8 +5,8 @@ import type { CodeBoxHandle } from './CodeBox';
 import type { Outcome } from './scanning';
 
 export interface CodeBoxGuard {
-  /** For the Scanner's `codeBox`. */
   readonly ref: RefObject<CodeBoxHandle | null>;
+  readonly onEdit: () => void;
   /** Wraps what ends the scanning. A code still in the box is taken instead, for the user to check. */
   readonly before: (action: () => void) => () => void;
   /** Belongs beside that action's button. */
@@ -23,6 +23,7 @@ export function useCodeBox(): CodeBoxGuard {
       : t('leftoverRefused');
   return {
     ref,
+    onEdit: () => setLeftover(null),
     before: (action) => () => {
       setLeftover(null);
       const verdict = ref.current?.takeLeftover();

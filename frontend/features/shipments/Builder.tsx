@@ -9,7 +9,7 @@ import { Scanner } from '@/features/scanner/Scanner';
 import { useCodeBox } from '@/features/scanner/useCodeBox';
 import { CancelButton } from './CancelButton';
 import { LostCallNotice, RefusedNotice } from './notices';
-import type { ShipmentView } from './queries';
+import { wasPackedIn, type ShipmentView } from './queries';
 import { SendButton } from './SendButton';
 import { useRouteText } from './ShipmentFacts';
 import { ShipmentLinks } from './ShipmentLinks';
@@ -34,9 +34,9 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
       prompt={t('scanTubes')}
       judge={asTubeToPack(shipmentId, site.actor)}
       carried={packed}
-      tapOnly={removed.map(({ tubeQr }) => tubeQr)}
+      needsTap={({ id }) => site.read((sql) => wasPackedIn(sql, id, shipmentId))}
       offer={t('putBack')}
-      codeBox={codeBox.ref}
+      codeBox={codeBox}
       onAccept={(tube, scan) => {
         sending.close.reset();
         sending.send.reset();

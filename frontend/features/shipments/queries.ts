@@ -93,3 +93,15 @@ export async function manifestOf(sql: Sql, shipmentId: string): Promise<Manifest
     warnings: tubes.filter(({ hasWarning }) => hasWarning).length,
   };
 }
+
+/** True of a tube that is out of the shipment, if someone took it out. */
+export async function wasPackedIn(
+  sql: Sql,
+  sampleId: string,
+  shipmentId: string,
+): Promise<boolean> {
+  const packing = (table: string): string =>
+    `select 1 from ${table} where record_id = ?1 and body ->> '$.alsoSet.shipmentId' = ?2`;
+  const query = `${packing('local_entries')} union all ${packing('server_entries')}`;
+  return (await sql.all(query, sampleId, shipmentId)).length > 0;
+}

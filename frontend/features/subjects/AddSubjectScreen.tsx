@@ -86,7 +86,7 @@ export function AddSubjectScreen(): ReactElement {
           onRescan={() => card.field.onChange('')}
           prompt={t('scanCard')}
           judge={asUnusedCode('subject', study.field.value || undefined)}
-          codeBox={codeBox.ref}
+          codeBox={codeBox}
           onAccept={(label, { typed }) => {
             form.setValue('typed', typed);
             study.field.onChange(label.study?.id);

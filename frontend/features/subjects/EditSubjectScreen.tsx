@@ -95,7 +95,7 @@ function EditForm({ subject }: { subject: Subject }): ReactElement {
             onRescan={() => setNewCard(null)}
             prompt={t('scanNewCard')}
             judge={asUnusedCode('subject', subject.studyId)}
-            codeBox={codeBox.ref}
+            codeBox={codeBox}
             onAccept={(_, scan) => {
               setNewCard(scan);
               save.reset();

@@ -1,22 +1,30 @@
 // The aliquots of a tube that was recorded again: one signature ends their old records, then each
 // gets a new label.
-import { asUnusedCode, type Sample } from '@csc/domain';
+import { asUnusedCode, Refusal, type Sample } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, goBack, Notice, SectionHeading, SubScreen, useInFront } from '@/components';
+import {
+  Button,
+  Choices,
+  goBack,
+  Notice,
+  SectionHeading,
+  SubScreen,
+  useInFront,
+} from '@/components';
 import { useSession, useSite, useSiteQuery } from '@/data/hooks';
 import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
 import { MissingRecord } from '@/features/records/DetailScreen';
 import { Scanner } from '@/features/scanner/Scanner';
 import type { Scan } from '@/features/scanner/scanning';
+import { isAmong } from '@/features/scanner/sightings';
 import { typedCodes } from '@/features/scanner/typedCodes';
 import { SignSheet } from '../invalidate/SignSheet';
 import { useTubeRoute } from '../route';
-import { TubeCard } from '../TubeFormScreen';
 import { aliquotsOf, type Aliquots } from './queries';
 
 function Relabelling({ draw, waiting }: Aliquots): ReactElement {
-  const { t } = useTranslation(['samples', 'common']);
+  const { t } = useTranslation(['samples', 'common', 'records']);
   const { newId } = useSession();
   const site = useSite();
   const inFront = useInFront();
@@ -24,10 +32,13 @@ function Relabelling({ draw, waiting }: Aliquots): ReactElement {
   const [done, setDone] = useState<{ id: string; oldId: string; from: string; to: string }[]>([]);
   const left = waiting.filter(({ id }) => !done.some(({ oldId }) => oldId === id));
   const live = left.filter(({ status }) => status !== 'Invalid');
-  const [next] = left;
+  // Which aliquot is in the user's hand is theirs to say, unless only one is left.
+  const [chosenId, choose] = useState(useTubeRoute().id);
+  const next = left.length === 1 ? left[0] : left.find(({ id }) => id === chosenId);
   const { record, replacedBy } = draw;
 
-  async function replace(old: Sample, scan: Scan): Promise<void> {
+  async function replace(old: Sample | undefined, scan: Scan): Promise<void> {
+    if (!old) throw new Refusal('aliquot_required');
     const sampleId = newId();
     const payload = {
       sampleId,
@@ -39,10 +50,17 @@ function Relabelling({ draw, waiting }: Aliquots): ReactElement {
     setDone([{ id: sampleId, oldId: old.id, from: old.tubeQr, to: scan.code }, ...done]);
   }
 
-  const scanner = next && live.length === 0 && (
+  function chooseByOldLabel(_: Refusal, { code }: Scan): boolean {
+    const shown = left.find(({ id, tubeQr }) => id !== next?.id && isAmong(code, [tubeQr]));
+    if (shown) choose(shown.id);
+    return Boolean(shown);
+  }
+
+  const scanner = left.length > 0 && live.length === 0 && (
     <Scanner
-      key={next.id}
-      prompt={t('aliquots.scan', { code: next.tubeQr })}
+      key={done.length}
+      prompt={next ? t('aliquots.scan', { code: next.tubeQr }) : t('aliquots.choose')}
+      onRefuse={chooseByOldLabel}
       judge={asUnusedCode('sample', replacedBy?.studyId)}
       carried={[...left.map(({ tubeQr }) => tubeQr), ...done.map(({ to }) => to)]}
       onAccept={(_, scan) => replace(next, scan)}
@@ -52,7 +70,11 @@ function Relabelling({ draw, waiting }: Aliquots): ReactElement {
     live.length > 0 ? (
       <Button label={t('invalidate.next')} onPress={() => setSigning(true)} />
     ) : (
-      !next && <Button label={t('common:done')} onPress={goBack} />
+      <Button
+        variant={left.length > 0 ? 'secondary' : 'primary'}
+        label={t('common:done')}
+        onPress={goBack}
+      />
     );
   return (
     <SubScreen
@@ -67,11 +89,21 @@ function Relabelling({ draw, waiting }: Aliquots): ReactElement {
         <Notice small message={t('aliquots.replaced', { from: done[0].from, to: done[0].to })} />
       )}
       <SectionHeading>
-        {t(next ? 'aliquots.left' : 'aliquots.none', { count: left.length })}
+        {t(left.length > 0 ? 'aliquots.left' : 'aliquots.none', { count: left.length })}
       </SectionHeading>
-      {left.map((tube) => (
-        <TubeCard key={tube.id} tube={tube} />
-      ))}
+      {left.length > 0 && (
+        <Choices
+          label={t('aliquots.inHand')}
+          hint={t('aliquots.gone')}
+          options={left.map(({ id, tubeQr, volumeMl: volume, invalidText }) => ({
+            value: id,
+            label: tubeQr,
+            detail: [t('records:volume', { volume }), invalidText].filter(Boolean).join(' · '),
+          }))}
+          value={next?.id}
+          onChange={choose}
+        />
+      )}
       {isSigning && inFront && live.length > 0 && (
         <SignSheet
           tube={draw}

@@ -1,4 +1,4 @@
-import { awaitsNewLabel, type Sample } from '@csc/domain';
+import { awaitsNewLabel, instantOf, type Sample } from '@csc/domain';
 import type { Sql } from '@/data/database/database';
 import { branchesFrom, readTube, type TubeFacts } from '../tube';
 
@@ -7,6 +7,12 @@ export interface Aliquots {
   readonly draw: TubeFacts;
   /** Each comes before those prepared from it. */
   readonly waiting: readonly Sample[];
+}
+
+/** Invalidated on its own account, and not for a fault of its label, before its draw was. */
+function wasGoneBefore({ invalidReason, signature }: Sample, draw: Sample): boolean {
+  if (invalidReason !== 'other' || !signature || !draw.signature) return false;
+  return instantOf(signature.signedAt) < instantOf(draw.signature.signedAt);
 }
 
 /** The aliquots that are still to be recorded again, from any tube or record of their family. */
@@ -19,7 +25,11 @@ export async function aliquotsOf(sql: Sql, sampleId: string): Promise<Aliquots |
   // One that was prepared from a spoilt aliquot has no new parent to go under.
   const goneIds = new Set<string | null>();
   const waiting = tubes.slice(1).filter((one) => {
-    const isWaiting = awaitsNewLabel(one) && !goneIds.has(one.parentSampleId);
+    const isWaiting =
+      one.siteId === draw.record.siteId &&
+      awaitsNewLabel(one) &&
+      !wasGoneBefore(one, draw.record) &&
+      !goneIds.has(one.parentSampleId);
     if (!isWaiting && !one.replacedBySampleId) goneIds.add(one.id);
     return isWaiting;
   });

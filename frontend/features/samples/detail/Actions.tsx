@@ -16,9 +16,13 @@ export function Actions({ tube }: { tube: TubeFacts }): ReactElement {
   const { record, sync } = tube;
   const { id, status, parentSampleId, replacedBySampleId } = record;
   const isDrawToReplace = status === 'Invalid' && parentSampleId === null && !replacedBySampleId;
+  // A lab has not got the draw, and so cannot know its new record.
+  const isAliquotToReplace =
+    awaitsNewLabel(record) &&
+    tube.family.some((one) => one.parentSampleId === null && one.destinationSiteId === null);
   const again = sync !== 'attention' &&
     sync !== 'setAside' &&
-    (isDrawToReplace || awaitsNewLabel(record)) && (
+    (isDrawToReplace || isAliquotToReplace) && (
       <Button
         compact
         icon="refresh"

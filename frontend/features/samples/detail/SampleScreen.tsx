@@ -35,7 +35,9 @@ export function SampleScreen(): ReactElement {
       kind={t('detail.kind')}
       footer={
         <>
-          {wasJustEdited && <Notice tone="success" message={t('edit.saved')} />}
+          {wasJustEdited && sync !== 'attention' && (
+            <Notice tone="success" message={t('edit.saved')} />
+          )}
           <Actions tube={tube} />
         </>
       }
