@@ -17,18 +17,28 @@ export interface SavedAction {
 
 const entriesFor = (feed, id) => feed.auditEntries.filter(({ recordId }) => recordId === id);
 
-function checkServer(feed) {
-  const records = ENTITIES.flatMap((entity) =>
-    feed[TABLES[entity]].map((record) => ({ entity, record })),
-  );
-  const keys = [...records.flatMap(codeKeysOf), ...feed.subjects.map(subjectNumberKey)];
+const recordsIn = (lists) =>
+  ENTITIES.flatMap((entity) => lists[TABLES[entity]].map((record) => ({ entity, record })));
+
+/** A shipped record is in the feeds of two sites, and counts once. */
+export function joinFeeds(feeds) {
+  const join = (table) => [
+    ...new Map(feeds.flatMap((feed) => feed[table]).map((record) => [record.id, record])).values(),
+  ];
+  return { subjects: join('subjects'), samples: join('samples'), shipments: join('shipments') };
+}
+
+export function checkServer(feeds) {
+  const all = joinFeeds(feeds);
+  const keys = [...recordsIn(all).flatMap(codeKeysOf), ...all.subjects.map(subjectNumberKey)];
   expect(keys, 'a code or number used twice').toEqual([...new Set(keys)]);
-  for (const { record } of records) {
-    const rebuilt = entriesFor(feed, record.id).reduce(applyEntry, undefined);
-    expect(rebuilt, 'a change without its audit entry').toEqual(record);
-  }
-  for (const { subjectId, subjectNumber } of feed.samples)
-    expect(feed.subjects, 'a tube under a wrong number').toContainEqual(
+  for (const feed of feeds)
+    for (const { record } of recordsIn(feed)) {
+      const rebuilt = entriesFor(feed, record.id).reduce(applyEntry, undefined);
+      expect(rebuilt, 'a change without its audit entry').toEqual(record);
+    }
+  for (const { subjectId, subjectNumber } of feeds.flatMap(({ samples }) => samples))
+    expect(all.subjects, 'a tube under a wrong number').toContainEqual(
       expect.objectContaining({ id: subjectId, subjectNumber }),
     );
 }
@@ -83,25 +93,24 @@ function fateOf(action: SavedAction, feed, resolutionId, flaggedIds: Set<string>
   return met[0];
 }
 
-export async function checkOutcome(
+/** Says what became of the actions that were saved on one site's phones. */
+export async function checkSite(
   server: TestServer,
-  clinic: TestSite,
-  phones: Phone[],
+  { site, phones }: { site: TestSite; phones: Phone[] },
+  feed,
   saved: SavedAction[],
 ) {
-  const feed = await clinic.feed();
   const flagged = (await Promise.all(phones.map((phone) => phone.attention()))).flat();
   const flaggedIds = new Set(
     flagged.flatMap(({ item, dependents }) => [item, ...dependents].map(({ id }) => id)),
   );
   const { rows } = await sql<{ id: string; resolved_by: string }>`
-    select id, resolved_by from operations where site_id = ${clinic.id}`.execute(server.db);
+    select id, resolved_by from operations where site_id = ${site.id}`.execute(server.db);
   const resolutions = new Map(rows.map((row) => [row.id, row.resolved_by]));
 
   const outcome = { accepted: 0, corrected: 0, setAside: 0, attention: 0 };
-  for (const action of saved)
+  for (const action of saved.filter(({ phone }) => phones.includes(phone)))
     outcome[fateOf(action, feed, resolutions.get(action.id), flaggedIds)]++;
-  checkServer(feed);
   for (const phone of phones) await checkPhone(phone, feed);
   // A refused send is flagged too, although it was never saved.
   return { ...outcome, attention: flaggedIds.size };

@@ -1,7 +1,11 @@
 // SEEDS=1-500 or SEEDS=37 chooses the seeds.
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { asActiveSubject } from '@csc/domain';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { shownRecords } from '../database/read-records';
+import { SiteData } from '../site';
 import { TestServer } from './server';
 import { Simulation } from './simulation';
+import { Tally } from './tally';
 
 // The slow hash would take half of each seed's time. The session's stories run the real one.
 vi.mock('../session/password-hash', () => ({ hashPassword: async (password) => password }));
@@ -10,17 +14,17 @@ const [first, last = first] = (process.env.SEEDS ?? '1-8').split('-').map(Number
 const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 const server = new TestServer();
-const totals = { accepted: 0, corrected: 0, setAside: 0, attention: 0 };
+const totals = new Tally();
 beforeAll(async () => void (await server.start()));
 afterAll(async () => {
-  if (process.env.SEEDS) process.stdout.write(`Actions: ${JSON.stringify(totals)}\n`);
+  if (process.env.SEEDS) process.stdout.write(`${totals}\n`);
   await server.stop();
 });
 
 test.each(seeds)('seed %i: nothing is lost or doubled, and nobody is misnamed', async (seed) => {
   const outcome = await new Simulation(server, seed).run();
   expect(outcome.accepted).toBeGreaterThan(0);
-  for (const fate of Object.keys(totals)) totals[fate] += outcome[fate];
+  totals.addAll(outcome);
 });
 
 /** Gives each phone's database a fault, as soon as its schema exists. */
@@ -47,4 +51,15 @@ test('the checker catches a phone that takes a failed upload for a success', asy
 test('the checker catches a phone that ignores the server’s changes to a tube', async () => {
   const fault = `before update on samples when not new.proposed begin select raise(ignore); end`;
   await expect(withFault(1_000_002, fault).run()).rejects.toThrow('disagrees with the server');
+});
+
+test('the checker catches a phone that opens one subject for every card', async () => {
+  const { scan } = SiteData.prototype;
+  const spy = vi.spyOn(SiteData.prototype, 'scan').mockImplementation(async function (...args) {
+    const confirmed = `where generation is not null and status = 'Active'`;
+    const [first] = await this.read((sql) => shownRecords(sql, 'subject', confirmed));
+    return args[1] === asActiveSubject && first ? first.record : scan.apply(this, args);
+  });
+  onTestFinished(() => spy.mockRestore());
+  await expect(new Simulation(server, 1_000_003).run()).rejects.toThrow('on the wrong person');
 });

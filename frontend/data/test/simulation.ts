@@ -1,21 +1,36 @@
-// Three phones of one clinic work through a bad day, against the real server.
-import { HOUR_MS, MINUTE_MS, Refusal } from '@csc/domain';
+// Three phones of a clinic and one of a preparation lab work through a bad day, against the real server.
+import { HOUR_MS, MINUTE_MS } from '@csc/domain';
 import { expect } from 'vitest';
-import { checkOutcome, type SavedAction } from './checker';
-import { Commands, recordsOn } from './commands';
+import { receive, send } from './box-work';
+import { checkServer, checkSite, joinFeeds } from './checker';
+import { clinicJobs, doAJob, labJobs, type Job } from './commands';
+import { collectSentBoxes } from './courier';
+import { Excuses } from './excuses';
 import { delaying, failingServer, networks, type Network } from './networks';
 import { Phone } from './phone';
+import { PhysicalWorld } from './physical';
 import { Random } from './random';
+import { setAside } from './refusal-work';
 import { PASSWORD, type TestServer, type TestSite } from './server';
+import { Tally } from './tally';
+import { checkNoTwinsLeft, checkTruth } from './truth-checker';
+import { unlessRefused, User, type Day } from './user';
 
-const STEPS = 150;
+const STEPS = 190;
+
+interface Workplace {
+  readonly site: TestSite;
+  readonly phones: Phone[];
+  readonly users: TestSite['tech'][];
+  readonly jobs: Job[];
+}
 
 export class Simulation {
   readonly phones: Phone[];
-  readonly saved: SavedAction[] = [];
-  private clinic: TestSite;
+  private clinic: Workplace;
+  private lab: Workplace;
   private readonly random: Random;
-  private readonly commands: Commands;
+  private readonly day: Day;
   private readonly held: (() => Promise<Response>)[] = [];
   private readonly offline = new Set<Phone>();
 
@@ -23,33 +38,56 @@ export class Simulation {
     private readonly server: TestServer,
     private readonly seed: number,
   ) {
-    this.random = new Random(seed);
-    this.commands = new Commands(this.random, seed);
-    this.phones = [1, 2, 3].map(() => new Phone(server, this.random.uuid));
+    const random = (this.random = new Random(seed));
+    const world = new PhysicalWorld(random, seed);
+    const excuses = new Excuses(world);
+    this.day = { random, world, excuses, tally: new Tally(), saved: [], misreadings: [] };
+    this.phones = [1, 2, 3, 4].map(() => new Phone(server, random.uuid));
   }
 
-  /** Throws if a promise was broken. Otherwise says what became of the saved actions. */
+  /** Throws if a promise was broken. Otherwise counts what happened. */
   async run() {
-    const { phones, random } = this;
-    this.clinic = await this.server.addSite(`clinic-${this.seed}`);
+    const { phones, random, day } = this;
+    await this.addSites();
     try {
       for (const phone of phones) {
         phone.clockErrorMs = random.pick([0, 24, -24]) * HOUR_MS;
-        await (await phone.restart()).signIn(this.clinic.tech);
+        await (await phone.restart()).signIn(this.workplaceOf(phone).site.tech);
         phone.network = this.badNetworkOf(phone);
       }
-      for (let step = 0; step < STEPS; step++) await this.step(random.pick(phones));
-      for (const deliver of this.held) await deliver();
-      const outcome = await this.settleAndCheck();
+      for (let step = 0; step < STEPS; step++) await this.step(this.nextPhone());
+      while (this.held.length > 0) await this.deliverLate(0);
+      const { counts } = await this.settleAndCheck();
 
       for (const phone of phones)
-        for (const { item } of await phone.attention())
-          await unlessRefused(() => phone.site.setAside(item.id, 'Simulated'));
-      expect((await this.settleAndCheck()).attention, 'items without a way out').toBe(0);
-      return outcome;
+        for (const refused of await phone.attention())
+          await unlessRefused(() => setAside(new User(phone, day), refused));
+      const last = await this.settleAndCheck();
+      expect(last.counts.attention, 'items without a way out').toBe(0);
+      checkNoTwinsLeft(day, last.records);
+      return { ...counts, ...day.tally.counts };
     } finally {
       for (const phone of phones) phone.discard();
     }
+  }
+
+  private async addSites() {
+    const [labPhone, ...phones] = this.phones;
+    const clinic = await this.server.addSite(`clinic-${this.seed}`);
+    const lab = await this.server.addSite(`lab-${this.seed}`, 'prep_lab');
+    const users = [clinic.staff, clinic.tech];
+    this.clinic = { site: clinic, phones, users, jobs: clinicJobs(lab.id) };
+    this.lab = { site: lab, phones: [labPhone], users: [lab.tech], jobs: labJobs };
+  }
+
+  private workplaceOf(phone: Phone) {
+    return this.lab.phones.includes(phone) ? this.lab : this.clinic;
+  }
+
+  /** The lab has nothing to do until a box is on its way. */
+  private nextPhone() {
+    const isLabBusy = this.day.world.boxes.some(({ sentWith }) => sentWith);
+    return this.random.pick(isLabBusy ? this.phones : this.clinic.phones);
   }
 
   private badNetworkOf(phone: Phone): Network {
@@ -75,8 +113,8 @@ export class Simulation {
   }
 
   private async step(phone: Phone) {
-    const { random, server, offline, clinic } = this;
-    const someone = random.pick([clinic.staff, clinic.tech]);
+    const { random, server, offline } = this;
+    const someone = random.pick(this.workplaceOf(phone).users);
     server.wait(random.below(MINUTE_MS));
     await phone.session.tick();
     await phone.session.closed();
@@ -91,11 +129,12 @@ export class Simulation {
     const [, happening] = random.weighted<[number, () => unknown]>([
       [55, () => this.work(phone)],
       [18, () => phone.sync()],
-      [3, () => this.send(phone)],
+      [this.hasPackedBox(phone) ? 16 : 0, () => this.send(phone)],
+      [this.hasArrival(phone) ? 100 : 0, () => receive(new User(phone, this.day))],
       [4, () => offline.delete(phone) || offline.add(phone)],
       [4, () => this.killDuring(phone, () => phone.sync())],
       [1, () => this.killDuring(phone, () => this.work(phone))],
-      [3, () => this.held.splice(random.below(this.held.length), 1)[0]?.()],
+      [3, () => this.deliverLate(random.below(this.held.length))],
       [2, () => phone.signOut()],
       [2, () => (phone.clockErrorMs += random.pick([-24, -1, 0.2, 3, 24]) * HOUR_MS)],
       [0.7, () => phone.sleep(random.pick([0.5, 4, 13]) * HOUR_MS)],
@@ -105,24 +144,29 @@ export class Simulation {
     await phone.session.closed();
   }
 
-  private async work(phone: Phone) {
-    const refused = this.random.pick(await phone.attention());
-    if (refused && this.random.below(3) === 0)
-      return unlessRefused(() => this.commands.resolve(phone, refused.item));
-    const { site } = phone;
-    const command = await this.commands.any(phone, 'central-lab');
-    await unlessRefused(async () => {
-      const { entries } = await site.save(command);
-      this.saved.push({ id: entries[0].operationId, userId: site.actor.id, phone, ...command });
-    });
+  private work(phone: Phone) {
+    return unlessRefused(() => doAJob(new User(phone, this.day), this.workplaceOf(phone).jobs));
+  }
+
+  private hasPackedBox(phone: Phone) {
+    const { world } = this.day;
+    const boxes = world.boxesAt(this.workplaceOf(phone).site.id);
+    return boxes.some((box) => world.tubesIn(box).length > 0);
+  }
+
+  private hasArrival(phone: Phone) {
+    return this.day.world.boxArrivedAt(this.workplaceOf(phone).site.id) !== undefined;
   }
 
   private async send(phone: Phone) {
-    const tubes = await recordsOn(phone, 'sample');
-    const packed = tubes.filter(({ status }) => status === 'InShipment');
-    const shipmentId = this.random.pick(packed)?.shipmentId;
-    const payload = { shipmentId, courierRef: 'BOX 1' };
-    if (shipmentId) await unlessRefused(() => phone.site.call({ name: 'shipment.send', payload }));
+    await unlessRefused(() => send(new User(phone, this.day)));
+    const others = this.phones.filter((other) => other !== phone);
+    await collectSentBoxes(this.server, this.day, others, 'packedElsewhere');
+  }
+
+  private async deliverLate(index: number) {
+    await this.held.splice(index, 1)[0]?.();
+    await collectSentBoxes(this.server, this.day, this.phones, 'lateSend');
   }
 
   private async killDuring(phone: Phone, activity: () => Promise<unknown>) {
@@ -134,16 +178,22 @@ export class Simulation {
   }
 
   private async settleAndCheck() {
+    const { server, day } = this;
     for (const phone of this.phones) {
       phone.network = networks.good;
       await phone.signOut();
-      await phone.signIn(this.clinic.tech);
+      await phone.signIn(this.workplaceOf(phone).site.tech);
     }
     for (const phone of this.phones) await phone.sync();
-    return checkOutcome(this.server, this.clinic, this.phones, this.saved);
+    const tally = new Tally();
+    const feeds = [];
+    for (const workplace of [this.clinic, this.lab]) {
+      feeds.push(await workplace.site.feed());
+      tally.addAll(await checkSite(server, workplace, feeds.at(-1), day.saved));
+    }
+    checkServer(feeds);
+    const records = joinFeeds(feeds);
+    tally.addAll(checkTruth(day, records));
+    return { counts: tally.counts, records };
   }
-}
-
-async function unlessRefused(action: () => Promise<unknown>) {
-  await action().catch((error) => (error instanceof Refusal ? undefined : Promise.reject(error)));
 }
