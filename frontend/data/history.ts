@@ -1,6 +1,7 @@
 // A record's audit history: what this phone has not had confirmed, above the server's own order.
 import type { AuditEntry } from '@csc/domain';
 import { LIST, type Sql } from './database/database';
+import { HAS_COME_BACK } from './database/write-records';
 
 export interface HistoryEntry {
   readonly entry: AuditEntry;
@@ -44,8 +45,7 @@ const entriesWhere = (test: string): string => `
       when o.resolved_by = o.id or exists (select 1 from local_entries where record_id = o.id)
       then 'setAside' else 'corrected' end as resolution
   from local_entries e cross join outbox o on o.id = e.operation_id
-  where ${test} and o.state <> 'confirmed'
-    and not exists (select 1 from server_entries s where s.record_id = e.record_id and s.id = e.id)
+  where ${test} and o.state <> 'confirmed' and not ${HAS_COME_BACK}
   union all
   select body, rowid, 0, 'confirmed', null, null from server_entries e where ${test}
   order by position desc nulls first, place desc`;

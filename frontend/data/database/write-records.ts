@@ -12,6 +12,10 @@ import {
 import type { AuditEntry, Entity, Records, Subject, Tagged } from '@csc/domain';
 import { bodies, LIST, recordsFrom, type Writer } from './database';
 
+/** Of the local entry `e`. By its action, which the server may have decided into other entries. */
+export const HAS_COME_BACK = `exists (select 1 from server_entries s
+  where s.record_id = e.record_id and s.body ->> 'operationId' = e.operation_id)`;
+
 async function indexSubjects(sql: Writer, subjects: readonly Subject[]): Promise<void> {
   const keys = subjects.flatMap((record) =>
     [subjectNumberKey(record), ...codeKeysOf({ entity: 'subject', record })].map((key) => [
@@ -107,10 +111,35 @@ export async function overlayPending(sql: Writer): Promise<void> {
     sql,
     `select e.body from outbox o cross join local_entries e on e.operation_id = o.id
      where o.state = 'pending' and o.resolved_by is null and (${replaced.join(' or ')})
-       and not exists (select 1 from server_entries s where s.record_id = e.record_id and s.id = e.id)
-     order by o.seq, e.rowid`,
+       and not ${HAS_COME_BACK} order by o.seq, e.rowid`,
   );
   await overlay(sql, entries);
+}
+
+/** Takes a refused action off its records at once, since the pull that would do so may not come. */
+export async function withdrawProposal(sql: Writer, operationId: string): Promise<void> {
+  const touched = 'in (select record_id from local_entries where operation_id = ?)';
+  const standing = await bodies<AuditEntry>(
+    sql,
+    `select e.body from local_entries e cross join outbox o on o.id = e.operation_id
+     where e.record_id ${touched} and o.state in ('pending', 'accepted') and o.resolved_by is null
+       and not ${HAS_COME_BACK} order by o.seq, e.rowid`,
+    operationId,
+  );
+  for (const entity of ENTITIES) {
+    const rows = await sql.all<{ id: string; known: string | null }>(
+      `select id, server_body as known from ${KINDS[entity].list} where id ${touched} and proposed`,
+      operationId,
+    );
+    // A record whose own creation was refused has nothing to go back to, and stays as it is.
+    const rebuilt = rows.flatMap(
+      ({ id, known }) =>
+        standing
+          .filter(({ recordId }) => recordId === id)
+          .reduce(applyEntry, known ? completed(entity, JSON.parse(known)) : undefined) ?? [],
+    );
+    await storeRecords(sql, entity, rebuilt, null);
+  }
 }
 
 /** Returns each changed record to the server's values. A record new to the server stays. */

@@ -9,6 +9,7 @@ import {
 } from '@csc/domain';
 import type { Actor, Operation, OperationResult } from '@csc/domain';
 import { LIST, type Writer } from '../database/database';
+import { HAS_COME_BACK } from '../database/write-records';
 import type { OutboxItem } from './items';
 
 type Objection = Refusal | OperationResult;
@@ -77,8 +78,8 @@ export async function confirmAccepted(sql: Writer): Promise<void> {
   // Unless the server has lost it since, as in a restore: then it goes up again.
   await sql.write(
     `update outbox set state = iif(name in ${LIST} or exists (
-       select 1 from local_entries e cross join server_entries s
-       on s.record_id = e.record_id and s.id = e.id where e.operation_id = outbox.id), 'confirmed', 'pending')
+       select 1 from local_entries e where e.operation_id = outbox.id and ${HAS_COME_BACK}
+     ), 'confirmed', 'pending')
      where state = 'accepted'`,
     JSON.stringify(COMMAND_NAMES.filter(isOnlineOnly)),
   );

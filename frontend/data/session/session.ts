@@ -201,7 +201,9 @@ export class Session {
     const { site } = signIn;
     this.current = signIn;
     site.sync.status.subscribe(({ problem }) => {
-      if (problem === 'session_ended' && this.current === signIn) void this.endAsTold();
+      if (problem !== 'session_ended' || this.current !== signIn) return;
+      // Credentials that could not be erased are dead, and the next start learns that again.
+      this.endAsTold().catch(() => undefined);
     });
     const signedIn = { user, siteName, expiresAt: instantOf(expiresAt), site };
     this.dispatch({ type: 'opened', signedIn, isIdle: this.idleMs() >= IDLE_LOCK_MS });

@@ -1,7 +1,7 @@
 // Stores what the server said of each item.
 import type { OperationResult, Payload } from '@csc/domain';
 import type { Writer } from '../database/database';
-import { markSetAside } from '../database/write-records';
+import { markSetAside, withdrawProposal } from '../database/write-records';
 import { idsCreatedBy, itemsWhere } from '../outbox/items';
 import * as outbox from '../outbox/transitions';
 
@@ -10,6 +10,7 @@ async function storeRefusal(sql: Writer, seq: number, result: OperationResult): 
   if (!item) return;
   const isResolution = item.name === 'operation.resolve';
   await outbox.refuse(sql, item, result, isResolution || item.name.startsWith('session.'));
+  await withdrawProposal(sql, item.id);
   if (!isResolution || result.code === 'already_resolved') return;
   const { refusedOperationId } = item.operation.payload as Payload<'operation.resolve'>;
   await outbox.reopen(sql, refusedOperationId, result);

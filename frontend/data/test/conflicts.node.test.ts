@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@csc/domain';
 import { describe, expect, test } from 'vitest';
 import { currentPayload } from '../outbox/attention';
@@ -249,4 +250,43 @@ test('a send whose answer is lost happens once, and the next sync shows it', asy
   await first.reconnect();
   const history = await first.history(shipment.shipmentId);
   expect(history.map(({ entry }) => entry.action)).toEqual(['send', 'create']);
+});
+
+test('a removal that the server decides otherwise still settles, and the tube shows as Invalid', async () => {
+  const { first, second, tube } = await sharedTube();
+  const packing = await pack(first, tube);
+  await first.sync();
+  await second.sync();
+  await save(first, 'sample.invalidate', { sampleId: tube.sampleId, invalidReason: 'spilled' });
+  await first.sync();
+  await save(second, 'shipment.remove', packing);
+  await second.sync();
+  expect(second.status).toMatchObject({ pending: 0, attention: 0 });
+  expect((await second.shown('sample', tube.sampleId)).record).toMatchObject({
+    status: 'Invalid',
+    leftInShipmentId: null,
+  });
+});
+
+test('a refused packing leaves the list even if no pull follows, and accepted work stays', async () => {
+  const { first, second, subject, tube } = await sharedTube();
+  const box = { shipmentId: randomUUID() };
+  await save(second, 'shipment.create', { ...box, toSiteId: 'central-lab' });
+  await second.sync();
+  await first.sync();
+  await save(first, 'shipment.cancel', box);
+  await first.sync();
+
+  const unsent = await collect(second, subject);
+  for (const { sampleId } of [tube, unsent]) {
+    await edit(second, { sampleId }, { volumeMl: { from: 5, to: 4 } });
+    await save(second, 'shipment.add', { ...box, sampleId });
+  }
+  second.network = onlyFor('/sync/changes', networks.offline);
+  await second.sync();
+  for (const { sampleId } of [tube, unsent])
+    expect(await second.shown('sample', sampleId)).toMatchObject({
+      sync: 'attention',
+      record: { status: 'Collected', shipmentId: null, volumeMl: 4 },
+    });
 });
