@@ -1,4 +1,7 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
@@ -8,6 +11,7 @@ const forbid = (message, ...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
 const server = ['@csc/backend*', '@csc/stand-in', '**/backend/**'];
+const OUTBOX_WRITE = /(update|into|delete from) outbox/i;
 const lacking = (object, ...names) =>
   names.map((property) => ({ object, property, message: 'Hermes lacks it.' }));
 // The app's compiler refuses all that is newer than ES2022, too.
@@ -28,6 +32,33 @@ const notOnHermes = [
     property: 'parse',
     message: 'Hermes takes month 13. Use isTime and instantOf.',
   },
+];
+
+/** Each may import only those before it. */
+const layers = [
+  ['constants', 'i18n'],
+  ['data', 'components'],
+  ['shared'],
+  ['features'],
+  ['texts.ts'],
+  ['app'],
+].map((names) => names.map((name) => `frontend/${name}`));
+const jobs = readdirSync(`${import.meta.dirname}/frontend/features`);
+const zones = [
+  ...layers.flatMap((beside, index) =>
+    beside.map((target) => ({
+      target,
+      from: [...layers.slice(index).flat(), 'frontend/test'].filter((other) => other !== target),
+      message: 'A layer imports only those below it.',
+    })),
+  ),
+  ...jobs.map((job) => ({
+    target: `frontend/features/${job}`,
+    from: 'frontend/features',
+    except: [job],
+    message: 'What two jobs need belongs in shared/.',
+  })),
+  { target: 'backend/src/services', from: ['backend/src/routes', 'backend/src/http'] },
 ];
 
 export default tseslint.config(
@@ -70,7 +101,35 @@ export default tseslint.config(
     },
   },
   {
-    files: ['frontend/{app,features,components}/**'],
+    files: ['**/src/**/*.ts', 'frontend/**/*.{ts,tsx}'],
+    ignores: tests,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [
+        createTypeScriptImportResolver({ project: `${import.meta.dirname}/frontend` }),
+      ],
+    },
+    rules: {
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['frontend/**/*.{ts,tsx}'],
+    ignores: [...tests, 'frontend/data/{outbox/transitions,database/migrations}.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(Literal[value=${OUTBOX_WRITE}], TemplateElement[value.raw=${OUTBOX_WRITE}])`,
+          message: 'Only outbox/transitions.ts writes to the outbox.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['frontend/{app,features,shared,components}/**'],
     ignores: tests,
     rules: { 'no-restricted-globals': ['error', { name: 'fetch', message: 'Go through data/.' }] },
   },

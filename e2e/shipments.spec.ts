@@ -6,7 +6,7 @@ import {
   addTube,
   closeBox,
   confirmReceipt,
-  scanBox,
+  scanShipment,
   sendBox,
   startPacking,
   startPreparing,
@@ -60,7 +60,7 @@ test('Acceptance check 12: three tubes go from Shipped to Received, with entries
 
   const lab = await newPhone();
   await startAs(lab, server, 'lab');
-  await scanBox(lab, box);
+  await scanShipment(lab, box);
   await lab.getByLabel('Note').fill('Arrived frozen');
   await expectAccessible(lab);
   await confirmReceipt(lab);
@@ -124,7 +124,7 @@ test('a tube goes from a clinic through the preparation lab to the central lab, 
   const firstBox = await closeBox(clinic);
   await sendBox(clinic);
 
-  await scanBox(prep, firstBox);
+  await scanShipment(prep, firstBox);
   await confirmReceipt(prep);
   await press(prep, 'Done');
   await press(prep, 'Back');
@@ -141,7 +141,7 @@ test('a tube goes from a clinic through the preparation lab to the central lab, 
   await expect(seen(prep, 'On the way')).toBeVisible();
   await expectAccessible(prep);
 
-  await scanBox(central, secondBox);
+  await scanShipment(central, secondBox);
   await expect(seen(central, 'Subject R-001 · Serum separation · 2 mL')).toBeVisible();
   await expect(seen(central, /Drawn /)).toBeVisible();
   await confirmReceipt(central);

@@ -15,7 +15,7 @@ const fontSize = ({ size, line, maxScale }) =>
     : [`${size}px`, `${line}px`];
 
 module.exports = {
-  content: ['./{app,components,features}/**/*.{ts,tsx}'],
+  content: ['./{app,components,features,shared}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   // Dark mode comes from the variables below, never from `dark:` classes.
   darkMode: 'class',
@@ -30,7 +30,7 @@ module.exports = {
     },
     fontSize: mapEntries(typeScale, ([name, type]) => [name, fontSize(type)]),
     fontFamily: { regular: ['Inter_400Regular'], strong: ['Inter_700Bold'] },
-    extend: { borderRadius: { box: '10px', sheet: '24px' } },
+    extend: { borderRadius: { control: '10px', sheet: '24px' } },
   },
   plugins: [
     ({ addBase }) =>

@@ -1,4 +1,4 @@
-// What a scanned or typed code means to a site. Screens and commands use the same judges.
+// What a scanned or typed code means to a site. Screens and commands use the same rules.
 import { codeKey, labelOf, parseCode, respell, tidyCode, type Label } from './codes';
 import { audienceOf, KINDS, type Entity, type Records, type Tagged } from './entities';
 import type { Actor, Sample, Shipment, Study, Subject } from './records';
@@ -18,7 +18,7 @@ export interface View {
 }
 
 /** Accepts a raw code or throws its refusal. */
-export type ScanJudge<T> = (view: View, raw: string) => T;
+export type ScanRule<T> = (view: View, raw: string) => T;
 
 function checkKind(found: Entity, expected: Entity): void {
   if (found !== expected) {
@@ -51,7 +51,7 @@ function nameOf(owner: Tagged, siteId: string): string {
 export function asUnusedCode(
   entity: Entity,
   studyId?: string,
-): ScanJudge<{ code: string; study: Study | null }> {
+): ScanRule<{ code: string; study: Study | null }> {
   return (view, raw) => {
     const { code, label, owner } = readLabel(view, raw);
     const { studies } = view.world.reference;
@@ -89,9 +89,9 @@ function findRecord(view: View, raw: string, expected?: Entity): Tagged {
 }
 
 /** Whichever record the code belongs to. */
-export const asAnyRecord: ScanJudge<Tagged> = (view, raw) => findRecord(view, raw);
+export const asAnyRecord: ScanRule<Tagged> = (view, raw) => findRecord(view, raw);
 
-export function asRecord<E extends Entity>(entity: E): ScanJudge<Records[E]> {
+export function asRecord<E extends Entity>(entity: E): ScanRule<Records[E]> {
   return (view, raw) => findRecord(view, raw, entity).record as Records[E];
 }
 
@@ -100,10 +100,10 @@ export function checkActive(subject: Subject): Subject {
   throw new Refusal('subject_withdrawn', { subject: subject.subjectNumber });
 }
 
-export const asActiveSubject: ScanJudge<Subject> = (view, raw) =>
+export const asActiveSubject: ScanRule<Subject> = (view, raw) =>
   checkActive(asRecord('subject')(view, raw));
 
-export function asParent(actor: Actor): ScanJudge<Sample> {
+export function asParent(actor: Actor): ScanRule<Sample> {
   return (view, raw) => {
     const tube = asRecord('sample')(view, raw);
     checkAction('prepare', tube, actor, view.world.reference);
@@ -112,7 +112,7 @@ export function asParent(actor: Actor): ScanJudge<Sample> {
 }
 
 /** A new tube for a preparation that already lists these codes. */
-export function asChildOf(parent: Sample, listed: readonly string[]): ScanJudge<string> {
+export function asChildOf(parent: Sample, listed: readonly string[]): ScanRule<string> {
   return (view, raw) => {
     const { code } = asUnusedCode('sample', parent.studyId)(view, raw);
     if (listed.map(codeKey).includes(codeKey(code))) throw new Refusal('code_repeated', { code });
@@ -120,7 +120,7 @@ export function asChildOf(parent: Sample, listed: readonly string[]): ScanJudge<
   };
 }
 
-export function asTubeToPack(shipmentId: string, actor: Actor): ScanJudge<Sample> {
+export function asTubeToPack(shipmentId: string, actor: Actor): ScanRule<Sample> {
   return (view, raw) => {
     const tube = asRecord('sample')(view, raw);
     if (tube.shipmentId === shipmentId) throw new Refusal('code_repeated', { code: tube.tubeQr });
@@ -136,7 +136,7 @@ export function whyNotReceive({ toSiteId, status }: Shipment, actor: Actor): Ref
   return status === 'Sent' ? null : new Refusal('shipment_not_sent', { status });
 }
 
-export function asIncomingShipment(actor: Actor): ScanJudge<Shipment> {
+export function asIncomingShipment(actor: Actor): ScanRule<Shipment> {
   return (view, raw) => {
     const shipment = asRecord('shipment')(view, raw);
     const refusal = whyNotReceive(shipment, actor);

@@ -35,7 +35,7 @@ export async function sendBox(page: Page) {
   await expect(seen(page, 'Sent on')).toBeVisible();
 }
 
-export async function scanBox(page: Page, code: string) {
+export async function scanShipment(page: Page, code: string) {
   await press(page, 'Shipments');
   await press(page, 'Receive shipment');
   await show(page, code);

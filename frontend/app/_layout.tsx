@@ -1,13 +1,14 @@
 import '../global.css';
-import '@/features/forms/useBrowserBack';
+import '@/texts';
+import '@/shared/forms/useBrowserBack';
 import type { ReactElement } from 'react';
 import { Appearance } from '@/components/Appearance';
-import { SessionRoot } from '@/features/session/SessionRoot';
+import { AccessRoot } from '@/features/session/AccessRoot';
 
 export default function RootLayout(): ReactElement {
   return (
     <Appearance>
-      <SessionRoot />
+      <AccessRoot />
     </Appearance>
   );
 }

@@ -52,7 +52,7 @@ export function Button({
       disabled={disabled || busy}
       onPress={onPress}
       style={variant === 'plain' ? undefined : raised}
-      className={clsx('max-w-full justify-center rounded-box', background, className)}
+      className={clsx('max-w-full justify-center rounded-control', background, className)}
     >
       <View
         className={clsx(

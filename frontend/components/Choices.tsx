@@ -40,7 +40,7 @@ export function Choices<Value extends string | number>({
               accessibilityHint={option.detail}
               onPress={() => onChange(option.value)}
               className={clsx(
-                'max-w-full flex-row items-center gap-2 rounded-box border px-3',
+                'max-w-full flex-row items-center gap-2 rounded-control border px-3',
                 compact ? 'grow py-2' : 'py-4',
                 chosen ? 'border-accent bg-accent-soft' : 'border-outline bg-card',
               )}

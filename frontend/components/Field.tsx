@@ -42,10 +42,10 @@ export function Field({
   );
 }
 
-export function fieldBox(error: string | undefined, focused = false): string {
+export function fieldFrame(error: string | undefined, focused = false): string {
   const border = error ? 'border-error' : focused ? 'border-accent' : 'border-outline';
   return clsx(
-    'flex-row items-center rounded-box border bg-card web:outline-1 web:outline-accent web:focus-within:outline',
+    'flex-row items-center rounded-control border bg-card web:outline-1 web:outline-accent web:focus-within:outline',
     border,
   );
 }

@@ -41,7 +41,7 @@ export function ListRow({
     </View>
   );
   return (
-    <View style={raised} className="flex-row items-center rounded-box bg-card">
+    <View style={raised} className="flex-row items-center rounded-control bg-card">
       {onPress ? (
         <Touchable onPress={onPress} className={layout}>
           {content}

@@ -29,7 +29,7 @@ export function Notice({
   const look = tones[tone];
   useLiveText(title ? `${title}. ${message}` : message);
   return (
-    <View className={clsx('rounded-box', small ? 'gap-2 p-2' : 'gap-3 p-3', look.background)}>
+    <View className={clsx('rounded-control', small ? 'gap-2 p-2' : 'gap-3 p-3', look.background)}>
       <View accessible role={tone === 'error' ? 'alert' : 'status'} className="flex-row gap-2">
         <Icon name={icon ?? look.icon} color={look.color} size={22} />
         <View className="flex-1 gap-0.5">

@@ -11,7 +11,7 @@ export function QrCode({ code, size = 112 }: { code: string; size?: number }): R
       accessible
       role="img"
       aria-label={t('qrCode', { code })}
-      className="self-center overflow-hidden rounded-box"
+      className="self-center overflow-hidden rounded-control"
     >
       <QRCode value={code} size={size} quietZone={size / 6} />
     </View>

@@ -3,7 +3,7 @@ import { useId, useState, type ReactElement, type ReactNode, type Ref } from 're
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { typeScale } from '@/constants/sizes';
-import { Field, fieldBox, type FieldProps } from './Field';
+import { Field, fieldFrame, type FieldProps } from './Field';
 import { Text } from './Text';
 import { usePalette } from './usePalette';
 
@@ -31,7 +31,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error} className={className} noteId={noteId}>
-      <View className={fieldBox(error, focused)}>
+      <View className={fieldFrame(error, focused)}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -40,7 +40,7 @@ export function TextField({
           placeholderTextColor={usePalette().quiet}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 rounded-box px-4 text-ink web:outline-none',
+            'min-w-0 flex-1 rounded-control px-4 text-ink web:outline-none',
             large ? 'py-2 font-strong text-title' : 'py-3 font-regular text-label',
             input.multiline ? 'min-h-24' : 'min-h-field',
           )}

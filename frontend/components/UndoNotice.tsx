@@ -25,7 +25,7 @@ export function UndoNotice({
   }, [label]);
   if (expired === label) return null;
   return (
-    <View className="flex-row flex-wrap items-center justify-between rounded-box bg-accent-soft pl-3">
+    <View className="flex-row flex-wrap items-center justify-between rounded-control bg-accent-soft pl-3">
       <Text role="status">{message}</Text>
       <Button compact variant="plain" label={t('undo')} onPress={onUndo} />
     </View>

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from './Button';
-import { fieldBox } from './Field';
+import { fieldFrame } from './Field';
 import { Icon } from './Icon';
 import type { PickerProps } from './pickers';
 import { Text } from './Text';
@@ -69,7 +69,7 @@ export function WallClockInput({
         aria-label={label}
         aria-valuetext={shown}
         onPress={open}
-        className={`${fieldBox(error, wheelsOpen)} gap-2 px-4 py-3`}
+        className={`${fieldFrame(error, wheelsOpen)} gap-2 px-4 py-3`}
       >
         <Text variant="label" bold={false} color={value ? 'ink' : 'quiet'} className="flex-1">
           {shown}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { fieldBox } from './Field';
+import { fieldFrame } from './Field';
 import type { PickerProps } from './pickers';
 
 export function WallClockInput({
@@ -20,7 +20,7 @@ export function WallClockInput({
       onChange={(event) => onChange(event.target.value)}
       // The browser's input cannot wrap, so its text grows only as far as it fits.
       style={{ colorScheme: 'light dark', fontSize: 'min(1.125rem, 5vw)' }}
-      className={`${fieldBox(error)} min-h-field w-full min-w-0 px-4 font-regular text-ink`}
+      className={`${fieldFrame(error)} min-h-field w-full min-w-0 px-4 font-regular text-ink`}
     />
   );
 }

@@ -16,7 +16,7 @@ export { PagedList } from './PagedList';
 export { DateTimePicker, DayPicker } from './pickers';
 export { QrCode } from './QrCode';
 export { Screen } from './Screen';
-export { SearchBox } from './SearchBox';
+export { SearchField } from './SearchField';
 export { SectionHeading } from './SectionHeading';
 export { Sheet } from './Sheet';
 export { useIsUnderSheet } from './sheets';

@@ -6,7 +6,7 @@ import type {
   DirectCommand,
   OnlineCommand,
   Reference,
-  ScanJudge,
+  ScanRule,
 } from '@csc/domain';
 import type { Api } from './api';
 import type { Database, Sql } from './database/database';
@@ -15,7 +15,7 @@ import { discardDraft, keepDraft, type Draft } from './drafts';
 import type { Author } from './outbox/author';
 import { countItems } from './outbox/attention';
 import { correct, mergeIntoSubject, setAside, type Merge } from './outbox/resolve';
-import { rehearse, save, type Desk } from './outbox/save';
+import { rehearse, save, type SaveScope } from './outbox/save';
 import { spellingOf, viewOfCode } from './scans';
 import { callShipment } from './sync/shipment-calls';
 import type { Sync } from './sync/sync';
@@ -57,11 +57,11 @@ export class SiteData {
   }
 
   /** `exceptId` is the draft or refused item that the code is scanned for. */
-  async scan<T>(raw: string, judge: ScanJudge<T>, exceptId?: string): Promise<T | Refusal> {
+  async scan<T>(raw: string, rule: ScanRule<T>, exceptId?: string): Promise<T | Refusal> {
     const code = attempt(() => tidyCode(raw));
     if (code instanceof Refusal) return code;
     const view = await this.read((sql) => viewOfCode(sql, this.reference, code, exceptId));
-    const verdict = attempt(() => judge({ ...view, siteId: this.actor.siteId }, code));
+    const verdict = attempt(() => rule({ ...view, siteId: this.actor.siteId }, code));
     const isIncomplete = this.sync.status.getState().lastSyncAt === null;
     return isIncomplete && isUnknown(verdict, this.reference)
       ? new Refusal('site_incomplete')
@@ -80,32 +80,32 @@ export class SiteData {
 
   /** What a command would change, without saving it. */
   async preview(command: DirectCommand): Promise<Changes> {
-    return (await this.read((sql) => rehearse(this.deskAt(sql), command))).changes;
+    return (await this.read((sql) => rehearse(this.scopeOf(sql), command))).changes;
   }
 
   /** The draft goes in the same transaction, so that it is never offered again. */
   save(command: LocalCommand, draftId?: string): Promise<Changes> {
-    return this.atDesk(async (desk) => {
-      if (draftId) await discardDraft(desk.sql, draftId);
-      return save(desk, command);
+    return this.inScope(async (scope) => {
+      if (draftId) await discardDraft(scope.sql, draftId);
+      return save(scope, command);
     });
   }
 
   /** Online only. It first uploads what is pending and pulls what is new. */
   call(call: OnlineCommand): Promise<'done' | 'unanswered'> {
-    return this.sync.afterSync(() => callShipment(this.api, (work) => this.atDesk(work), call));
+    return this.sync.afterSync(() => callShipment(this.api, (work) => this.inScope(work), call));
   }
 
   correct(operationId: string, reason: string, correction: Record<string, unknown>): Promise<void> {
-    return this.atDesk((desk) => correct(desk, operationId, reason, correction));
+    return this.inScope((scope) => correct(scope, operationId, reason, correction));
   }
 
   setAside(operationId: string, reason: string): Promise<void> {
-    return this.atDesk((desk) => setAside(desk, operationId, reason));
+    return this.inScope((scope) => setAside(scope, operationId, reason));
   }
 
   mergeIntoSubject(operationId: string, reason: string, merge: Merge): Promise<void> {
-    return this.atDesk((desk) => mergeIntoSubject(desk, operationId, reason, merge));
+    return this.inScope((scope) => mergeIntoSubject(scope, operationId, reason, merge));
   }
 
   /** Called at every key, so it tells no screen and starts no sync. */
@@ -114,7 +114,7 @@ export class SiteData {
   }
 
   discardDraft(id: string): Promise<void> {
-    return this.atDesk(({ sql }) => discardDraft(sql, id));
+    return this.inScope(({ sql }) => discardDraft(sql, id));
   }
 
   /** The subjects' cards that were last in front of this phone, whoever was using it. */
@@ -126,13 +126,13 @@ export class SiteData {
     return writeMeta(this.database, LAST_CARDS, codes);
   }
 
-  private deskAt<Access extends Sql>(sql: Access): Desk<Access> {
+  private scopeOf<Handle extends Sql>(sql: Handle): SaveScope<Handle> {
     return { sql, author: this.author, reference: this.reference };
   }
 
-  private async atDesk<T>(work: (desk: Desk) => Promise<T>): Promise<T> {
+  private async inScope<T>(work: (scope: SaveScope) => Promise<T>): Promise<T> {
     const { result, counts } = await this.database.transaction(async (sql) => ({
-      result: await work(this.deskAt(sql)),
+      result: await work(this.scopeOf(sql)),
       counts: await countItems(sql),
     }));
     this.sync.announceChange(counts);

@@ -2,7 +2,7 @@
 import type {
   BatchSource,
   BatchWrites,
-  Receipt,
+  PasswordReceipt,
   Session,
   Verdict,
 } from '@csc/backend/services/batch/ports';
@@ -19,7 +19,7 @@ export class Tables implements BatchSource {
   /** In the order in which they were recorded. */
   readonly entries = new Map<string, AuditEntry>();
   readonly sessionsById = new Map<string, Session>();
-  readonly unspentReceipts = new Map<string, Receipt>();
+  readonly unspentReceipts = new Map<string, PasswordReceipt>();
   /** Records of a site that nobody can sign in to, by code key. */
   readonly foreignOwners = new Map<string, Tagged>();
   private readonly codes = new Map<string, BatchWrites['newCodes'][number]>();

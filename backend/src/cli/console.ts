@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { Command } from 'commander';
 import { runPsql } from '../console/psql';
-import { locate } from '../console/reach';
+import { locate } from '../console/connect';
 import { withDatabaseOption } from './database-option';
 
 async function openConsole(options: { command?: string; dataDir: string }): Promise<void> {

@@ -1,5 +1,5 @@
 import { Argument, Command } from 'commander';
-import { locate, withConsole } from '../console/reach';
+import { locate, withConsole } from '../console/connect';
 import { findStudy } from '../console/studies';
 import { writeWholeFile } from '../console/whole-file';
 import { exportCsv, EXPORTS, type ExportKind } from '../export/csv';

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
-import { locate, withConsole } from '../console/reach';
+import { locate, withConsole } from '../console/connect';
 import { findStudy } from '../console/studies';
 import { writeWholeFile } from '../console/whole-file';
 import { issueCodes, LABEL_KINDS, MOST_LABELS, randomCode, type LabelKind } from '../labels/issue';

@@ -1,5 +1,5 @@
 import { Command, Option } from 'commander';
-import { postgresUrl } from '../console/reach';
+import { postgresUrl } from '../console/connect';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { buildApp } from '../http/app';

@@ -34,14 +34,14 @@ function wrap(text: string, width: number): string[] {
   return (text.match(line) ?? []).map((part) => part.trim());
 }
 
-function largestWriting({ code, caption }: Label, box: Size): Writing | undefined {
+function largestWriting({ code, caption }: Label, space: Size): Writing | undefined {
   const words = `${code} ${caption}`.split(/(?<=-)| /);
   const wholeWords = Math.min(12, Math.max(...words.map(({ length }) => length)));
   for (let fontSize = LARGEST_FONT; fontSize >= SMALLEST_FONT; fontSize -= 0.05) {
-    const width = Math.floor(box.width / (fontSize * CHARACTER_WIDTH));
+    const width = Math.floor(space.width / (fontSize * CHARACTER_WIDTH));
     if (width < wholeWords) continue;
     const lines = [...wrap(code, width), ...wrap(caption, width)];
-    if (lines.length * fontSize * LINE_HEIGHT <= box.height) return { lines, fontSize };
+    if (lines.length * fontSize * LINE_HEIGHT <= space.height) return { lines, fontSize };
   }
   return undefined;
 }
@@ -56,8 +56,8 @@ export function layOut(label: Label, { width, height }: Size): Layout {
   // A printer drifts, and a larger label has room to allow for more.
   const margin = Math.max(SMALLEST_MARGIN, short / 12);
   const [along, across] = [long - side - margin, short - 2 * margin];
-  const box = isWide ? { width: along, height: across } : { width: across, height: along };
-  const writing = side <= short && largestWriting(label, box);
+  const space = isWide ? { width: along, height: across } : { width: across, height: along };
+  const writing = side <= short && largestWriting(label, space);
   if (!writing) {
     throw new Error(
       `A label of ${width} x ${height} mm is too small for a QR code of ${smallest.toFixed(1)} mm and its text.`,

@@ -1,6 +1,6 @@
 import { MOST_TUBES_IN_LIST, Refusal, SHIPMENT, uuid } from '@csc/domain';
 import * as v from 'valibot';
-import { handOver } from '../services/shipments';
+import { sendOrReceive } from '../services/shipments';
 import { DIRECT_CALL } from './call-fields';
 import { signedInPost, type Call, type Endpoint } from './endpoint';
 
@@ -30,7 +30,7 @@ export const SHIPMENT_ENDPOINTS: Endpoint[] = [
       answer: SHIPMENT,
       refusals: [...EITHER_REFUSAL, 'courier_required', 'shipment_not_open', 'shipment_empty'],
     },
-    (call, caller, body) => handOver(call.services, caller, 'send', shipmentIdOf(call), body),
+    (call, caller, body) => sendOrReceive(call.services, caller, 'send', shipmentIdOf(call), body),
   ),
   signedInPost(
     {
@@ -40,6 +40,7 @@ export const SHIPMENT_ENDPOINTS: Endpoint[] = [
       answer: SHIPMENT,
       refusals: [...EITHER_REFUSAL, 'destination_only', 'shipment_not_sent'],
     },
-    (call, caller, body) => handOver(call.services, caller, 'receive', shipmentIdOf(call), body),
+    (call, caller, body) =>
+      sendOrReceive(call.services, caller, 'receive', shipmentIdOf(call), body),
   ),
 ];

@@ -11,7 +11,7 @@ interface Handover extends DirectCall {
 }
 
 /** Sends or receives a shipment, and gives it as it then stands. */
-export async function handOver(
+export async function sendOrReceive(
   services: Services,
   caller: Session,
   op: 'send' | 'receive',

@@ -1,6 +1,6 @@
 // What the services ask of a database. PostgreSQL and the stand-in's maps both provide it.
 import type { RecordList, Reference, User } from '@csc/domain';
-import type { BatchSource, BatchWrites, Receipt, Session } from './batch/ports';
+import type { BatchSource, BatchWrites, PasswordReceipt, Session } from './batch/ports';
 
 export interface Account {
   readonly user: User;
@@ -46,7 +46,7 @@ export interface Transaction extends BatchSource {
   lockout(email: string): Promise<Lockout>;
   saveLockout(email: string, lockout: Lockout): Promise<void>;
   startSession(session: Session, tokenHash: string): Promise<void>;
-  issueReceipt(receipt: Receipt): Promise<void>;
+  issueReceipt(receipt: PasswordReceipt): Promise<void>;
 }
 
 export interface Store {

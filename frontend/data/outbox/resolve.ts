@@ -7,11 +7,11 @@ import { moveDrafts } from '../drafts';
 import { attentionItem, currentPayload, type AttentionItem } from './attention';
 import { contextOf } from './author';
 import { idsCreatedBy, storeChanges, type OutboxItem } from './items';
-import { save, type Desk } from './save';
+import { save, type SaveScope } from './save';
 import * as outbox from './transitions';
 import { withTyped, type Correction } from './ways-out';
 
-async function open({ sql }: Desk, operationId: string): Promise<AttentionItem> {
+async function open({ sql }: SaveScope, operationId: string): Promise<AttentionItem> {
   const found = await attentionItem(sql, operationId);
   if (!found) throw new Refusal('already_resolved');
   return found;
@@ -19,12 +19,12 @@ async function open({ sql }: Desk, operationId: string): Promise<AttentionItem> 
 
 /** Throws, having written nothing, if the corrected operation would be refused too. */
 async function queueResolution(
-  desk: Desk,
+  scope: SaveScope,
   item: OutboxItem,
   reason: string,
   given: Correction | null,
 ): Promise<void> {
-  const { sql, author, reference } = desk;
+  const { sql, author, reference } = scope;
   const correction = given && { ...item.correction, ...given };
   const payload = { refusedOperationId: item.id, reason, correction };
   const isConfirmed = item.lastError?.code !== 'proof_invalid';
@@ -48,12 +48,12 @@ async function queueResolution(
 }
 
 /** Moves an item behind the resolution that it waits for, so that they go up in that order. */
-async function requeue(desk: Desk, item: OutboxItem, reason: string): Promise<void> {
-  const { sql, reference } = desk;
+async function requeue(scope: SaveScope, item: OutboxItem, reason: string): Promise<void> {
+  const { sql, reference } = scope;
   await outbox.moveToEnd(sql, item.id);
   // The reason that vouches for a registration also vouches for what the same sign-in built on it.
   const isLate = item.lastError?.code === 'sign_in_ended';
-  if (isLate || item.correction) return replayIfPossible(desk, item, reason, {});
+  if (isLate || item.correction) return replayIfPossible(scope, item, reason, {});
   if (item.state === 'failed') return;
   await outbox.stopWaiting(sql, item.id);
 
@@ -67,19 +67,23 @@ async function requeue(desk: Desk, item: OutboxItem, reason: string): Promise<vo
 
 /** Replays the item with some payload fields replaced. An empty correction tries it again as it is. */
 export async function correct(
-  desk: Desk,
+  scope: SaveScope,
   operationId: string,
   reason: string,
   correction: Correction,
 ): Promise<void> {
-  const { item, dependents } = await open(desk, operationId);
-  await queueResolution(desk, item, reason, correction);
-  for (const dependent of dependents) await requeue(desk, dependent, reason);
+  const { item, dependents } = await open(scope, operationId);
+  await queueResolution(scope, item, reason, correction);
+  for (const dependent of dependents) await requeue(scope, dependent, reason);
 }
 
-export async function setAside(desk: Desk, operationId: string, reason: string): Promise<void> {
-  const { item, dependents } = await open(desk, operationId);
-  for (const each of [item, ...dependents]) await queueResolution(desk, each, reason, null);
+export async function setAside(
+  scope: SaveScope,
+  operationId: string,
+  reason: string,
+): Promise<void> {
+  const { item, dependents } = await open(scope, operationId);
+  for (const each of [item, ...dependents]) await queueResolution(scope, each, reason, null);
 }
 
 export interface Merge {
@@ -93,45 +97,46 @@ export interface Merge {
 
 /** "Same person": a refused registration is set aside. Only its tubes go to the existing subject. */
 export async function mergeIntoSubject(
-  desk: Desk,
+  scope: SaveScope,
   operationId: string,
   reason: string,
   { subjectId, typedCode, yearOfBirth }: Merge,
 ): Promise<void> {
-  const { item, dependents } = await open(desk, operationId);
+  const { item, dependents } = await open(scope, operationId);
   if (item.name !== 'subject.create') throw new Refusal('not_correctable');
   const where = 'where id = ? and generation is not null';
-  const [existing] = await shownRecords(desk.sql, 'subject', where, subjectId);
+  const [existing] = await shownRecords(scope.sql, 'subject', where, subjectId);
   if (!existing) throw new Refusal('subject_unconfirmed');
   if (existing.record.studyId !== currentPayload(item).studyId)
     throw new Refusal('subject_other_study');
 
-  await queueResolution(desk, item, reason, null);
+  await queueResolution(scope, item, reason, null);
   for (const dependent of dependents) {
     const payload = currentPayload(dependent);
     const correction = { subjectId, ...withTyped(payload, typedCode ? [typedCode] : []) };
-    if (dependent.name.startsWith('subject.')) await queueResolution(desk, dependent, reason, null);
+    if (dependent.name.startsWith('subject.'))
+      await queueResolution(scope, dependent, reason, null);
     else if (payload.subjectId === item.recordId)
-      await replayIfPossible(desk, dependent, reason, correction);
-    else await requeue(desk, dependent, reason);
+      await replayIfPossible(scope, dependent, reason, correction);
+    else await requeue(scope, dependent, reason);
   }
-  await moveDrafts(desk.sql, item.recordId ?? '', subjectId);
+  await moveDrafts(scope.sql, item.recordId ?? '', subjectId);
   if (yearOfBirth === undefined) return;
   const changes = { yearOfBirth: { from: null, to: yearOfBirth } };
-  await save(desk, { name: 'subject.edit', payload: { subjectId, changes, reason } });
+  await save(scope, { name: 'subject.edit', payload: { subjectId, changes, reason } });
 }
 
 /** An item with a problem of its own keeps the correction and needs attention by itself. */
 async function replayIfPossible(
-  desk: Desk,
+  scope: SaveScope,
   item: OutboxItem,
   reason: string,
   correction: Correction,
 ): Promise<void> {
   try {
-    await queueResolution(desk, item, reason, correction);
+    await queueResolution(scope, item, reason, correction);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    await outbox.keepCorrection(desk.sql, item.id, { ...item.correction, ...correction }, error);
+    await outbox.keepCorrection(scope.sql, item.id, { ...item.correction, ...correction }, error);
   }
 }

@@ -8,8 +8,8 @@ import { storeChanges } from './items';
 import { queue } from './transitions';
 
 /** One transaction, and who works in it. */
-export interface Desk<Access extends Sql = Writer> {
-  readonly sql: Access;
+export interface SaveScope<Handle extends Sql = Writer> {
+  readonly sql: Handle;
   readonly author: Author;
   readonly reference: Reference;
 }
@@ -50,7 +50,7 @@ function tubesUsedBy({ name, payload }: DirectCommand, world: World): Pick<Sampl
 
 /** Decides a command and stores nothing. Throws its refusal. */
 export async function rehearse(
-  { sql, author, reference }: Desk<Sql>,
+  { sql, author, reference }: SaveScope<Sql>,
   given: DirectCommand,
 ): Promise<{ operation: Operation; changes: Changes }> {
   const command = parseCommand(given.name, given.payload) as DirectCommand;
@@ -65,9 +65,9 @@ export async function rehearse(
   return { operation, changes };
 }
 
-export async function save(desk: Desk, command: DirectCommand): Promise<Changes> {
-  const { operation, changes } = await rehearse(desk, command);
-  await storeChanges(desk.sql, changes);
-  await queue(desk.sql, operation, desk.author.actor);
+export async function save(scope: SaveScope, command: DirectCommand): Promise<Changes> {
+  const { operation, changes } = await rehearse(scope, command);
+  await storeChanges(scope.sql, changes);
+  await queue(scope.sql, operation, scope.author.actor);
   return changes;
 }

@@ -11,7 +11,7 @@ export interface SignedIn {
 
 export type Ending = 'signedOut' | 'expired' | 'endedByServer';
 
-export type SessionState =
+export type AccessState =
   | { readonly phase: 'starting' }
   | { readonly phase: 'signedOut'; readonly ending: Ending | null }
   /** The site's database would not open, as in a browser's second tab. */
@@ -19,13 +19,13 @@ export type SessionState =
   /** `locks` counts the times that it has locked, so that a flow can tell that it did. */
   | (SignedIn & { readonly phase: 'active' | 'locked'; readonly locks: number });
 
-export type SessionEvent =
+export type AccessEvent =
   | { readonly type: 'opened'; readonly signedIn: SignedIn; readonly isIdle: boolean }
   | { readonly type: 'wentIdle' | 'unlocked' }
   | { readonly type: 'ended'; readonly ending: Ending | null }
   | { readonly type: 'storageFailed'; readonly cause: string };
 
-export function nextState(state: SessionState, event: SessionEvent): SessionState {
+export function nextState(state: AccessState, event: AccessEvent): AccessState {
   switch (event.type) {
     case 'opened':
       return { ...event.signedIn, phase: event.isIdle ? 'locked' : 'active', locks: 0 };

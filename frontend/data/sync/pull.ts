@@ -4,13 +4,13 @@ import type { AuditEntry, ChangesPage, Entity, Records, Reference } from '@csc/d
 import type { Api } from '../api';
 import type { Database, Sql, Writer } from '../database/database';
 import { readMeta, writeMeta } from '../database/meta';
-import { Turns } from '../database/turns';
+import { ChunkedWriter } from '../database/chunked-writer';
 import { dropProposals, overlayPending, storeRecords } from '../database/write-records';
 import { confirmAccepted } from '../outbox/transitions';
 
 export interface FeedPosition {
   readonly cursor: string | null;
-  /** Rises when the server turns out to have another history, as after a restore. */
+  /** Rises when the server writer out to have another history, as after a restore. */
   readonly generation: number;
   readonly isRestarting: boolean;
   /** Records that the server once sent and no longer has. They stay on the phone. */
@@ -98,7 +98,7 @@ async function storePosition(
 
 /** The cursor commits with the page's last entries. Storing the rest twice does no harm. */
 async function storePage(
-  turns: Turns,
+  writer: ChunkedWriter,
   page: ChangesPage,
   last: FeedPosition,
 ): Promise<FeedPosition> {
@@ -106,13 +106,13 @@ async function storePage(
   for (const entity of ENTITIES) {
     const all = recordsOn(page, entity);
     if (all.length === 0) continue;
-    await turns.take(entity, all, async (sql, records) => {
+    await writer.write(entity, all, async (sql, records) => {
       await storeRecords(sql, entity, records, generation);
       await overlayPending(sql);
     });
   }
   let position = last;
-  await turns.take('entry', page.auditEntries, async (sql, entries, isLast) => {
+  await writer.write('entry', page.auditEntries, async (sql, entries, isLast) => {
     await storeEntries(sql, entries);
     if (!isLast) return;
     if (!page.hasMore) await settle(sql);
@@ -132,7 +132,7 @@ export async function pullAll(
   const fetchPage = (cursor: string | null): Promise<ChangesPage> =>
     api.get(`/sync/changes${cursor === null ? '' : `?since=${encodeURIComponent(cursor)}`}`);
 
-  const turns = new Turns(database);
+  const writer = new ChunkedWriter(database);
   let position = from;
   let page: ChangesPage | null = await fetchPage(position.cursor);
   // An older app, or an older server, left a list out of the pages so far.
@@ -145,7 +145,7 @@ export async function pullAll(
     // The next page travels while this one is stored; its failure is met when it is awaited.
     const next: Promise<ChangesPage> | null = current.hasMore ? fetchPage(current.cursor) : null;
     next?.catch(() => undefined);
-    position = await storePage(turns, current, position);
+    position = await storePage(writer, current, position);
     await onPage(position, current);
     page = await next;
   }

@@ -3,7 +3,7 @@ import { Refusal, type OnlineCommand, type Sample } from '@csc/domain';
 import { isUndecided, ServerRefusal, type Api } from '../api';
 import { recordsFrom, type Sql } from '../database/database';
 import { itemsWhere, storeChanges } from '../outbox/items';
-import { rehearse, type Desk } from '../outbox/save';
+import { rehearse, type SaveScope } from '../outbox/save';
 import * as outbox from '../outbox/transitions';
 
 /** What came of a call whose answer was lost: not known yet, or the record now shows the truth. */
@@ -42,17 +42,17 @@ export function tubesLeftIn(sql: Sql, shipmentId: string): Promise<Sample[]> {
 /** Throws a refusal if it surely did not happen; otherwise says whether the answer came. */
 export async function callShipment(
   api: Api,
-  atDesk: <T>(work: (desk: Desk) => Promise<T>) => Promise<T>,
+  inScope: <T>(work: (scope: SaveScope) => Promise<T>) => Promise<T>,
   call: OnlineCommand,
 ): Promise<'done' | 'unanswered'> {
   const { shipmentId, ...fields } = call.payload;
-  const { operation, changes } = await atDesk(async (desk) => {
-    const [disputed] = await disputedTubesOf(desk.sql, shipmentId);
+  const { operation, changes } = await inScope(async (scope) => {
+    const [disputed] = await disputedTubesOf(scope.sql, shipmentId);
     if (disputed) throw new Refusal('needs_attention', disputed);
-    const [leftIn] = call.name === 'shipment.send' ? await tubesLeftIn(desk.sql, shipmentId) : [];
+    const [leftIn] = call.name === 'shipment.send' ? await tubesLeftIn(scope.sql, shipmentId) : [];
     if (leftIn) throw new Refusal('tube_still_packed', { code: leftIn.tubeQr });
-    const rehearsed = await rehearse(desk, call);
-    await outbox.beginCall(desk.sql, rehearsed.operation, desk.author.actor, shipmentId);
+    const rehearsed = await rehearse(scope, call);
+    await outbox.beginCall(scope.sql, rehearsed.operation, scope.author.actor, shipmentId);
     return rehearsed;
   });
   const { id, op, deviceId, deviceTime, clockOffsetMs } = operation;
@@ -74,12 +74,12 @@ export async function callShipment(
   } catch (error) {
     // Only a conflict is the verdict on the first try too: a session may have ended in between.
     if (isRepeat && !isConflict(error)) return 'unanswered';
-    await atDesk(({ sql }) =>
+    await inScope(({ sql }) =>
       isConflict(error) ? outbox.refuseCall(sql, id, error) : outbox.forgetCall(sql, id),
     );
     throw error;
   }
-  const stored = atDesk(async ({ sql }) => {
+  const stored = inScope(async ({ sql }) => {
     await storeChanges(sql, changes);
     await outbox.acceptCall(sql, id);
   });

@@ -7,12 +7,12 @@ import type { Device } from '../device/ports';
 import { historyOf } from '../history';
 import { attentionItems } from '../outbox/attention';
 import { itemsWhere } from '../outbox/items';
-import { Session } from '../session/session';
+import { Access } from '../session/access';
 import { networks, type Network } from './networks';
 import { PASSWORD, type TestServer } from './server';
 
 export class Phone {
-  session: Session;
+  access: Access;
   network: Network = networks.good;
   /** How far ahead of the true time its clock is set. */
   clockErrorMs = 0;
@@ -80,8 +80,8 @@ export class Phone {
   async restart() {
     this.kill();
     this.life = { isOver: false };
-    this.session = new Session(this.device());
-    await this.session.start();
+    this.access = new Access(this.device());
+    await this.access.start();
     return this;
   }
 
@@ -98,7 +98,7 @@ export class Phone {
   }
 
   get state() {
-    return this.session.state.getState();
+    return this.access.state.getState();
   }
 
   get site() {
@@ -111,13 +111,13 @@ export class Phone {
   }
 
   async signIn(user: { email: string }) {
-    await this.session.signIn(user.email, PASSWORD);
+    await this.access.signIn(user.email, PASSWORD);
     await this.sync();
   }
 
   async signOut() {
-    await this.session.signOut();
-    await this.session.closed();
+    await this.access.signOut();
+    await this.access.closed();
   }
 
   sync() {

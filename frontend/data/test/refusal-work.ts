@@ -63,7 +63,7 @@ async function correct(user: User, item: OutboxItem, labels: Label[]) {
       return { subjectId: record.id };
     },
     number: (payload) => withValue(payload, 'subjectNumber', world.subjectNumber(30)),
-    time: (payload) => withValue(payload, 'collectedAt', user.phone.session.clock.time()),
+    time: (payload) => withValue(payload, 'collectedAt', user.phone.access.clock.time()),
     overCurrent: async (payload) =>
       overCurrent(payload, (await user.phone.shown(entity, item.recordId)).record),
   };

@@ -12,7 +12,7 @@ async function twoPhones() {
   return { first, second: await phoneOf(clinic.tech), one, other };
 }
 
-const verdictOn = async ({ site }, code, judge) => (await site.scan(code, judge)).code ?? 'taken';
+const verdictOn = async ({ site }, code, rule) => (await site.scan(code, rule)).code ?? 'taken';
 
 test('a label that two phones used stops every scanner on the refused one, until it is resolved', async () => {
   const { first, second, one, other } = await twoPhones();
@@ -21,13 +21,13 @@ test('a label that two phones used stops every scanner on the refused one, until
   await first.sync();
   await second.sync();
   const { actor } = second.site;
-  for (const judge of [
+  for (const rule of [
     asParent(actor),
     asTubeToPack('box', actor),
     asAnyRecord,
     asUnusedCode('sample'),
   ])
-    expect(await verdictOn(second, tubeQr, judge)).toBe('code_disputed');
+    expect(await verdictOn(second, tubeQr, rule)).toBe('code_disputed');
 
   const [{ item }] = await second.attention();
   await second.site.correct(item.id, 'Relabelled', { tubeQr: newCode('TUB-') });

@@ -13,7 +13,7 @@ async function offlinePhone(clockErrorMs = 0) {
 }
 
 async function phaseOf(phone) {
-  await phone.session.tick();
+  await phone.access.tick();
   return phone.state.phase;
 }
 
@@ -26,7 +26,7 @@ describe('the idle lock', () => {
   test('it comes 15 minutes after the last touch, sleep and a restart included', async () => {
     const phone = await offlinePhone();
     server.wait(10 * MINUTE_MS);
-    phone.session.touch();
+    phone.access.touch();
     phone.sleep(14 * MINUTE_MS);
     expect(await phaseOf(phone)).toBe('active');
     expect((await phone.restart()).state.phase).toBe('active');
@@ -55,17 +55,17 @@ describe('the idle lock', () => {
   test('a phone that lost its cached hash unlocks offline again after one unlock online', async () => {
     const phone = await phoneOf(clinic.staff);
     await phone.signOut();
-    await phone.session.signIn(clinic.staff.email, PASSWORD);
+    await phone.access.signIn(clinic.staff.email, PASSWORD);
     await phone.restart();
-    await phone.session.unlock(PASSWORD);
+    await phone.access.unlock(PASSWORD);
     phone.network = networks.offline;
-    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('accepted');
+    expect(await refusalOf(phone.access.unlock(PASSWORD))).toBe('accepted');
   });
 
   test('an offline unlock, a failed one and a sign-out all reach the trail', async () => {
     const phone = await offlinePhone();
-    expect(await refusalOf(phone.session.unlock('wrong'))).toBe('wrong_password');
-    await phone.session.unlock(PASSWORD);
+    expect(await refusalOf(phone.access.unlock('wrong'))).toBe('wrong_password');
+    await phone.access.unlock(PASSWORD);
     await phone.signOut();
     expect(await refusalOf(phone.signIn(clinic.staff))).toBe('connection_required');
     phone.network = networks.good;
@@ -82,36 +82,36 @@ describe('the idle lock', () => {
 describe('wrong passwords', () => {
   test('offline, five lock for 15 minutes, whatever restarts and clock changes follow', async () => {
     const phone = await offlinePhone();
-    await phone.session.unlock(PASSWORD);
+    await phone.access.unlock(PASSWORD);
     const answers = [];
     for (const purpose of ['unlock', 'invalidate', 'unlock', 'invalidate', 'unlock'] as const) {
-      answers.push(await refusalOf(phone.session.checkPassword('wrong', purpose)));
+      answers.push(await refusalOf(phone.access.checkPassword('wrong', purpose)));
       await phone.restart();
     }
     expect(answers).toEqual([...Array(4).fill('wrong_password'), 'locked']);
     phone.clockErrorMs = HOUR_MS;
     server.wait(14 * MINUTE_MS);
-    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('locked');
+    expect(await refusalOf(phone.access.unlock(PASSWORD))).toBe('locked');
     server.wait(MINUTE_MS);
-    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('accepted');
+    expect(await refusalOf(phone.access.unlock(PASSWORD))).toBe('accepted');
   });
 
   test('the server’s lock holds offline too, ends no session and stops no sync', async () => {
     const phone = await phoneOf(clinic.staff);
     await register(phone);
     for (let tries = 0; tries < 5; tries++)
-      await refusalOf(phone.session.checkPassword('wrong', 'invalidate'));
+      await refusalOf(phone.access.checkPassword('wrong', 'invalidate'));
     phone.network = networks.offline;
-    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('locked');
+    expect(await refusalOf(phone.access.unlock(PASSWORD))).toBe('locked');
     await phone.reconnect();
     expect(phone.status).toMatchObject({ pending: 0, problem: null });
   });
 
   test('the server checks a password when it can, and only then is there a receipt', async () => {
     const phone = await phoneOf(clinic.staff);
-    expect(await phone.session.checkPassword(PASSWORD, 'invalidate')).toEqual(expect.any(String));
+    expect(await phone.access.checkPassword(PASSWORD, 'invalidate')).toEqual(expect.any(String));
     phone.network = networks.portal;
-    expect(await phone.session.checkPassword(PASSWORD, 'invalidate')).toBeNull();
+    expect(await phone.access.checkPassword(PASSWORD, 'invalidate')).toBeNull();
   });
 });
 
@@ -120,12 +120,12 @@ describe('expiry', () => {
     const phone = await offlinePhone();
     await register(phone);
     phone.sleep(11 * HOUR_MS);
-    await phone.session.tick();
+    await phone.access.tick();
     phone.clockErrorMs = -10 * HOUR_MS;
     await phone.restart();
     expect(await phaseOf(phone)).toBe('locked');
     phone.sleep(HOUR_MS);
-    expect(await refusalOf(phone.session.unlock(PASSWORD))).toBe('session_ended');
+    expect(await refusalOf(phone.access.unlock(PASSWORD))).toBe('session_ended');
     expect(phone.state).toEqual({ phase: 'signedOut', ending: 'expired' });
     phone.network = networks.good;
     await phone.signIn(clinic.staff);
@@ -135,8 +135,8 @@ describe('expiry', () => {
   test('setting right a clock that was a day behind ends no session', async () => {
     const phone = await phoneOf(clinic.staff, -DAY_MS);
     phone.clockErrorMs = 0;
-    await phone.session.tick();
-    await phone.session.unlock(PASSWORD);
+    await phone.access.tick();
+    await phone.access.unlock(PASSWORD);
     expect(await phaseOf(phone)).toBe('active');
   });
 });
@@ -151,7 +151,7 @@ describe('Wrong clock', () => {
       return answer;
     };
     await phone.sync();
-    expect(phone.session.clock.now()).toBe(server.now());
+    expect(phone.access.clock.now()).toBe(server.now());
   });
 
   test.each([DAY_MS, -DAY_MS])('%i ms off: the time is right, and both are kept', async (error) => {
@@ -178,7 +178,7 @@ describe('Wrong clock', () => {
 
   test('set forward while offline, its tube is refused and goes up with a corrected time', async () => {
     const phone = await offlinePhone();
-    const drawnAt = phone.session.clock.time();
+    const drawnAt = phone.access.clock.time();
     phone.clockErrorMs = 3 * HOUR_MS;
     await collect(phone, await register(phone));
     server.wait(HOUR_MS);

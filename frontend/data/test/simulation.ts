@@ -116,15 +116,15 @@ export class Simulation {
     const { random, server, offline } = this;
     const someone = random.pick(this.workplaceOf(phone).users);
     server.wait(random.below(MINUTE_MS));
-    await phone.session.tick();
-    await phone.session.closed();
-    if (phone.state.phase === 'locked') await unlessRefused(() => phone.session.unlock(PASSWORD));
+    await phone.access.tick();
+    await phone.access.closed();
+    if (phone.state.phase === 'locked') await unlessRefused(() => phone.access.unlock(PASSWORD));
     if (phone.state.phase === 'signedOut') {
       offline.delete(phone);
-      return unlessRefused(() => phone.session.signIn(someone.email, PASSWORD));
+      return unlessRefused(() => phone.access.signIn(someone.email, PASSWORD));
     }
     if (phone.state.phase !== 'active') return;
-    phone.session.touch();
+    phone.access.touch();
 
     const [, happening] = random.weighted<[number, () => unknown]>([
       [55, () => this.work(phone)],
@@ -141,7 +141,7 @@ export class Simulation {
       [0.5, () => server.endSignInsOf(someone)],
     ]);
     await happening();
-    await phone.session.closed();
+    await phone.access.closed();
   }
 
   private work(phone: Phone) {

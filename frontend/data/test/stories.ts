@@ -46,7 +46,7 @@ export const collect = (phone: Phone, { subjectId }, fields = {}) =>
     subjectId,
     sampleTypeId: 'blood-draw',
     tubeQr: newCode('TUB-'),
-    collectedAt: phone.session.clock.time(),
+    collectedAt: phone.access.clock.time(),
     volumeMl: 5,
     ...fields,
   });

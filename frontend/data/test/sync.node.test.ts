@@ -2,7 +2,7 @@ import { MOST_OPERATIONS } from '@csc/domain';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/open';
-import { Turns } from '../database/turns';
+import { Turns } from '../database/chunked-writer';
 import { keepSynced } from '../sync/schedule';
 import { failingServer, networks, onlyFor } from './networks';
 import { collect, edit, pack, register, send, useClinic } from './stories';
@@ -76,7 +76,7 @@ test('a 401 leads to Sign-in, and the items go up afterwards', async () => {
   const { phone } = await phoneWithUnsentTube();
   await server.endSignInsOf(clinic.staff);
   await phone.sync();
-  await phone.session.closed();
+  await phone.access.closed();
   expect(phone.state).toEqual({ phase: 'signedOut', ending: 'endedByServer' });
   await phone.signIn(clinic.staff);
   expect((await clinic.feed()).samples).toHaveLength(1);

@@ -12,8 +12,8 @@ export function pickTube({ day: { random, world } }: User, tubes: Tube[]) {
   return random.pick(twins.length > 0 && random.below(3) === 0 ? twins : tubes);
 }
 
-export function scanTube(user: User, tube: Tube, judge = asRecord('sample')) {
-  return user.scan(user.day.world.labelsOn(tube).at(-1), judge);
+export function scanTube(user: User, tube: Tube, rule = asRecord('sample')) {
+  return user.scan(user.day.world.labelsOn(tube).at(-1), rule);
 }
 
 /** Those on the bench that nobody has poured into aliquots. */
@@ -34,7 +34,7 @@ export async function collect(user: User) {
   const { record: subject, excuse } = await user.scan(card, asActiveSubject);
   const code = await user.freshCode('TUB-', asUnusedCode('sample', subject.studyId));
   const sampleId = random.uuid();
-  const draw = { sampleTypeId: 'blood-draw', collectedAt: user.phone.session.clock.time() };
+  const draw = { sampleTypeId: 'blood-draw', collectedAt: user.phone.access.clock.time() };
   await user.save(
     'sample.collect',
     { sampleId, subjectId: subject.id, tubeQr: code, volumeMl: 5, ...draw },
@@ -75,7 +75,7 @@ export async function editTube(user: User) {
   const changes = user.changeOf(record, {
     volumeMl: 1 + random.below(6),
     comments: random.uuid(),
-    collectedAt: user.phone.session.clock.time(),
+    collectedAt: user.phone.access.clock.time(),
   });
   await user.save('sample.edit', { sampleId: record.id, changes, reason: REASON });
 }

@@ -38,7 +38,7 @@ afterAll(() => {
 test('it opens offline with its items, and its password still works', async () => {
   expect(phone.state.phase).toBe('active');
   expect(phone.status).toMatchObject({ pending: 3, attention: 2 });
-  await phone.session.unlock(PASSWORD);
+  await phone.access.unlock(PASSWORD);
 });
 
 test('its unfinished tube is kept, with its label and the tube that it replaces', async () => {

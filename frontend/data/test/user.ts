@@ -1,5 +1,5 @@
 // Someone who holds a phone in one hand and a card or tube in the other.
-import { Refusal, type ScanJudge } from '@csc/domain';
+import { Refusal, type ScanRule } from '@csc/domain';
 import { shownRecords } from '../database/read-records';
 import type { SiteData } from '../site';
 import type { SavedAction } from './checker';
@@ -45,17 +45,17 @@ export class User {
   }
 
   /** Throws the scanner's refusal. */
-  async read<T>(code: string, judge: ScanJudge<T>, exceptId?: string) {
-    const verdict = await this.site.scan(code, judge, exceptId);
+  async read<T>(code: string, rule: ScanRule<T>, exceptId?: string) {
+    const verdict = await this.site.scan(code, rule, exceptId);
     if (!(verdict instanceof Refusal)) return verdict;
     if (verdict.code === 'code_disputed') this.day.tally.add('scans stopped as disputed');
     throw verdict;
   }
 
   /** The user trusts the phone, and goes on with whichever record comes back. */
-  async scan<T extends { id: string }>(label: Label, judge: ScanJudge<T>, exceptId?: string) {
+  async scan<T extends { id: string }>(label: Label, rule: ScanRule<T>, exceptId?: string) {
     const { world, excuses, misreadings } = this.day;
-    const record = await this.read(label.code, judge, exceptId);
+    const record = await this.read(label.code, rule, exceptId);
     const owner = world.thingOf(record.id);
     if (owner === label.on) return { record };
     const excuse = await excuses.forMisreading(this.phone, label, record.id);
@@ -64,10 +64,10 @@ export class User {
   }
 
   /** Takes labels from the sheet until the phone accepts one. */
-  async freshCode(prefix: string, judge: ScanJudge<unknown>, exceptId?: string) {
+  async freshCode(prefix: string, rule: ScanRule<unknown>, exceptId?: string) {
     const next = async () => {
       const code = this.day.world.codeFromSheet(prefix, this.phone);
-      await this.read(code, judge, exceptId);
+      await this.read(code, rule, exceptId);
       return code;
     };
     return (await unlessRefused(next)) ?? (await unlessRefused(next)) ?? next();

@@ -2,10 +2,10 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, EmptyState, ErrorState, ListRow, PagedList, SubScreen, Text } from '@/components';
-import { useSiteQuery } from '@/data/hooks';
-import { explain, explainRefusal } from '@/features/forms/explain';
-import { bylineOf, titleOf } from './describe';
-import { listRefused } from './queries';
+import { useSiteQuery } from '@/shared/hooks';
+import { explain, explainRefusal } from '@/shared/forms/explain';
+import { listRefused, titleOf } from '@/shared/sync/refused';
+import { bylineOf } from './describe';
 
 export function AttentionScreen(): ReactElement {
   const { t } = useTranslation('attention');

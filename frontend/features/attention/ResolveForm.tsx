@@ -5,16 +5,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { Button, FormTextField, goBack, Notice, SubScreen, Text } from '@/components';
-import { useSession, useSite } from '@/data/hooks';
+import { useAccess, useSite } from '@/shared/hooks';
 import { currentPayload } from '@/data/outbox/attention';
 import { enteredValue, type WayOut } from '@/data/outbox/ways-out';
-import { showField } from '@/features/audit/values';
-import { explain } from '@/features/forms/explain';
-import { ReasonField } from '@/features/forms/ReasonField';
-import { checkedBy, checkedTime } from '@/features/forms/rules';
-import { TimeField } from '@/features/forms/TimeField';
-import { useAction } from '@/features/forms/useAction';
-import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
+import { showField } from '@/shared/audit/values';
+import { explain } from '@/shared/forms/explain';
+import { ReasonField } from '@/shared/forms/ReasonField';
+import { checkedBy, checkedTime } from '@/shared/forms/rules';
+import { TimeField } from '@/shared/forms/TimeField';
+import { useAction } from '@/shared/forms/useAction';
+import { useLeaveGuard } from '@/shared/forms/useLeaveGuard';
 import { resolve } from './answers';
 import { labelOfWay, outcomeOf } from './describe';
 import type { RefusedWork } from './queries';
@@ -32,13 +32,13 @@ interface Props {
 
 export function ResolveForm({ work, way, possibleFixes, onRefused, onBack }: Props): ReactElement {
   const { t } = useTranslation('attention');
-  const { clock } = useSession();
+  const { clock } = useAccess();
   const site = useSite();
   const { item, current } = work;
   const payload = currentPayload(item);
   const fixes = way === 'correct' ? possibleFixes : [];
   const scans = useFreshScans(work, fixes, way === 'samePerson' || fixes.includes('subject'));
-  const { card, newLabels, codeBox, missing } = scans;
+  const { card, newLabels, codeField, missing } = scans;
 
   const usual: string[] = Object.values(t(`usual.${way}`, { returnObjects: true }));
 
@@ -78,14 +78,14 @@ export function ResolveForm({ work, way, possibleFixes, onRefused, onBack }: Pro
       pinned={scans.scanner}
       footer={
         <>
-          {codeBox.notice}
+          {codeField.notice}
           {submit.error ? <Notice tone="error" message={explain(submit.error)} /> : null}
           <Button
             variant={way === 'setAside' ? 'destructive' : 'primary'}
             label={t(missing ?? 'resolve')}
             disabled={missing !== null}
             busy={submit.busy}
-            onPress={codeBox.before(submit.run)}
+            onPress={codeField.before(submit.run)}
           />
         </>
       }

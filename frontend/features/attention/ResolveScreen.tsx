@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, LoadingState, SubScreen } from '@/components';
-import { useSiteQuery } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
+import { useSiteQuery } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
 import { readRefused } from './queries';
 import { WaysOut } from './WaysOut';
 

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Checkbox, Notice, Text } from '@/components';
-import { showField, showValue } from '@/features/audit/values';
-import { useNames } from '@/features/records/names';
+import { showField, showValue } from '@/shared/audit/values';
+import { useNames } from '@/shared/records/names';
 import type { CardAnswer } from './answers';
 import type { RefusedWork } from './queries';
 
@@ -40,7 +40,7 @@ function SideBySide({ entered, existing }: { entered?: Subject; existing: Subjec
           <View
             accessible
             key={field}
-            className={clsx('rounded-box px-2 py-1', differs && 'bg-warning-soft')}
+            className={clsx('rounded-control px-2 py-1', differs && 'bg-warning-soft')}
           >
             <Text variant="small" bold={differs} color={differs ? 'warning' : 'quiet'}>
               {differs ? t('compare.differs', { field: showField(field) }) : showField(field)}

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Notice, Text, ValueRow } from '@/components';
-import { showField, showValue } from '@/features/audit/values';
-import { explainRefusal } from '@/features/forms/explain';
-import { useNames } from '@/features/records/names';
-import { bylineOf, enteredIn, titleOf } from './describe';
+import { showField, showValue } from '@/shared/audit/values';
+import { explainRefusal } from '@/shared/forms/explain';
+import { useNames } from '@/shared/records/names';
+import { titleOf } from '@/shared/sync/refused';
+import { bylineOf, enteredIn } from './describe';
 import type { RefusedWork } from './queries';
 
 export function Entered({ work: { item, labels } }: { work: RefusedWork }): ReactElement {

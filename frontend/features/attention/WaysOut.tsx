@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, SectionHeading, SubScreen } from '@/components';
 import { fixesFor, waysOut, type WayOut } from '@/data/outbox/ways-out';
-import { explain } from '@/features/forms/explain';
+import { explain } from '@/shared/forms/explain';
 import { labelOfWay } from './describe';
 import type { RefusedWork } from './queries';
 import { ResolveForm } from './ResolveForm';

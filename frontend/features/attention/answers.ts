@@ -4,8 +4,8 @@ import { currentPayload } from '@/data/outbox/attention';
 import { overCurrent, withCode, withTyped, withValue } from '@/data/outbox/ways-out';
 import type { Correction, WayOut } from '@/data/outbox/ways-out';
 import type { SiteData } from '@/data/site';
-import type { Scan } from '@/features/scanner/scanning';
-import { typedCodes } from '@/features/scanner/typedCodes';
+import type { Scan } from '@/shared/scanner/scanning';
+import { typedCodes } from '@/shared/scanner/typedCodes';
 import type { RefusedWork } from './queries';
 
 export interface CardAnswer {

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@csc/domain';
 import { screen } from '@testing-library/react-native';
 import { common } from '@/components/texts';
-import { Session } from '@/data/session/session';
+import { Access } from '@/data/session/access';
 import { colleague, newCode, pass, press, server, setOnline, startAs, type } from '@/test/app';
 import { confirmCard, pick, save, scan, synced } from '@/test/collect';
 import { camera } from '@/test/device';
@@ -10,7 +10,7 @@ import { camera } from '@/test/device';
 async function start() {
   const other = await colleague();
   const tube = await other.collect();
-  const started = jest.spyOn(Session.prototype, 'start');
+  const started = jest.spyOn(Access.prototype, 'start');
   await startAs();
   const { site } = started.mock.contexts.at(-1).state.getState();
   await setOnline(false);

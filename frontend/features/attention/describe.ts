@@ -1,22 +1,15 @@
 // An outbox item in the user's words.
-import { shipmentCodeOf, showTime, type Fix } from '@csc/domain';
+import { showTime, type Fix } from '@csc/domain';
 import { currentPayload } from '@/data/outbox/attention';
 import { contextOf } from '@/data/outbox/author';
 import type { OutboxItem } from '@/data/outbox/items';
 import { codesIn, type WayOut } from '@/data/outbox/ways-out';
-import { isKnownField, showField, showInvalidReason, showValue } from '@/features/audit/values';
-import type { Glossary } from '@/features/audit/values';
+import { isKnownField, showField, showInvalidReason, showValue } from '@/shared/audit/values';
+import type { Glossary } from '@/shared/audit/values';
 import { i18n } from '@/i18n';
 import type { RefusedWork } from './queries';
-import type { attention } from './texts';
 
 const t = i18n.getFixedT(null, 'attention');
-
-export function titleOf({ name, recordId }: OutboxItem, labels: Glossary['labels']): string {
-  const id = recordId ?? '';
-  const record = labels[id] ?? (name.startsWith('shipment.') ? shipmentCodeOf(id) : '');
-  return t(`kind.${name as keyof typeof attention.kind}`, { record });
-}
 
 function isUnconfirmed({ lastError }: OutboxItem): boolean {
   return lastError?.code === 'proof_invalid';

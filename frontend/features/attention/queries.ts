@@ -2,15 +2,11 @@ import { codeKey, codeKeysOf, type Sample, type Subject } from '@csc/domain';
 import type { Sql } from '@/data/database/database';
 import { recordSource, shownRecord } from '@/data/database/read-records';
 import { labelsIn } from '@/data/history';
-import { attentionItem, attentionItems, currentPayload } from '@/data/outbox/attention';
+import { attentionItem, currentPayload } from '@/data/outbox/attention';
 import type { AttentionItem } from '@/data/outbox/attention';
 import { idsCreatedBy } from '@/data/outbox/items';
 import { codesIn } from '@/data/outbox/ways-out';
-import type { Glossary } from '@/features/audit/values';
-
-export interface Labelled {
-  readonly labels: Glossary['labels'];
-}
+import type { Labelled } from '@/shared/sync/refused';
 
 export interface RefusedWork extends AttentionItem, Labelled {
   /** The record that it is about, as it now stands. */
@@ -19,12 +15,6 @@ export interface RefusedWork extends AttentionItem, Labelled {
   readonly subject: Subject | undefined;
   /** Those of its codes that the server has on another record. */
   readonly takenCodes: readonly string[];
-}
-
-export async function listRefused(sql: Sql): Promise<Labelled & { rows: AttentionItem[] }> {
-  const rows = await attentionItems(sql);
-  const recordIds = rows.map(({ item }) => item.recordId);
-  return { rows, labels: await labelsIn(sql, recordIds) };
 }
 
 export async function readRefused(sql: Sql, operationId: string): Promise<RefusedWork | null> {

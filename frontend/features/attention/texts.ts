@@ -1,5 +1,3 @@
-import type { DirectCommand } from '@csc/domain';
-
 export const attention = {
   title: 'Needs Attention',
   intro: 'The server did not accept this work. It stays on this phone until someone resolves it.',
@@ -7,27 +5,9 @@ export const attention = {
   noneWhy: 'Work that the server does not accept is listed here.',
   resolveTitle: 'Refused Item',
   gone: 'This item is resolved',
-  kind: {
-    'subject.create': 'Registration of subject {{record}}',
-    'subject.edit': 'Edit of subject {{record}}',
-    'subject.withdraw': 'Withdrawal of subject {{record}}',
-    'sample.collect': 'Collection of {{record}}',
-    'sample.replace_aliquot': 'New record of aliquot {{record}}',
-    'sample.edit': 'Edit of {{record}}',
-    'sample.invalidate': 'Invalidation of {{record}}',
-    'sample.prepare': 'Preparation from {{record}}',
-    'shipment.create': 'New shipment {{record}}',
-    'shipment.add': 'Packing of {{record}}',
-    'shipment.remove': 'Unpacking of {{record}}',
-    'shipment.cancel': 'Cancellation of {{record}}',
-    'shipment.send': 'Sending of {{record}}',
-    'shipment.receive': 'Receipt of {{record}}',
-  } satisfies Record<Exclude<DirectCommand['name'], `session.${string}`>, string>,
   by: '{{name}} · {{time}}',
   byUnconfirmed: 'Said to be by {{name}} · {{time}}',
   against: 'Not accepted',
-  notAccepted: 'Not accepted: {{what}}',
-  resolveIt: 'Resolve it',
   tellLab: 'The tube now carries a “Do not test” warning at both sites. Tell the lab as well.',
   waiting_one: '{{count}} item waits on this',
   waiting_other: '{{count}} items wait on this',

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { currentPayload } from '@/data/outbox/attention';
 import { codesIn } from '@/data/outbox/ways-out';
-import { Scanner } from '@/features/scanner/Scanner';
-import { useCodeBox, type CodeBoxGuard } from '@/features/scanner/useCodeBox';
+import { Scanner } from '@/shared/scanner/Scanner';
+import { useCodeField, type CodeFieldGuard } from '@/shared/scanner/useCodeField';
 import type { Answers, CardAnswer, NewLabels } from './answers';
 import type { RefusedWork } from './queries';
 import { Relabel } from './Relabel';
@@ -14,7 +14,7 @@ import { differences, SamePerson } from './SamePerson';
 interface FreshScans extends Pick<Answers, 'card' | 'newLabels'> {
   readonly scanner: ReactElement | null;
   readonly fields: ReactElement;
-  readonly codeBox: CodeBoxGuard;
+  readonly codeField: CodeFieldGuard;
   readonly missing: 'scanFirst' | 'compare.confirmFirst' | null;
 }
 
@@ -33,8 +33,8 @@ export function useFreshScans(
   const [card, setCard] = useState<CardAnswer | null>(null);
   const [newLabels, setNewLabels] = useState<NewLabels>({});
   const [handled, setHandled] = useState<string[]>([]);
-  const codeBox = useCodeBox();
-  const shared = { workId: item.id, codeBox, carried: handled };
+  const codeField = useCodeField();
+  const shared = { workId: item.id, codeField, carried: handled };
 
   function scanner(): ReactElement | null {
     if (needsCard && !card) {
@@ -42,7 +42,7 @@ export function useFreshScans(
         <Scanner<Subject>
           {...shared}
           prompt={t('scanExisting')}
-          judge={asRecord('subject')}
+          rule={asRecord('subject')}
           onAccept={(subject, scan) => {
             if (subject.id === payload.subjectId) throw new Refusal('subject_unconfirmed');
             setHandled([scan.code]);
@@ -61,7 +61,7 @@ export function useFreshScans(
         {...shared}
         key={replacing}
         prompt={t('scanNew', { code: codes[replacing] ?? '' })}
-        judge={asUnusedCode(
+        rule={asUnusedCode(
           item.name.startsWith('subject.') ? 'subject' : 'sample',
           current?.studyId,
         )}
@@ -81,7 +81,7 @@ export function useFreshScans(
   return {
     card,
     newLabels,
-    codeBox,
+    codeField,
     scanner: scanner(),
     missing: isUnscanned ? 'scanFirst' : card && !card.isConfirmed ? 'compare.confirmFirst' : null,
     fields: (

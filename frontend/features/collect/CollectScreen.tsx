@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 import { useInFront } from '@/components';
-import { useSession } from '@/data/hooks';
+import { useAccess } from '@/shared/hooks';
 import { Collection, CollectionContext, useCollection } from './collection';
 import { DetailsStep } from './DetailsStep';
 import { LeaveSheet } from './LeaveSheet';
@@ -14,7 +14,7 @@ import { useDraft } from './useDraft';
 import { useLapses } from './useLapses';
 
 export function CollectScreen(): ReactElement {
-  const { clock } = useSession();
+  const { clock } = useAccess();
   const [collection] = useState(() => new Collection(clock));
   const isDraftLost = useDraft(collection);
   useLapses(collection);
@@ -51,11 +51,11 @@ function CurrentStep({ isDraftLost }: { isDraftLost: boolean }): ReactElement {
 
   function shown(): ReactElement {
     if (step === 'subject' || !subject || !card) return <SubjectStep />;
-    const visit = { subject, card, onStop };
-    if (step === 'saved' && lastSaved) return <SavedStep {...visit} sample={lastSaved} />;
+    const subjectProps = { subject, card, onStop };
+    if (step === 'saved' && lastSaved) return <SavedStep {...subjectProps} sample={lastSaved} />;
     if (step === 'details' && tube)
-      return <DetailsStep {...visit} tube={tube} isDraftLost={isDraftLost} />;
-    return <TubeStep key={subject.id} {...visit} />;
+      return <DetailsStep {...subjectProps} tube={tube} isDraftLost={isDraftLost} />;
+    return <TubeStep key={subject.id} {...subjectProps} />;
   }
 
   return (

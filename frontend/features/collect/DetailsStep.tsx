@@ -3,30 +3,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, FormTextField, Notice } from '@/components';
-import { useSession } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { TemperatureField } from '@/features/forms/TemperatureField';
-import { TimeField, type TimeShortcut } from '@/features/forms/TimeField';
-import { VolumeField } from '@/features/forms/VolumeField';
-import { ClockNotice } from '@/features/home/HomeNotices';
-import { useNames } from '@/features/records/names';
-import { AcceptedCode } from '@/features/scanner/AcceptedCode';
-import type { Scan } from '@/features/scanner/scanning';
+import { useAccess } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { TemperatureField } from '@/shared/forms/TemperatureField';
+import { TimeField, type TimeShortcut } from '@/shared/forms/TimeField';
+import { VolumeField } from '@/shared/forms/VolumeField';
+import { ClockNotice } from '@/shared/sync/ClockNotice';
+import { useNames } from '@/shared/records/names';
+import { AcceptedCode } from '@/shared/scanner/AcceptedCode';
+import type { Scan } from '@/shared/scanner/scanning';
 import { useCollection } from './collection';
 import { StepIndicator } from './StepIndicator';
-import { SubjectFrame, type Visit } from './SubjectFrame';
+import { SubjectFrame, type SubjectProps } from './SubjectFrame';
 import { TypePicker } from './TypePicker';
 import { useDetailsForm } from './useDetailsForm';
 import { useTubesToday } from './useTubesToday';
 
-interface Props extends Visit {
+interface Props extends SubjectProps {
   tube: Scan;
   isDraftLost: boolean;
 }
 
 export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): ReactElement {
   const { t } = useTranslation('collect');
-  const { clock } = useSession();
+  const { clock } = useAccess();
   const names = useNames();
   const { collection, flow } = useCollection();
   const { form, save, timeQuestion } = useDetailsForm();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Draft } from '@/data/drafts';
-import { KeptNotice } from '@/features/drafts/KeptNotice';
-import { useKeptDrafts } from '@/features/drafts/useKeptDrafts';
+import { KeptNotice } from '@/shared/drafts/KeptNotice';
+import { useKeptDrafts } from '@/shared/drafts/useKeptDrafts';
 import { useCollection } from './collection';
 import type { TubeForm } from './flow';
 

@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '@/components';
-import { useSite } from '@/data/hooks';
+import { useSite } from '@/shared/hooks';
 import { discardTube, useCollection } from './collection';
 
 interface Props {

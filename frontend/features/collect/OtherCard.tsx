@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchQuestion } from '@/features/scanner/SwitchQuestion';
+import { SwitchQuestion } from '@/shared/scanner/SwitchQuestion';
 import { useCollection } from './collection';
 import type { Flow } from './flow';
 

@@ -3,8 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, Sheet } from '@/components';
 import { shownRecord } from '@/data/database/read-records';
-import { useSite, useSiteQuery } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
+import { useSite, useSiteQuery } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
 import { useCollection } from './collection';
 
 const forgetLink = (): void => router.setParams({ again: undefined });

@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import { Button, Card, ErrorState, Icon, SectionHeading, Text } from '@/components';
 import { useLiveText } from '@/components/announce';
 import { shownRecord } from '@/data/database/read-records';
-import { useSiteQuery } from '@/data/hooks';
-import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
-import { explain } from '@/features/forms/explain';
-import { SyncBadge } from '@/features/records/badges';
-import { useNames } from '@/features/records/names';
-import { TubeRow } from '@/features/records/TubeRow';
-import { AliquotsNotice } from '@/features/samples/aliquots/AliquotsNotice';
+import { useSiteQuery } from '@/shared/hooks';
+import { RefusedWorkNotice } from '@/shared/sync/RefusedWorkNotice';
+import { explain } from '@/shared/forms/explain';
+import { SyncBadge } from '@/shared/records/badges';
+import { useNames } from '@/shared/records/names';
+import { TubeRow } from '@/shared/records/TubeRow';
+import { AliquotsNotice } from '@/shared/records/AliquotsNotice';
 import { useCollection } from './collection';
-import { SubjectFrame, type Visit } from './SubjectFrame';
+import { SubjectFrame, type SubjectProps } from './SubjectFrame';
 import { useTubesToday } from './useTubesToday';
 
 /** Green only while nothing stands against the record. */
@@ -24,7 +24,11 @@ const LOOKS = {
   Invalid: { title: 'savedInvalid', icon: 'ban', color: 'error' },
 } as const;
 
-export function SavedStep({ subject, sample, onStop }: Visit & { sample: Sample }): ReactElement {
+export function SavedStep({
+  subject,
+  sample,
+  onStop,
+}: SubjectProps & { sample: Sample }): ReactElement {
   const { t } = useTranslation('collect');
   const names = useNames();
   const { collection, flow } = useCollection();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Steps } from '@/components';
-import { useSignedIn } from '@/data/hooks';
+import { useSignedIn } from '@/shared/hooks';
 import { useCollection } from './collection';
 
 const STEPS = ['subject', 'tube', 'details'] as const;

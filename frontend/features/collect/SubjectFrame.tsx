@@ -3,18 +3,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Notice, SubScreen } from '@/components';
 import { useLiveText } from '@/components/announce';
-import { useNames } from '@/features/records/names';
-import type { Scan } from '@/features/scanner/scanning';
+import { useNames } from '@/shared/records/names';
+import type { Scan } from '@/shared/scanner/scanning';
 import { useCollection } from './collection';
 
 /** What each step after the first is given. */
-export interface Visit {
+export interface SubjectProps {
   subject: Subject;
   card: Scan;
   onStop: () => void;
 }
 
-interface Props extends Omit<Visit, 'card'> {
+interface Props extends Omit<SubjectProps, 'card'> {
   children: ReactNode;
   pinned?: ReactNode;
   footer?: ReactNode;

@@ -2,13 +2,13 @@ import { asActiveSubject, Refusal } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen } from '@/components';
-import { useSite } from '@/data/hooks';
-import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
-import { explain } from '@/features/forms/explain';
-import { ClockNotice } from '@/features/home/HomeNotices';
-import { AcceptedCode } from '@/features/scanner/AcceptedCode';
-import { Scanner } from '@/features/scanner/Scanner';
-import { isAmong } from '@/features/scanner/sightings';
+import { useSite } from '@/shared/hooks';
+import { RefusedWorkNotice } from '@/shared/sync/RefusedWorkNotice';
+import { explain } from '@/shared/forms/explain';
+import { ClockNotice } from '@/shared/sync/ClockNotice';
+import { AcceptedCode } from '@/shared/scanner/AcceptedCode';
+import { Scanner } from '@/shared/scanner/Scanner';
+import { isAmong } from '@/shared/scanner/sightings';
 import { discardTube, holderOf, useCollection } from './collection';
 import type { FlowEvent } from './flow';
 import { KeptTubes } from './KeptTubes';
@@ -45,7 +45,7 @@ export function SubjectStep(): ReactElement {
       <StepIndicator step="subject" />
       <Scanner
         prompt={t('scanSubject')}
-        judge={asActiveSubject}
+        rule={asActiveSubject}
         carried={lastLabels}
         needsTap={(_, code) => isAmong(code, collection.state.getState().lastCards)}
         offer={t('lingering')}

@@ -3,26 +3,26 @@ import {
   asUnusedCode,
   checkActive,
   Refusal,
-  type ScanJudge,
+  type ScanRule,
   type Subject,
 } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, Notice } from '@/components';
-import { useSession, useSite } from '@/data/hooks';
-import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
-import { AcceptedCode } from '@/features/scanner/AcceptedCode';
-import { Scanner } from '@/features/scanner/Scanner';
-import type { Scan } from '@/features/scanner/scanning';
+import { useAccess, useSite } from '@/shared/hooks';
+import { RefusedWorkNotice } from '@/shared/sync/RefusedWorkNotice';
+import { AcceptedCode } from '@/shared/scanner/AcceptedCode';
+import { Scanner } from '@/shared/scanner/Scanner';
+import type { Scan } from '@/shared/scanner/scanning';
 import { holderOf, useCollection } from './collection';
 import { KeptTubes } from './KeptTubes';
 import { OtherCard } from './OtherCard';
 import { StepIndicator } from './StepIndicator';
-import { SubjectFrame, type Visit } from './SubjectFrame';
+import { SubjectFrame, type SubjectProps } from './SubjectFrame';
 import { TypePicker } from './TypePicker';
 
 /** Null for any card that this subject has, or has had. */
-function asSomeoneOtherThan({ id }: Subject): ScanJudge<Subject | null> {
+function asSomeoneOtherThan({ id }: Subject): ScanRule<Subject | null> {
   return (view, raw) =>
     view.world.ownerOf(raw)?.record.id === id && !view.local?.obstacle
       ? null
@@ -30,9 +30,9 @@ function asSomeoneOtherThan({ id }: Subject): ScanJudge<Subject | null> {
 }
 
 /** The type and the tube, in either order. The flow goes on by itself once it has both. */
-export function TubeStep({ card, ...visit }: Visit): ReactElement {
+export function TubeStep({ card, ...subjectProps }: SubjectProps): ReactElement {
   const { t } = useTranslation('collect');
-  const { clock, newId } = useSession();
+  const { clock, newId } = useAccess();
   const site = useSite();
   const { collection, flow } = useCollection();
   const { tube, typeId, otherCard, lastLabels, lastSaved, replaces } = flow;
@@ -46,7 +46,7 @@ export function TubeStep({ card, ...visit }: Visit): ReactElement {
 
   async function stopForOtherCard(refusal: Refusal, scan: Scan): Promise<boolean> {
     if (refusal.code !== 'code_is_subject') return false;
-    const other = await site.scan(scan.code, asSomeoneOtherThan(visit.subject));
+    const other = await site.scan(scan.code, asSomeoneOtherThan(subjectProps.subject));
     if (other === null) return false;
     const holder = other instanceof Refusal ? null : await holderOf(site, other);
     collection.act({ type: 'otherCardSeen', holder, scan });
@@ -61,7 +61,7 @@ export function TubeStep({ card, ...visit }: Visit): ReactElement {
       ) : (
         <Scanner
           prompt={t(replaces ? 'scanNewLabel' : lastSaved ? 'scanNextTube' : 'scanTube')}
-          judge={asUnusedCode('sample', visit.subject.studyId)}
+          rule={asUnusedCode('sample', subjectProps.subject.studyId)}
           workId={flow.draftId ?? undefined}
           carried={[card.code, ...lastLabels, ...(replaces ? [replaces.tubeQr] : [])]}
           question={otherCard && <OtherCard {...otherCard} />}
@@ -74,7 +74,7 @@ export function TubeStep({ card, ...visit }: Visit): ReactElement {
   const goOn = <Button label={t('continue')} onPress={() => collection.act({ type: 'wentOn' })} />;
   return (
     <SubjectFrame
-      {...visit}
+      {...subjectProps}
       pinned={scanning}
       footer={tube && typeId && !otherCard ? goOn : undefined}
     >

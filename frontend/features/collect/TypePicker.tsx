@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Notice, Text, Touchable } from '@/components';
-import { useReference } from '@/data/hooks';
+import { useReference } from '@/shared/hooks';
 
 interface Props {
   chosenId: string | null;
@@ -30,7 +30,7 @@ export function TypePicker({ chosenId, onChoose, compact }: Props): ReactElement
             aria-label={sampleType.name}
             onPress={() => onChoose(sampleType)}
             className={clsx(
-              'max-w-full grow items-center justify-center rounded-box border px-2',
+              'max-w-full grow items-center justify-center rounded-control border px-2',
               compact ? 'py-2' : 'py-3',
               isChosen ? 'border-primary bg-primary' : 'border-outline bg-card',
             )}

@@ -4,11 +4,11 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorState, Notice, useInFront } from '@/components';
-import { useSite, useSyncStatus } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { useAction } from '@/features/forms/useAction';
-import { useLastSyncText } from '@/features/home/SyncCard';
-import type { Scan } from '@/features/scanner/scanning';
+import { useSite, useSyncStatus } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { useAction } from '@/shared/forms/useAction';
+import { useLastSyncText } from '@/shared/sync/useLastSyncText';
+import type { Scan } from '@/shared/scanner/scanning';
 import { holderOf, useCollection } from './collection';
 import type { Holder } from './flow';
 

@@ -1,7 +1,7 @@
 // What is known about one collection, and what can happen to it.
 import type { Refusal, Sample, SampleType, Subject, Time } from '@csc/domain';
 import type { Draft } from '@/data/drafts';
-import type { Scan } from '@/features/scanner/scanning';
+import type { Scan } from '@/shared/scanner/scanning';
 
 /** As typed. */
 export interface Details {

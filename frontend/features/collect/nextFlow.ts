@@ -2,7 +2,7 @@
 // whose card was scanned before it, and gets no further while that scan is out of date.
 import type { SampleType } from '@csc/domain';
 import type { Draft } from '@/data/drafts';
-import type { Scan } from '@/features/scanner/scanning';
+import type { Scan } from '@/shared/scanner/scanning';
 import { NO_TUBE, START, type Flow, type FlowEvent, type Holder, type TubeForm } from './flow';
 
 const MOST_WATCHED = 30;

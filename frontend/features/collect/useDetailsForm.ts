@@ -4,11 +4,11 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { object } from 'yup';
-import { useSession, useSite } from '@/data/hooks';
-import { checkedBy, checkedTime, showBesideField } from '@/features/forms/rules';
-import { useAction, type Action } from '@/features/forms/useAction';
-import { useOldTimeQuestion } from '@/features/forms/useOldTimeQuestion';
-import { typedCodes } from '@/features/scanner/typedCodes';
+import { useAccess, useSite } from '@/shared/hooks';
+import { checkedBy, checkedTime, showBesideField } from '@/shared/forms/rules';
+import { useAction, type Action } from '@/shared/forms/useAction';
+import { useOldTimeQuestion } from '@/shared/forms/useOldTimeQuestion';
+import { typedCodes } from '@/shared/scanner/typedCodes';
 import { useCollection } from './collection';
 import type { Details } from './flow';
 
@@ -20,7 +20,7 @@ interface DetailsForm {
 
 /** The last step's fields, mirrored into the flow so that Back and a restart lose nothing. */
 export function useDetailsForm(): DetailsForm {
-  const { clock, newId } = useSession();
+  const { clock, newId } = useAccess();
   const site = useSite();
   const { collection, flow } = useCollection();
   const question = useOldTimeQuestion();

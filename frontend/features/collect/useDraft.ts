@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useSite } from '@/data/hooks';
+import { useSite } from '@/shared/hooks';
 import type { Collection } from './collection';
 import { draftOf } from './flow';
 

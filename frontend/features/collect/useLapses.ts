@@ -4,7 +4,7 @@ import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useInFront } from '@/components';
-import { useSession, useSite } from '@/data/hooks';
+import { useAccess, useSite } from '@/shared/hooks';
 import type { SiteData } from '@/data/site';
 import type { Collection } from './collection';
 
@@ -23,7 +23,7 @@ async function judgeCardAgain(collection: Collection, site: SiteData): Promise<v
 }
 
 export function useLapses(collection: Collection): void {
-  const session = useSession();
+  const access = useAccess();
   const site = useSite();
   const navigation = useNavigation();
   const inFront = useInFront();
@@ -38,21 +38,21 @@ export function useLapses(collection: Collection): void {
       collection.state.subscribe(({ lastCards }, before) => {
         if (lastCards !== before.lastCards) site.keepLastCards(lastCards).catch(() => undefined);
       }),
-      session.state.subscribe(({ phase }) => {
+      access.state.subscribe(({ phase }) => {
         if (phase === 'locked') collection.note({ type: 'lapsed', lapse: 'locked' });
       }),
       site.sync.status.subscribe(({ revision }, before) => {
         // If this read fails, Save still checks the subject.
         if (revision !== before.revision) judgeCardAgain(collection, site).catch(() => undefined);
       }),
-      // A screen opened over this one, such as a tube's detail, is still part of the visit.
+      // A screen opened over this one, such as a tube's detail, does not count as leaving.
       navigation.addListener('state', ({ data: { state: tabs } }) => {
         if (tabs.routes[tabs.index]?.name !== 'collect')
           collection.note({ type: 'lapsed', lapse: 'left' });
       }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [collection, session, site, navigation]);
+  }, [collection, access, site, navigation]);
 
   useEffect(() => {
     if (!inFront) return;

@@ -1,29 +1,15 @@
-import { CLOCK_TOLERANCE_MINUTES, HOUR_MS, MINUTE_MS, showTimeOfDay } from '@csc/domain';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { HOUR_MS, showTimeOfDay } from '@csc/domain';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Notice } from '@/components';
 import { updates } from '@/data/device/updates';
-import { useSession, useSignedIn, useSyncStatus } from '@/data/hooks';
-import { useKeptDrafts } from '@/features/drafts/useKeptDrafts';
-import { explain, explainRefusal } from '@/features/forms/explain';
-import { useNow } from '@/features/session/useNow';
-
-export function ClockNotice(): ReactElement | null {
-  const { t } = useTranslation('home');
-  const errorMs = useSyncStatus((status) => status.clockErrorMs);
-  if (Math.abs(errorMs) <= CLOCK_TOLERANCE_MINUTES * MINUTE_MS) return null;
-  const error = formatDistanceStrict(0, errorMs);
-  return (
-    <Notice
-      tone="warning"
-      title={t('clock')}
-      message={t(errorMs < 0 ? 'clockAhead' : 'clockBehind', { error })}
-    />
-  );
-}
+import { useAccess, useSignedIn, useSyncStatus } from '@/shared/hooks';
+import { useKeptDrafts } from '@/shared/drafts/useKeptDrafts';
+import { explain, explainRefusal } from '@/shared/forms/explain';
+import { ClockNotice } from '@/shared/sync/ClockNotice';
+import { useNow } from '@/shared/useNow';
 
 function UnsavedNotices(): ReactElement {
   const { t } = useTranslation('drafts');
@@ -49,7 +35,7 @@ function UnsavedNotices(): ReactElement {
 
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation('home');
-  const { clock } = useSession();
+  const { clock } = useAccess();
   const { expiresAt } = useSignedIn();
   const online = useSyncStatus((status) => status.online);
   const problem = useSyncStatus((status) => status.problem);

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Screen, Text, type IconName } from '@/components';
-import { useSignedIn } from '@/data/hooks';
-import { SignOutButton } from '@/features/session/SignOutButton';
+import { useSignedIn } from '@/shared/hooks';
+import { SignOutButton } from '@/shared/account/SignOutButton';
 import { HomeNotices } from './HomeNotices';
 import { SyncCard } from './SyncCard';
 

@@ -1,18 +1,9 @@
-import { showTime } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, IconButton, Text } from '@/components';
-import { useSession, useSite, useSyncStatus } from '@/data/hooks';
-
-export function useLastSyncText(): string {
-  const { t } = useTranslation('home');
-  const { clock } = useSession();
-  const lastSyncAt = useSyncStatus((status) => status.lastSyncAt);
-  return lastSyncAt === null
-    ? t('neverSynced')
-    : t('lastSync', { time: showTime(clock.time(lastSyncAt)) });
-}
+import { useSite, useSyncStatus } from '@/shared/hooks';
+import { useLastSyncText } from '@/shared/sync/useLastSyncText';
 
 export function SyncCard(): ReactElement {
   const { t } = useTranslation('home');

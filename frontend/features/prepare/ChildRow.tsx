@@ -3,8 +3,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, IconButton, Text } from '@/components';
-import { TemperatureField } from '@/features/forms/TemperatureField';
-import { VolumeField } from '@/features/forms/VolumeField';
+import { TemperatureField } from '@/shared/forms/TemperatureField';
+import { VolumeField } from '@/shared/forms/VolumeField';
 import type { Preparation } from './usePreparation';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { Sample } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SwitchQuestion } from '@/features/scanner/SwitchQuestion';
+import { SwitchQuestion } from '@/shared/scanner/SwitchQuestion';
 
 interface Props {
   parent: Sample;

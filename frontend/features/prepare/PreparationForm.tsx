@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Choices, Notice, SectionHeading, SubScreen, UndoNotice } from '@/components';
 import { shownRecord } from '@/data/database/read-records';
-import { useReference, useSite, useSiteQuery } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
-import { Flags } from '@/features/records/badges';
-import { TubeRow } from '@/features/records/TubeRow';
-import { Scanner } from '@/features/scanner/Scanner';
-import { useCodeBox } from '@/features/scanner/useCodeBox';
-import type { Scan } from '@/features/scanner/scanning';
-import { isAmong } from '@/features/scanner/sightings';
+import { useReference, useSite, useSiteQuery } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { useLeaveGuard } from '@/shared/forms/useLeaveGuard';
+import { Flags } from '@/shared/records/badges';
+import { TubeRow } from '@/shared/records/TubeRow';
+import { Scanner } from '@/shared/scanner/Scanner';
+import { useCodeField } from '@/shared/scanner/useCodeField';
+import type { Scan } from '@/shared/scanner/scanning';
+import { isAmong } from '@/shared/scanner/sightings';
 import { ChildRow } from './ChildRow';
 import { OtherParent } from './OtherParent';
 import { PrepareSteps } from './PrepareSteps';
@@ -42,7 +42,7 @@ export function PreparationForm({
   const { control, type, rows, removed, save } = preparation;
   const [isChoosing, setChoosing] = useState(false);
   const guard = useLeaveGuard(rows.length > 0, preparation.discard);
-  const codeBox = useCodeBox();
+  const codeField = useCodeField();
   // A sync may correct the parent's volume meanwhile.
   const { data: shown } = useSiteQuery(['parent', parent.id], (sql) =>
     shownRecord(sql, 'sample', parent.id),
@@ -87,7 +87,7 @@ export function PreparationForm({
   const scanner = (
     <Scanner
       prompt={t('scanChild')}
-      judge={asChildOf(parent, codes)}
+      rule={asChildOf(parent, codes)}
       workId={started.id}
       carried={[parent.tubeQr, ...codes, ...handled]}
       needsTap={(code) => removed.some((tube) => tube.code === code)}
@@ -103,7 +103,7 @@ export function PreparationForm({
         )
       }
       offer={t('putBack')}
-      codeBox={codeBox}
+      codeField={codeField}
       onAccept={(_, scan) => preparation.add(scan)}
     />
   );
@@ -121,7 +121,7 @@ export function PreparationForm({
       }
       footer={
         <>
-          {codeBox.notice}
+          {codeField.notice}
           {save.error ? <Notice tone="error" message={explain(save.error)} /> : null}
           {removed[0] && <UndoNotice label={removed[0].code} onUndo={preparation.undoRemoval} />}
           <VolumeLeft control={control} parentMl={(shown?.record ?? parent).volumeMl} />
@@ -129,7 +129,7 @@ export function PreparationForm({
             icon="save-outline"
             label={t('save')}
             busy={save.busy}
-            onPress={codeBox.before(save.run)}
+            onPress={codeField.before(save.run)}
           />
         </>
       }
@@ -141,7 +141,7 @@ export function PreparationForm({
           compact
           variant="plain"
           label={t('changeType')}
-          onPress={codeBox.before(() => setChoosing(true))}
+          onPress={codeField.before(() => setChoosing(true))}
         />
       </View>
       {rows.map(({ id, code }, index) => (

@@ -3,17 +3,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, Notice, SubScreen } from '@/components';
 import { keptDrafts, type Draft, type KeptDraft } from '@/data/drafts';
-import { useSession, useSite } from '@/data/hooks';
+import { useAccess, useSite } from '@/shared/hooks';
 import { checkSettled } from '@/data/outbox/save';
 import type { SiteData } from '@/data/site';
-import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
-import { KeptNotice } from '@/features/drafts/KeptNotice';
-import { useKeptDrafts } from '@/features/drafts/useKeptDrafts';
-import { explain, explainRefusal } from '@/features/forms/explain';
-import { useAction } from '@/features/forms/useAction';
-import { Scanner } from '@/features/scanner/Scanner';
-import type { Scan } from '@/features/scanner/scanning';
-import { isAmong } from '@/features/scanner/sightings';
+import { RefusedWorkNotice } from '@/shared/sync/RefusedWorkNotice';
+import { KeptNotice } from '@/shared/drafts/KeptNotice';
+import { useKeptDrafts } from '@/shared/drafts/useKeptDrafts';
+import { explain, explainRefusal } from '@/shared/forms/explain';
+import { useAction } from '@/shared/forms/useAction';
+import { Scanner } from '@/shared/scanner/Scanner';
+import type { Scan } from '@/shared/scanner/scanning';
+import { isAmong } from '@/shared/scanner/sightings';
 import { PreparationForm } from './PreparationForm';
 import { Prepared } from './Prepared';
 import { PrepareSteps } from './PrepareSteps';
@@ -41,15 +41,15 @@ async function startFrom(
 
 function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
   const { t } = useTranslation('prepare');
-  const { newId } = useSession();
+  const { newId } = useAccess();
   const site = useSite();
-  const judge = asParent(site.actor);
+  const rule = asParent(site.actor);
   const kept = useKeptDrafts().filter(({ job }) => job === 'prepare') as KeptDraft<Preparation>[];
 
   const start = async (parent: Sample, scan: Scan): Promise<void> =>
     onStart(await startFrom(site, parent, scan, newId()));
   const finish = useAction(async ({ form: { parentScan } }: Draft<Preparation>) => {
-    const parent = await site.scan(parentScan.code, judge);
+    const parent = await site.scan(parentScan.code, rule);
     if (parent instanceof Refusal) throw parent;
     await start(parent, parentScan);
   });
@@ -59,7 +59,7 @@ function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
       <PrepareSteps current="parent" />
       <Scanner
         prompt={t('scanParent')}
-        judge={judge}
+        rule={rule}
         carried={handled}
         needsTap={(_, code) => isAmong(code, handled)}
         offer={t('stillInView')}
@@ -80,7 +80,7 @@ function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
 
 export function PrepareScreen(): ReactElement {
   const { t } = useTranslation('prepare');
-  const { newId } = useSession();
+  const { newId } = useAccess();
   const site = useSite();
   const [started, setStarted] = useState<Started | null>(null);
   const [childIds, setChildIds] = useState<string[] | null>(null);

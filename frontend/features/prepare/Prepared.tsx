@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, SubScreen } from '@/components';
 import { LIST } from '@/data/database/database';
 import { shownRecords } from '@/data/database/read-records';
-import { usePagedQuery } from '@/data/hooks';
-import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
-import { RecordList } from '@/features/records/RecordList';
-import { TubeRow } from '@/features/records/TubeRow';
+import { usePagedQuery } from '@/shared/hooks';
+import { RefusedWorkNotice } from '@/shared/sync/RefusedWorkNotice';
+import { RecordList } from '@/shared/records/RecordList';
+import { TubeRow } from '@/shared/records/TubeRow';
 
 interface Props {
   parent: Sample;

@@ -142,13 +142,13 @@ test('site staff have no Prepare tile, and its address tells them why', async ()
   expect(camera.isRunning()).toBe(false);
 });
 
-test('a code left in the Code box joins the list, and the parent is not Processed without it', async () => {
+test('a code left in the Code field joins the list, and the parent is not Processed without it', async () => {
   await startWithParent();
   await scanChild();
   await press('Type the code');
   await type('Code', newCode('TUB-'));
   await press('Save preparation');
-  await screen.findByText(/was still in the Code box/);
+  await screen.findByText(/was still in the Code field/);
   await press('Save preparation');
   await screen.findByText('2 tubes prepared');
 });

@@ -4,11 +4,11 @@ import { useEffect, useState } from 'react';
 import { useFieldArray, useForm, useWatch, type Control } from 'react-hook-form';
 import { array, boolean, object, string, type InferType } from 'yup';
 import type { Draft } from '@/data/drafts';
-import { useReference, useSession, useSite } from '@/data/hooks';
-import { checkedBy } from '@/features/forms/rules';
-import { useAction, type Action } from '@/features/forms/useAction';
-import type { Scan } from '@/features/scanner/scanning';
-import { typedCodes } from '@/features/scanner/typedCodes';
+import { useReference, useAccess, useSite } from '@/shared/hooks';
+import { checkedBy } from '@/shared/forms/rules';
+import { useAction, type Action } from '@/shared/forms/useAction';
+import type { Scan } from '@/shared/scanner/scanning';
+import { typedCodes } from '@/shared/scanner/typedCodes';
 
 const child = object({
   code: string().defined(),
@@ -51,7 +51,7 @@ export function usePreparation(
   { id, parent, form: first }: Started,
   onSaved: (children: { sampleId: string; tubeQr: string }[]) => void,
 ): PreparationForm {
-  const { clock, newId } = useSession();
+  const { clock, newId } = useAccess();
   const site = useSite();
   const { control, getValues, setValue, handleSubmit, subscribe } = useForm<Preparation>({
     defaultValues: first,

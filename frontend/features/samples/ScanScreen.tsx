@@ -2,9 +2,9 @@ import { asAnyRecord } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, useInFront } from '@/components';
-import { openRecord } from '@/features/records/links';
-import { Scanner } from '@/features/scanner/Scanner';
-import { openScannedTube } from './route';
+import { openRecord } from '@/shared/records/links';
+import { Scanner } from '@/shared/scanner/Scanner';
+import { openScannedTube } from '@/shared/records/tubeRoute';
 
 /** Opens whichever record a code belongs to. */
 export function ScanScreen(): ReactElement {
@@ -17,7 +17,7 @@ export function ScanScreen(): ReactElement {
       tall
       looksAgain
       prompt={t('scan.prompt')}
-      judge={asAnyRecord}
+      rule={asAnyRecord}
       carried={opened}
       onAccept={({ entity, record }, scan) => {
         setOpened([scan.code]);

@@ -4,11 +4,11 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, SubScreen, Text } from '@/components';
-import { StatusBadge } from '@/features/records/badges';
-import { MissingRecord } from '@/features/records/DetailScreen';
-import { useNames } from '@/features/records/names';
-import { useTubeRoute } from './route';
-import { useTube, type TubeFacts } from './tube';
+import { StatusBadge } from '@/shared/records/badges';
+import { MissingRecord } from '@/shared/records/DetailScreen';
+import { useNames } from '@/shared/records/names';
+import { useTubeRoute } from '@/shared/records/tubeRoute';
+import { useTube, type TubeFacts } from '@/shared/records/tube';
 
 export interface TubeFormProps {
   title: string;

@@ -124,10 +124,6 @@ export const samples = {
   aliquots: {
     title: 'Record Aliquots Again',
     of: 'From {{from}}, now under subject {{number}}',
-    waiting_one: '{{count}} aliquot is still on the old record, and cannot be used.',
-    waiting_other: '{{count}} aliquots are still on the old record, and cannot be used.',
-    begin_one: 'Record the aliquot again',
-    begin_other: 'Record the aliquots again',
     signFirst_one: 'First sign to invalidate its old record. Then give it a new label.',
     signFirst_other: 'First sign to invalidate their old records. Then give each a new label.',
     reason: '{{code}} was recorded again',

@@ -1,8 +1,8 @@
 import { whyNot } from '@csc/domain';
 import { useTranslation } from 'react-i18next';
-import { useReference, useSite } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import type { TubeFacts } from './tube';
+import { useReference, useSite } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import type { TubeFacts } from '@/shared/records/tube';
 
 /** Why the action is not allowed, or null. */
 export function useObstacle(

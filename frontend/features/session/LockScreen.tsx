@@ -2,22 +2,22 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
 import { Button, Screen, Text } from '@/components';
-import { useSession, useSignedIn } from '@/data/hooks';
-import { useAction } from '@/features/forms/useAction';
-import { PasswordField } from './PasswordField';
-import { SignOutButton } from './SignOutButton';
-import { usePasswordError } from './usePasswordError';
+import { useAccess, useSignedIn } from '@/shared/hooks';
+import { useAction } from '@/shared/forms/useAction';
+import { PasswordField } from '@/shared/account/PasswordField';
+import { SignOutButton } from '@/shared/account/SignOutButton';
+import { usePasswordError } from '@/shared/account/usePasswordError';
 
 export function LockScreen(): ReactElement {
   const { t } = useTranslation('session');
-  const session = useSession();
+  const access = useAccess();
   const { user } = useSignedIn();
   const [password, setPassword] = useState('');
   const unlock = useAction(async () => {
     // An empty field is a slip, and must not count toward the lockout.
     if (password === '') return;
     setPassword('');
-    await session.unlock(password);
+    await access.unlock(password);
   });
   useEffect(() => {
     // A field behind the lock would go on taking keys, and Android's Back would close its screen.

@@ -8,15 +8,15 @@ import { object, string } from 'yup';
 import { useStore } from 'zustand';
 import { Button, FormTextField, Notice, Screen, Text, Title } from '@/components';
 import { apiUrl } from '@/data/device/api-url';
-import { useSession } from '@/data/hooks';
-import { useAction } from '@/features/forms/useAction';
-import { PasswordField } from './PasswordField';
-import { usePasswordError } from './usePasswordError';
+import { useAccess } from '@/shared/hooks';
+import { useAction } from '@/shared/forms/useAction';
+import { PasswordField } from '@/shared/account/PasswordField';
+import { usePasswordError } from '@/shared/account/usePasswordError';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('session');
-  const session = useSession();
-  const ending = useStore(session.state, (state) =>
+  const access = useAccess();
+  const ending = useStore(access.state, (state) =>
     state.phase === 'signedOut' ? state.ending : null,
   );
   const { control, handleSubmit, setFocus, resetField } = useForm({
@@ -31,7 +31,7 @@ export function SignInScreen(): ReactElement {
   const signIn = useAction(
     handleSubmit(({ email, password }) =>
       // The next user of the phone could reveal it.
-      session.signIn(email, password).finally(() => resetField('password')),
+      access.signIn(email, password).finally(() => resetField('password')),
     ),
   );
   const problem = usePasswordError(signIn.error);

@@ -5,10 +5,10 @@ import { AppState, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Concealed } from '@/components';
 import { watchNetwork } from '@/data/device/phone';
-import { SignedInContext, useSession } from '@/data/hooks';
+import { SignedInContext, useAccess } from '@/shared/hooks';
 import type { SiteData } from '@/data/site';
 import { keepSynced } from '@/data/sync/schedule';
-import { isDetailRoute } from '@/features/records/links';
+import { isDetailRoute } from '@/shared/records/links';
 import { LockScreen } from './LockScreen';
 import { ActivityWatch, BEHIND_LOCK } from './platform';
 
@@ -40,9 +40,9 @@ function LiveSite({ site, children }: { site: SiteData; children: ReactNode }): 
 
 /** The signed-in part of the app. Behind the lock it is hidden but keeps what was typed. */
 export function SiteLayout(): ReactElement | null {
-  const session = useSession();
-  const state = useStore(session.state);
-  const touch = useCallback(() => session.touch(), [session]);
+  const access = useAccess();
+  const state = useStore(access.state);
+  const touch = useCallback(() => access.touch(), [access]);
   if (!('site' in state)) return null;
 
   const isLocked = state.phase === 'locked';

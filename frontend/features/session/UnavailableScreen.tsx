@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, Screen, Text } from '@/components';
-import type { Session } from '@/data/session/session';
+import type { Access } from '@/data/session/access';
 import { retryStart } from './platform';
 
 export function UnavailableScreen({
   cause,
-  session,
+  access,
 }: {
   cause: string;
-  session: Session;
+  access: Access;
 }): ReactElement {
   const { t } = useTranslation('session');
   return (
     <Screen title={t('unavailable')}>
-      <ErrorState message={t('unavailableWhy')} onRetry={() => retryStart(session)} />
+      <ErrorState message={t('unavailableWhy')} onRetry={() => retryStart(access)} />
       <Text variant="small" color="quiet">
         {cause}
       </Text>

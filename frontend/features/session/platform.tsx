@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import type { Session } from '@/data/session/session';
+import type { Access } from '@/data/session/access';
 
 /** Not `display: 'none'`, with which iOS unmounts the stack's views and may pop its route. */
 export const BEHIND_LOCK: ViewStyle = { opacity: 0, pointerEvents: 'none' };
@@ -20,6 +20,6 @@ export function ActivityWatch({
   );
 }
 
-export function retryStart(session: Session): void {
-  void session.start();
+export function retryStart(access: Access): void {
+  void access.start();
 }

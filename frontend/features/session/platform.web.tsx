@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 // Routes load when first opened, which for a scanning screen may be after the connection has gone.
-import '@/features/scanner/prepareDecoder';
+import '@/shared/scanner/prepareDecoder';
 
 /** Only this keeps the keyboard and "find in page" out too. */
 export const BEHIND_LOCK = { display: 'none' } as const;

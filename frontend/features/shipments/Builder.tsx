@@ -2,11 +2,11 @@ import { asTubeToPack } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, UndoNotice } from '@/components';
-import { useSite } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { DetailScreen } from '@/features/records/DetailScreen';
-import { Scanner } from '@/features/scanner/Scanner';
-import { useCodeBox } from '@/features/scanner/useCodeBox';
+import { useSite } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { DetailScreen } from '@/shared/records/DetailScreen';
+import { Scanner } from '@/shared/scanner/Scanner';
+import { useCodeField } from '@/shared/scanner/useCodeField';
 import { CancelButton } from './CancelButton';
 import { LostCallNotice, RefusedNotice } from './notices';
 import { wasPackedIn, type ShipmentView } from './queries';
@@ -25,18 +25,18 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
   const shipmentId = record.id;
   const sending = useSending(shipmentId);
   const { packed, removed, error, pack, remove, undoRemoval } = usePacking(shipmentId);
-  const codeBox = useCodeBox();
+  const codeField = useCodeField();
   // The box may already be sent, or its list is being confirmed.
   const isFrozen = view.lostCall === 'unanswered' || sending.manifest !== null;
 
   const scanner = (
     <Scanner
       prompt={t('scanTubes')}
-      judge={asTubeToPack(shipmentId, site.actor)}
+      rule={asTubeToPack(shipmentId, site.actor)}
       carried={packed}
       needsTap={({ id }) => site.read((sql) => wasPackedIn(sql, id, shipmentId))}
       offer={t('putBack')}
-      codeBox={codeBox}
+      codeField={codeField}
       onAccept={(tube, scan) => {
         sending.close.reset();
         sending.send.reset();
@@ -52,7 +52,7 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
       footer={
         <>
           {!sending.send.busy && <LostCallNotice view={view} />}
-          {codeBox.notice}
+          {codeField.notice}
           {error ? <Notice tone="error" message={explain(error)} /> : null}
           {leftIn[0] ? (
             <Notice
@@ -67,7 +67,7 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
           ) : (
             removed[0] && !isFrozen && <UndoNotice label={removed[0].tubeQr} onUndo={undoRemoval} />
           )}
-          <SendButton view={view} sending={sending} onClose={codeBox.before(sending.close.run)} />
+          <SendButton view={view} sending={sending} onClose={codeField.before(sending.close.run)} />
         </>
       }
     >

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, Notice } from '@/components';
-import { useSite } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { useAction } from '@/features/forms/useAction';
+import { useSite } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { useAction } from '@/shared/forms/useAction';
 
 export function CancelButton({ shipmentId }: { shipmentId: string }): ReactElement {
   const { t } = useTranslation('shipments');

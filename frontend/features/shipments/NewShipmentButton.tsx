@@ -2,14 +2,14 @@ import { destinationsFor } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Choices, Sheet } from '@/components';
-import { useReference, useSession, useSite } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { useAction } from '@/features/forms/useAction';
-import { openRecord } from '@/features/records/links';
+import { useReference, useAccess, useSite } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { useAction } from '@/shared/forms/useAction';
+import { openRecord } from '@/shared/records/links';
 
 export function NewShipmentButton(): ReactElement {
   const { t } = useTranslation('shipments');
-  const { newId } = useSession();
+  const { newId } = useAccess();
   const site = useSite();
   const labs = destinationsFor(site.actor.siteId, useReference());
   const [isOpen, setOpen] = useState(false);

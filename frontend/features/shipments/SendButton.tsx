@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, FormTextField, Notice, Sheet, Text } from '@/components';
-import { explain } from '@/features/forms/explain';
-import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
-import { useNames } from '@/features/records/names';
+import { explain } from '@/shared/forms/explain';
+import { useLeaveGuard } from '@/shared/forms/useLeaveGuard';
+import { useNames } from '@/shared/records/names';
 import { WarningsNotice } from './notices';
 import type { ShipmentView } from './queries';
 import type { Sending } from './useSending';

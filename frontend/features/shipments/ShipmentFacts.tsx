@@ -2,8 +2,8 @@ import { showTime, type Shipment } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ValueRow } from '@/components';
-import { useSite } from '@/data/hooks';
-import { useNames } from '@/features/records/names';
+import { useSite } from '@/shared/hooks';
+import { useNames } from '@/shared/records/names';
 
 /** Names the site at the other end. */
 export function useRouteText({ fromSiteId, toSiteId }: Shipment): string {

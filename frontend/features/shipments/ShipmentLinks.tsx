@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/components';
 import { shipmentHistoryOf } from '@/data/history';
-import { History } from '@/features/audit/History';
-import { ShowQrButton } from '@/features/records/ShowQrButton';
+import { History } from '@/shared/audit/History';
+import { ShowQrButton } from '@/shared/records/ShowQrButton';
 
 /** The code and the history open as sheets, since hundreds of tubes may fill the screen. */
 export function ShipmentLinks({ shipment }: { shipment: Shipment }): ReactElement {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, SectionHeading, Text } from '@/components';
 import type { Shown } from '@/data/database/read-records';
-import { usePagedQuery } from '@/data/hooks';
-import { RecordList } from '@/features/records/RecordList';
-import { TubeRow } from '@/features/records/TubeRow';
+import { usePagedQuery } from '@/shared/hooks';
+import { RecordList } from '@/shared/records/RecordList';
+import { TubeRow } from '@/shared/records/TubeRow';
 import { tubesIn, type ShipmentView } from './queries';
 
 interface RowProps {

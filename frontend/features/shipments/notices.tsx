@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { useSite } from '@/data/hooks';
-import { AttentionNotice } from '@/features/records/AttentionNotice';
+import { useSite } from '@/shared/hooks';
+import { AttentionNotice } from '@/shared/records/AttentionNotice';
 import type { Manifest, ShipmentView } from './queries';
 
 /** After a send or receive with no answer: that the phone is checking, and then whether it went. */

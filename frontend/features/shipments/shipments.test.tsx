@@ -441,14 +441,14 @@ describe('hurried packing', () => {
     expect(screen.getAllByTestId('audit-event')).toHaveLength(4);
   });
 
-  test('a code left in the Code box is packed before the box can be closed', async () => {
+  test('a code left in the Code field is packed before the box can be closed', async () => {
     const { tubes } = await collect(2);
     await startPacking();
     await pack(tubes[0]);
     await press('Type the code');
     await type('Code', tubes[1].tubeQr);
     await press('Close and send');
-    await screen.findByText(/was still in the Code box/);
+    await screen.findByText(/was still in the Code field/);
     await press('Close and send');
     await screen.findByText(/^2 tubes go to Central Lab/);
   });

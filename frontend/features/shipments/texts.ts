@@ -41,7 +41,7 @@ export const shipments = {
     'The server refused the packing or removal of {{codes}}. Check the box against this list.',
   receive: 'Receive shipment',
   receiveTitle: 'Receive Shipment',
-  scanBox: 'Scan the shipment’s code',
+  scanShipment: 'Scan the shipment’s code',
   note: 'Note',
   noteHint: 'Optional. Both sites see it.',
   confirm_one: 'Confirm receipt of {{count}} tube',

@@ -1,8 +1,8 @@
 import type { Sample } from '@csc/domain';
 import { useCallback, useState } from 'react';
-import { useSite } from '@/data/hooks';
-import type { Scan } from '@/features/scanner/scanning';
-import { typedCodes } from '@/features/scanner/typedCodes';
+import { useSite } from '@/shared/hooks';
+import type { Scan } from '@/shared/scanner/scanning';
+import { typedCodes } from '@/shared/scanner/typedCodes';
 
 interface Packing {
   /** The codes that went into the box since this screen opened. */

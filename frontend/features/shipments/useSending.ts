@@ -3,9 +3,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { object } from 'yup';
-import { useSite } from '@/data/hooks';
-import { checkedBy } from '@/features/forms/rules';
-import { useAction, type Action } from '@/features/forms/useAction';
+import { useSite } from '@/shared/hooks';
+import { checkedBy } from '@/shared/forms/rules';
+import { useAction, type Action } from '@/shared/forms/useAction';
 import { manifestOf, type Manifest } from './queries';
 
 const resolver = yupResolver(object({ courierRef: checkedBy(parseCourierRef) }));

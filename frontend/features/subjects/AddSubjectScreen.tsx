@@ -7,15 +7,15 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { boolean, object, string } from 'yup';
 import { Button, Choices, goBack, Notice, SubScreen, Text } from '@/components';
-import { useReference, useSession, useSite } from '@/data/hooks';
-import { explain, explainRefusal } from '@/features/forms/explain';
-import { showBesideField } from '@/features/forms/rules';
-import { useAction } from '@/features/forms/useAction';
-import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
-import { useLastSyncText } from '@/features/home/SyncCard';
-import { ScanField } from '@/features/scanner/ScanField';
-import { typedCodes } from '@/features/scanner/typedCodes';
-import { useCodeBox } from '@/features/scanner/useCodeBox';
+import { useReference, useAccess, useSite } from '@/shared/hooks';
+import { explain, explainRefusal } from '@/shared/forms/explain';
+import { showBesideField } from '@/shared/forms/rules';
+import { useAction } from '@/shared/forms/useAction';
+import { useLeaveGuard } from '@/shared/forms/useLeaveGuard';
+import { useLastSyncText } from '@/shared/sync/useLastSyncText';
+import { ScanField } from '@/shared/scanner/ScanField';
+import { typedCodes } from '@/shared/scanner/typedCodes';
+import { useCodeField } from '@/shared/scanner/useCodeField';
 import { IdentityFields, identityRules } from './IdentityFields';
 import { useLookAlikeQuestion } from './useLookAlikeQuestion';
 
@@ -30,7 +30,7 @@ function startFrom(raw: unknown, studies: readonly Study[]): { qrCode: string; s
 
 export function AddSubjectScreen(): ReactElement {
   const { t } = useTranslation('subjects');
-  const { clock, newId } = useSession();
+  const { clock, newId } = useAccess();
   const site = useSite();
   const { studies } = useReference();
   const lastSync = useLastSyncText();
@@ -56,7 +56,7 @@ export function AddSubjectScreen(): ReactElement {
   const study = useController({ control, name: 'studyId' });
   const scan = { code: card.field.value, typed: useWatch({ control, name: 'typed' }) };
   const guard = useLeaveGuard(form.formState.isDirty);
-  const codeBox = useCodeBox();
+  const codeField = useCodeField();
   const lookAlike = useLookAlikeQuestion();
 
   const save = useAction(
@@ -85,8 +85,8 @@ export function AddSubjectScreen(): ReactElement {
           scan={scan.code ? scan : null}
           onRescan={() => card.field.onChange('')}
           prompt={t('scanCard')}
-          judge={asUnusedCode('subject', study.field.value || undefined)}
-          codeBox={codeBox}
+          rule={asUnusedCode('subject', study.field.value || undefined)}
+          codeField={codeField}
           onAccept={(label, { typed }) => {
             form.setValue('typed', typed);
             study.field.onChange(label.study?.id);
@@ -96,7 +96,7 @@ export function AddSubjectScreen(): ReactElement {
       }
       footer={
         <>
-          {codeBox.notice}
+          {codeField.notice}
           {save.error ? <Notice tone="error" message={explain(save.error)} /> : null}
           {card.fieldState.error?.message ? (
             <Notice tone="error" message={card.fieldState.error.message} />
@@ -105,7 +105,7 @@ export function AddSubjectScreen(): ReactElement {
             icon="save-outline"
             label={t('save')}
             busy={save.busy}
-            onPress={codeBox.before(save.run)}
+            onPress={codeField.before(save.run)}
           />
         </>
       }

@@ -12,17 +12,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Button, goBack, Notice, SubScreen } from '@/components';
-import { useSession, useSite } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { ReasonField } from '@/features/forms/ReasonField';
-import { checkedBy, showBesideField } from '@/features/forms/rules';
-import { useAction } from '@/features/forms/useAction';
-import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
-import { MissingRecord } from '@/features/records/DetailScreen';
-import { ScanField } from '@/features/scanner/ScanField';
-import { useCodeBox } from '@/features/scanner/useCodeBox';
-import { typedCodes } from '@/features/scanner/typedCodes';
-import type { Scan } from '@/features/scanner/scanning';
+import { useAccess, useSite } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { ReasonField } from '@/shared/forms/ReasonField';
+import { checkedBy, showBesideField } from '@/shared/forms/rules';
+import { useAction } from '@/shared/forms/useAction';
+import { useLeaveGuard } from '@/shared/forms/useLeaveGuard';
+import { MissingRecord } from '@/shared/records/DetailScreen';
+import { ScanField } from '@/shared/scanner/ScanField';
+import { useCodeField } from '@/shared/scanner/useCodeField';
+import { typedCodes } from '@/shared/scanner/typedCodes';
+import type { Scan } from '@/shared/scanner/scanning';
 import { CardField } from './CardField';
 import { IdentityFields, identityRules } from './IdentityFields';
 import { useLookAlikeQuestion } from './useLookAlikeQuestion';
@@ -37,13 +37,13 @@ function change<Value>(from: Value, to: Value): { from: Value; to: Value } | und
 
 function EditForm({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation('subjects');
-  const { clock } = useSession();
+  const { clock } = useAccess();
   const site = useSite();
   // The values that the user has seen. A sync may change `subject` under the open form.
   const [seen, setSeen] = useState(subject);
   const [newCard, setNewCard] = useState<Scan | null>(null);
   const [isReplacing, setReplacing] = useState(false);
-  const codeBox = useCodeBox();
+  const codeField = useCodeField();
   const lookAlike = useLookAlikeQuestion();
   const form = useForm({
     defaultValues: {
@@ -94,8 +94,8 @@ function EditForm({ subject }: { subject: Subject }): ReactElement {
             scan={newCard}
             onRescan={() => setNewCard(null)}
             prompt={t('scanNewCard')}
-            judge={asUnusedCode('subject', subject.studyId)}
-            codeBox={codeBox}
+            rule={asUnusedCode('subject', subject.studyId)}
+            codeField={codeField}
             onAccept={(_, scan) => {
               setNewCard(scan);
               save.reset();
@@ -105,7 +105,7 @@ function EditForm({ subject }: { subject: Subject }): ReactElement {
       }
       footer={
         <>
-          {codeBox.notice}
+          {codeField.notice}
           {isStale(save.error) ? (
             <Notice tone="warning" title={explain(save.error)} message={t('saveAgain')} />
           ) : save.error ? (
@@ -115,7 +115,7 @@ function EditForm({ subject }: { subject: Subject }): ReactElement {
             icon="save-outline"
             label={t('saveChanges')}
             busy={save.busy}
-            onPress={codeBox.before(save.run)}
+            onPress={codeField.before(save.run)}
           />
         </>
       }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { StringSchema } from 'yup';
 import { FormTextField } from '@/components';
 import type { Clock } from '@/data/clock';
-import { checkedBy } from '@/features/forms/rules';
+import { checkedBy } from '@/shared/forms/rules';
 
 export type Identity = { subjectNumber: string; yearOfBirth: string };
 

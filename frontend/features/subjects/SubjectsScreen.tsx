@@ -3,14 +3,14 @@ import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ListRow, Screen, SearchBox } from '@/components';
+import { Button, ListRow, Screen, SearchField } from '@/components';
 import type { Shown } from '@/data/database/read-records';
-import { usePagedQuery } from '@/data/hooks';
-import { Flags, StatusBadge } from '@/features/records/badges';
-import { openRecord } from '@/features/records/links';
-import { useNames } from '@/features/records/names';
-import { NothingHere } from '@/features/records/NothingHere';
-import { RecordList } from '@/features/records/RecordList';
+import { usePagedQuery } from '@/shared/hooks';
+import { Flags, StatusBadge } from '@/shared/records/badges';
+import { openRecord } from '@/shared/records/links';
+import { useNames } from '@/shared/records/names';
+import { NothingHere } from '@/shared/records/NothingHere';
+import { RecordList } from '@/shared/records/RecordList';
 import { findSubjects } from './queries';
 
 function SubjectRow({ record, sync }: Shown<Subject>): ReactElement {
@@ -45,7 +45,7 @@ export function SubjectsScreen(): ReactElement {
   return (
     <Screen title={t('title')} scroll={false} footer={<Button {...add} />}>
       <View className="px-gutter pb-1 pt-4">
-        <SearchBox label={t('search')} value={search} onChangeText={setSearch} />
+        <SearchField label={t('search')} value={search} onChangeText={setSearch} />
       </View>
       <RecordList
         paged={subjects}

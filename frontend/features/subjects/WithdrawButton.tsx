@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Button, Notice, Sheet, Text } from '@/components';
-import { useSite } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { ReasonField } from '@/features/forms/ReasonField';
-import { checkedBy } from '@/features/forms/rules';
-import { useAction } from '@/features/forms/useAction';
-import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
+import { useSite } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { ReasonField } from '@/shared/forms/ReasonField';
+import { checkedBy } from '@/shared/forms/rules';
+import { useAction } from '@/shared/forms/useAction';
+import { useLeaveGuard } from '@/shared/forms/useLeaveGuard';
 
 const resolver = yupResolver(object({ reason: checkedBy(parseReason) }));
 

@@ -253,7 +253,7 @@ test('subject 7 beside subject 007 is saved only as another person', async () =>
   expect(server.tables.subjects).toHaveLength(2);
 });
 
-test('a new card left in the Code box is not passed over by Save', async () => {
+test('a new card left in the Code field is not passed over by Save', async () => {
   await register();
   await openSubject();
   await press('Edit');
@@ -264,7 +264,7 @@ test('a new card left in the Code box is not passed over by Save', async () => {
   const card = newCode('SUB-');
   await type('Code', card);
   await press('Save changes');
-  await screen.findByText(/was still in the Code box/);
+  await screen.findByText(/was still in the Code field/);
   await press('Save changes');
   await pass(1000);
   expect(server.tables.subjects).toMatchObject([{ qrCode: card, yearOfBirth: 1980 }]);

@@ -1,7 +1,7 @@
 import { parseSubjectNumber, type Subject } from '@csc/domain';
 import { useTranslation } from 'react-i18next';
-import { useSite } from '@/data/hooks';
-import { useQuestion, type Question } from '@/features/forms/useQuestion';
+import { useSite } from '@/shared/hooks';
+import { useQuestion, type Question } from '@/shared/forms/useQuestion';
 import { lookAlikeOf } from './queries';
 
 interface LookAlikeQuestion extends Pick<Question, 'dialog'> {

@@ -1,7 +1,7 @@
 // Replaces the phone's hardware, and gives each test a fresh install.
 import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import '@/i18n';
+import '@/texts';
 import { resetDevice } from '.';
 
 jest.mock('expo-sqlite', () => require('./sqlite'));

@@ -13,11 +13,11 @@ select study.code as study, t."subjectNumber" as subject_number, t."tubeQr" as t
   t.signature->>'name' as signed_by, t.signature->>'signedAt' as signed_at,
   t.signature->>'meaning' as signature_meaning,
   t.signature->>'passwordCheckedBy' as password_checked_by,
-  box."qrCode" as shipment_code, destination.name as destination, box."courierRef" as courier_ref,
-  box."sentAt" as sent_at, box."receivedAt" as received_at, receiver.display_name as received_by,
+  manifest."qrCode" as shipment_code, destination.name as destination, manifest."courierRef" as courier_ref,
+  manifest."sentAt" as sent_at, manifest."receivedAt" as received_at, receiver.display_name as received_by,
   s.id, s.subject_id, s.parent_sample_id, t."sampleTypeId" as sample_type_id,
   t."siteId" as site_id, t."createdBy" as created_by_id, t.signature->>'userId' as signed_by_id,
-  s.shipment_id, box."receivedBy" as received_by_id
+  s.shipment_id, manifest."receivedBy" as received_by_id
 from samples s
 cross join json_to_record(s.body) t (
   "tubeQr" text, "studyId" text, "subjectNumber" text, "siteId" text, "sampleTypeId" text,
@@ -31,10 +31,10 @@ left join users author on author.id = t."createdBy"
 left join subjects subject on subject.id = s.subject_id
 left join samples parent on parent.id = s.parent_sample_id
 left join shipments shipment on shipment.id = s.shipment_id
-left join json_to_record(shipment.body) box ("qrCode" text, "toSiteId" text, "courierRef" text,
+left join json_to_record(shipment.body) manifest ("qrCode" text, "toSiteId" text, "courierRef" text,
   "sentAt" text, "receivedAt" text, "receivedBy" text) on true
-left join public.sites destination on destination.id = box."toSiteId"
-left join users receiver on receiver.id = box."receivedBy";
+left join public.sites destination on destination.id = manifest."toSiteId"
+left join users receiver on receiver.id = manifest."receivedBy";
 
 -- A collected tube counts as prepared when its first child was.
 create view console.turnaround as

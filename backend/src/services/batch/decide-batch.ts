@@ -1,5 +1,5 @@
 import type { OperationResult } from '@csc/domain';
-import { Judge } from './judge';
+import { BatchDecider } from './decider';
 import type { BatchSource, BatchWrites, Session } from './ports';
 import { readBatch, type Channel } from './read-batch';
 
@@ -18,15 +18,15 @@ export async function* decideBatch(
 ): AsyncGenerator<{ results: OperationResult[]; writes: BatchWrites }> {
   const batch = await readBatch(source, caller, operations, channel);
   for (let start = 0; start < batch.items.length; start += PART_SIZE) {
-    const judge = new Judge(batch, caller, now);
-    const results = batch.items.slice(start, start + PART_SIZE).map((item) => judge.judge(item));
-    const verdicts = [...judge.verdicts.values()];
+    const decider = new BatchDecider(batch, caller, now);
+    const results = batch.items.slice(start, start + PART_SIZE).map((item) => decider.decide(item));
+    const verdicts = [...decider.verdicts.values()];
     const writes = {
-      ...(await judge.pending.finish(source)),
+      ...(await decider.pending.finish(source)),
       newVerdicts: verdicts.filter(({ id }) => !batch.verdicts.has(id)),
       changedVerdicts: verdicts.filter(({ id }) => batch.verdicts.has(id)),
-      spentReceiptIds: judge.spentReceiptIds,
-      endedSessions: judge.endedSessions,
+      spentReceiptIds: decider.spentReceiptIds,
+      endedSessions: decider.endedSessions,
     };
     for (const verdict of verdicts) batch.verdicts.set(verdict.id, verdict);
     yield { results, writes };

@@ -25,7 +25,7 @@ export interface Session {
 }
 
 /** Issued for a password that the server checked, and not yet spent. */
-export interface Receipt {
+export interface PasswordReceipt {
   readonly id: string;
   readonly userId: string;
   readonly issuedAt: number;
@@ -53,7 +53,7 @@ export interface BatchSource extends RecordSource {
   reference(): Promise<Reference>;
   verdicts(ids: string[]): Promise<Verdict[]>;
   sessions(ids: string[]): Promise<Session[]>;
-  receipts(ids: string[]): Promise<Receipt[]>;
+  receipts(ids: string[]): Promise<PasswordReceipt[]>;
   /** Oldest first. */
   entryIdsOf(recordIds: string[]): Promise<string[]>;
 }

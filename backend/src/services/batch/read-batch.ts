@@ -20,7 +20,7 @@ import {
   type World,
 } from '@csc/domain';
 import { claimedSessionId } from './authorship';
-import type { BatchSource, KeptRefusal, Receipt, Session, Verdict } from './ports';
+import type { BatchSource, KeptRefusal, PasswordReceipt, Session, Verdict } from './ports';
 
 /** How operations came: queued on a phone, or as a call that the caller makes right now. */
 export type Channel = 'outbox' | 'endpoint';
@@ -40,7 +40,7 @@ export interface Batch {
   readonly world: World;
   readonly verdicts: Map<string, Verdict>;
   readonly sessions: Map<string, Session>;
-  readonly receipts: Map<string, Receipt>;
+  readonly receipts: Map<string, PasswordReceipt>;
 }
 
 function idIn(value: unknown): string | null {

@@ -12,20 +12,20 @@ import {
   SubScreen,
   useInFront,
 } from '@/components';
-import { useSession, useSite, useSiteQuery } from '@/data/hooks';
-import { RefusedWorkNotice } from '@/features/attention/RefusedWorkNotice';
-import { MissingRecord } from '@/features/records/DetailScreen';
-import { Scanner } from '@/features/scanner/Scanner';
-import type { Scan } from '@/features/scanner/scanning';
-import { isAmong } from '@/features/scanner/sightings';
-import { typedCodes } from '@/features/scanner/typedCodes';
+import { useAccess, useSite, useSiteQuery } from '@/shared/hooks';
+import { RefusedWorkNotice } from '@/shared/sync/RefusedWorkNotice';
+import { MissingRecord } from '@/shared/records/DetailScreen';
+import { Scanner } from '@/shared/scanner/Scanner';
+import type { Scan } from '@/shared/scanner/scanning';
+import { isAmong } from '@/shared/scanner/sightings';
+import { typedCodes } from '@/shared/scanner/typedCodes';
 import { SignSheet } from '../invalidate/SignSheet';
-import { useTubeRoute } from '../route';
-import { aliquotsOf, type Aliquots } from './queries';
+import { useTubeRoute } from '@/shared/records/tubeRoute';
+import { aliquotsOf, type Aliquots } from '@/shared/records/aliquots';
 
 function Relabelling({ draw, waiting }: Aliquots): ReactElement {
   const { t } = useTranslation(['samples', 'common', 'records']);
-  const { newId } = useSession();
+  const { newId } = useAccess();
   const site = useSite();
   const inFront = useInFront();
   const [isSigning, setSigning] = useState(false);
@@ -61,7 +61,7 @@ function Relabelling({ draw, waiting }: Aliquots): ReactElement {
       key={done.length}
       prompt={next ? t('aliquots.scan', { code: next.tubeQr }) : t('aliquots.choose')}
       onRefuse={chooseByOldLabel}
-      judge={asUnusedCode('sample', replacedBy?.studyId)}
+      rule={asUnusedCode('sample', replacedBy?.studyId)}
       carried={[...left.map(({ tubeQr }) => tubeQr), ...done.map(({ to }) => to)]}
       onAccept={(_, scan) => replace(next, scan)}
     />

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text } from '@/components';
-import { openTube, useTubeRoute } from '../route';
-import type { TubeFacts } from '../tube';
+import { openTube, useTubeRoute } from '@/shared/records/tubeRoute';
+import type { TubeFacts } from '@/shared/records/tube';
 import { useObstacle } from '../useObstacle';
 
 /** Edit and Invalidate are allowed in the same statuses, so one sentence says why neither is. */

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ListRow, ValueRow } from '@/components';
-import { StatusBadge } from '@/features/records/badges';
-import { openRecord } from '@/features/records/links';
-import { useNames } from '@/features/records/names';
-import type { TubeFacts } from '../tube';
+import { StatusBadge } from '@/shared/records/badges';
+import { openRecord } from '@/shared/records/links';
+import { useNames } from '@/shared/records/names';
+import type { TubeFacts } from '@/shared/records/tube';
 
 export function Facts({ tube: { record, recordedBy } }: { tube: TubeFacts }): ReactElement {
   const { t } = useTranslation(['samples', 'records']);

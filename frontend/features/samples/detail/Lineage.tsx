@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, SectionHeading, Text, Touchable } from '@/components';
-import { StatusBadge } from '@/features/records/badges';
-import { openRecord } from '@/features/records/links';
-import { useNames } from '@/features/records/names';
-import { branchesFrom, type Branch, type TubeFacts } from '../tube';
+import { StatusBadge } from '@/shared/records/badges';
+import { openRecord } from '@/shared/records/links';
+import { useNames } from '@/shared/records/names';
+import { branchesFrom, type Branch, type TubeFacts } from '@/shared/records/tube';
 
 const SHOWN_AT_FIRST = 8;
 const INDENT = 20;
@@ -25,7 +25,7 @@ function BranchRow({
     useNames().type(tube.sampleTypeId),
     t('records:volume', { volume: tube.volumeMl }),
   ];
-  const box = 'flex-1 flex-row items-center gap-1 rounded-box border py-2 pl-3 pr-2';
+  const frame = 'flex-1 flex-row items-center gap-1 rounded-control border py-2 pl-3 pr-2';
   const content = (
     <View className="flex-1 gap-0.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -44,13 +44,13 @@ function BranchRow({
     >
       {depth > 0 && <Icon name="return-down-forward" color="quiet" size={INDENT} />}
       {isCurrent ? (
-        <View accessible className={clsx(box, 'border-accent bg-card')}>
+        <View accessible className={clsx(frame, 'border-accent bg-card')}>
           {content}
         </View>
       ) : (
         <Touchable
           onPress={() => openRecord('sample', tube.id)}
-          className={clsx(box, 'border-line bg-card')}
+          className={clsx(frame, 'border-line bg-card')}
         >
           {content}
           <Icon name="chevron-forward" color="quiet" size={20} />

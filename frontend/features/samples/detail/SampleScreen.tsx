@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { History, useHistory } from '@/features/audit/History';
-import { StatusBadge, SyncBadge } from '@/features/records/badges';
-import { DetailHead, DetailScreen, MissingRecord } from '@/features/records/DetailScreen';
-import { useTubeRoute } from '../route';
+import { History, useHistory } from '@/shared/audit/History';
+import { StatusBadge, SyncBadge } from '@/shared/records/badges';
+import { DetailHead, DetailScreen, MissingRecord } from '@/shared/records/DetailScreen';
+import { useTubeRoute } from '@/shared/records/tubeRoute';
 import { useWasJustEdited } from '../savedEdit';
-import { useTube } from '../tube';
+import { useTube } from '@/shared/records/tube';
 import { Actions } from './Actions';
 import { Facts, Relations } from './Facts';
 import { Lineage } from './Lineage';

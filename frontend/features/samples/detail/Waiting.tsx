@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components';
-import { useNow } from '@/features/session/useNow';
+import { useNow } from '@/shared/useNow';
 
 const STILL_HERE: readonly SampleStatus[] = ['Collected', 'Prepared', 'InShipment'];
 
@@ -20,7 +20,10 @@ export function Waiting({ tube }: { tube: Sample }): ReactElement | null {
   };
   const unit = parts.days > 0 ? 'days' : parts.hours > 0 ? 'hours' : 'minutes';
   return (
-    <View accessible className="flex-row items-center gap-2 rounded-box bg-accent-soft px-3 py-2">
+    <View
+      accessible
+      className="flex-row items-center gap-2 rounded-control bg-accent-soft px-3 py-2"
+    >
       <Icon name="time-outline" color="accent" size={20} />
       <Text variant="small" className="flex-1">
         <Text bold variant="small" color="accent">

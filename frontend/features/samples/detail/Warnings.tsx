@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow, Notice, Text } from '@/components';
-import { SignatureBlock } from '@/features/audit/SignatureBlock';
-import { showInvalidReason } from '@/features/audit/values';
-import { openRecord } from '@/features/records/links';
-import { AliquotsNotice } from '../aliquots/AliquotsNotice';
-import type { TubeFacts } from '../tube';
+import { SignatureBlock } from '@/shared/audit/SignatureBlock';
+import { showInvalidReason } from '@/shared/audit/values';
+import { openRecord } from '@/shared/records/links';
+import { AliquotsNotice } from '@/shared/records/AliquotsNotice';
+import type { TubeFacts } from '@/shared/records/tube';
 
 function OtherRecord({ title, tube }: { title: string; tube: Sample }): ReactElement {
   const { t } = useTranslation('records');
@@ -27,7 +27,7 @@ export function Warnings({ tube }: { tube: TubeFacts }): ReactElement {
   return (
     <>
       {isCondemned && (
-        <View className="gap-2 rounded-box border border-error bg-error-soft p-3">
+        <View className="gap-2 rounded-control border border-error bg-error-soft p-3">
           <View accessible role="status" className="gap-0.5">
             <Text variant="label" color="error">
               {invalidReason

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components';
-import { ReasonField } from '@/features/forms/ReasonField';
-import { TemperatureField } from '@/features/forms/TemperatureField';
-import { TimeField } from '@/features/forms/TimeField';
-import { VolumeField } from '@/features/forms/VolumeField';
+import { ReasonField } from '@/shared/forms/ReasonField';
+import { TemperatureField } from '@/shared/forms/TemperatureField';
+import { TimeField } from '@/shared/forms/TimeField';
+import { VolumeField } from '@/shared/forms/VolumeField';
 import type { EditValues } from './useEditForm';
 
 export function EditFields({

@@ -3,8 +3,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { object, string } from 'yup';
-import { useSession } from '@/data/hooks';
-import { checkedBy, checkedTime } from '@/features/forms/rules';
+import { useAccess } from '@/shared/hooks';
+import { checkedBy, checkedTime } from '@/shared/forms/rules';
 import { EDITABLE, editsOf, fieldsChanged, typedFrom, type Edits, type Typed } from './changes';
 
 export type EditValues = Typed & { reason: string };
@@ -22,7 +22,7 @@ interface EditForm {
 }
 
 export function useEditForm(current: Sample): EditForm {
-  const { clock } = useSession();
+  const { clock } = useAccess();
   const [seen, setSeen] = useState(current);
   const form = useForm<EditValues>({
     mode: 'onTouched',

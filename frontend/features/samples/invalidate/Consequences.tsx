@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Checkbox, Text } from '@/components';
-import { useNames } from '@/features/records/names';
-import { branchesFrom, type TubeFacts } from '../tube';
+import { useNames } from '@/shared/records/names';
+import { branchesFrom, type TubeFacts } from '@/shared/records/tube';
 
 export interface Descendants {
   readonly unshipped: readonly Sample[];
@@ -65,7 +65,7 @@ export function Consequences({
         </View>
       )}
       {shipped.length > 0 && (
-        <View accessible className="rounded-box bg-warning-soft p-3">
+        <View accessible className="rounded-control bg-warning-soft p-3">
           <Text bold variant="small" color="warning">
             {t('invalidate.shipped')}
           </Text>

@@ -19,8 +19,8 @@ import {
   SubScreen,
   useInFront,
 } from '@/components';
-import { checkedBy } from '@/features/forms/rules';
-import { useLeaveGuard } from '@/features/forms/useLeaveGuard';
+import { checkedBy } from '@/shared/forms/rules';
+import { useLeaveGuard } from '@/shared/forms/useLeaveGuard';
 import { i18n } from '@/i18n';
 import { TubeCard, TubeFormScreen, type TubeFormProps } from '../TubeFormScreen';
 import { useObstacle } from '../useObstacle';

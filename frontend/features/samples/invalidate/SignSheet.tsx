@@ -2,11 +2,11 @@ import type { Payload, Sample } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet, ValueRow } from '@/components';
-import { useSession, useSite } from '@/data/hooks';
-import { useAction } from '@/features/forms/useAction';
-import { PasswordField } from '@/features/session/PasswordField';
-import { usePasswordError } from '@/features/session/usePasswordError';
-import type { TubeFacts } from '../tube';
+import { useAccess, useSite } from '@/shared/hooks';
+import { useAction } from '@/shared/forms/useAction';
+import { PasswordField } from '@/shared/account/PasswordField';
+import { usePasswordError } from '@/shared/account/usePasswordError';
+import type { TubeFacts } from '@/shared/records/tube';
 import { Consequences, descendantsOf } from './Consequences';
 
 export type Invalidation = Payload<'sample.invalidate'>;
@@ -23,7 +23,7 @@ interface Props {
 /** The password comes after all that it signs. It lives only here, and only until it is checked. */
 export function SignSheet({ tube, invalidation, only, onSigned, onClose }: Props): ReactElement {
   const { t } = useTranslation(['samples', 'records']);
-  const session = useSession();
+  const access = useAccess();
   const site = useSite();
   const { record } = tube;
   const [password, setPassword] = useState('');
@@ -39,7 +39,7 @@ export function SignSheet({ tube, invalidation, only, onSigned, onClose }: Props
     if (password === '') return;
     setPassword('');
     const descendantIds = (only ?? (includesUnshipped ? unshipped : [])).map(({ id }) => id);
-    await session.sign(
+    await access.sign(
       { name: 'sample.invalidate', payload: { ...invalidation, descendantIds } },
       password,
     );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components';
-import { useNames } from '@/features/records/names';
+import { useNames } from '@/shared/records/names';
 import type { Filters } from './queries';
 
 export interface FilterProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, DayPicker, Field, Sheet } from '@/components';
-import { useReference, useSession } from '@/data/hooks';
+import { useReference, useAccess } from '@/shared/hooks';
 import { countFilters, type FilterProps } from './FilterChips';
 import type { Filters } from './queries';
 import { SubjectFilter } from './SubjectFilter';
@@ -18,7 +18,7 @@ interface Props extends FilterProps {
 export function FilterSheet({ filters, onChange, count, onClose }: Props): ReactElement {
   const { t } = useTranslation(['samples', 'records']);
   const { sampleTypes } = useReference();
-  const { clock } = useSession();
+  const { clock } = useAccess();
   const now = clock.time();
   const days = [
     { value: dayOf(now), label: t('filters.today') },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NothingHere } from '@/features/records/NothingHere';
+import { NothingHere } from '@/shared/records/NothingHere';
 
 export function NoTubes({
   siteHasTubes,

@@ -8,13 +8,13 @@ import {
   ErrorState,
   LoadingState,
   Screen,
-  SearchBox,
+  SearchField,
   Sheet,
   Text,
 } from '@/components';
-import { explain } from '@/features/forms/explain';
-import { Scanner } from '@/features/scanner/Scanner';
-import { openScannedTube } from '../route';
+import { explain } from '@/shared/forms/explain';
+import { Scanner } from '@/shared/scanner/Scanner';
+import { openScannedTube } from '@/shared/records/tubeRoute';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { NoTubes } from './NoTubes';
@@ -40,7 +40,7 @@ export function SamplesScreen(): ReactElement {
 
   const header = (
     <View className="gap-3 pb-3">
-      <SearchBox
+      <SearchField
         label={t('list.search')}
         placeholder={t('list.placeholder')}
         value={text}
@@ -103,7 +103,7 @@ export function SamplesScreen(): ReactElement {
         <Scanner
           looksAgain
           prompt={t('list.scanPrompt')}
-          judge={asTube}
+          rule={asTube}
           onAccept={({ id }, scan) => {
             close();
             openScannedTube(id, scan);

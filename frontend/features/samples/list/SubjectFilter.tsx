@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field, SearchBox } from '@/components';
-import { useSiteQuery } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { useNames } from '@/features/records/names';
+import { Field, SearchField } from '@/components';
+import { useSiteQuery } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { useNames } from '@/shared/records/names';
 import { subjectsWithTubes, type SubjectOfTube } from './queries';
 import { Toggles } from './Toggles';
 
@@ -36,7 +36,7 @@ export function SubjectFilter({ value, onChange }: Props): ReactElement {
       hint={isWhole ? undefined : hint}
       error={error ? explain(error) : undefined}
     >
-      <SearchBox
+      <SearchField
         label={t('filters.findSubject')}
         placeholder={t('filters.subjectNumber')}
         value={typed}

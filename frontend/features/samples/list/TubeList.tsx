@@ -7,9 +7,9 @@ import { ErrorState } from '@/components';
 import { listScroller } from '@/components/listScroller';
 import { sizes } from '@/constants/sizes';
 import type { Shown } from '@/data/database/read-records';
-import { useSiteQuery } from '@/data/hooks';
-import { explain } from '@/features/forms/explain';
-import { TubeRow } from '@/features/records/TubeRow';
+import { useSiteQuery } from '@/shared/hooks';
+import { explain } from '@/shared/forms/explain';
+import { TubeRow } from '@/shared/records/TubeRow';
 import { tubesAt } from './queries';
 import { BLOCK_SIZE, type Matches } from './useMatches';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useSite } from '@/data/hooks';
+import { useSite } from '@/shared/hooks';
 import { findTubes } from './queries';
 
 /** Reads the list's index into SQLite's cache at the start, so that the first count is quick too. */

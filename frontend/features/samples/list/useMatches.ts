@@ -1,6 +1,6 @@
 import type { Sample } from '@csc/domain';
 import type { Shown } from '@/data/database/read-records';
-import { useSiteQuery } from '@/data/hooks';
+import { useSiteQuery } from '@/shared/hooks';
 import { findTubes, hasTubes, tubesAt, type Search } from './queries';
 
 /** Rows are read, kept and dropped in blocks of this many, about a screenful. */

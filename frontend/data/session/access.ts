@@ -1,0 +1,220 @@
+// Who is using the phone: sign-in, the idle lock, expiry and sign-out.
+import { definitionOf, IDLE_LOCK_MS, instantOf, Refusal } from '@csc/domain';
+import type { Changes, PasswordPurpose, SignInAnswer } from '@csc/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { Api } from '../api';
+import { Clock } from '../clock';
+import { newIdOn, readJson, type Device } from '../device/ports';
+import type { LocalCommand } from '../site';
+import type { Sync } from '../sync/sync';
+import { LockedOut, PasswordGuard } from './password-guard';
+import { OpenSession, type Credentials } from './open-session';
+import { nextState, type Ending, type AccessEvent, type AccessState } from './state';
+
+const CREDENTIALS = 'credentials';
+const LAST_TOUCH = 'last-touch';
+const DEVICE_ID = 'device-id';
+
+/** No scan can be judged until the first page has brought the studies. */
+function untilStudiesKnown(sync: Sync): Promise<void> {
+  if (sync.status.getState().reference.sites.length > 0) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = sync.status.subscribe(({ reference, running }) => {
+      if (running && reference.sites.length === 0) return;
+      unsubscribe();
+      resolve();
+    });
+    void sync.run();
+  });
+}
+
+/** It starts no timer: whoever runs it calls `tick` now and then, and keeps the site synced. */
+export class Access {
+  readonly state: StoreApi<AccessState> = createStore<AccessState>(() => ({ phase: 'starting' }));
+  readonly clock: Clock;
+  readonly newId: () => string;
+  private readonly device: Device;
+  private deviceId = '';
+  private current: OpenSession | null = null;
+  private closing: Promise<void> = Promise.resolve();
+  private lastTouchMs = 0;
+
+  constructor(device: Device) {
+    this.device = device;
+    this.clock = new Clock(device);
+    this.newId = () => newIdOn(device);
+  }
+
+  async start(): Promise<void> {
+    const { settings, secrets, apiUrl } = this.device;
+    try {
+      await this.clock.load();
+      const knownId = await settings.getItem(DEVICE_ID);
+      // iOS keeps the keychain of an app that was removed.
+      if (knownId === null) await secrets.removeItem(CREDENTIALS);
+      this.deviceId = knownId ?? this.device.randomUuid();
+      await settings.setItem(DEVICE_ID, this.deviceId);
+      this.lastTouchMs = (await readJson<number>(settings, LAST_TOUCH)) ?? -Infinity;
+      const credentials = await readJson<Credentials>(secrets, CREDENTIALS);
+      if (credentials?.apiUrl !== apiUrl) return this.dispatch({ type: 'ended', ending: null });
+      this.enter(await OpenSession.open(this.surroundings(), credentials), credentials);
+      await this.endIfExpired();
+    } catch (error) {
+      this.dispatch({ type: 'storageFailed', cause: String(error) });
+    }
+  }
+
+  async signIn(email: string, password: string): Promise<void> {
+    const { device, clock, deviceId } = this;
+    const api = new Api(device, clock);
+    const guard = new PasswordGuard(device.settings, clock, email);
+    // The server's time may show that a lock is over although the app did not run meanwhile.
+    await guard.checkOpen('server').catch(async (error) => {
+      if (!(error instanceof LockedOut)) throw error;
+      await api.learnTime();
+      await guard.checkOpen('server');
+    });
+    const body = {
+      email,
+      password,
+      deviceId,
+      deviceTime: clock.stamp().deviceTime,
+      proofRequired: true,
+    };
+    const answer = await api.post<SignInAnswer>('/auth/sign-in', body).catch(async (error) => {
+      throw await guard.failed(error);
+    });
+    await guard.passed();
+    if (answer.user.role === 'admin') {
+      await new Api(device, clock, answer.token).post('/auth/sign-out', { deviceId });
+      throw new Refusal('console_only');
+    }
+
+    const credentials = { ...answer, apiUrl: device.apiUrl, hashSecret: device.randomUuid() };
+    await this.closing;
+    const session = await OpenSession.open(this.surroundings(), credentials).catch((error) => {
+      this.dispatch({ type: 'storageFailed', cause: String(error) });
+      throw error;
+    });
+    await device.secrets.setItem(CREDENTIALS, JSON.stringify(credentials));
+    await untilStudiesKnown(session.site.sync);
+    await this.restartIdleTime();
+    this.enter(session, credentials);
+    session.cachePassword(password);
+  }
+
+  /** Throws a `Refusal` (`LockedOut` once locked); otherwise gives the receipt, if there is one. */
+  async checkPassword(password: string, purpose: PasswordPurpose): Promise<string | null> {
+    await this.endIfExpired();
+    if (!this.current) throw new Refusal('session_ended');
+    return this.current.checkPassword(password, purpose).catch(async (error) => {
+      if (error instanceof Refusal && error.code === 'session_ended') await this.endAsTold();
+      throw error;
+    });
+  }
+
+  /** Saves a command that is a signature, once its author's password is checked. */
+  async sign({ name, payload }: LocalCommand, password: string): Promise<Changes> {
+    const { signing } = definitionOf(name);
+    if (!signing) throw new Error(`${name} is not a signature.`);
+    const passwordReceipt = await this.checkPassword(password, signing);
+    if (!this.current) throw new Refusal('session_ended');
+    return this.current.site.save({
+      name,
+      payload: { ...payload, passwordReceipt },
+    } as LocalCommand);
+  }
+
+  async unlock(password: string): Promise<void> {
+    await this.checkPassword(password, 'unlock');
+    await this.restartIdleTime();
+    this.dispatch({ type: 'unlocked' });
+  }
+
+  /** Unsent work stays, and goes up now if it can or with the next user of this site. */
+  async signOut(): Promise<void> {
+    // A full disk must not keep anyone signed in.
+    await this.current?.site.save({ name: 'session.sign_out', payload: {} }).catch(() => undefined);
+    await this.end('signedOut');
+  }
+
+  /** Resolves once the last sign-in has finished with its database. */
+  closed(): Promise<void> {
+    return this.closing;
+  }
+
+  idleMs(): number {
+    return this.clock.read().atMostMs - this.lastTouchMs;
+  }
+
+  /** The user did something. A touch that comes too late locks the app instead. */
+  touch(): void {
+    if (this.idleMs() >= IDLE_LOCK_MS) this.dispatch({ type: 'wentIdle' });
+    else this.lastTouchMs = this.clock.read().atMostMs;
+  }
+
+  /** Locks or ends the session if that is due, and stores the time for a restart to count from. */
+  async tick(): Promise<void> {
+    const state = this.state.getState();
+    if (state.phase === 'starting' || state.phase === 'unavailable') return;
+    if (this.idleMs() >= IDLE_LOCK_MS) this.dispatch({ type: 'wentIdle' });
+    await this.endIfExpired();
+    await this.saveTimes();
+  }
+
+  private isExpired(): boolean {
+    const state = this.state.getState();
+    return this.current !== null && 'expiresAt' in state && this.clock.now() >= state.expiresAt;
+  }
+
+  /** The clock may only have been set forward, so the app locks and asks the server the time. */
+  private async endIfExpired(): Promise<void> {
+    if (!this.isExpired()) return;
+    this.dispatch({ type: 'wentIdle' });
+    await new Api(this.device, this.clock).learnTime();
+    if (this.isExpired()) await this.end('expired');
+  }
+
+  private async endAsTold(): Promise<void> {
+    if (this.current) await this.end(this.isExpired() ? 'expired' : 'endedByServer');
+  }
+
+  private surroundings(): Parameters<typeof OpenSession.open>[0] {
+    return { device: this.device, clock: this.clock, deviceId: this.deviceId };
+  }
+
+  private dispatch(event: AccessEvent): void {
+    this.state.setState((state) => nextState(state, event), true);
+  }
+
+  private restartIdleTime(): Promise<void> {
+    this.lastTouchMs = this.clock.read().atMostMs;
+    return this.saveTimes();
+  }
+
+  private async saveTimes(): Promise<void> {
+    await this.clock.save();
+    await this.device.settings.setItem(LAST_TOUCH, JSON.stringify(this.lastTouchMs));
+  }
+
+  private enter(session: OpenSession, { user, siteName, expiresAt }: Credentials): void {
+    const { site } = session;
+    this.current = session;
+    site.sync.status.subscribe(({ problem }) => {
+      if (problem !== 'session_ended' || this.current !== session) return;
+      // Credentials that could not be erased are dead, and the next start learns that again.
+      this.endAsTold().catch(() => undefined);
+    });
+    const signedIn = { user, siteName, expiresAt: instantOf(expiresAt), site };
+    this.dispatch({ type: 'opened', signedIn, isIdle: this.idleMs() >= IDLE_LOCK_MS });
+  }
+
+  private async end(ending: Ending): Promise<void> {
+    const session = this.current;
+    this.current = null;
+    const erased = this.device.secrets.removeItem(CREDENTIALS);
+    // Whatever fails here, the outbox keeps its items for the next sign-in.
+    if (session) this.closing = session.close(ending === 'signedOut').catch(() => undefined);
+    await erased.finally(() => this.dispatch({ type: 'ended', ending }));
+  }
+}

@@ -1,0 +1,18 @@
+export const account = {
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  lockedOut: 'Too many wrong passwords. Sign-in is locked for {{left}}.',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutUnsent_one:
+    '{{count}} item has not reached the server. It stays on this phone under your name, and goes up when anyone from this site signs in.',
+  signOutUnsent_other:
+    '{{count}} items have not reached the server. They stay on this phone under your name, and go up when anyone from this site signs in.',
+  signOutUnsaved:
+    'Not saved yet: {{codes}}, from subject {{number}}. It stays on this phone, for the next user to finish.',
+  signOutOffline: 'You are offline. Nobody can sign in on this phone until it has a connection.',
+  signOutAnyway: 'Sign out anyway',
+} as const;

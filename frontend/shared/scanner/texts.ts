@@ -1,0 +1,23 @@
+export const scanner = {
+  typeCode: 'Type the code',
+  code: 'Code',
+  stopTyping: 'Stop typing codes',
+  missed: '{{code}} was left out. {{why}}',
+  useCode: 'Use this code',
+  useLingering: 'Use {{code}}',
+  accepted: 'Accepted',
+  refused: 'Not accepted',
+  typed: 'Typed by hand',
+  rescan: 'Rescan',
+  several: 'More than one code is in view',
+  severalWhich: 'Check the label in your hand, and choose its code.',
+  scanAgain: 'Scan again',
+  offer: 'The last label is in view. Use it only if you mean it.',
+  passedOver: 'Still in view. {{why}}',
+  asking: 'This phone does not have {{code}} yet. Asking the server…',
+  notAsked: 'Connection required to ask the server.',
+  resolve: 'Resolve it',
+  leftoverTaken:
+    'Not done yet: {{code}} was still in the Code field. It is taken now, so check it and go on.',
+  leftoverRefused: 'Not done yet: correct or clear what is in the Code field.',
+} as const;
