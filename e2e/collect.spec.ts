@@ -183,6 +183,7 @@ test('an unfinished tube survives a closed app, and needs the card and its time 
   await press(page, 'Finish it');
   await see(page, 'Scan the card of subject 1001');
   await show(page, subject.qrCode);
+  await press(page, `Use ${subject.qrCode}`);
   await press(page, /^Save /);
   await press(page, 'Yes, the time is right');
   await see(page, /^Synced$/);

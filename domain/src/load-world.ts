@@ -64,14 +64,11 @@ export async function loadWorld(
         .flatMap((tube) => links.flatMap((link) => tube[link] ?? []))
         .filter((id) => !relatives.has(id)),
     );
-    for (const id of ids) {
-      relatives.add(id);
-      needs.tubesWith('parentSampleId', id);
-    }
+    for (const id of ids) relatives.add(id);
     last = await loadById('sample', ids);
   }
   for (const link of SAMPLE_LINKS) await loadLinked(link, needs.links[link]);
-  for (let generation = [...needs.lineages]; generation.length > 0;) {
+  for (let generation = [...relatives]; generation.length > 0;) {
     generation = (await loadLinked('parentSampleId', generation)).map((child) => child.id);
   }
 

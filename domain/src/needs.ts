@@ -47,7 +47,7 @@ export class Needs {
     return this;
   }
 
-  /** A tube, its parent and siblings, all that derives from it, and their specimens' other records. */
+  /** A tube, its parent, their specimens' other records, and all that derives from any of these. */
   lineage(sampleId: string): this {
     this.lineages.add(sampleId);
     return this.record('sample', sampleId);

@@ -108,3 +108,16 @@ test('an aliquot under the wrong subject is neither sent nor prepared at a lab',
   });
   expect(await prep.verdicts(prep.preparation(shipped.sampleId, [1]))).toEqual(['parent_replaced']);
 });
+
+test('a shipped aliquot stays usable until a later record moves its draw to another subject', async () => {
+  const { tech, prep } = users;
+  const old = await tech.collect();
+  const [child] = (await tech.save(tech.preparation(old.sampleId, [2]))).children;
+  await prep.receive(await tech.ship('prep-lab', child.sampleId));
+  await invalidate(old);
+  const second = await tech.save(again(old, old));
+  expect(await prep.sample(child.sampleId)).toMatchObject({ parentReplaced: false });
+  await invalidate(second);
+  await tech.save(again(await tech.save(tech.registration()), second));
+  expect(await prep.sample(child.sampleId)).toMatchObject({ parentReplaced: true });
+});

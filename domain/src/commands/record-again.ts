@@ -63,10 +63,12 @@ export function createInPlaceOf(
     note: noteOf(`${old.tubeQr} replaced by ${fresh.tubeQr}`),
   } as const;
   ledger.change('sample', old.id, { ...echo, field: 'replacedBySampleId', to: id });
-  for (const tube of ledger.world.descendantsOf(old.id)) {
+  const { world } = ledger;
+  const earlier = world.chainFrom(old, 'replacesSampleId');
+  for (const tube of earlier.flatMap((record) => world.descendantsOf(record.id))) {
     // One that has left can get no new label, so it stays usable unless its subject was wrong.
     const hasLeft = tube.destinationSiteId !== null || tube.siteId !== old.siteId;
-    if (tube.parentReplaced || (hasLeft && !isMoved)) continue;
+    if (tube.parentReplaced || (hasLeft && tube.subjectId === fresh.subjectId)) continue;
     ledger.change('sample', tube.id, { ...echo, field: 'parentReplaced', to: true });
   }
 }

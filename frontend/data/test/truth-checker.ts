@@ -67,7 +67,11 @@ class TruthChecker {
     expect(this.nameOf(parentSampleId), `a wrong parent: ${tubeQr}`).toBe(tube.parent?.name);
     if (replacesSampleId)
       expect(this.nameOf(replacesSampleId), `another tube replaced: ${tubeQr}`).toBe(tube.name);
-    if (this.liveRecordsOf(tube.parent).some(({ id }) => id !== parentSampleId))
+    // One that has left the site can get no new label, and stays usable if its subject is right.
+    const isLeftBehind = ({ id, siteId, subjectId }: Sample) =>
+      id !== parentSampleId &&
+      (subjectId !== record.subjectId || (siteId === record.siteId && !record.destinationSiteId));
+    if (this.liveRecordsOf(tube.parent).some(isLeftBehind))
       expect(parentReplaced, `an aliquot left under a replaced record: ${tubeQr}`).toBe(true);
   }
 
