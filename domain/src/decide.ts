@@ -18,6 +18,7 @@ export function decide(world: World, { name, payload }: DirectCommand, context: 
   if (context.actor.role === 'admin' && name !== 'session.sign_out')
     return refused(new Refusal('console_only'));
   const { rule, signing } = definitionOf(name);
+  if (signing && !context.passwordCheckedBy) return refused(new Refusal('signature_missing'));
   const wasTyped = 'manualEntry' in payload && Boolean(payload.manualEntry?.length);
   const ledger = new Ledger(world, context, wasTyped ? MANUAL_ENTRY : null, signing);
   const outcome = attempt(() => {

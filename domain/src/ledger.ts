@@ -9,6 +9,7 @@ import type { AuditAction, AuditEntry } from './trail';
 import type { World } from './world';
 
 export const MANUAL_ENTRY = 'manual entry';
+export const UNKNOWN_USER_ID = 'unknown';
 
 /** Who did it, and when. */
 export interface Context {
@@ -19,7 +20,8 @@ export interface Context {
   readonly correctedTime: Time;
   /** Null on the phone. */
   readonly serverTime: Time | null;
-  readonly passwordCheckedBy: 'server' | 'phone';
+  /** Null when nothing shows that the password was entered. */
+  readonly passwordCheckedBy: 'server' | 'phone' | null;
   /** True when the action is judged later than it was saved: on the server, or in a replay. */
   readonly afterTheFact: boolean;
 }
@@ -32,6 +34,7 @@ export interface Changes {
 type Remarks = Partial<Pick<AuditEntry, 'reason' | 'note'>>;
 type Facts = Pick<AuditEntry, 'entity' | 'recordId' | 'action'> &
   Partial<Pick<AuditEntry, 'recordVersion' | 'field' | 'oldValue' | 'newValue' | 'alsoSet'>> &
+  Partial<Pick<AuditEntry, 'userId' | 'userName'>> &
   Remarks;
 
 export function auditEntry(
@@ -48,8 +51,8 @@ export function auditEntry(
     recordId,
     recordVersion: facts.recordVersion ?? null,
     action,
-    userId: actor.id,
-    userName: actor.displayName,
+    userId: facts.userId ?? actor.id,
+    userName: facts.userName ?? actor.displayName,
     deviceId: context.deviceId,
     deviceTime: context.deviceTime,
     correctedTime: context.correctedTime,
@@ -100,8 +103,8 @@ export class Ledger {
   }
 
   signature(): Signature {
-    if (!this.signing) throw new Error('This command is not defined as a signature.');
     const { actor, correctedTime: signedAt, passwordCheckedBy } = this.context;
+    if (!this.signing || !passwordCheckedBy) throw new Error('This command is not a signature.');
     return {
       userId: actor.id,
       name: actor.displayName,

@@ -46,9 +46,17 @@ const REJECTIONS = {
   destination_only: 'Only a technician at the destination can receive this shipment.',
   console_only: 'Administrators work in the database console, not in the app.',
   not_correctable: 'This item cannot be changed. Set it aside and do it again.',
+  correction_not_allowed:
+    'Only what the refusal concerns can be corrected, and {{field}} is not that.',
   operation_malformed: 'The operation is malformed: {{problem}}',
   operation_id_reused: 'This operation id was already used with other content.',
   proof_invalid: 'The server could not confirm who saved this.',
+  proof_required: 'Only the app, which proves who saved it, can report this.',
+  signature_missing: 'This is a signature, and nothing shows that its password was entered.',
+  password_short: 'A password needs at least 12 characters.',
+  password_long: 'A password can have at most 72 bytes.',
+  password_common: 'That password is too easy to guess. Try three or four unrelated words.',
+  password_unchanged: 'Choose a password other than the present one.',
 } as const;
 
 /** The shared data stands against it. */
@@ -104,6 +112,8 @@ const CONFLICTS = {
 const REQUEST_ERRORS = {
   wrong_credentials: 'The e-mail address or password is wrong.',
   wrong_password: 'The password is wrong.',
+  wrong_signer: 'That is not the e-mail address of {{name}}, who is signed in.',
+  password_change_required: 'Someone else set your password. Change it first.',
   locked: 'Too many wrong passwords. Sign-in is locked for 15 minutes.',
   too_many_failures: 'Too many failed sign-ins from this network. Try again in a minute.',
   session_ended: 'Your session has ended. Sign in again.',

@@ -10,13 +10,13 @@ export const AUDIT_ENTRY = v.object({
   id: text,
   /** Shared by all the entries of one action. */
   operationId: text,
-  entity: v.picklist([...ENTITIES, 'user', 'operation']),
+  entity: v.picklist([...ENTITIES, 'user', 'operation', 'trail']),
   recordId: text,
   recordVersion: v.nullable(v.number()),
   action: v.picklist([
     ...(['create', 'update', 'invalidate', 'withdraw', 'link_qr', 'resolve'] as const),
     ...(['add_to_shipment', 'remove_from_shipment', 'send', 'receive', 'cancel'] as const),
-    ...(['sign_in', 'sign_out', 'sign_in_failed'] as const),
+    ...(['sign_in', 'sign_out', 'sign_in_failed', 'report'] as const),
   ]),
   userId: text,
   userName: text,
@@ -36,6 +36,13 @@ export const AUDIT_ENTRY = v.object({
 });
 export type AuditEntry = Shaped<typeof AUDIT_ENTRY>;
 export type AuditAction = AuditEntry['action'];
+
+/** An entry's place in its chain, with the hash that covers it and all before it. */
+export const CHAIN_HEAD = v.object({
+  number: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
+  hash: v.pipe(text, v.regex(/^[0-9a-f]{64}$/)),
+});
+export type ChainHead = Shaped<typeof CHAIN_HEAD>;
 
 export type InitialValues<E extends Entity> = Omit<
   v.InferInput<(typeof KINDS)[E]['shape']>,

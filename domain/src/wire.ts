@@ -5,7 +5,7 @@ import { KINDS, type Entity, type Records } from './entities';
 import { REFERENCE_LISTS, TIME, USER, type Reference, type Shaped } from './records';
 import { REFUSAL_TEXTS, type RefusalCode } from './refusals';
 import { uuid } from './shapes';
-import { AUDIT_ENTRY } from './trail';
+import { AUDIT_ENTRY, CHAIN_HEAD } from './trail';
 import { HOUR_MS, isTime, MINUTE_MS } from './times';
 
 export const MOST_OPERATIONS = 1000;
@@ -40,6 +40,8 @@ export const OPERATION = v.object({
   userId: v.nullish(name),
   /** The author's session id, a dot, and the hex HMAC-SHA-256 of `signedText` under its key. */
   proof: v.nullish(name),
+  /** For a signature: the same HMAC under the `signingKey`, which only the password gives. */
+  passwordProof: v.nullish(name),
 });
 export type Operation = v.InferOutput<typeof OPERATION>;
 
@@ -85,8 +87,15 @@ export const SIGN_IN_ANSWER = v.object({
   sessionId: text,
   /** Its UTF-8 bytes key the proofs of this sign-in's operations. */
   proofKey: text,
+  /** Likewise for its `passwordProof`s. A phone keeps it only wrapped by the password. */
+  signingKey: text,
+  /** While true, the token serves only to change the password and to sign out. */
+  mustChangePassword: v.boolean(),
 });
 export type SignInAnswer = Shaped<typeof SIGN_IN_ANSWER>;
+
+export const PASSWORD_ANSWER = v.object({ receipt: text, signingKey: text });
+export type PasswordAnswer = Shaped<typeof PASSWORD_ANSWER>;
 
 const PAGE_REST = v.object({
   /** One for each of the page's samples that is in a shipment. */
@@ -101,6 +110,10 @@ const PAGE_REST = v.object({
   remaining: v.number(),
   /** The cursor was not this database's, so the page starts from the beginning. */
   restarted: v.boolean(),
+  /** The last entry of the site's own chain. */
+  chainHead: v.nullable(CHAIN_HEAD),
+  /** The hash that the entry numbered `witness` has now. */
+  witnessedHash: v.nullable(text),
 });
 const LISTS = [
   ...Object.values(KINDS).map(({ list, shape }) => [list, shape] as const),

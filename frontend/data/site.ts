@@ -91,6 +91,10 @@ export class SiteData {
     });
   }
 
+  saveSigned(command: LocalCommand, signingKey: string | undefined): Promise<Changes> {
+    return this.inScope((scope) => save(scope, command, signingKey));
+  }
+
   /** Online only. It first uploads what is pending and pulls what is new. */
   call(call: OnlineCommand): Promise<'done' | 'unanswered'> {
     return this.sync.afterSync(() => callShipment(this.api, (work) => this.inScope(work), call));

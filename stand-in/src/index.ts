@@ -1,6 +1,7 @@
 // The server for tests: its endpoints and rules, in memory, with a network that can be made to fail.
 import { randomUUID } from 'node:crypto';
 import { FailureLimit } from '@csc/backend/services/failure-limit';
+import { Seals } from '@csc/backend/services/seals';
 import type { Services } from '@csc/backend/services/services';
 import { codeKey, parseCode, SERVER_TIME_HEADER } from '@csc/domain';
 import type { AuditEntry, Sample, Shipment, Subject } from '@csc/domain';
@@ -20,6 +21,8 @@ export interface StandIn {
   setOffline(isOffline: boolean): void;
   /** From now on, the code belongs to a record at another site. */
   conflictOn(code: string): void;
+  /** As an administrator does, so that its user has to change it. */
+  resetPassword(email: string, password: string): void;
   readonly tables: {
     readonly subjects: Subject[];
     readonly samples: Sample[];
@@ -45,9 +48,11 @@ export function createStandIn(options: { password?: string; now?: () => number }
   const url = 'http://stand-in.invalid';
   const tables = new Tables();
   const services: Services = {
-    store: memoryStore(tables, password),
+    store: memoryStore(tables, password, now),
     now,
     passwordMatches: async (typed, stored) => typed === stored,
+    hashPassword: async (typed) => typed,
+    seals: new Seals(randomUUID()),
     failureLimit: new FailureLimit(),
   };
   const network = { delayMs: 0, isOffline: false };
@@ -72,6 +77,8 @@ export function createStandIn(options: { password?: string; now?: () => number }
       const record = { id: randomUUID(), siteId: 'elsewhere', tubeQr } as unknown as Sample;
       tables.foreignOwners.set(codeKey(tubeQr), { entity: 'sample', record });
     },
+    resetPassword: (email, passwordHash) =>
+      void tables.passwords.set(email, { passwordHash, mustChangePassword: true }),
     tables: {
       get subjects() {
         return [...tables.records.subject.values()];

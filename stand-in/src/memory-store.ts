@@ -5,17 +5,21 @@ import type { Account, Lockout, Store, Transaction } from '@csc/backend/services
 import { Feeds } from './feeds';
 import type { Tables } from './tables';
 
-/** Every account has this password, which stands in for its own hash. */
-export function memoryStore(tables: Tables, password: string): Store {
+const emailOf = (userId: string): string => DEMO_USERS.find(({ id }) => id === userId)?.email ?? '';
+
+/** Every account starts with this password, which stands in for its own hash. It keeps no chains. */
+export function memoryStore(tables: Tables, password: string, now: () => number): Store {
   const feeds = new Feeds();
   const lockouts = new Map<string, Lockout>();
   const sessionIds = new Map<string, string>();
 
   async function account(email: string): Promise<Account | undefined> {
     const user = DEMO_USERS.find((user) => user.email === email);
-    return (
-      user && { user, siteName: demoSiteName(user.siteId), active: true, passwordHash: password }
-    );
+    const own = tables.passwords.get(email) ?? {
+      passwordHash: password,
+      mustChangePassword: false,
+    };
+    return user && { user, siteName: demoSiteName(user.siteId), active: true, ...own };
   }
 
   async function liveSession(tokenHash: string, now: number): Promise<Session | undefined> {
@@ -27,7 +31,12 @@ export function memoryStore(tables: Tables, password: string): Store {
     account,
     lockout: async (email) => lockouts.get(email) ?? { failures: 0, lockedUntil: null },
     saveLockout: async (email, lockout) => void lockouts.set(email, lockout),
-    issueReceipt: async (receipt) => void tables.unspentReceipts.set(receipt.id, receipt),
+    async setOwnPassword(session, passwordHash) {
+      tables.passwords.set(emailOf(session.actor.id), { passwordHash, mustChangePassword: false });
+      for (const { id, actor } of tables.sessionsById.values())
+        if (actor.id === session.actor.id) tables.endSession(id, now());
+      tables.sessionsById.set(session.id, { ...session, mustChangePassword: false });
+    },
     async startSession(session, tokenHash) {
       tables.sessionsById.set(session.id, session);
       sessionIds.set(tokenHash, session.id);
@@ -44,12 +53,23 @@ export function memoryStore(tables: Tables, password: string): Store {
     account,
     liveSession,
     ping: async () => {},
-    emailOf: async (userId) => DEMO_USERS.find(({ id }) => id === userId)?.email ?? '',
+    emailOf: async (userId) => emailOf(userId),
     endSession: async (id, at) => tables.endSession(id, at),
     feedPage: async (siteId, after, mostItems) => feeds.page(tables, siteId, after, mostItems),
     async feedHead(tokenHash, now) {
-      const siteId = (await liveSession(tokenHash, now))?.actor.siteId;
-      return siteId === undefined ? undefined : { ...feeds.head(siteId), siteId };
+      const session = await liveSession(tokenHash, now);
+      if (!session) return undefined;
+      const {
+        actor: { siteId },
+        mustChangePassword,
+      } = session;
+      return {
+        ...feeds.head(siteId),
+        siteId,
+        mustChangePassword,
+        chainHead: null,
+        witnessedHash: null,
+      };
     },
     // One at a time, so no race is ever lost and nothing needs undoing.
     transaction(_, work) {

@@ -19,7 +19,9 @@ export class Tables implements BatchSource {
   /** In the order in which they were recorded. */
   readonly entries = new Map<string, AuditEntry>();
   readonly sessionsById = new Map<string, Session>();
-  readonly unspentReceipts = new Map<string, PasswordReceipt>();
+  readonly spentReceipts = new Map<string, PasswordReceipt & { spent: true }>();
+  /** By e-mail address, where it is not the one that all accounts start with. */
+  readonly passwords = new Map<string, { passwordHash: string; mustChangePassword: boolean }>();
   /** Records of a site that nobody can sign in to, by code key. */
   readonly foreignOwners = new Map<string, Tagged>();
   private readonly codes = new Map<string, BatchWrites['newCodes'][number]>();
@@ -28,7 +30,7 @@ export class Tables implements BatchSource {
   reference: BatchSource['reference'] = async () => DEMO_REFERENCE;
   verdicts: BatchSource['verdicts'] = async (ids) => pick(this.verdictsById, ids);
   sessions: BatchSource['sessions'] = async (ids) => pick(this.sessionsById, ids);
-  receipts: BatchSource['receipts'] = async (ids) => pick(this.unspentReceipts, ids);
+  receipts: BatchSource['receipts'] = async (ids) => pick(this.spentReceipts, ids);
 
   async byId<E extends Entity>(entity: E, ids: string[]): Promise<Records[E][]> {
     return pick(this.records[entity], ids);
@@ -73,7 +75,7 @@ export class Tables implements BatchSource {
     for (const verdict of [...writes.newVerdicts, ...writes.changedVerdicts]) {
       this.verdictsById.set(verdict.id, verdict);
     }
-    for (const id of writes.spentReceiptIds) this.unspentReceipts.delete(id);
+    for (const one of writes.spentReceipts) this.spentReceipts.set(one.id, { ...one, spent: true });
     for (const { id, at } of writes.endedSessions) this.endSession(id, at);
   }
 }

@@ -4,8 +4,7 @@ import { findStudy } from '../console/studies';
 import { writeWholeFile } from '../console/whole-file';
 import { exportCsv, EXPORTS, type ExportKind } from '../export/csv';
 import { withDatabaseOption } from './database-option';
-
-const PROGRESS_EVERY_MS = 2000;
+import { withProgress } from './progress';
 
 async function runExport(
   kind: ExportKind,
@@ -13,18 +12,17 @@ async function runExport(
 ): Promise<void> {
   let rows = 0;
   const counted = (): string => `${rows.toLocaleString('en')} ${rows === 1 ? 'row' : 'rows'}`;
-  const report = (): void => console.error(rows ? `${counted()} so far` : 'Reading the database');
-  const progress = setInterval(report, PROGRESS_EVERY_MS);
-  try {
-    await writeWholeFile(options.output, (file) =>
-      withConsole(locate(options.dataDir), async (db) => {
-        const study = options.study === undefined ? undefined : await findStudy(db, options.study);
-        await exportCsv(db, { kind, study: study?.code }, file, (count) => (rows = count));
-      }),
-    );
-  } finally {
-    clearInterval(progress);
-  }
+  await withProgress(
+    () => (rows ? `${counted()} so far` : 'Reading the database'),
+    () =>
+      writeWholeFile(options.output, (file) =>
+        withConsole(locate(options.dataDir), async (db) => {
+          const study =
+            options.study === undefined ? undefined : await findStudy(db, options.study);
+          await exportCsv(db, { kind, study: study?.code }, file, (count) => (rows = count));
+        }),
+      ),
+  );
   console.error(`Wrote ${counted()} to ${options.output}.`);
 }
 

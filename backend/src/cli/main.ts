@@ -4,6 +4,7 @@ import { demoCommand } from './demo';
 import { exportCommand } from './export';
 import { labelsCommand } from './labels';
 import { serveCommand } from './serve';
+import { verifyCommand } from './verify';
 
 const program = new Command('clinical-sample-collection')
   .description('Sample collection and tracking for clinical trial sites.')
@@ -11,7 +12,8 @@ const program = new Command('clinical-sample-collection')
   .addCommand(serveCommand)
   .addCommand(consoleCommand)
   .addCommand(labelsCommand)
-  .addCommand(exportCommand);
+  .addCommand(exportCommand)
+  .addCommand(verifyCommand);
 
 try {
   await program.parseAsync();

@@ -1,4 +1,5 @@
 // Accounts, their lockouts and their sessions.
+import { Refusal } from '@csc/domain';
 import type { Selectable } from 'kysely';
 import type { Session } from '../services/batch/ports';
 import type { Account, Transaction } from '../services/store';
@@ -14,6 +15,8 @@ export function sessionFrom(row: Selectable<Tables['sessions']>): Session {
     deviceId: row.device_id,
     proofKey: row.proof_key,
     proofRequired: row.proof_required,
+    mustChangePassword: row.must_change_password,
+    isOfFirstRelease: row.is_of_first_release,
     startedAt: row.started_at.getTime(),
     expiresAt: row.expires_at.getTime(),
     endedAt: row.ended_at?.getTime() ?? null,
@@ -26,20 +29,22 @@ export async function findAccount(db: Database, email: string): Promise<Account 
     .innerJoin('sites', 'sites.id', 'users.site_id')
     .select(['users.id', 'email', 'display_name as displayName', 'role', 'site_id as siteId'])
     .select(['sites.name as siteName', 'active', 'password_hash as passwordHash'])
+    .select('must_change_password as mustChangePassword')
     .where('email', '=', email)
     .$if(db.isTransaction, (query) => query.forShare('users'))
     .execute();
-  return row.map(({ siteName, active, passwordHash, ...user }) => ({
+  return row.map(({ siteName, active, passwordHash, mustChangePassword, ...user }) => ({
     user,
     siteName,
     active,
     passwordHash,
+    mustChangePassword,
   }))[0];
 }
 
 export function signInStepsOf(
   db: Database,
-): Pick<Transaction, 'account' | 'lockout' | 'saveLockout' | 'startSession' | 'issueReceipt'> {
+): Pick<Transaction, 'account' | 'lockout' | 'saveLockout' | 'startSession' | 'setOwnPassword'> {
   return {
     account: (email) => findAccount(db, email),
 
@@ -73,15 +78,28 @@ export function signInStepsOf(
         device_id: session.deviceId,
         proof_key: session.proofKey,
         proof_required: session.proofRequired,
+        must_change_password: session.mustChangePassword,
         started_at: new Date(session.startedAt),
         expires_at: new Date(session.expiresAt),
       };
       await db.insertInto('sessions').values(row).execute();
     },
 
-    async issueReceipt({ id, userId, issuedAt }) {
-      const row = { id, user_id: userId, issued_at: new Date(issuedAt) };
-      await db.insertInto('password_receipts').values(row).execute();
+    async setOwnPassword({ id, actor }, password_hash) {
+      const own = db.updateTable('sessions').where('id', '=', id);
+      const live = await own
+        .set({ must_change_password: false })
+        .where('ended_at', 'is', null)
+        .returning('id')
+        .execute();
+      if (live.length === 0) throw new Refusal('session_ended');
+      // A trigger ends all the user's sessions.
+      await db
+        .updateTable('users')
+        .set({ password_hash, must_change_password: false })
+        .where('id', '=', actor.id)
+        .execute();
+      await own.set({ ended_at: null }).execute();
     },
   };
 }

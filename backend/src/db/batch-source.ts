@@ -83,9 +83,13 @@ export function batchSourceOf(db: Database): BatchSource {
         .selectFrom('password_receipts')
         .selectAll()
         .where('id', '=', anyOf('uuid', ids))
-        .where('spent', '=', false)
         .execute();
-      return rows.map((row) => ({ id: row.id, userId: row.user_id, issuedAt: +row.issued_at }));
+      return rows.map((row) => ({
+        id: row.id,
+        userId: row.user_id,
+        issuedAt: +row.issued_at,
+        spent: row.spent,
+      }));
     },
 
     async entryIdsOf(recordIds) {

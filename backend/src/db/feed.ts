@@ -1,7 +1,7 @@
 // Reads a site's feed. Bodies stay text all the way.
 import { ENTITIES, KINDS } from '@csc/domain';
 import { sql, type RawBuilder } from 'kysely';
-import type { Cursor, FeedPage, Store } from '../services/store';
+import type { Cursor, FeedHead, FeedPage, Store } from '../services/store';
 import type { Database } from './tables';
 
 type PageRow = Omit<FeedPage, 'cursor'> & Cursor;
@@ -26,11 +26,10 @@ const LISTS = ENTITIES.map(
 
 export function feedOf(db: Database): Pick<Store, 'feedHead' | 'feedPage'> {
   return {
-    async feedHead(tokenHash, now) {
-      const { rows } = await sql<Cursor & { siteId: string }>`
-        select site_id as "siteId", position::float8, token, reference_version as "referenceVersion"
-        from feed_head_for(${tokenHash}, ${new Date(now)})`.execute(db);
-      return rows[0];
+    async feedHead(tokenHash, now, witness) {
+      const { rows } = await sql<{ head: FeedHead | null }>`
+        select head_of_feed(${tokenHash}, ${new Date(now)}, ${witness}) as head`.execute(db);
+      return rows[0]?.head ?? undefined;
     },
 
     // One statement, and so one snapshot.

@@ -4,6 +4,7 @@ import { records } from './migrations/002-records';
 import { feeds } from './migrations/003-feeds';
 import { adminConsole } from './migrations/004-console';
 import { plainNumbers } from './migrations/005-plain-numbers';
+import { chains } from './migrations/006-chains';
 import { installRoutines } from './routines/install';
 import type { Database } from './tables';
 
@@ -14,6 +15,7 @@ const SCRIPTS = {
   '003-feeds': feeds,
   '004-console': adminConsole,
   '005-plain-numbers': plainNumbers,
+  '006-chains': chains,
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers may start together. */

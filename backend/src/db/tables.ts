@@ -3,7 +3,12 @@ import type { Context, OperationResult, Reference, Role, SampleType, Site } from
 import type { Generated, Kysely } from 'kysely';
 
 export interface Tables {
-  installation: { is_demo: boolean; is_real: boolean; generated_demo_password: string | null };
+  installation: {
+    is_demo: boolean;
+    is_real: boolean;
+    generated_demo_password: string | null;
+    secret: string;
+  };
   reference_lists: { lists: Reference };
   studies: {
     id: string;
@@ -22,6 +27,7 @@ export interface Tables {
     site_id: string;
     active: Generated<boolean>;
     password_hash: string;
+    must_change_password: Generated<boolean>;
   };
   lockouts: { email: string; failures: Generated<number>; locked_until: Date | null };
   sessions: {
@@ -34,6 +40,8 @@ export interface Tables {
     device_id: string;
     proof_key: string;
     proof_required: boolean;
+    must_change_password: boolean;
+    is_of_first_release: Generated<boolean>;
     started_at: Date;
     expires_at: Date;
     ended_at: Date | null;

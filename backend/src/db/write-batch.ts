@@ -4,7 +4,7 @@ import type { Entity, Records, Tagged } from '@csc/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { BatchWrites, Verdict } from '../services/batch/ports';
 import { slicesOf } from '../services/changes';
-import { anyOf, arrayOf, insertAll, updateAll, type Columns } from './bulk';
+import { arrayOf, insertAll, updateAll, type Columns } from './bulk';
 import type { Database } from './tables';
 
 const jsonOrNull = (value: unknown): string | null => (value ? JSON.stringify(value) : null);
@@ -12,7 +12,7 @@ const jsonOrNull = (value: unknown): string | null => (value ? JSON.stringify(va
 const WHOLE: Columns<{ id: string }> = { id: ['uuid', ({ id }) => id], body: ['json', jsonOrNull] };
 
 /** For the kinds that are looked up by more than their id. */
-const RECORD_COLUMNS: { [E in Entity]?: Columns<Records[E]> } = {
+export const RECORD_COLUMNS: { [E in Entity]?: Columns<Records[E]> } = {
   subject: { ...WHOLE, number_key: ['text', subjectNumberKey] },
   sample: {
     ...WHOLE,
@@ -84,6 +84,14 @@ export function endingOfSessions(ends: BatchWrites['endedSessions']): RawBuilder
     where sessions.id = ends.id`;
 }
 
+function spendingOf(receipts: BatchWrites['spentReceipts']): RawBuilder<unknown> {
+  const rows = receipts.map(
+    ({ id, userId, issuedAt }) => sql`(${id}, ${userId}, ${new Date(issuedAt)}, true)`,
+  );
+  return sql`insert into password_receipts values ${sql.join(rows)}
+    on conflict (id) do update set spent = true`;
+}
+
 export async function writeBatch(
   db: Database,
   writes: BatchWrites,
@@ -96,10 +104,7 @@ export async function writeBatch(
     ...updateAll('operations', VERDICT_COLUMNS, writes.changedVerdicts),
   ];
   if (writes.endedSessions.length > 0) steps.push(endingOfSessions(writes.endedSessions));
-  if (writes.spentReceiptIds.length > 0) {
-    const spent = anyOf('uuid', writes.spentReceiptIds);
-    steps.push(sql`update password_receipts set spent = true where id = ${spent}`);
-  }
+  if (writes.spentReceipts.length > 0) steps.push(spendingOf(writes.spentReceipts));
   const calls = [...trailCall(writes, siteId), ...feedCalls(writes)];
   if (steps.length + calls.length === 0) return;
   const named = steps.map((step, index) => sql`${sql.id(`step_${index}`)} as (${step})`);

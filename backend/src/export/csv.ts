@@ -3,17 +3,16 @@ import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { sql, type RawBuilder } from 'kysely';
+import { batchesOf } from '../db/cursor';
 import type { Database } from '../db/tables';
 import { textCell } from './cells';
 
 type Row = Record<string, unknown>;
 
-export const EXPORTS = ['samples', 'audit'] as const;
+export const EXPORTS = ['samples', 'audit', 'chains'] as const;
 export type ExportKind = (typeof EXPORTS)[number];
 
-/** Few enough that each batch is collected young, which keeps the heap small. */
-const ROWS_A_FETCH = 200;
-const VIEWS = { samples: 'tubes', audit: 'audit_trail' };
+const VIEWS = { samples: 'tubes', audit: 'audit_trail', chains: 'chains' };
 const MEASURES = ['volumeMl', 'storageTempC', 'default_volume_ml'];
 
 const FORMAT: Options = {
@@ -23,6 +22,11 @@ const FORMAT: Options = {
 };
 
 function queryOf(kind: ExportKind, study: string | undefined): RawBuilder<unknown> {
+  if (kind === 'chains') {
+    if (study !== undefined)
+      throw new Error('A chain can only be checked whole. Leave out --study.');
+    return sql`select * from console.chains order by chain, number`;
+  }
   // Sign-ins, accounts and shipments belong to no one study, so they go with each.
   const chosen = study === undefined ? sql`true` : sql`coalesce(study = ${study}, true)`;
   const order = kind === 'audit' ? sql`sequence` : sql`drawn_at::timestamptz, created_at, id`;
@@ -45,17 +49,16 @@ export async function exportCsv(
   destination: Writable,
   onProgress: (rows: number) => void,
 ): Promise<number> {
+  const query = queryOf(kind, study);
+  // First, so that an export which is stopped halfway is in the trail too.
+  await sql`select console.audit_export(${kind}, ${study ?? null})`.execute(db);
   let count = 0;
   async function* chunks(tx: Database): AsyncGenerator<string> {
     const { rows: names } = await sql<{ name: string }>`select attname as name from pg_attribute
       where attrelid = ${`console.${VIEWS[kind]}`}::text::regclass order by attnum`.execute(tx);
     yield stringify([names.map(({ name }) => name)], { ...FORMAT, bom: true });
 
-    await sql`set local cursor_tuple_fraction = 1`.execute(tx);
-    await sql`declare exported no scroll cursor for ${queryOf(kind, study)}`.execute(tx);
-    for (;;) {
-      const { rows } = await sql<Row>`fetch ${sql.lit(ROWS_A_FETCH)} from exported`.execute(tx);
-      if (rows.length === 0) return;
+    for await (const rows of batchesOf<Row>(tx, query)) {
       yield stringify(rows.map(withNumbers).map(Object.values), FORMAT);
       onProgress((count += rows.length));
     }

@@ -8,8 +8,9 @@ import { sqlStore } from '../db/sql-store';
 import type { Database } from '../db/tables';
 import { answerTo } from '../routes/answer';
 import { ENDPOINTS } from '../routes/endpoints';
-import { passwordMatches } from '../services/bcrypt';
+import { hashPassword, passwordMatches } from '../services/bcrypt';
 import { FailureLimit } from '../services/failure-limit';
+import { Seals } from '../services/seals';
 import type { Services } from '../services/services';
 import { onClientError, onError, send } from './errors';
 import { addOpenApiPage } from './openapi';
@@ -73,10 +74,13 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     globalDecompression: false,
   });
 
+  const { secret } = await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow();
   addEndpoints(app, {
     store: sqlStore(db),
     now,
     passwordMatches,
+    hashPassword,
+    seals: new Seals(secret),
     failureLimit: new FailureLimit(),
   });
   await addOpenApiPage(app);

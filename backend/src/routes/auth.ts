@@ -1,6 +1,6 @@
-import { PASSWORD_PURPOSE, SIGN_IN_ANSWER } from '@csc/domain';
+import { PASSWORD_ANSWER, PASSWORD_PURPOSE, SIGN_IN_ANSWER } from '@csc/domain';
 import * as v from 'valibot';
-import { signIn, signOut, verifyPassword } from '../services/sessions';
+import { changePassword, signIn, signOut, verifyPassword } from '../services/sessions';
 import { DEVICE, DIRECT_CALL } from './call-fields';
 import { bodyOf, signedInPost, type Endpoint } from './endpoint';
 
@@ -39,21 +39,40 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
       path: '/auth/verify-password',
       summary: 'Check a re-entered password',
       description:
-        'A wrong one counts toward the lock, and leaves the session alive. The receipt goes into ' +
-        'one signature, within ten minutes, to show that the server checked its password.',
+        'Five wrong ones in this session lock it, and sign-in, for 15 minutes. The receipt goes ' +
+        'into one signature, within ten minutes, to show that the server checked its password.',
       request: v.object({
         password,
         purpose: v.nullish(PASSWORD_PURPOSE),
         ...DEVICE,
       }),
-      answer: v.object({ receipt: v.string() }),
+      answer: PASSWORD_ANSWER,
       refusals: ['wrong_password', 'locked'],
     },
     ({ services }, caller, body) => verifyPassword(services, caller, body),
   ),
   signedInPost(
     {
+      path: '/auth/change-password',
+      summary: "Change the caller's password",
+      description: "This session goes on, and the user's others end.",
+      beforePasswordChange: true,
+      request: v.object({ password, newPassword: password, ...DEVICE }),
+      refusals: [
+        'wrong_password',
+        'locked',
+        'password_short',
+        'password_long',
+        'password_common',
+        'password_unchanged',
+      ],
+    },
+    ({ services }, caller, body) => changePassword(services, caller, body),
+  ),
+  signedInPost(
+    {
       path: '/auth/sign-out',
+      beforePasswordChange: true,
       summary: 'End the session',
       request: v.fallback(v.object(DIRECT_CALL), {}),
       refusals: [],

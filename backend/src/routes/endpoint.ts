@@ -1,5 +1,5 @@
 // An endpoint, free of any framework: Fastify and the stand-in mount the same ones.
-import { parseShape, type RefusalCode } from '@csc/domain';
+import { parseShape, Refusal, type RefusalCode } from '@csc/domain';
 import type * as v from 'valibot';
 import type { Session } from '../services/batch/ports';
 import type { Services } from '../services/services';
@@ -45,7 +45,7 @@ export function bodyOf<S extends v.GenericSchema>(call: Call, shape: S): v.Infer
 
 /** A POST by a signed-in user, whose token is checked before the body is read. */
 export function signedInPost<S extends v.GenericSchema>(
-  description: Omit<Description, 'method'> & { request: S },
+  description: Omit<Description, 'method'> & { request: S; beforePasswordChange?: true },
   handle: (call: Call, caller: Session, body: v.InferOutput<S>) => Promise<object | void>,
 ): Endpoint {
   return {
@@ -54,6 +54,8 @@ export function signedInPost<S extends v.GenericSchema>(
     needsToken: true,
     async handle(call) {
       const caller = await callerOf(call.services, tokenOf(call));
+      if (caller.mustChangePassword && !description.beforePasswordChange)
+        throw new Refusal('password_change_required');
       return handle(call, caller, bodyOf(call, description.request));
     },
   };

@@ -50,9 +50,16 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
       'Ask again with `cursor` while `hasMore`. The reference lists are filled on the first page ' +
       'and whenever one changes. `restarted` says that `since` was not from this database.',
     needsToken: true,
-    query: { since: 'The `cursor` of the last page. Leave it out to start from the beginning.' },
+    query: {
+      since: 'The `cursor` of the last page. Leave it out to start from the beginning.',
+      witness: "The `number` of a `chainHead` seen earlier, to learn that entry's hash now.",
+    },
     answer: CHANGES_PAGE,
     refusals: [],
-    handle: (call) => changesSince(call.services, tokenOf(call), String(call.params.since ?? '')),
+    handle(call) {
+      const { since = '', witness } = call.params;
+      const number = /^\d{1,15}$/.test(String(witness)) ? Number(witness) : 0;
+      return changesSince(call.services, tokenOf(call), String(since), number);
+    },
   },
 ];

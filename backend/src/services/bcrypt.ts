@@ -1,8 +1,7 @@
 import bcrypt from 'bcrypt';
+import { LONGEST_PASSWORD_BYTES } from './password-rule';
 
 export const BCRYPT_COST = 10;
-/** bcrypt ignores what comes after, so a longer password is never set and never matches. */
-export const LONGEST_PASSWORD_BYTES = 72;
 
 const NOBODYS_HASH = `$2b$${BCRYPT_COST}$${'.'.repeat(53)}`;
 

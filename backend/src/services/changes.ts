@@ -3,7 +3,7 @@ import { ENTITIES, KINDS, referenceIn, Refusal, type RecordList } from '@csc/dom
 import { noFeedItems, type FeedItems } from './batch/ports';
 import type { Services } from './services';
 import { hashOfToken } from './sessions';
-import type { Cursor, FeedPage } from './store';
+import type { Cursor, FeedHead, FeedPage } from './store';
 
 const PAGE_ITEMS = 2000;
 const SLICE_ITEMS = 1000;
@@ -40,7 +40,11 @@ function cursorIn(text: string): Cursor {
   return position ? { position: Number(position), token, referenceVersion } : BEGINNING;
 }
 
-function jsonOf(page: FeedPage, restarted: boolean): string {
+function jsonOf(
+  page: FeedPage,
+  restarted: boolean,
+  { chainHead, witnessedHash }: FeedHead,
+): string {
   const { cursor, reference, remaining, resumed, ...lists } = page;
   const rest = JSON.stringify({
     ...referenceIn(reference ?? {}),
@@ -48,6 +52,8 @@ function jsonOf(page: FeedPage, restarted: boolean): string {
     hasMore: remaining > 0,
     remaining,
     restarted,
+    chainHead,
+    witnessedHash,
   });
   const members = Object.entries(lists).map(([name, items]) => `"${name}":[${items}],`);
   return `{${members.join('')}${rest.slice(1)}`;
@@ -58,12 +64,14 @@ export async function changesSince(
   { store, now }: Services,
   token: string,
   since: string,
+  witness: number,
 ): Promise<string> {
-  const head = await store.feedHead(hashOfToken(token), now());
+  const head = await store.feedHead(hashOfToken(token), now(), witness);
   if (!head) throw new Refusal('session_ended');
+  if (head.mustChangePassword) throw new Refusal('password_change_required');
   const page =
     since === textOf(head)
       ? { ...NO_ITEMS, reference: null, resumed: true, cursor: head, remaining: 0 }
       : await store.feedPage(head.siteId, cursorIn(since), PAGE_ITEMS);
-  return jsonOf(page, since !== '' && !page.resumed);
+  return jsonOf(page, since !== '' && !page.resumed, head);
 }

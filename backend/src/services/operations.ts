@@ -8,7 +8,7 @@ import { deviceFieldsOf, type Device } from './device';
 import type { Services } from './services';
 
 export async function runOperations(
-  { store, now }: Services,
+  { store, seals, now }: Services,
   caller: Session,
   operations: readonly unknown[],
   channel: Channel,
@@ -20,7 +20,7 @@ export async function runOperations(
     const waiting = operations.slice(results.length);
     const stored = await store.transaction(siteIds, async (tx) => {
       const decided: OperationResult[] = [];
-      for await (const part of decideBatch(tx, caller, waiting, channel, now())) {
+      for await (const part of decideBatch(tx, seals, caller, waiting, channel, now())) {
         // Only deciding shows which other sites are concerned. Their records may have moved on,
         // so this part and the rest are decided again under their locks too.
         const unlocked = [...part.writes.feeds.keys()].filter((id) => !siteIds.includes(id));

@@ -1,4 +1,5 @@
-// One count of wrong passwords for each address, wherever they were typed, and its audit entries.
+// Counts wrong passwords and audits each check. Any wrong one counts toward locking sign-in, but a
+// session is locked only by its own, so that a stranger cannot stop someone who is at work.
 import { hash, randomUUID } from 'node:crypto';
 import {
   auditEntry,
@@ -8,6 +9,7 @@ import {
   offsetOf,
   Refusal,
   timeAt,
+  UNKNOWN_USER_ID,
   type Actor,
   type Operation,
   type PasswordPurpose,
@@ -19,7 +21,8 @@ import type { Account, Lockout, Transaction } from './store';
 export interface PasswordAttempt {
   readonly email: string;
   readonly password: string;
-  readonly purpose: 'sign_in' | PasswordPurpose;
+  readonly purpose: 'sign_in' | 'change_password' | PasswordPurpose;
+  readonly sessionId?: string;
   readonly device: Pick<Operation, 'deviceId' | 'deviceTime'>;
 }
 
@@ -45,14 +48,14 @@ function refusalOf({ purpose }: PasswordAttempt, { failures, lockedUntil }: Lock
 
 function strangerAt(email: string): Actor {
   const displayName = ADDRESS.test(email) ? email : 'Not an e-mail address';
-  return { id: 'unknown', displayName, role: 'site_staff', siteId: '' };
+  return { id: UNKNOWN_USER_ID, displayName, role: 'site_staff', siteId: '' };
 }
 
 function audit(
   tx: Transaction,
   { email, purpose, device }: PasswordAttempt,
   account: Account | undefined,
-  action: 'sign_in' | 'sign_in_failed',
+  action: 'sign_in' | 'sign_in_failed' | 'update',
   now: number,
 ): Promise<void> {
   const actor = account?.user ?? strangerAt(email);
@@ -71,6 +74,7 @@ function audit(
       entity: 'user',
       recordId: actor.id,
       action,
+      field: action === 'update' ? 'password' : null,
       note: purpose === 'sign_in' ? null : `${purpose}, checked by the server`,
     },
   );
@@ -82,7 +86,7 @@ function audit(
     entries: [entry],
     newVerdicts: [],
     changedVerdicts: [],
-    spentReceiptIds: [],
+    spentReceipts: [],
     endedSessions: [],
     feeds: new Map(account ? [[actor.siteId, items]] : []),
   };
@@ -103,18 +107,23 @@ export async function checkPassword<T>(
   const lockoutKey = compared || ADDRESS.test(email) ? email : hash('sha256', email);
 
   const outcome = await store.transaction(compared ? [compared.user.siteId] : [], async (tx) => {
-    const before = await tx.lockout(lockoutKey);
+    const ofSignIn = await tx.lockout(lockoutKey);
+    const sessionKey = attempt.sessionId && `${lockoutKey} ${attempt.sessionId}`;
+    const before = sessionKey ? await tx.lockout(sessionKey) : ofSignIn;
     const account = await tx.account(email);
     const now = services.now();
     const isRight = matches && !!account?.active && account.passwordHash === compared?.passwordHash;
     const lockout = lockoutAfter(before, isRight, now);
-    await tx.saveLockout(lockoutKey, lockout);
-    if (!isRight || lockout.lockedUntil !== null) {
+    const passes = isRight && lockout.lockedUntil === null;
+    if (sessionKey) await tx.saveLockout(sessionKey, lockout);
+    await tx.saveLockout(lockoutKey, lockoutAfter(ofSignIn, passes, now));
+    if (!passes) {
       await audit(tx, attempt, account, 'sign_in_failed', now);
       return refusalOf(attempt, lockout);
     }
     // A signature is in the entry of what it signs.
-    if (!isSigning(attempt.purpose)) await audit(tx, attempt, account, 'sign_in', now);
+    const action = attempt.purpose === 'change_password' ? 'update' : 'sign_in';
+    if (!isSigning(attempt.purpose)) await audit(tx, attempt, account, action, now);
     return grant(tx, account, now);
   });
   if (outcome instanceof Refusal) throw outcome;

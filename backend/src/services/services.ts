@@ -1,4 +1,5 @@
 import type { FailureLimit } from './failure-limit';
+import type { Seals } from './seals';
 import type { Store } from './store';
 
 /** All that a service may use of the world outside it. */
@@ -7,5 +8,7 @@ export interface Services {
   readonly now: () => number;
   /** Without a hash it answers false, and takes as long as with one. */
   readonly passwordMatches: (password: string, hash: string | undefined) => Promise<boolean>;
+  readonly hashPassword: (password: string) => Promise<string>;
+  readonly seals: Seals;
   readonly failureLimit: FailureLimit;
 }

@@ -4,16 +4,16 @@ import {
   isSigning,
   Refusal,
   SESSION_MS,
+  type PasswordAnswer,
   type PasswordPurpose,
   type SignInAnswer,
 } from '@csc/domain';
 import type { Session } from './batch/ports';
 import { deviceFieldsOf, type Device } from './device';
 import { runDirectly, type DirectCall } from './operations';
-import { checkPassword } from './password-check';
+import { checkPassword, type PasswordAttempt } from './password-check';
+import { checkNewPassword } from './password-rule';
 import type { Services } from './services';
-
-const secret = (): string => randomBytes(32).toString('base64url');
 
 export function hashOfToken(token: string): string {
   return hash('sha256', token);
@@ -35,22 +35,36 @@ export async function signIn(
   const attempt = { email, password, purpose: 'sign_in', device } as const;
   services.failureLimit.check(address, services.now());
   try {
-    return await checkPassword(services, attempt, async (tx, { user, siteName }, now) => {
+    return await checkPassword(services, attempt, async (tx, account, now) => {
+      const { user, siteName, mustChangePassword } = account;
       const { email, ...actor } = user;
-      const [token, proofKey, sessionId] = [secret(), secret(), randomUUID()];
+      const [token, sessionId] = [randomBytes(32).toString('base64url'), randomUUID()];
+      const proofKey = services.seals.keyFor('proofs', sessionId);
+      const signingKey = services.seals.keyFor('signing', sessionId);
       const session = {
         id: sessionId,
         actor,
         deviceId: device.deviceId,
         proofKey,
         proofRequired: request.proofRequired ?? false,
+        mustChangePassword,
+        isOfFirstRelease: false,
         startedAt: now,
         expiresAt: now + SESSION_MS,
         endedAt: null,
       };
       await tx.startSession(session, hashOfToken(token));
       const expiresAt = new Date(session.expiresAt).toISOString();
-      return { token, expiresAt, user, siteName, sessionId, proofKey };
+      return {
+        token,
+        expiresAt,
+        user,
+        siteName,
+        sessionId,
+        proofKey,
+        signingKey,
+        mustChangePassword,
+      };
     });
   } catch (error) {
     if (error instanceof Refusal) services.failureLimit.count(address);
@@ -58,23 +72,49 @@ export async function signIn(
   }
 }
 
+async function attemptIn(
+  { store, now }: Services,
+  caller: Session,
+  request: Device & { password: string },
+  purpose: PasswordAttempt['purpose'],
+): Promise<PasswordAttempt> {
+  return {
+    email: await store.emailOf(caller.actor.id),
+    password: request.password,
+    purpose,
+    sessionId: caller.id,
+    device: deviceFieldsOf(request, caller.deviceId, now()),
+  };
+}
+
 export async function verifyPassword(
   services: Services,
   caller: Session,
   request: Device & { password: string; purpose?: PasswordPurpose | null },
-): Promise<{ receipt: string }> {
-  const attempt = {
-    email: await services.store.emailOf(caller.actor.id),
-    password: request.password,
-    purpose: request.purpose ?? 'invalidate',
-    device: deviceFieldsOf(request, caller.deviceId, services.now()),
-  };
-  return checkPassword(services, attempt, async (tx, { user }, issuedAt) => {
+): Promise<PasswordAnswer> {
+  const { seals } = services;
+  const attempt = await attemptIn(services, caller, request, request.purpose ?? 'invalidate');
+  return checkPassword(services, attempt, async (_, { user }, issuedAt) => {
     const receipt = { id: randomUUID(), userId: user.id, issuedAt };
-    // A password typed to unlock the phone signs nothing, so its receipt is never honoured.
-    if (isSigning(attempt.purpose)) await tx.issueReceipt(receipt);
-    return { receipt: receipt.id };
+    return {
+      // A password typed to unlock the phone signs nothing, so its receipt has no seal.
+      receipt: isSigning(attempt.purpose) ? seals.seal('receipt', receipt) : receipt.id,
+      signingKey: seals.keyFor('signing', caller.id),
+    };
   });
+}
+
+export async function changePassword(
+  services: Services,
+  caller: Session,
+  request: Device & { password: string; newPassword: string },
+): Promise<void> {
+  const { password, newPassword } = request;
+  if (newPassword === password) throw new Refusal('password_unchanged');
+  checkNewPassword(newPassword);
+  const passwordHash = await services.hashPassword(newPassword);
+  const attempt = await attemptIn(services, caller, request, 'change_password');
+  await checkPassword(services, attempt, (tx) => tx.setOwnPassword(caller, passwordHash));
 }
 
 export async function signOut(

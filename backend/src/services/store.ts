@@ -1,15 +1,16 @@
 // What the services ask of a database. PostgreSQL and the stand-in's maps both provide it.
-import type { RecordList, Reference, User } from '@csc/domain';
-import type { BatchSource, BatchWrites, PasswordReceipt, Session } from './batch/ports';
+import type { ChangesPage, RecordList, Reference, User } from '@csc/domain';
+import type { BatchSource, BatchWrites, Session } from './batch/ports';
 
 export interface Account {
   readonly user: User;
   readonly siteName: string;
   readonly active: boolean;
   readonly passwordHash: string;
+  readonly mustChangePassword: boolean;
 }
 
-/** Kept for each address that was tried, whether or not an account has it. */
+/** Kept for each address that was tried, whether or not an account has it, and for each session. */
 export interface Lockout {
   readonly failures: number;
   readonly lockedUntil: number | null;
@@ -23,6 +24,11 @@ export interface FeedMark {
 
 export interface Cursor extends FeedMark {
   readonly referenceVersion: string;
+}
+
+export interface FeedHead extends Cursor, Pick<ChangesPage, 'chainHead' | 'witnessedHash'> {
+  readonly siteId: string;
+  readonly mustChangePassword: boolean;
 }
 
 /** Each list is its items' JSON joined by commas, so that a pull parses nothing. */
@@ -42,11 +48,12 @@ export interface Transaction extends BatchSource {
   write(writes: BatchWrites, siteId: string | null): Promise<void>;
   /** Holds the account still until the transaction ends. */
   account(email: string): Promise<Account | undefined>;
-  /** Holds the address's row until the transaction ends. */
-  lockout(email: string): Promise<Lockout>;
-  saveLockout(email: string, lockout: Lockout): Promise<void>;
+  /** Holds the row until the transaction ends. */
+  lockout(key: string): Promise<Lockout>;
+  saveLockout(key: string, lockout: Lockout): Promise<void>;
   startSession(session: Session, tokenHash: string): Promise<void>;
-  issueReceipt(receipt: PasswordReceipt): Promise<void>;
+  /** Ends the user's other sessions. This one goes on. */
+  setOwnPassword(session: Session, passwordHash: string): Promise<void>;
 }
 
 export interface Store {
@@ -55,8 +62,8 @@ export interface Store {
   emailOf(userId: string): Promise<string>;
   liveSession(tokenHash: string, now: number): Promise<Session | undefined>;
   endSession(id: string, at: number): Promise<void>;
-  /** The end of the feed of a live session's site. */
-  feedHead(tokenHash: string, now: number): Promise<(Cursor & { siteId: string }) | undefined>;
+  /** For a live session's site. `witness` is the number of an entry in that site's chain. */
+  feedHead(tokenHash: string, now: number, witness: number): Promise<FeedHead | undefined>;
   /** Whole slices after the cursor, up to `mostItems` in all, from one snapshot. */
   feedPage(siteId: string, after: Cursor, mostItems: number): Promise<FeedPage>;
   /** Locks the sites in id order. Work that loses a race is undone and run again. */

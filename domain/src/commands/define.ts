@@ -10,7 +10,10 @@ export type Fix = 'code' | 'number' | 'time' | 'subject' | 'overCurrent';
 /** All that phone and server know of a command. No part is optional, so that none is forgotten. */
 export interface Definition<S extends v.GenericSchema, Channel> {
   readonly shape: S;
-  /** An online command has its own endpoint and is never queued, so that no tube is shipped twice. */
+  /**
+   * An online command has its own endpoint and is never queued, so that no tube is shipped twice. What
+   * only a phone can have seen is taken from nothing else.
+   */
   readonly channel: Channel;
   /** What its author's password is entered for, if it is a signature. */
   readonly signing: Signing | null;
@@ -24,7 +27,9 @@ export interface Definition<S extends v.GenericSchema, Channel> {
   readonly rule: (ledger: Ledger, payload: v.InferOutput<S>) => Refusal | void;
 }
 
-export function defineCommand<S extends v.GenericSchema, Channel extends 'outbox' | 'online'>(
+export type AnyChannel = 'outbox' | 'online' | 'phone';
+
+export function defineCommand<S extends v.GenericSchema, Channel extends AnyChannel>(
   definition: Definition<S, Channel>,
 ): Definition<S, Channel> {
   return definition;

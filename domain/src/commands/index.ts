@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { Refusal } from '../refusals';
 import { parseShape, text, uuid } from '../shapes';
-import type { Definition } from './define';
+import type { AnyChannel, Definition } from './define';
 import { editSample } from './edit-sample';
 import { invalidateSample } from './invalidate';
 import { collectSample, prepareSample } from './new-tubes';
@@ -29,6 +29,7 @@ export const COMMANDS = {
   'session.unlock': session.unlock,
   'session.sign_in_failed': session.failPassword,
   'session.sign_out': session.signOut,
+  'session.miss_entry': session.missEntry,
 } satisfies Record<`${string}.${string}`, Record<keyof AnyDefinition, unknown>>;
 
 /** It has no rule of its own: it replays another command, or sets that aside. */
@@ -46,7 +47,7 @@ const RESOLUTION = {
 
 const OPERATIONS = { ...COMMANDS, 'operation.resolve': RESOLUTION };
 
-type AnyDefinition = Definition<v.GenericSchema, 'outbox' | 'online'>;
+type AnyDefinition = Definition<v.GenericSchema, AnyChannel>;
 export type CommandName = keyof typeof OPERATIONS;
 export type Payload<N extends CommandName> = v.InferOutput<(typeof OPERATIONS)[N]['shape']>;
 type Named<Names extends CommandName> = { [N in Names]: { name: N; payload: Payload<N> } }[Names];

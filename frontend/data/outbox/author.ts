@@ -8,20 +8,20 @@ import type { Clock } from '../clock';
 
 export interface Author {
   readonly actor: Actor;
-  sign(command: Command): Operation;
+  /** A signature also needs the key that its author's password gives. */
+  sign(command: Command, signingKey?: string): Operation;
 }
 
 export function authorOf(
-  signIn: SignInAnswer,
+  signIn: Pick<SignInAnswer, 'user' | 'sessionId' | 'proofKey'>,
   deviceId: string,
   clock: Clock,
   newId: () => string,
 ): Author {
   const { email, ...actor } = signIn.user;
-  const key = utf8ToBytes(signIn.proofKey);
   return {
     actor,
-    sign({ name, payload }) {
+    sign({ name, payload }, signingKey) {
       const [entity = '', op = ''] = name.split('.');
       const operation = {
         id: newId(),
@@ -32,8 +32,10 @@ export function authorOf(
         ...clock.stamp(),
         userId: actor.id,
       };
-      const mac = hmac(sha256, key, utf8ToBytes(signedText(operation)));
-      return { ...operation, proof: `${signIn.sessionId}.${bytesToHex(mac)}` };
+      const text = utf8ToBytes(signedText(operation));
+      const macUnder = (key: string): string => bytesToHex(hmac(sha256, utf8ToBytes(key), text));
+      const proof = `${signIn.sessionId}.${macUnder(signIn.proofKey)}`;
+      return { ...operation, proof, passwordProof: signingKey && macUnder(signingKey) };
     },
   };
 }

@@ -52,9 +52,10 @@ function tubesUsedBy({ name, payload }: DirectCommand, world: World): Pick<Sampl
 export async function rehearse(
   { sql, author, reference }: SaveScope<Sql>,
   given: DirectCommand,
+  signingKey?: string,
 ): Promise<{ operation: Operation; changes: Changes }> {
   const command = parseCommand(given.name, given.payload) as DirectCommand;
-  const operation = author.sign(command);
+  const operation = author.sign(command, signingKey);
   const world = await loadWorld(recordSource(sql), reference, [command]);
   const { refusal, ...changes } = decide(world, command, contextOf(operation, author.actor));
   if (refusal) throw refusal;
@@ -65,8 +66,12 @@ export async function rehearse(
   return { operation, changes };
 }
 
-export async function save(scope: SaveScope, command: DirectCommand): Promise<Changes> {
-  const { operation, changes } = await rehearse(scope, command);
+export async function save(
+  scope: SaveScope,
+  command: DirectCommand,
+  signingKey?: string,
+): Promise<Changes> {
+  const { operation, changes } = await rehearse(scope, command, signingKey);
   await storeChanges(scope.sql, changes);
   await queue(scope.sql, operation, scope.author.actor);
   return changes;

@@ -18,6 +18,7 @@ const FOR_GOOD: readonly RefusalCode[] = [
   'operation_id_reused',
   'operation_malformed',
   'not_correctable',
+  'signature_missing',
 ];
 
 /** `refusals` are all that the item has met: mending one can bring the next to light. */

@@ -1,5 +1,5 @@
 // Who is using the phone: sign-in, the idle lock, expiry and sign-out.
-import { definitionOf, IDLE_LOCK_MS, instantOf, Refusal } from '@csc/domain';
+import { definitionOf, IDLE_LOCK_MS, instantOf, MINUTE_MS, Refusal } from '@csc/domain';
 import type { Changes, PasswordPurpose, SignInAnswer } from '@csc/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api } from '../api';
@@ -8,12 +8,19 @@ import { newIdOn, readJson, type Device } from '../device/ports';
 import type { LocalCommand } from '../site';
 import type { Sync } from '../sync/sync';
 import { LockedOut, PasswordGuard } from './password-guard';
-import { OpenSession, type Credentials } from './open-session';
+import { OpenSession, type Credentials, type PasswordEvidence } from './open-session';
 import { nextState, type Ending, type AccessEvent, type AccessState } from './state';
 
 const CREDENTIALS = 'credentials';
 const LAST_TOUCH = 'last-touch';
 const DEVICE_ID = 'device-id';
+/** So that a phone left on that screen does not let the next person choose the password. */
+const FIRST_PASSWORD_MS = 5 * MINUTE_MS;
+
+export interface FirstPassword {
+  change(newPassword: string): Promise<void>;
+  cancel(): void;
+}
 
 /** No scan can be judged until the first page has brought the studies. */
 function untilStudiesKnown(sync: Sync): Promise<void> {
@@ -38,6 +45,7 @@ export class Access {
   private current: OpenSession | null = null;
   private closing: Promise<void> = Promise.resolve();
   private lastTouchMs = 0;
+  private hasSigned = false;
 
   constructor(device: Device) {
     this.device = device;
@@ -64,7 +72,8 @@ export class Access {
     }
   }
 
-  async signIn(email: string, password: string): Promise<void> {
+  /** If someone else set the password, nothing opens until its user has changed it. */
+  async signIn(email: string, password: string): Promise<FirstPassword | null> {
     const { device, clock, deviceId } = this;
     const api = new Api(device, clock);
     const guard = new PasswordGuard(device.settings, clock, email);
@@ -85,11 +94,27 @@ export class Access {
       throw await guard.failed(error);
     });
     await guard.passed();
+    const signedIn = new Api(device, clock, answer.token);
+    const signOut = (): Promise<unknown> => signedIn.post('/auth/sign-out', { deviceId });
     if (answer.user.role === 'admin') {
-      await new Api(device, clock, answer.token).post('/auth/sign-out', { deviceId });
+      await signOut();
       throw new Refusal('console_only');
     }
+    if (!answer.mustChangePassword) return this.begin(answer, password).then(() => null);
 
+    const lapsesAt = clock.read().atMostMs + FIRST_PASSWORD_MS;
+    return {
+      cancel: () => void signOut().catch(() => undefined),
+      change: async (newPassword) => {
+        if (clock.read().atMostMs > lapsesAt) throw new Refusal('session_ended');
+        await signedIn.post('/auth/change-password', { password, newPassword, deviceId });
+        await this.begin(answer, newPassword);
+      },
+    };
+  }
+
+  private async begin({ signingKey, ...answer }: SignInAnswer, password: string): Promise<void> {
+    const { device } = this;
     const credentials = { ...answer, apiUrl: device.apiUrl, hashSecret: device.randomUuid() };
     await this.closing;
     const session = await OpenSession.open(this.surroundings(), credentials).catch((error) => {
@@ -100,29 +125,36 @@ export class Access {
     await untilStudiesKnown(session.site.sync);
     await this.restartIdleTime();
     this.enter(session, credentials);
-    session.cachePassword(password);
+    session.passwords.store(password, signingKey);
   }
 
-  /** Throws a `Refusal` (`LockedOut` once locked); otherwise gives the receipt, if there is one. */
-  async checkPassword(password: string, purpose: PasswordPurpose): Promise<string | null> {
-    await this.endIfExpired();
-    if (!this.current) throw new Refusal('session_ended');
-    return this.current.checkPassword(password, purpose).catch(async (error) => {
-      if (error instanceof Refusal && error.code === 'session_ended') await this.endAsTold();
-      throw error;
-    });
+  /** Throws a `Refusal`, which is `LockedOut` once locked. */
+  checkPassword(password: string, purpose: PasswordPurpose): Promise<PasswordEvidence> {
+    return this.inSession((session) => session.checkPassword(password, purpose));
   }
 
-  /** Saves a command that is a signature, once its author's password is checked. */
-  async sign({ name, payload }: LocalCommand, password: string): Promise<Changes> {
+  changePassword(password: string, newPassword: string): Promise<void> {
+    return this.inSession((session) => session.changePassword(password, newPassword));
+  }
+
+  /** The first signature since the app was opened or unlocked takes the e-mail address too. */
+  get isFirstSigning(): boolean {
+    return !this.hasSigned;
+  }
+
+  /** Saves a command that is a signature, once its author has been checked. */
+  async sign({ name, payload }: LocalCommand, password: string, email = ''): Promise<Changes> {
     const { signing } = definitionOf(name);
     if (!signing) throw new Error(`${name} is not a signature.`);
-    const passwordReceipt = await this.checkPassword(password, signing);
+    const state = this.state.getState();
+    if ('user' in state && this.isFirstSigning && email.trim().toLowerCase() !== state.user.email)
+      throw new Refusal('wrong_signer', { name: state.user.displayName }, 'email');
+    const { receipt = null, signingKey } = await this.checkPassword(password, signing);
     if (!this.current) throw new Refusal('session_ended');
-    return this.current.site.save({
-      name,
-      payload: { ...payload, passwordReceipt },
-    } as LocalCommand);
+    const command = { name, payload: { ...payload, passwordReceipt: receipt } } as LocalCommand;
+    const changes = await this.current.site.saveSigned(command, signingKey);
+    this.hasSigned = true;
+    return changes;
   }
 
   async unlock(password: string): Promise<void> {
@@ -134,7 +166,8 @@ export class Access {
   /** Unsent work stays, and goes up now if it can or with the next user of this site. */
   async signOut(): Promise<void> {
     // A full disk must not keep anyone signed in.
-    await this.current?.site.save({ name: 'session.sign_out', payload: {} }).catch(() => undefined);
+    const payload = { wasLocked: this.state.getState().phase === 'locked' };
+    await this.current?.site.save({ name: 'session.sign_out', payload }).catch(() => undefined);
     await this.end('signedOut');
   }
 
@@ -162,6 +195,15 @@ export class Access {
     await this.saveTimes();
   }
 
+  private async inSession<T>(work: (session: OpenSession) => Promise<T>): Promise<T> {
+    await this.endIfExpired();
+    if (!this.current) throw new Refusal('session_ended');
+    return work(this.current).catch(async (error) => {
+      if (error instanceof Refusal && error.code === 'session_ended') await this.endAsTold();
+      throw error;
+    });
+  }
+
   private isExpired(): boolean {
     const state = this.state.getState();
     return this.current !== null && 'expiresAt' in state && this.clock.now() >= state.expiresAt;
@@ -184,6 +226,7 @@ export class Access {
   }
 
   private dispatch(event: AccessEvent): void {
+    this.hasSigned = false;
     this.state.setState((state) => nextState(state, event), true);
   }
 

@@ -1,10 +1,10 @@
 // One sign-in while it lasts: its database, its sync and its password checks.
-import { digestOf, Refusal, type PasswordPurpose, type SignInAnswer } from '@csc/domain';
+import { digestOf, Refusal } from '@csc/domain';
+import type { PasswordAnswer, PasswordPurpose, SignInAnswer } from '@csc/domain';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { Api, isUndecided } from '../api';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
-import { readMeta, writeMeta } from '../database/meta';
 import { openDatabase } from '../database/open';
 import { indexOlderSubjects } from '../database/write-records';
 import { newIdOn, readJson, type Device } from '../device/ports';
@@ -14,22 +14,17 @@ import { Queue } from '../queue';
 import { SiteData } from '../site';
 import { readPosition } from '../sync/pull';
 import { Sync } from '../sync/sync';
+import { PasswordCache } from './password-cache';
 import { PasswordGuard } from './password-guard';
-import { hashPassword } from './password-hash';
 
-const HASH = 'password hash';
-/** That of a hash which does not state its own. */
-const FIRST_COST = 2 ** 13;
 /** On Wi-Fi that leads nowhere, the phone does not keep its user waiting for what it can check. */
 const PATIENCE_MS = 3000;
 
-interface CachedHash {
-  readonly sessionId: string;
-  readonly hash: string;
-  readonly cost?: number;
-}
+/** What shows the server that the password was entered. There is no receipt if the phone checked. */
+export type PasswordEvidence = Partial<PasswordAnswer>;
 
-export interface Credentials extends SignInAnswer {
+/** Without the signing key, which is kept only wrapped by the password. */
+export interface Credentials extends Omit<SignInAnswer, 'signingKey'> {
   readonly apiUrl: string;
   readonly hashSecret: string;
 }
@@ -47,13 +42,13 @@ export function databaseNameOf(apiUrl: string, siteId: string): string {
 
 export class OpenSession {
   readonly site: SiteData;
+  readonly passwords: PasswordCache;
   private readonly around: Surroundings;
   private readonly credentials: Credentials;
   private readonly database: Database;
   private readonly api: Api;
   /** One check at a time, so that no wrong password goes uncounted. */
   private readonly checks = new Queue();
-  private hashing: Promise<void> = Promise.resolve();
 
   private constructor(
     around: Surroundings,
@@ -67,6 +62,7 @@ export class OpenSession {
     this.credentials = credentials;
     this.database = database;
     this.api = api;
+    this.passwords = new PasswordCache(database, credentials, device.hashCost);
     this.site = new SiteData(
       database,
       api,
@@ -95,74 +91,63 @@ export class OpenSession {
     return new OpenSession(around, credentials, database, api, sync);
   }
 
-  /** In the background: the hash is slow, and only an offline check waits for it. */
-  cachePassword(password: string): void {
-    const { sessionId } = this.credentials;
-    this.hashing = this.hashing
-      .then(async () => {
-        const cost = this.around.device.hashCost;
-        if ((await this.cachedHash())?.cost === cost) return;
-        const hash = await this.hashOf(password, cost);
-        await writeMeta(this.database, HASH, { sessionId, hash, cost });
-      })
-      // Without the hash, an offline check says that it needs a connection.
-      .catch(() => undefined);
+  checkPassword(password: string, purpose: PasswordPurpose): Promise<PasswordEvidence> {
+    return this.guarded(async (guard, device) => {
+      const canDecide = (await this.passwords.isFilled()) && (await guard.isOpen());
+      const body = { password, purpose, ...device };
+      try {
+        const patience = canDecide ? PATIENCE_MS : undefined;
+        const answer = await this.api.post<PasswordAnswer>('/auth/verify-password', body, patience);
+        // What is stored may be missing, of an older cost, or from before a change whose answer was lost.
+        this.passwords.store(password, answer.signingKey);
+        return answer;
+      } catch (error) {
+        if (!isUndecided(error)) throw error;
+        await guard.checkOpen('phone');
+        return this.checkOnPhone(password, purpose);
+      }
+    });
   }
 
-  /** Resolves to the server's receipt, or to null if the phone had to check. */
-  checkPassword(password: string, purpose: PasswordPurpose): Promise<string | null> {
+  changePassword(password: string, newPassword: string): Promise<void> {
+    return this.guarded(async (_, device) => {
+      await this.api.post('/auth/change-password', { password, newPassword, ...device });
+      const opened = await this.passwords.open(password).catch(() => null);
+      if (opened) this.passwords.store(newPassword, opened.signingKey);
+      else await this.passwords.erase();
+    });
+  }
+
+  async close(pushFirst: boolean): Promise<void> {
+    await this.site.sync.close(pushFirst);
+    await this.passwords.erase().finally(() => this.database.close());
+  }
+
+  private guarded<T>(check: (guard: PasswordGuard, device: object) => Promise<T>): Promise<T> {
     const { device, clock, deviceId } = this.around;
     const guard = new PasswordGuard(device.settings, clock, this.credentials.user.email);
     return this.checks.run(async () => {
       await guard.checkOpen('server');
       try {
-        const body = { password, purpose, deviceId, deviceTime: clock.stamp().deviceTime };
-        const canDecide = (await this.cachedHash()) && (await guard.isOpen());
-        const { receipt } = await this.api
-          .post<{ receipt: string | null }>(
-            '/auth/verify-password',
-            body,
-            canDecide ? PATIENCE_MS : undefined,
-          )
-          .catch(async (error) => {
-            if (!isUndecided(error)) throw error;
-            await guard.checkOpen('phone');
-            await this.checkCachedHash(password, purpose);
-            return { receipt: null };
-          });
+        const result = await check(guard, { deviceId, deviceTime: clock.stamp().deviceTime });
         await guard.passed();
-        // The sign-in's own hash may be of an older cost, or the app was killed before it was stored.
-        this.cachePassword(password);
-        return receipt;
+        return result;
       } catch (error) {
         throw await guard.failed(error);
       }
     });
   }
 
-  async close(pushFirst: boolean): Promise<void> {
-    await this.site.sync.close(pushFirst);
-    await this.hashing;
-    await writeMeta(this.database, HASH, null).finally(() => this.database.close());
-  }
-
-  private hashOf(password: string, cost: number): Promise<string> {
-    return hashPassword(password, this.credentials.hashSecret, this.credentials.sessionId, cost);
-  }
-
-  private async cachedHash(): Promise<CachedHash | null> {
-    const cached = await readMeta<CachedHash>(this.database, HASH);
-    return cached?.sessionId === this.credentials.sessionId ? cached : null;
-  }
-
-  private async checkCachedHash(password: string, purpose: PasswordPurpose): Promise<void> {
-    await this.hashing;
-    const cached = await this.cachedHash();
-    if (!cached) throw new Refusal('connection_required');
-    if ((await this.hashOf(password, cached.cost ?? FIRST_COST)) !== cached.hash) {
+  private async checkOnPhone(
+    password: string,
+    purpose: PasswordPurpose,
+  ): Promise<PasswordEvidence> {
+    const evidence = await this.passwords.open(password);
+    if (!evidence) {
       await this.site.save({ name: 'session.sign_in_failed', payload: { purpose } });
       throw new Refusal('wrong_password');
     }
     if (purpose === 'unlock') await this.site.save({ name: 'session.unlock', payload: {} });
+    return evidence;
   }
 }

@@ -41,6 +41,12 @@ export function HomeScreen(): ReactElement {
           onPress={() => router.navigate(`/${tile}` as Href)}
         />
       ))}
+      <Button
+        variant="secondary"
+        icon="key-outline"
+        label={t('changePassword')}
+        onPress={() => router.push('/password' as Href)}
+      />
       <SignOutButton />
     </Screen>
   );

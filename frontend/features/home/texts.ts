@@ -6,6 +6,7 @@ export const home = {
   subjects: 'Subjects',
   prepare: 'Prepare sample',
   shipments: 'Shipments',
+  changePassword: 'Change password',
   pending: 'Pending sync: {{count}}',
   syncNow: 'Sync now',
   downloading: 'Downloading this site’s records: {{percent}}%',

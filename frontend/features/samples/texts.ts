@@ -155,8 +155,6 @@ export const samples = {
     include_other: 'Also invalidate the {{count}} unshipped tubes',
     shipped: 'Already shipped, so tell the lab',
     shippedTo: '{{code}} ({{site}})',
-    signing: 'You sign as {{name}}. Meaning: invalidation.',
-    passwordRequired: 'Enter your password.',
     sign: 'Sign and invalidate',
   },
 } as const;

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +8,12 @@ import { object, string } from 'yup';
 import { useStore } from 'zustand';
 import { Button, FormTextField, Notice, Screen, Text, Title } from '@/components';
 import { apiUrl } from '@/data/device/api-url';
+import type { FirstPassword } from '@/data/session/access';
 import { useAccess } from '@/shared/hooks';
 import { useAction } from '@/shared/forms/useAction';
 import { PasswordField } from '@/shared/account/PasswordField';
 import { usePasswordError } from '@/shared/account/usePasswordError';
+import { NewPasswordForm } from './NewPasswordForm';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('session');
@@ -28,14 +30,31 @@ export function SignInScreen(): ReactElement {
       }),
     ),
   });
+  const [first, setFirst] = useState<FirstPassword | null>(null);
   const signIn = useAction(
     handleSubmit(({ email, password }) =>
       // The next user of the phone could reveal it.
-      access.signIn(email, password).finally(() => resetField('password')),
+      access
+        .signIn(email, password)
+        .then(setFirst)
+        .finally(() => resetField('password')),
     ),
   );
   const problem = usePasswordError(signIn.error);
 
+  if (first) {
+    const leave = (): void => {
+      first.cancel();
+      setFirst(null);
+    };
+    return (
+      <Screen title={t('change.first')}>
+        <Text>{t('change.firstWhy')}</Text>
+        <NewPasswordForm asksPresent={false} onChange={first.change} />
+        <Button variant="secondary" label={t('change.cancel')} onPress={leave} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <View className="items-center gap-2 pb-6 pt-12">
@@ -53,6 +72,7 @@ export function SignInScreen(): ReactElement {
         name="email"
         label={t('email')}
         inputMode="email"
+        autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="next"
@@ -64,6 +84,7 @@ export function SignInScreen(): ReactElement {
         render={({ field, fieldState }) => (
           <PasswordField
             ref={field.ref}
+            autoComplete="current-password"
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message ?? problem}
@@ -78,6 +99,9 @@ export function SignInScreen(): ReactElement {
         busy={signIn.busy}
         onPress={signIn.run}
       />
+      <Text variant="small" color="quiet" className="text-center">
+        {t('forgotten')}
+      </Text>
       <Text variant="small" color="quiet" className="mt-auto text-center">
         {t('version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>

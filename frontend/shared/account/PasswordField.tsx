@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, TextField, type TextFieldProps } from '@/components';
 
-export function PasswordField(props: Omit<TextFieldProps, 'label'>): ReactElement {
+export function PasswordField(props: Partial<TextFieldProps>): ReactElement {
   const { t } = useTranslation('account');
   const [isShown, setShown] = useState(false);
   // Once it is emptied, the next password typed here is hidden again.
@@ -15,7 +15,7 @@ export function PasswordField(props: Omit<TextFieldProps, 'label'>): ReactElemen
       secureTextEntry={!isShown}
       autoCapitalize="none"
       autoCorrect={false}
-      // Phones are shared, so the system is not invited to remember it.
+      // Phones are shared, so the system is not invited to unlock or sign for anyone.
       autoComplete="off"
       returnKeyType="go"
       right={

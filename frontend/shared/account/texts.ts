@@ -1,5 +1,8 @@
 export const account = {
+  email: 'E-mail',
   password: 'Password',
+  signing: 'You sign as {{name}}. Meaning: invalidation.',
+  passwordToSign: 'Enter your password.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   lockedOut: 'Too many wrong passwords. Sign-in is locked for {{left}}.',

@@ -16,6 +16,7 @@ export const audit = {
     sign_in: 'Signed in',
     sign_out: 'Signed out',
     sign_in_failed: 'Wrong password',
+    report: 'Reported by a phone',
     processed: 'Prepared into other tubes',
     parentInvalid: 'A parent tube was invalidated',
     lateInvalidation: 'Invalidation arrived after sending',

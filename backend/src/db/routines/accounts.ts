@@ -1,5 +1,14 @@
 // Accounts. A trigger on `users` ends the sessions that a change here makes unsafe.
+import { REFUSAL_TEXTS, type RefusalCode } from '@csc/domain';
+import {
+  COMMON_PASSWORDS,
+  LONGEST_PASSWORD_BYTES,
+  PADDING,
+  WEAK_PATTERNS,
+} from '../../services/password-rule';
 import { AS_OWNER } from './foundations';
+
+const refuse = (code: RefusalCode): string => `raise exception '${REFUSAL_TEXTS[code]}';`;
 
 export const accountFunctions = String.raw`
 create function console_parts.as_email(typed text) returns text language plpgsql as $$
@@ -23,12 +32,16 @@ end $$;
 create function console_parts.new_password() returns text language sql
   return regexp_replace(encode(gen_random_bytes(8), 'hex'), '(....)(?=.)', '\1-', 'g');
 
-create function console_parts.hash_of(password text) returns text language plpgsql as $$
+-- A password that an administrator chose is held to the same rule as a user's own.
+create function console_parts.hash_of(password text, generated text) returns text language plpgsql as $$
+declare lowered text collate "default" := lower(password collate "C");
 begin
-  if length(password) < 12 then raise exception 'A password needs at least 12 characters.'; end if;
-  -- bcrypt would ignore the rest.
-  if octet_length(password) > 72 then raise exception 'A password can have at most 72 bytes.'; end if;
-  return crypt(password, gen_salt('bf', 10));
+  if octet_length(password) > ${LONGEST_PASSWORD_BYTES} then ${refuse('password_long')} end if;
+  ${WEAK_PATTERNS.map(([code, pattern]) => `if password ~ '${pattern}' then ${refuse(code)} end if;`).join('\n')}
+  if array[lowered, regexp_replace(lowered, '${PADDING}', '', 'g')]
+    && string_to_array('${[...COMMON_PASSWORDS].join(' ')}', ' ')
+  then ${refuse('password_common')} end if;
+  return crypt(coalesce(password, generated), gen_salt('bf', 10));
 end $$;
 
 create function console_parts.save_account(
@@ -42,7 +55,8 @@ declare saved users := row(
   case when site is null and was.id is not null then was.site_id
     else (site_named(required('site', site))).id end,
   coalesce(was.active, true),
-  coalesce(was.password_hash, hash));
+  coalesce(was.password_hash, hash),
+  coalesce(was.must_change_password, true));
 begin
   if exists (select from users where email = saved.email and id <> saved.id) then
     raise exception 'There is already an account %.', saved.email;
@@ -59,7 +73,7 @@ create function console.create_account(
 ) returns text ${AS_OWNER} as $$
 declare secret text := coalesce(password, new_password());
 begin
-  email := save_account(null, email, name, role, site, hash_of(secret), null);
+  email := save_account(null, email, name, role, site, hash_of(password, secret), null);
   return case when password is null then secret else email end;
 end $$;
 
@@ -75,7 +89,9 @@ create function console_parts.lift_lock(account users, reason text) returns bool
 language plpgsql as $$
 declare was_locked boolean;
 begin
-  delete from lockouts where email = account.email returning locked_until > now() into was_locked;
+  -- A session's own count stands under the address, a space and its id.
+  with lifted as (delete from lockouts where split_part(email, ' ', 1) = account.email returning *)
+  select bool_or(locked_until > now()) into was_locked from lifted;
   if was_locked is not true then return false; end if;
   perform audit('user', account.id, 'update', 'locked', 'true', 'false', reason);
   return true;
@@ -94,14 +110,14 @@ returns text ${AS_OWNER} as $$
 declare
   was users := account_named(account);
   secret text := coalesce(password, new_password());
-  hash text := hash_of(secret);
+  hash text := hash_of(password, secret);
 begin
   if strpos(reason, secret) > 0 then
     raise exception 'The reason goes into the audit trail, so it cannot hold the password.';
   end if;
   -- The lock's row comes before the account's, as it does at sign-in.
   perform lift_lock(was, reason);
-  update users set password_hash = hash where id = was.id;
+  update users set password_hash = hash, must_change_password = true where id = was.id;
   perform audit('user', was.id, 'update', 'password', null, null, reason);
   return case when password is null then secret else was.email end;
 end $$;

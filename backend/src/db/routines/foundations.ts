@@ -1,8 +1,11 @@
 // What every console function shares: reading typed values, and writing the trail.
 
-/** Temporary tables come last, so that a caller cannot shadow a real one. */
-const FIXED_PATH = 'set search_path = public, console_parts, pg_temp';
-export const AS_OWNER = `language plpgsql security definer ${FIXED_PATH}`;
+/**
+ * No setting, temporary table or type of the caller's may decide what runs as the owner. So these
+ * functions take only PostgreSQL's own types: a caller's type brings the caller's casts.
+ */
+export const AS_OWNER = `language plpgsql security definer
+  set search_path = public, console_parts, pg_temp set standard_conforming_strings = on`;
 
 export const foundations = String.raw`
 -- One administrator at a time, so that a check still holds when its change is committed.
@@ -48,7 +51,7 @@ declare
   moment text := to_char(clock_timestamp() at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
   id uuid := gen_random_uuid();
 begin
-  if action <> 'create' then reason := required('reason', reason, 500); end if;
+  if action = 'update' then reason := required('reason', reason, 500); end if;
   perform append_to_trail(null, array[id], array[entity], array[record_id], array[json_build_object(
     'id', id, 'operationId', operation_id, 'entity', entity, 'recordId', record_id,
     'recordVersion', null, 'action', action,
@@ -63,7 +66,7 @@ create function console_parts.audit_row(entity text, was anyelement, saved anyel
 returns void language plpgsql as $$
 declare
   old_values jsonb := to_jsonb(was);
-  new_values jsonb := to_jsonb(saved) - '{id,password_hash,list_order}'::text[];
+  new_values jsonb := to_jsonb(saved) - '{id,password_hash,must_change_password,list_order}'::text[];
   operation_id uuid := gen_random_uuid();
 begin
   if was.id is null then

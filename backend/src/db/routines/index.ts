@@ -2,6 +2,7 @@
 // schema `console` is an administrator's only key to them.
 import { accountFunctions } from './accounts';
 import { appending } from './appending';
+import { evidence } from './evidence';
 import { foundations } from './foundations';
 import { labelFunctions } from './labels';
 import { referenceFunctions } from './reference';
@@ -18,6 +19,7 @@ export const ROUTINES = [
   accountFunctions,
   setupViews,
   studyViews,
+  evidence,
   'grant select on all tables in schema console to public;',
 ].join('\n');
 

@@ -8,7 +8,7 @@ const INSTALLED = `
   select 'function' as kind, oid::regproc::text as name, oid::regprocedure::text as signature, proacl as acl
   from pg_proc
   where pronamespace in ('console'::regnamespace, 'console_parts'::regnamespace)
-    or pronamespace = 'public'::regnamespace and proname like 'append\\_%'
+    or pronamespace = 'public'::regnamespace and proname ~ '^(append|head_of)_'
   union all
   select 'table', oid::regclass::text, oid::regclass::text, relacl from pg_class
   where relnamespace in ('console'::regnamespace, 'console_parts'::regnamespace) and relkind = 'v'`;

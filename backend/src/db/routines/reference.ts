@@ -70,24 +70,30 @@ begin
   return saved.name;
 end $$;
 
--- "anycompatible" takes both 2.5 and '2,5'.
-create function console.create_sample_type(name text, category text, default_volume_ml anycompatible)
-returns text ${AS_OWNER} as $$
-begin
-  return save_sample_type(null, name, category, default_volume_ml::text, null);
-end $$;
-
-create function console.change_sample_type(
-  sample_type text, name text = null, default_volume_ml anycompatible = null::text,
-  reason text = null
+-- Makes a new one if none is named.
+create function console.put_sample_type(
+  sample_type text, name text, category text, default_volume_ml text, reason text
 ) returns text ${AS_OWNER} as $$
 declare was sample_types;
 begin
   perform take_turn();
   select * into was from sample_types t where lower(t.name) = lower(tidy(sample_type));
-  if not found then
+  if sample_type is not null and not found then
     raise exception 'There is no sample type "%". The view "sample_types" lists them.', sample_type;
   end if;
-  return save_sample_type(was, name, null, default_volume_ml::text, reason);
+  return save_sample_type(was, name, category, default_volume_ml, reason);
 end $$;
+
+-- "anycompatible" takes both 2.5 and '2,5'. These two run as their caller, and so does that cast.
+create function console.create_sample_type(name text, category text, default_volume_ml anycompatible)
+returns text language sql as $$
+  select console.put_sample_type(null, name, category, default_volume_ml::text, null)
+$$;
+
+create function console.change_sample_type(
+  sample_type text, name text = null, default_volume_ml anycompatible = null::text,
+  reason text = null
+) returns text language sql as $$
+  select console.put_sample_type(coalesce(sample_type, ''), name, null, default_volume_ml::text, reason)
+$$;
 `;

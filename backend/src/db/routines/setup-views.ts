@@ -15,7 +15,7 @@ select u.email, u.display_name as name, u.role, site.name as site, u.active,
   (select max(started_at) from sessions where user_id = u.id) as last_sign_in,
   (select count(*) from sessions
     where user_id = u.id and ended_at is null and expires_at > now()) as open_sessions,
-  u.id
+  u.must_change_password,  u.id
 from users u join public.sites site on site.id = u.site_id left join lockouts using (email)
 order by u.email;
 

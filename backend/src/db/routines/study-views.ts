@@ -49,7 +49,7 @@ select study, site, subject_number, tube_code, sample_type, status, destination,
 from console.tubes;
 
 create view console.audit_trail as
-select a.sequence, e."serverTime"::timestamptz as server_time, e."userName" as user_name, e.action,
+select a.chain, a.number, e."serverTime"::timestamptz as server_time, e."userName" as user_name, e.action,
   a.entity, coalesce(known.name, a.record_id) as record, e.field, e."oldValue" as old_value,
   e."newValue" as new_value, e.reason, e.note, study.code as study, site.name as site,
   e."deviceTime" as device_time, e."correctedTime" as corrected_time,
@@ -57,7 +57,8 @@ select a.sequence, e."serverTime"::timestamptz as server_time, e."userName" as u
   e."alsoSet"#>>'{signature,meaning}' as signature_meaning,
   e."alsoSet"#>>'{signature,passwordCheckedBy}' as password_checked_by,
   e."alsoSet"::text as also_set, e."recordVersion" as record_version, a.id, a.record_id,
-  e."userId" as user_id, a.site_id, e."deviceId" as device_id, e."operationId" as operation_id
+  e."userId" as user_id, a.site_id, e."deviceId" as device_id, e."operationId" as operation_id,
+  a.sequence, encode(a.hash, 'hex') as hash
 from audit_entries a
 cross join json_to_record(a.body) e (
   "serverTime" text, "userName" text, action text, field text, "oldValue" text, "newValue" text,

@@ -1,5 +1,5 @@
 // Whose operation this is. Phones are shared, so the bearer of the token need not be its author.
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import {
   CLOCK_TOLERANCE_MINUTES,
   EARLIEST_MS,
@@ -12,6 +12,7 @@ import {
   type Operation,
   type Time,
 } from '@csc/domain';
+import { isSameSecret } from '../seals';
 import type { Session } from './ports';
 
 const PROOF = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.([0-9a-f]{64})$/;
@@ -19,6 +20,16 @@ const TOLERANCE_MS = CLOCK_TOLERANCE_MINUTES * MINUTE_MS;
 
 export function claimedSessionId({ proof }: Operation): string | undefined {
   return PROOF.exec(proof ?? '')?.[1];
+}
+
+export function isProvedBy(
+  key: string,
+  mac: string,
+  operation: Operation,
+  content: string,
+): boolean {
+  const expected = createHmac('sha256', key).update(signedText(operation, content));
+  return isSameSecret(mac, expected.digest('hex'));
 }
 
 export function authorOf(
@@ -33,15 +44,24 @@ export function authorOf(
 
   const [, sessionId = '', mac = ''] = PROOF.exec(proof ?? '') ?? [];
   const session = sessions.get(sessionId);
-  if (session && session.actor.id === userId && session.actor.siteId === caller.actor.siteId) {
-    const expected = createHmac('sha256', session.proofKey).update(signedText(operation, content));
-    if (timingSafeEqual(expected.digest(), Buffer.from(mac, 'hex'))) return session;
-  }
+  if (
+    session &&
+    session.actor.id === userId &&
+    session.actor.siteId === caller.actor.siteId &&
+    !session.mustChangePassword &&
+    isProvedBy(session.proofKey, mac, operation, content)
+  )
+    return session;
   throw new Refusal('proof_invalid');
 }
 
 /** The device's time less its known error, and never later than the server's own clock. */
-export function correctedTimeOf({ deviceTime, clockOffsetMs }: Operation, now: number): Time {
+export function correctedTimeOf(
+  { deviceTime, clockOffsetMs, proof }: Operation,
+  now: number,
+): Time {
+  // A client that sends no proofs is online, and has no say in when it acted.
+  if (!proof) return timeAt(now, offsetOf(deviceTime));
   const instant = Math.min(instantOf(deviceTime) + Math.round(clockOffsetMs ?? 0), now);
   if (instant < EARLIEST_MS) throw new Refusal('time_too_old');
   return timeAt(instant, offsetOf(deviceTime));

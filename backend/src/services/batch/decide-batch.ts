@@ -1,4 +1,5 @@
 import type { OperationResult } from '@csc/domain';
+import type { Seals } from '../seals';
 import { BatchDecider } from './decider';
 import type { BatchSource, BatchWrites, Session } from './ports';
 import { readBatch, type Channel } from './read-batch';
@@ -11,21 +12,22 @@ const PART_SIZE = 125;
  */
 export async function* decideBatch(
   source: BatchSource,
+  seals: Seals,
   caller: Session,
   operations: readonly unknown[],
   channel: Channel,
   now: number,
 ): AsyncGenerator<{ results: OperationResult[]; writes: BatchWrites }> {
-  const batch = await readBatch(source, caller, operations, channel);
+  const batch = await readBatch(source, seals, caller, operations, channel);
   for (let start = 0; start < batch.items.length; start += PART_SIZE) {
-    const decider = new BatchDecider(batch, caller, now);
+    const decider = new BatchDecider(batch, seals, caller, now);
     const results = batch.items.slice(start, start + PART_SIZE).map((item) => decider.decide(item));
     const verdicts = [...decider.verdicts.values()];
     const writes = {
       ...(await decider.pending.finish(source)),
       newVerdicts: verdicts.filter(({ id }) => !batch.verdicts.has(id)),
       changedVerdicts: verdicts.filter(({ id }) => batch.verdicts.has(id)),
-      spentReceiptIds: decider.spentReceiptIds,
+      spentReceipts: decider.spentReceipts,
       endedSessions: decider.endedSessions,
     };
     for (const verdict of verdicts) batch.verdicts.set(verdict.id, verdict);

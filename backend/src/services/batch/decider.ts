@@ -2,7 +2,13 @@
 import {
   attempt,
   canonicalJson,
+  checkCorrection,
+  correctedCommand,
   decide,
+  definitionOf,
+  parseCommand,
+  type DirectCommand,
+  type Operation,
   decideResolution,
   instantOf,
   MINUTE_MS,
@@ -14,10 +20,11 @@ import {
   type OperationResult,
   type Payload,
 } from '@csc/domain';
-import { authorOf, correctedTimeOf, isWithinSignIn } from './authorship';
+import type { Seals } from '../seals';
+import { authorOf, correctedTimeOf, isProvedBy, isWithinSignIn } from './authorship';
 import { PendingWrites } from './pending-writes';
-import type { Session, Verdict } from './ports';
-import { originalOf, receiptIdOf, type Batch, type Item } from './read-batch';
+import type { KeptRefusal, PasswordReceipt, Session, Verdict } from './ports';
+import { originalOf, receiptIn, type Batch, type Item } from './read-batch';
 
 const RECEIPT_LIFE_MS = 10 * MINUTE_MS;
 
@@ -34,14 +41,16 @@ function isFinal({ refusal }: Verdict): boolean {
 export class BatchDecider {
   readonly pending: PendingWrites;
   readonly verdicts = new Map<string, Verdict>();
-  readonly spentReceiptIds: string[] = [];
+  readonly spentReceipts: PasswordReceipt[] = [];
   readonly endedSessions: { id: string; at: number }[] = [];
   private readonly batch: Batch;
+  private readonly seals: Seals;
   private readonly caller: Session;
   private readonly now: number;
   private readonly serverTime: string;
 
-  constructor(batch: Batch, caller: Session, now: number) {
+  constructor(batch: Batch, seals: Seals, caller: Session, now: number) {
+    this.seals = seals;
     this.batch = batch;
     this.caller = caller;
     this.now = now;
@@ -96,12 +105,15 @@ export class BatchDecider {
         deviceTime: operation.deviceTime,
         correctedTime,
         serverTime: this.serverTime,
-        passwordCheckedBy: this.passwordCheckOf(operation.id, command, author, savedAt),
-        afterTheFact: true,
+        passwordCheckedBy: this.passwordCheckOf(operation, content, command, author, savedAt),
+        afterTheFact: Boolean(operation.proof),
       };
       if (command instanceof Refusal) throw command;
       if (operation.proof && !isWithinSignIn(author, savedAt)) throw new Refusal('sign_in_ended');
-      if (command.name === 'operation.resolve') return this.resolve(command.payload, context);
+      if (!operation.proof && definitionOf(command.name).channel === 'phone')
+        throw new Refusal('proof_required');
+      if (command.name === 'operation.resolve')
+        return this.resolve(command.payload, context, author);
       if (command.name === 'session.sign_out') {
         this.endedSessions.push({ id: author.id, at: savedAt });
         this.batch.sessions.set(author.id, { ...author, endedAt: author.endedAt ?? savedAt });
@@ -112,31 +124,53 @@ export class BatchDecider {
   }
 
   private passwordCheckOf(
-    id: string,
+    operation: Operation,
+    content: string,
     command: Command | Refusal,
     author: Session,
     savedAt: number,
   ): Context['passwordCheckedBy'] {
+    if (command instanceof Refusal || !definitionOf(command.name).signing) return null;
     // An operation that had to wait spent its receipt when it first came.
-    if (this.verdictOf(id)?.refusal?.context?.passwordCheckedBy === 'server') return 'server';
-    const receipt =
-      command instanceof Refusal ? undefined : this.batch.receipts.get(receiptIdOf(command) ?? '');
-    if (
-      receipt?.userId !== author.actor.id ||
-      Math.abs(savedAt - receipt.issuedAt) > RECEIPT_LIFE_MS
-    ) {
-      return 'phone';
-    }
-    this.batch.receipts.delete(receipt.id);
-    this.spentReceiptIds.push(receipt.id);
-    return 'server';
+    if (this.verdictOf(operation.id)?.refusal?.context?.passwordCheckedBy === 'server')
+      return 'server';
+    if (this.spendReceipt(command, author, savedAt)) return 'server';
+    if (!operation.proof) return null;
+    const key = this.seals.keyFor('signing', author.id);
+    const isProved = isProvedBy(key, operation.passwordProof ?? '', operation, content);
+    return isProved || author.isOfFirstRelease ? 'phone' : null;
   }
 
-  private resolve(resolution: Payload<'operation.resolve'>, context: Context): Decision {
+  private spendReceipt(command: Command, author: Session, savedAt: number): boolean {
+    const { receipts, spentReceiptIds } = this.batch;
+    const receipt = receipts.get(receiptIn(command) ?? '');
+    if (receipt?.userId !== author.actor.id || spentReceiptIds.has(receipt.id)) return false;
+    if (Math.abs(savedAt - receipt.issuedAt) > RECEIPT_LIFE_MS) return false;
+    spentReceiptIds.add(receipt.id);
+    this.spentReceipts.push(receipt);
+    return true;
+  }
+
+  private checkCorrection(resolution: Payload<'operation.resolve'>, kept: KeptRefusal): void {
+    const original = originalOf(kept);
+    const corrected = correctedCommand(original, resolution);
+    // With no confirmed author, whoever resolves it takes it over, and it is theirs to change.
+    if (!corrected || !kept.context) return;
+    const first = parseCommand(original.name, original.payload) as DirectCommand;
+    const context = { ...kept.context, afterTheFact: true };
+    checkCorrection(this.batch.world, first, corrected, kept.result.code, context);
+  }
+
+  private resolve(
+    resolution: Payload<'operation.resolve'>,
+    context: Context,
+    author: Session,
+  ): Decision {
     const verdict = this.verdictOf(resolution.refusedOperationId);
     if (!verdict?.refusal || verdict.siteId !== context.actor.siteId)
       throw new Refusal('unknown_operation');
     if (verdict.refusal.resolvedBy !== null) throw new Refusal('already_resolved');
+    if (!author.isOfFirstRelease) this.checkCorrection(resolution, verdict.refusal);
     const decision = decideResolution(
       this.batch.world,
       resolution,

@@ -19,12 +19,16 @@ export interface Session {
   readonly proofKey: string;
   /** The app asks for this, so that nobody can slip an unsigned operation into its outbox. */
   readonly proofRequired: boolean;
+  /** Whoever set the password may be the one who signed in, so nothing is done under it yet. */
+  readonly mustChangePassword: boolean;
+  /** Begun under 0.1.0, whose unsent work is judged as it was then. */
+  readonly isOfFirstRelease: boolean;
   readonly startedAt: number;
   readonly expiresAt: number;
   readonly endedAt: number | null;
 }
 
-/** Issued for a password that the server checked, and not yet spent. */
+/** Issued, under seal, for a password that the server checked. It serves one signature. */
 export interface PasswordReceipt {
   readonly id: string;
   readonly userId: string;
@@ -53,7 +57,8 @@ export interface BatchSource extends RecordSource {
   reference(): Promise<Reference>;
   verdicts(ids: string[]): Promise<Verdict[]>;
   sessions(ids: string[]): Promise<Session[]>;
-  receipts(ids: string[]): Promise<PasswordReceipt[]>;
+  /** Those that were spent, and any that 0.1.0 issued, which had no seal. */
+  receipts(ids: string[]): Promise<(PasswordReceipt & { spent: boolean })[]>;
   /** Oldest first. */
   entryIdsOf(recordIds: string[]): Promise<string[]>;
 }
@@ -74,7 +79,7 @@ export interface BatchWrites {
   readonly newVerdicts: readonly Verdict[];
   /** A refusal that was not final, or that has now been resolved. */
   readonly changedVerdicts: readonly Verdict[];
-  readonly spentReceiptIds: readonly string[];
+  readonly spentReceipts: readonly PasswordReceipt[];
   readonly endedSessions: readonly { id: string; at: number }[];
   readonly feeds: ReadonlyMap<string, FeedItems>;
 }

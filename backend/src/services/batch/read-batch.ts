@@ -19,6 +19,7 @@ import {
   type RefusedOperation,
   type World,
 } from '@csc/domain';
+import type { Seals } from '../seals';
 import { claimedSessionId } from './authorship';
 import type { BatchSource, KeptRefusal, PasswordReceipt, Session, Verdict } from './ports';
 
@@ -40,7 +41,9 @@ export interface Batch {
   readonly world: World;
   readonly verdicts: Map<string, Verdict>;
   readonly sessions: Map<string, Session>;
+  /** Those not yet spent, by the text that an operation gives. */
   readonly receipts: Map<string, PasswordReceipt>;
+  readonly spentReceiptIds: Set<string>;
 }
 
 function idIn(value: unknown): string | null {
@@ -85,12 +88,35 @@ async function loadById<T extends { id: string }>(
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-export function receiptIdOf({ name, payload }: Command): string | null {
-  return definitionOf(name).signing ? idIn(Object(payload).passwordReceipt) : null;
+export function receiptIn({ name, payload }: Command): string | null {
+  return (definitionOf(name).signing && Object(payload).passwordReceipt) || null;
+}
+
+async function readReceipts(
+  source: BatchSource,
+  seals: Seals,
+  texts: string[],
+): Promise<Batch['receipts']> {
+  const given = texts.map((text) => {
+    const sealed = seals.open<PasswordReceipt>('receipt', text);
+    return { text, sealed, id: sealed?.id ?? idIn(text) };
+  });
+  const stored = await loadById(
+    given.map(({ id }) => id),
+    (ids) => source.receipts(ids),
+  );
+  const receipts = new Map<string, PasswordReceipt>();
+  for (const { text, sealed, id } of given) {
+    const row = stored.get(id ?? '');
+    const receipt = row ?? sealed;
+    if (receipt && !row?.spent) receipts.set(text, receipt);
+  }
+  return receipts;
 }
 
 export async function readBatch(
   source: BatchSource,
+  seals: Seals,
   caller: Session,
   raws: readonly unknown[],
   channel: Channel,
@@ -116,7 +142,10 @@ export async function readBatch(
       context: null,
     };
     const replay = attempt(() => correctedCommand(originalOf(kept), resolution));
-    return replay instanceof Refusal ? [] : (replay ?? []);
+    if (!replay || replay instanceof Refusal) return [];
+    // A correction is checked against the operation as it first came.
+    const first = attempt(() => parseCommand(replay.name, originalOf(kept).payload));
+    return first instanceof Refusal ? replay : [replay, first];
   });
 
   const sessionIds = items.map(({ operation }) =>
@@ -127,7 +156,11 @@ export async function readBatch(
     (ids) => source.sessions(ids),
   );
   sessions.set(caller.id, caller);
-  const receipts = await loadById(commands.map(receiptIdOf), (ids) => source.receipts(ids));
+  const receipts = await readReceipts(
+    source,
+    seals,
+    commands.flatMap((one) => receiptIn(one) ?? []),
+  );
   const world = await loadWorld(source, await source.reference(), [...commands, ...replays]);
-  return { items, world, verdicts, sessions, receipts };
+  return { items, world, verdicts, sessions, receipts, spentReceiptIds: new Set() };
 }

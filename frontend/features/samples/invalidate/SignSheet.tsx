@@ -1,11 +1,8 @@
 import type { Payload, Sample } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, ValueRow } from '@/components';
-import { useAccess, useSite } from '@/shared/hooks';
-import { useAction } from '@/shared/forms/useAction';
-import { PasswordField } from '@/shared/account/PasswordField';
-import { usePasswordError } from '@/shared/account/usePasswordError';
+import { Notice, Sheet, ValueRow } from '@/components';
+import { SignatureFields } from '@/shared/account/SignatureFields';
 import type { TubeFacts } from '@/shared/records/tube';
 import { Consequences, descendantsOf } from './Consequences';
 
@@ -20,39 +17,25 @@ interface Props {
   onClose: () => void;
 }
 
-/** The password comes after all that it signs. It lives only here, and only until it is checked. */
+/** The password comes after all that it signs. */
 export function SignSheet({ tube, invalidation, only, onSigned, onClose }: Props): ReactElement {
   const { t } = useTranslation(['samples', 'records']);
-  const access = useAccess();
-  const site = useSite();
   const { record } = tube;
-  const [password, setPassword] = useState('');
-  const [isMissing, setMissing] = useState(false);
+  const [isBusy, setBusy] = useState(false);
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const { unshipped, shipped } = descendantsOf(tube);
   // A tube that a sync adds after the tick was never agreed to, so the tick is asked again.
   const includesUnshipped =
     unshipped.length > 0 && unshipped.every(({ id }) => chosenIds.includes(id));
 
-  const sign = useAction(async () => {
-    setMissing(password === '');
-    if (password === '') return;
-    setPassword('');
-    const descendantIds = (only ?? (includesUnshipped ? unshipped : [])).map(({ id }) => id);
-    await access.sign(
-      { name: 'sample.invalidate', payload: { ...invalidation, descendantIds } },
-      password,
-    );
-    onSigned();
-  });
-  const error = usePasswordError(sign.error);
+  const descendantIds = (only ?? (includesUnshipped ? unshipped : [])).map(({ id }) => id);
   const reason = t(`records:invalidReason.${invalidation.invalidReason}`);
   return (
     <Sheet
       visible
       title={t('invalidate.confirmTitle')}
       // Closing would look like cancelling, and the signature is already on its way.
-      onClose={() => !sign.busy && onClose()}
+      onClose={() => !isBusy && onClose()}
     >
       <Notice
         small
@@ -74,26 +57,16 @@ export function SignSheet({ tube, invalidation, only, onSigned, onClose }: Props
           shipped={shipped}
           includesUnshipped={includesUnshipped}
           onInclude={(includes) =>
-            !sign.busy && setChosenIds(includes ? unshipped.map(({ id }) => id) : [])
+            !isBusy && setChosenIds(includes ? unshipped.map(({ id }) => id) : [])
           }
         />
       )}
-      <PasswordField
-        value={password}
-        hint={t('invalidate.signing', { name: site.actor.displayName })}
-        error={isMissing ? t('invalidate.passwordRequired') : error}
-        onChangeText={(typed) => {
-          setPassword(typed);
-          setMissing(false);
-        }}
-        onSubmitEditing={() => sign.run()}
-      />
-      <Button
-        variant="destructive"
+      <SignatureFields
         icon="ban"
         label={t('invalidate.sign')}
-        busy={sign.busy}
-        onPress={sign.run}
+        command={{ name: 'sample.invalidate', payload: { ...invalidation, descendantIds } }}
+        onBusy={setBusy}
+        onSigned={onSigned}
       />
     </Sheet>
   );

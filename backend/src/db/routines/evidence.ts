@@ -1,0 +1,42 @@
+// The trail and the records exactly as they are stored, and the audit of those who read them out.
+import { ENTITIES, KINDS } from '@csc/domain';
+import { RECORD_COLUMNS } from '../write-batch';
+import { NO_SITE } from './appending';
+import { AS_OWNER } from './foundations';
+
+const recordsWithEntries = ENTITIES.map((entity) => {
+  const keys = Object.keys(RECORD_COLUMNS[entity] ?? {}).filter((name) => name !== 'body');
+  return `
+    select '${entity}' as entity, id::text collate "C" as id, body::text as record,
+      json_build_object(${keys.map((name) => `'${name}', ${name}`).join(', ')})::text as keys,
+      (select string_agg(a.body::text, ',' order by sequence) from audit_entries a
+        where a.record_id = r.id::text and a.entity = '${entity}') as entries
+    from ${KINDS[entity].list} r
+    union all
+    select entity, record_id, null, null, null from audit_entries a where entity = '${entity}'
+      and not exists (select from ${KINDS[entity].list} r where r.id::text = a.record_id)`;
+});
+
+export const evidence = String.raw`
+create view console.chains as
+select chain, number, id, entity, record_id, body::text as entry, encode(hash, 'hex') as hash,
+  sequence, chain = coalesce(site_id, '${NO_SITE}') as is_at_its_site
+from audit_entries;
+
+create view console.chain_heads as
+select chain, number, encode(hash, 'hex') as hash from public.chain_heads;
+
+create view console.stored_records as ${recordsWithEntries.join(' union all ')};
+
+create function console.audit_export(what text, study text) returns void ${AS_OWNER} as $$
+begin
+  perform audit('trail', 'exports', 'export', required('export', what), null,
+    required('study', coalesce(study, 'every study')), null);
+end $$;
+
+create function console.audit_verification(passed boolean, finding text) returns void ${AS_OWNER} as $$
+begin
+  perform audit('trail', 'verifications', 'verify', case when passed then 'passed' else 'failed' end,
+    null, left(finding, 1000), null);
+end $$;
+`;
