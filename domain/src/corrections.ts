@@ -13,7 +13,7 @@ const entered = (field: string): RegExp =>
 const PATHS: Record<Fix, RegExp> = {
   code: entered('tubeQr|qrCode'),
   number: entered('subjectNumber'),
-  time: entered('collectedAt'),
+  time: entered('collectedAt|preparedAt'),
   subject: /^subjectId$/,
   overCurrent: /^changes\.\w+\.from$/,
 };

@@ -14,7 +14,7 @@ export const AUDIT_ENTRY = v.object({
   recordId: text,
   recordVersion: v.nullable(v.number()),
   action: v.picklist([
-    ...(['create', 'update', 'invalidate', 'withdraw', 'link_qr', 'resolve'] as const),
+    ...(['create', 'update', 'invalidate', 'withdraw', 'link_qr', 'resolve', 'confirm'] as const),
     ...(['add_to_shipment', 'remove_from_shipment', 'send', 'receive', 'cancel'] as const),
     ...(['sign_in', 'sign_out', 'sign_in_failed', 'report'] as const),
   ]),

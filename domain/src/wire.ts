@@ -9,6 +9,7 @@ import { AUDIT_ENTRY, CHAIN_HEAD } from './trail';
 import { HOUR_MS, isTime, MINUTE_MS } from './times';
 
 export const MOST_OPERATIONS = 1000;
+export const MOST_PAGE_ITEMS = 2000;
 export const MOST_BODY_BYTES = 8 * 1024 * 1024;
 export const MOST_WRONG_PASSWORDS = 5;
 export const LOCKOUT_MS = 15 * MINUTE_MS;
@@ -42,6 +43,10 @@ export const OPERATION = v.object({
   proof: v.nullish(name),
   /** For a signature: the same HMAC under the `signingKey`, which only the password gives. */
   passwordProof: v.nullish(name),
+  /** The `verdict` that it once got, so that a restored server dates it as before. */
+  verdict: v.nullish(v.string()),
+  /** It is sent again only to be resolved, so its refusal stands. */
+  wasRefused: v.nullish(v.boolean()),
 });
 export type Operation = v.InferOutput<typeof OPERATION>;
 
@@ -73,8 +78,16 @@ export const OPERATION_RESULT = v.object({
   code: v.optional(code),
   reason: v.optional(text),
   values,
+  /** For a phone: its refusal under seal, or the time that it was given in place of a future one. */
+  verdict: v.optional(text),
 });
 export type OperationResult = Shaped<typeof OPERATION_RESULT>;
+
+export const PUSH_ANSWER = v.object({
+  results: v.array(OPERATION_RESULT),
+  chainHead: v.nullable(CHAIN_HEAD),
+});
+export type PushAnswer = Shaped<typeof PUSH_ANSWER>;
 
 export const ERROR_BODY = v.object({ code, message: text, values, retryAt: v.optional(TIME) });
 export type ErrorBody = Shaped<typeof ERROR_BODY>;
@@ -89,6 +102,8 @@ export const SIGN_IN_ANSWER = v.object({
   proofKey: text,
   /** Likewise for its `passwordProof`s. A phone keeps it only wrapped by the password. */
   signingKey: text,
+  /** This session under seal. It upholds its proofs on a server that has lost the session. */
+  voucher: text,
   /** While true, the token serves only to change the password and to sign out. */
   mustChangePassword: v.boolean(),
 });

@@ -2,7 +2,7 @@
 import { codeKey } from './codes';
 import { subjectNumberKey } from './fields';
 import { audienceOf, codesOf, KINDS, type Entity, type Records, type Tagged } from './entities';
-import type { SampleLink } from './needs';
+import { SAMPLE_LINKS, type SampleLink } from './needs';
 import type { Reference, Sample, Subject } from './records';
 import { Refusal } from './refusals';
 
@@ -22,6 +22,9 @@ export class World {
   private readonly idByCode = new Map<string, string>();
   /** Twins such as 1001 and １００１ may have been stored before digits were compared. */
   private readonly idsByNumber = new Map<string, Set<string>>();
+
+  /** Made when a link is first followed, since most batches follow none. */
+  private readonly linked: Partial<Record<SampleLink, Map<string | null, Set<string>>>> = {};
 
   private readonly asked = new Map<Question, Set<string>>();
   /** Ids that the database does not have, so that nothing there can link to them. */
@@ -59,6 +62,7 @@ export class World {
     if (tagged.entity === 'subject') this.holdersOf(tagged.record).add(id);
     for (const key of codeKeysOf(tagged)) this.idByCode.set(key, id);
     this.byId.set(id, tagged);
+    for (const link of SAMPLE_LINKS) this.noteLink(link, tagged);
   }
 
   find(id: string): Tagged | undefined {
@@ -95,11 +99,20 @@ export class World {
 
   samplesWith(link: SampleLink, id: string): Sample[] {
     this.checkAsked(link, id);
-    const samples: Sample[] = [];
-    for (const { entity, record } of this.byId.values()) {
-      if (entity === 'sample' && record[link] === id) samples.push(record);
+    if (!this.linked[link]) {
+      this.linked[link] = new Map();
+      for (const tagged of this.byId.values()) this.noteLink(link, tagged);
     }
-    return samples;
+    const everLinked = [...(this.linked[link].get(id) ?? [])];
+    return everLinked
+      .map((one) => this.byId.get(one)?.record as Sample)
+      .filter((tube) => tube[link] === id);
+  }
+
+  private noteLink(link: SampleLink, { entity, record }: Tagged): void {
+    const index = this.linked[link];
+    if (index && entity === 'sample')
+      index.set(record[link], (index.get(record[link]) ?? new Set<string>()).add(record.id));
   }
 
   /** The records that one specimen has had, from this one on along the given link. */

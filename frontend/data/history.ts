@@ -2,10 +2,11 @@
 import type { AuditEntry } from '@csc/domain';
 import { LIST, type Sql } from './database/database';
 import { HAS_COME_BACK } from './database/write-records';
+import { idsIn } from './outbox/items';
 
 export interface HistoryEntry {
   readonly entry: AuditEntry;
-  readonly state: 'confirmed' | 'unsent' | 'refused';
+  readonly state: 'confirmed' | 'unsent' | 'refused' | 'lost';
   /** Why the server refused it. */
   readonly refusal: string | null;
   /** What became of a refused action, once someone has dealt with it. */
@@ -14,10 +15,8 @@ export interface HistoryEntry {
   readonly labels: Readonly<Record<string, string>>;
 }
 
-const ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-
 export async function labelsIn(sql: Sql, values: unknown): Promise<HistoryEntry['labels']> {
-  const ids = JSON.stringify(values).match(ID) ?? [];
+  const ids = idsIn(values);
   if (ids.length === 0) return {};
   const rows = await sql.all<{ id: string; label: string }>(
     `select id, body ->> 'tubeQr' as label from samples where id in ${LIST}
@@ -36,6 +35,9 @@ const FOLLOWED_BY = `select min(s.rowid) from server_entries s
     and (s.body ->> 'operationId' = o.resolved_by or
       unixepoch(s.body ->> 'correctedTime', 'subsec') > unixepoch(e.body ->> 'correctedTime', 'subsec'))`;
 
+const GIVEN_UP_AT = `select min(s.rowid) from server_entries s
+  where s.record_id = e.record_id and instr(s.body, e.id)`;
+
 /** Newest first: the server's entries in its own order, under this phone's unconfirmed ones. */
 const entriesWhere = (test: string): string => `
   select e.body, (${FOLLOWED_BY}) - 0.5 as position, e.rowid as place,
@@ -48,6 +50,11 @@ const entriesWhere = (test: string): string => `
   where ${test} and o.state <> 'confirmed' and not ${HAS_COME_BACK}
   union all
   select body, rowid, 0, 'confirmed', null, null from server_entries e where ${test}
+  union all
+  select body, iif(is_awaited, null, (${GIVEN_UP_AT}) - 0.5), e.position, 'lost', null,
+    iif(is_awaited, null, 'setAside')
+  from lost_entries e
+  where ${test} and not exists (select 1 from outbox where id = e.operation_id)
   order by position desc nulls first, place desc`;
 
 const parsed = ({ body, state, refusal, resolution }: Row): Omit<HistoryEntry, 'labels'> => ({
@@ -57,7 +64,10 @@ const parsed = ({ body, state, refusal, resolution }: Row): Omit<HistoryEntry, '
   resolution,
 });
 
-async function labelled(sql: Sql, page: Omit<HistoryEntry, 'labels'>[]): Promise<HistoryEntry[]> {
+export async function labelled(
+  sql: Sql,
+  page: Omit<HistoryEntry, 'labels'>[],
+): Promise<HistoryEntry[]> {
   const named = page.map(({ entry }) => [entry.recordId, entry.oldValue, entry.newValue]);
   const labels = await labelsIn(sql, named);
   return page.map((item) => ({ ...item, labels }));

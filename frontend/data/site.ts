@@ -17,6 +17,7 @@ import { countItems } from './outbox/attention';
 import { correct, mergeIntoSubject, setAside, type Merge } from './outbox/resolve';
 import { rehearse, save, type SaveScope } from './outbox/save';
 import { spellingOf, viewOfCode } from './scans';
+import { missingEntriesOf, settle } from './sync/lost';
 import { callShipment } from './sync/shipment-calls';
 import type { Sync } from './sync/sync';
 
@@ -110,6 +111,21 @@ export class SiteData {
 
   mergeIntoSubject(operationId: string, reason: string, merge: Merge): Promise<void> {
     return this.inScope((scope) => mergeIntoSubject(scope, operationId, reason, merge));
+  }
+
+  /** Goes on without what a restored server lost of these records. */
+  giveUpLost(recordIds: readonly string[], reason: string): Promise<void> {
+    return this.inScope(async (scope) => {
+      for (const recordId of recordIds) {
+        const entries = await missingEntriesOf(scope.sql, recordId);
+        if (entries.length > 0)
+          await save(scope, {
+            name: 'session.give_up_lost',
+            payload: { recordId, entries, reason },
+          });
+      }
+      await settle(scope.sql);
+    });
   }
 
   /** Called at every key, so it tells no screen and starts no sync. */

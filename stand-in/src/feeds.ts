@@ -1,64 +1,52 @@
-// Each site's feed, as a list of slices.
+// Each site's feed, as a list of ids.
 import { randomBytes } from 'node:crypto';
 import { DEMO_REFERENCE } from '@csc/backend/demo/data';
 import type { FeedItems } from '@csc/backend/services/batch/ports';
-import { slicesOf } from '@csc/backend/services/changes';
-import type { Cursor, FeedMark, FeedPage } from '@csc/backend/services/store';
+import type { Cursor, FeedPage } from '@csc/backend/services/store';
 import { ENTITIES, KINDS, type RecordList } from '@csc/domain';
 import { pick, type Tables } from './tables';
 
-const randomToken = (): string => randomBytes(16).toString('hex');
 const joined = (items: object[]): string => JSON.stringify(items).slice(1, -1);
 
 export class Feeds {
-  private readonly slices = new Map<string, (FeedMark & FeedItems)[]>();
-  private readonly referenceVersion = randomToken();
+  private readonly ids = new Map<string, string[]>();
+  private readonly token = randomBytes(16).toString('hex');
 
-  private cursorAt(mark: FeedMark | undefined): Cursor {
-    const { position = 0, token = '' } = mark ?? {};
-    return { position, token, referenceVersion: this.referenceVersion };
+  private cursorAt(position: number): Cursor {
+    return { position, token: position > 0 ? this.token : '', referenceVersion: this.token };
   }
 
   head(siteId: string): Cursor {
-    return this.cursorAt(this.slices.get(siteId)?.at(-1));
+    return this.cursorAt(this.ids.get(siteId)?.length ?? 0);
   }
 
   append(siteId: string, items: FeedItems): void {
-    const feed = this.slices.get(siteId) ?? [];
-    this.slices.set(siteId, feed);
-    for (const slice of slicesOf(items)) {
-      const position = this.head(siteId).position + Object.values(slice).flat().length;
-      feed.push({ ...slice, position, token: randomToken() });
-    }
+    this.ids.set(siteId, (this.ids.get(siteId) ?? []).concat(...Object.values(items)));
   }
 
   page(tables: Tables, siteId: string, after: Cursor, mostItems: number): FeedPage {
-    const feed = this.slices.get(siteId) ?? [];
-    const mark = feed.find(
-      (slice) => slice.position === after.position && slice.token === after.token,
-    );
-    const start = mark?.position ?? 0;
-    const slices = feed.filter(({ position }) => position > start && position <= start + mostItems);
-    const idsOf = (kind: keyof FeedItems): string[] => slices.flatMap((slice) => slice[kind]);
+    const feed = this.ids.get(siteId) ?? [];
+    const resumed = after.token === this.token && after.position <= feed.length;
+    const start = resumed ? after.position : 0;
+    const ids = feed.slice(start, start + mostItems);
 
-    const samples = pick(tables.records.sample, idsOf('sample'));
-    const items = samples.flatMap(({ id, shipmentId, scannedAt, scannedBy }) =>
-      shipmentId ? { shipmentId, sampleId: id, scannedAt, scannedBy } : [],
+    const items = pick(tables.records.sample, ids).flatMap(
+      ({ id, shipmentId, scannedAt, scannedBy }) =>
+        shipmentId ? { shipmentId, sampleId: id, scannedAt, scannedBy } : [],
     );
     const lists = ENTITIES.map((entity) => [
       KINDS[entity].list,
-      joined(pick<object>(tables.records[entity], idsOf(entity))),
+      joined(pick<object>(tables.records[entity], ids)),
     ]);
-    const entryIds = new Set(idsOf('entries'));
-    const cursor = this.cursorAt(slices.at(-1) ?? mark);
+    const listed = new Set(ids);
     return {
       ...(Object.fromEntries(lists) as Record<RecordList, string>),
       shipmentItems: joined(items),
-      auditEntries: joined([...tables.entries.values()].filter(({ id }) => entryIds.has(id))),
-      reference: mark && after.referenceVersion === this.referenceVersion ? null : DEMO_REFERENCE,
-      resumed: mark !== undefined,
-      cursor,
-      remaining: this.head(siteId).position - cursor.position,
+      auditEntries: joined([...tables.entries.values()].filter(({ id }) => listed.has(id))),
+      reference: resumed && after.referenceVersion === this.token ? null : DEMO_REFERENCE,
+      resumed,
+      cursor: this.cursorAt(start + ids.length),
+      remaining: feed.length - start - ids.length,
     };
   }
 }

@@ -5,6 +5,7 @@ import type { Account, Lockout, Store, Transaction } from '@csc/backend/services
 import { Feeds } from './feeds';
 import type { Tables } from './tables';
 
+const NO_CHAIN = { chainHead: null, witnessedHash: null };
 const emailOf = (userId: string): string => DEMO_USERS.find(({ id }) => id === userId)?.email ?? '';
 
 /** Every account starts with this password, which stands in for its own hash. It keeps no chains. */
@@ -52,6 +53,7 @@ export function memoryStore(tables: Tables, password: string, now: () => number)
   return {
     account,
     liveSession,
+    chainAt: async () => NO_CHAIN,
     ping: async () => {},
     emailOf: async (userId) => emailOf(userId),
     endSession: async (id, at) => tables.endSession(id, at),
@@ -67,8 +69,7 @@ export function memoryStore(tables: Tables, password: string, now: () => number)
         ...feeds.head(siteId),
         siteId,
         mustChangePassword,
-        chainHead: null,
-        witnessedHash: null,
+        ...NO_CHAIN,
       };
     },
     // One at a time, so no race is ever lost and nothing needs undoing.

@@ -1,6 +1,7 @@
 // Answers a request from the server's own table of endpoints.
 import { answerTo, refusalAnswer, type Answer } from '@csc/backend/routes/answer';
 import { ENDPOINTS } from '@csc/backend/routes/endpoints';
+import { bodyTooLarge } from '@csc/backend/routes/read-body';
 import type { Services } from '@csc/backend/services/services';
 import { Refusal } from '@csc/domain';
 
@@ -13,10 +14,13 @@ export function serve(services: Services, url: URL, init: RequestInit): Promise<
     return answerTo(endpoint, {
       services,
       params: { ...Object.fromEntries(url.searchParams), ...match.groups },
-      authorization: headers.get('authorization') ?? undefined,
-      contentEncoding: headers.get('content-encoding') ?? undefined,
-      // Text, bytes or an ArrayBuffer.
-      body: init.body ? Buffer.from(init.body as string) : undefined,
+      header: (name) => headers.get(name) ?? undefined,
+      async readBytes(mostBytes) {
+        // Text, bytes or an ArrayBuffer.
+        const bytes = Buffer.from((init.body ?? '') as string);
+        if (bytes.length > mostBytes) throw bodyTooLarge(mostBytes);
+        return bytes;
+      },
       address: 'local',
     });
   }

@@ -7,7 +7,7 @@ import type {
   Verdict,
 } from '@csc/backend/services/batch/ports';
 import { DEMO_REFERENCE } from '@csc/backend/demo/data';
-import { perEntity, subjectNumberKey } from '@csc/domain';
+import { KINDS, perEntity, subjectNumberKey } from '@csc/domain';
 import type { AuditEntry, Entity, Records, Sample, SampleLink, Subject, Tagged } from '@csc/domain';
 
 export function pick<T>(map: ReadonlyMap<string, T>, keys: readonly string[]): T[] {
@@ -56,7 +56,7 @@ export class Tables implements BatchSource {
   async entryIdsOf(recordIds: string[]): Promise<string[]> {
     const wanted = new Set(recordIds);
     return [...this.entries.values()]
-      .filter(({ entity, recordId }) => entity !== 'operation' && wanted.has(recordId))
+      .filter(({ entity, recordId }) => entity in KINDS && wanted.has(recordId))
       .map(({ id }) => id);
   }
 

@@ -3,6 +3,7 @@ import {
   completed,
   ENTITIES,
   KINDS,
+  Refusal,
   type Entity,
   type Records,
   type Reference,
@@ -13,6 +14,8 @@ import type { BatchSource } from '../services/batch/ports';
 import { sessionFrom } from './accounts';
 import { anyOf } from './bulk';
 import type { Database } from './tables';
+
+const MOST_RECORDS = 20_000;
 
 const LINK_COLUMNS = {
   subjectId: 'subject_id',
@@ -33,7 +36,13 @@ export function batchSourceOf(db: Database): BatchSource {
   ): Promise<Records[E][]> {
     const { rows } = await sql<{ body: Records[E] }>`
       select body from ${sql.id(KINDS[entity].list)}
-      where ${sql.id(column)} = ${anyOf(type, keys)}`.execute(db);
+      where ${sql.id(column)} = ${anyOf(type, keys)} limit ${sql.lit(MOST_RECORDS + 1)}`.execute(
+      db,
+    );
+    if (rows.length > MOST_RECORDS) {
+      const problem = `it concerns over ${MOST_RECORDS} records. Send fewer operations at once.`;
+      throw new Refusal('request_too_large', { problem });
+    }
     return rows.map(({ body }) => completed(entity, body));
   }
 
@@ -64,13 +73,16 @@ export function batchSourceOf(db: Database): BatchSource {
         .selectAll()
         .where('id', '=', anyOf('uuid', ids))
         .execute();
-      return rows.map(({ id, site_id, fingerprint, result, operation, context, resolved_by }) => ({
-        id,
-        siteId: site_id,
-        fingerprint,
-        refusal:
-          result && operation ? { result, operation, context, resolvedBy: resolved_by } : null,
-      }));
+      return rows.map(
+        ({ id, site_id, fingerprint, result, operation, context, resolved_by, dated_at }) => ({
+          id,
+          siteId: site_id,
+          fingerprint,
+          datedAt: dated_at,
+          refusal:
+            result && operation ? { result, operation, context, resolvedBy: resolved_by } : null,
+        }),
+      );
     },
 
     async sessions(ids) {
@@ -95,7 +107,7 @@ export function batchSourceOf(db: Database): BatchSource {
     async entryIdsOf(recordIds) {
       const { rows } = await sql<{ id: string }>`
         select id from audit_entries
-        where record_id = ${anyOf('text', recordIds)} and entity <> 'operation'
+        where record_id = ${anyOf('text', recordIds)} and entity = ${anyOf('text', ENTITIES)}
         order by sequence`.execute(db);
       return rows.map(({ id }) => id);
     },

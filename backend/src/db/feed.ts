@@ -1,7 +1,8 @@
 // Reads a site's feed. Bodies stay text all the way.
 import { ENTITIES, KINDS } from '@csc/domain';
 import { sql, type RawBuilder } from 'kysely';
-import type { Cursor, FeedHead, FeedPage, Store } from '../services/store';
+import { SLICE_ITEMS } from '../services/changes';
+import type { ChainState, Cursor, FeedHead, FeedPage, Store } from '../services/store';
 import type { Database } from './tables';
 
 type PageRow = Omit<FeedPage, 'cursor'> & Cursor;
@@ -12,6 +13,18 @@ const inSlices = (column: string): RawBuilder<unknown> =>
 
 const lastListedIn = (column: string): RawBuilder<unknown> =>
   sql`${inSlices(column)} and written_in in (select written_in from slices)`;
+
+const ID_LISTS = [...ENTITIES, 'entry'].map((kind) => `${kind}_ids`);
+
+/** A slice's lists stand one after another, and end at its position. These are their parts on the page. */
+const PARTS = ID_LISTS.map((list, index) => {
+  const before = ['position', ...ID_LISTS.slice(index).map((one) => `cardinality(${one})`)].join(
+    ' - ',
+  );
+  return sql.raw(
+    `${list}[(page.start - (${before}) + 1)::int : (page.finish - (${before}))::int] as ${list}`,
+  );
+});
 
 const LISTED = ENTITIES.map(
   (entity) => sql`${sql.id(`listed_${entity}`)} as (
@@ -24,11 +37,20 @@ const LISTS = ENTITIES.map(
     as ${sql.id(KINDS[entity].list)}`,
 );
 
-export function feedOf(db: Database): Pick<Store, 'feedHead' | 'feedPage'> {
+export function feedOf(db: Database): Pick<Store, 'chainAt' | 'feedHead' | 'feedPage'> {
   return {
-    async feedHead(tokenHash, now, witness) {
+    async chainAt(siteId, witness) {
+      const { rows } = await sql<{
+        state: ChainState;
+      }>`select head_of_chain(${siteId}, ${witness}) as state`.execute(db);
+      return rows[0]?.state as ChainState;
+    },
+
+    async feedHead(tokenHash, now, { witness, appVersion }) {
       const { rows } = await sql<{ head: FeedHead | null }>`
-        select head_of_feed(${tokenHash}, ${new Date(now)}, ${witness}) as head`.execute(db);
+        select head_of_feed(${tokenHash}, ${new Date(now)}, ${witness}, ${appVersion}) as head`.execute(
+        db,
+      );
       return rows[0]?.head ?? undefined;
     },
 
@@ -36,17 +58,18 @@ export function feedOf(db: Database): Pick<Store, 'feedHead' | 'feedPage'> {
     async feedPage(siteId, after, mostItems) {
       const { rows } = await sql<PageRow>`
         with mark as materialized (
-          select position, token from feed_slices
-          where site_id = ${siteId} and position = ${after.position} and token = ${after.token}
-        ), start as materialized (
-          select coalesce((select position from mark), 0) as position
+          select from (
+            select token from feed_slices where site_id = ${siteId} and position >= ${after.position}
+            order by position limit 1
+          ) holding where token = ${after.token}
+        ), page as materialized (
+          select start, least(start + ${mostItems}, position) as finish, position as head
+          from feed_heads, coalesce((select ${after.position}::bigint from mark), 0) start
+          where site_id = ${siteId}
         ), slices as materialized (
-          select * from feed_slices
-          where site_id = ${siteId} and position > (select position from start)
-            and position <= (select position + ${mostItems} from start)
-        ), last as (
-          select position, token from slices union all select position, token from mark
-          union all select 0, '' order by position desc limit 1
+          select written_in, ${sql.join(PARTS)} from feed_slices, page
+          where site_id = ${siteId} and position > (select start from page)
+            and position < (select finish + ${sql.lit(SLICE_ITEMS)} from page)
         ), ${sql.join(LISTED)}
         select
           ${sql.join(LISTS)},
@@ -59,10 +82,11 @@ export function feedOf(db: Database): Pick<Store, 'feedHead' | 'feedPage'> {
           case when reference_version <> ${after.referenceVersion} or not exists (table mark)
             then (select lists from reference_lists) end as reference,
           exists (table mark) as resumed,
-          last.position::float8, last.token, reference_version as "referenceVersion",
-          (head.position - last.position)::float8 as remaining
-        from last, feed_heads head, (select reference_version from installation limit 1) version
-        where head.site_id = ${siteId}`.execute(db);
+          finish::float8 as position, reference_version as "referenceVersion",
+          coalesce((select token from feed_slices where site_id = ${siteId} and position >= finish
+            order by position limit 1), '') as token,
+          (head - finish)::float8 as remaining
+        from page, (select reference_version from installation limit 1) version`.execute(db);
       const { position, token, referenceVersion, ...page } = rows[0] as PageRow;
       return { ...page, cursor: { position, token, referenceVersion } };
     },

@@ -5,6 +5,7 @@ import { feeds } from './migrations/003-feeds';
 import { adminConsole } from './migrations/004-console';
 import { plainNumbers } from './migrations/005-plain-numbers';
 import { chains } from './migrations/006-chains';
+import { restores } from './migrations/007-restores';
 import { installRoutines } from './routines/install';
 import type { Database } from './tables';
 
@@ -16,6 +17,7 @@ const SCRIPTS = {
   '004-console': adminConsole,
   '005-plain-numbers': plainNumbers,
   '006-chains': chains,
+  '007-restores': restores,
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers may start together. */
@@ -28,4 +30,5 @@ export async function migrate(db: Database): Promise<void> {
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
   await installRoutines(db);
+  await sql`select console_parts.note_restore()`.execute(db);
 }

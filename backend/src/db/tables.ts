@@ -56,6 +56,7 @@ export interface Tables {
     operation: string | null;
     context: Context | null;
     resolved_by: string | null;
+    dated_at: string | null;
   };
 }
 

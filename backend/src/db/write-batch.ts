@@ -12,7 +12,7 @@ const jsonOrNull = (value: unknown): string | null => (value ? JSON.stringify(va
 const WHOLE: Columns<{ id: string }> = { id: ['uuid', ({ id }) => id], body: ['json', jsonOrNull] };
 
 /** For the kinds that are looked up by more than their id. */
-export const RECORD_COLUMNS: { [E in Entity]?: Columns<Records[E]> } = {
+const RECORD_COLUMNS: { [E in Entity]?: Columns<Records[E]> } = {
   subject: { ...WHOLE, number_key: ['text', subjectNumberKey] },
   sample: {
     ...WHOLE,
@@ -21,6 +21,10 @@ export const RECORD_COLUMNS: { [E in Entity]?: Columns<Records[E]> } = {
     shipment_id: ['uuid', (sample) => sample.shipmentId],
   },
 };
+
+export function columnsOf<E extends Entity>(entity: E): Columns<Records[E]> {
+  return RECORD_COLUMNS[entity] ?? WHOLE;
+}
 
 const CODE_COLUMNS: Columns<BatchWrites['newCodes'][number]> = {
   key: ['text', (code) => code.key],
@@ -34,6 +38,7 @@ const VERDICT_COLUMNS: Columns<Verdict> = {
   fingerprint: ['text', (verdict) => verdict.fingerprint],
   result: ['json', ({ refusal }) => jsonOrNull(refusal?.result)],
   operation: ['text', ({ refusal }) => refusal?.operation ?? null],
+  dated_at: ['text', (verdict) => verdict.datedAt],
   context: ['json', ({ refusal }) => jsonOrNull(refusal?.context)],
   resolved_by: ['uuid', ({ refusal }) => refusal?.resolvedBy ?? null],
 };
@@ -61,7 +66,7 @@ function trailCall({ entries }: BatchWrites, siteId: string | null): RawBuilder<
 function recordSteps<E extends Entity>(entity: E, writes: BatchWrites): RawBuilder<unknown>[] {
   const among = (list: readonly Tagged[]): Records[E][] =>
     list.filter((tagged) => tagged.entity === entity).map(({ record }) => record as Records[E]);
-  const [table, columns] = [KINDS[entity].list, RECORD_COLUMNS[entity] ?? WHOLE];
+  const [table, columns] = [KINDS[entity].list, columnsOf(entity)];
   return [
     ...updateAll(table, columns, among(writes.changed)),
     ...insertAll(table, columns, among(writes.created)),

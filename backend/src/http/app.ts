@@ -1,6 +1,6 @@
 // The endpoints, the OpenAPI page and the web build, on Fastify.
 import { constants } from 'node:zlib';
-import { MOST_BODY_BYTES, SERVER_TIME_HEADER } from '@csc/domain';
+import { MINUTE_MS, SERVER_TIME_HEADER } from '@csc/domain';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -12,6 +12,7 @@ import { hashPassword, passwordMatches } from '../services/bcrypt';
 import { FailureLimit } from '../services/failure-limit';
 import { Seals } from '../services/seals';
 import type { Services } from '../services/services';
+import { readBytes } from './body';
 import { onClientError, onError, send } from './errors';
 import { addOpenApiPage } from './openapi';
 import { SECURITY_HEADERS } from './security-headers';
@@ -31,18 +32,17 @@ export interface AppOptions {
 function addEndpoints(app: FastifyInstance, services: Services): void {
   // The endpoints read their own bodies, as they do in the stand-in.
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, body, done) => done(null, body));
+  app.addContentTypeParser('*', (_, __, done) => done(null));
   for (const endpoint of ENDPOINTS) {
-    app.route<{ Params: Params; Querystring: Params; Body: Buffer | undefined }>({
+    app.route<{ Params: Params; Querystring: Params }>({
       method: endpoint.method,
       url: endpoint.path,
-      async handler({ query, params, headers, body, ip }, reply) {
+      async handler({ query, params, headers, raw, ip }, reply) {
         const answer = await answerTo(endpoint, {
           services,
           params: { ...query, ...params },
-          authorization: headers.authorization,
-          contentEncoding: headers['content-encoding'],
-          body,
+          header: (name) => headers[name]?.toString(),
+          readBytes: (mostBytes) => readBytes(raw, mostBytes),
           address: ip,
         });
         return send(reply, answer);
@@ -54,7 +54,8 @@ function addEndpoints(app: FastifyInstance, services: Services): void {
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { db, webRoot, now = Date.now, trustProxy } = options;
   const app = Fastify({
-    bodyLimit: MOST_BODY_BYTES,
+    // A body that trickles in holds memory, and a phone gives up long before this.
+    requestTimeout: 2 * MINUTE_MS,
     trustProxy,
     // While stopping, a request on an open connection is still served in full.
     return503OnClosing: false,

@@ -4,7 +4,6 @@ import type { Socket } from 'node:net';
 import { Refusal, SERVER_TIME_HEADER } from '@csc/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { refusalAnswer, type Answer } from '../routes/answer';
-import { bodyTooLarge } from '../routes/read-body';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -26,13 +25,7 @@ function log(error: FastifyError, { method, routeOptions }: FastifyRequest): voi
 export function onError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode = 500 } = error;
   if (statusCode >= 500) log(error, request);
-  const refusal =
-    statusCode >= 500
-      ? new Refusal('server_error')
-      : statusCode === 413
-        ? bodyTooLarge()
-        : unreadable();
-  send(reply, refusalAnswer(refusal));
+  send(reply, refusalAnswer(statusCode >= 500 ? new Refusal('server_error') : unreadable()));
 }
 
 /** For what is not even HTTP, or has headers past Node's limit. */

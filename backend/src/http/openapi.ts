@@ -30,7 +30,8 @@ epoch milliseconds, in the \`${SERVER_TIME_HEADER}\` header.
 An operation is credited to the token's user. With another \`userId\` it needs a \`proof\`: that
 user's \`sessionId\`, a dot, and the hex HMAC-SHA-256, under that sign-in's \`proofKey\`, of five
 lines: \`id\`, \`deviceId\`, \`deviceTime\`, \`clockOffsetMs\` or 0, and the compact JSON, with
-sorted keys, of \`[entity, op, payload, userId]\`.
+sorted keys, of \`[entity, op, payload, userId]\`. An operation without a proof is dated by the
+server's clock. A signature needs a \`passwordReceipt\`, or a \`passwordProof\` beside its proof.
 
 A \`conflict\` means that the shared data stands against an operation, and \`rejected\` that it
 could never be right. The schemas below list each operation's payload and each refusal code.`;

@@ -18,9 +18,11 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   not_found: 404,
   unknown_record: 404,
   request_too_large: 413,
+  past_changed: 409,
   locked: 423,
   too_many_failures: 429,
   server_error: 500,
+  server_busy: 503,
 };
 
 export function statusOf(refusal: Refusal): number {

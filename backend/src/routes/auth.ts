@@ -3,7 +3,9 @@ import * as v from 'valibot';
 import { changePassword, signIn, signOut, verifyPassword } from '../services/sessions';
 import { DEVICE, DIRECT_CALL } from './call-fields';
 import { bodyOf, signedInPost, type Endpoint } from './endpoint';
+import { BODY_LIMITS } from './read-body';
 
+const limit = BODY_LIMITS.credentials;
 const password = v.pipe(v.string(), v.maxLength(1000));
 
 const CREDENTIALS = v.object({
@@ -32,7 +34,8 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
     request: CREDENTIALS,
     answer: SIGN_IN_ANSWER,
     refusals: ['wrong_credentials', 'locked', 'too_many_failures'],
-    handle: (call) => signIn(call.services, bodyOf(call, CREDENTIALS), call.address),
+    handle: async (call) =>
+      signIn(call.services, await bodyOf(call, CREDENTIALS, limit), call.address),
   },
   signedInPost(
     {
@@ -41,6 +44,7 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
       description:
         'Five wrong ones in this session lock it, and sign-in, for 15 minutes. The receipt goes ' +
         'into one signature, within ten minutes, to show that the server checked its password.',
+      limit,
       request: v.object({
         password,
         purpose: v.nullish(PASSWORD_PURPOSE),
@@ -57,6 +61,7 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
       summary: "Change the caller's password",
       description: "This session goes on, and the user's others end.",
       beforePasswordChange: true,
+      limit,
       request: v.object({ password, newPassword: password, ...DEVICE }),
       refusals: [
         'wrong_password',
@@ -74,6 +79,7 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
       path: '/auth/sign-out',
       beforePasswordChange: true,
       summary: 'End the session',
+      limit,
       request: v.fallback(v.object(DIRECT_CALL), {}),
       refusals: [],
     },

@@ -4,15 +4,15 @@ import type * as v from 'valibot';
 import type { Session } from '../services/batch/ports';
 import type { Services } from '../services/services';
 import { callerOf } from '../services/sessions';
-import { readBody } from './read-body';
+import { parseBody, type BodyLimit } from './read-body';
 
 export interface Call {
   readonly services: Services;
   /** The path's parameters and the query's. */
   readonly params: Readonly<Record<string, unknown>>;
-  readonly authorization: string | undefined;
-  readonly contentEncoding: string | undefined;
-  readonly body: Buffer | undefined;
+  readonly header: (name: string) => string | undefined;
+  /** Nothing is read before this is called. It refuses a longer body. */
+  readonly readBytes: (mostBytes: number) => Promise<Buffer>;
   readonly address: string;
 }
 
@@ -35,17 +35,30 @@ export interface Endpoint extends Description {
   handle(call: Call): Promise<object | string | void>;
 }
 
-export function tokenOf({ authorization }: Call): string {
-  return /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
+export function tokenOf({ header }: Call): string {
+  return /^Bearer +(\S+)$/i.exec(header('authorization') ?? '')?.[1] ?? '';
 }
 
-export function bodyOf<S extends v.GenericSchema>(call: Call, shape: S): v.InferOutput<S> {
-  return parseShape(shape, readBody(call.body, call.contentEncoding), 'request_malformed');
+export async function bodyOf<S extends v.GenericSchema>(
+  call: Call,
+  shape: S,
+  limit: BodyLimit,
+): Promise<v.InferOutput<S>> {
+  const bytes = await call.readBytes(limit.bytes);
+  return parseShape(
+    shape,
+    parseBody(bytes, call.header('content-encoding'), limit),
+    'request_malformed',
+  );
 }
 
 /** A POST by a signed-in user, whose token is checked before the body is read. */
 export function signedInPost<S extends v.GenericSchema>(
-  description: Omit<Description, 'method'> & { request: S; beforePasswordChange?: true },
+  description: Omit<Description, 'method'> & {
+    request: S;
+    limit: BodyLimit;
+    beforePasswordChange?: true;
+  },
   handle: (call: Call, caller: Session, body: v.InferOutput<S>) => Promise<object | void>,
 ): Endpoint {
   return {
@@ -56,7 +69,7 @@ export function signedInPost<S extends v.GenericSchema>(
       const caller = await callerOf(call.services, tokenOf(call));
       if (caller.mustChangePassword && !description.beforePasswordChange)
         throw new Refusal('password_change_required');
-      return handle(call, caller, bodyOf(call, description.request));
+      return handle(call, caller, await bodyOf(call, description.request, description.limit));
     },
   };
 }

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { sendOrReceive } from '../services/shipments';
 import { DIRECT_CALL } from './call-fields';
 import { signedInPost, type Call, type Endpoint } from './endpoint';
+import { BODY_LIMITS } from './read-body';
 
 const HANDOVER = {
   ...DIRECT_CALL,
@@ -27,6 +28,7 @@ export const SHIPMENT_ENDPOINTS: Endpoint[] = [
       path: '/shipments/:id/send',
       summary: 'Close and send an Open shipment',
       request: v.object({ courierRef: v.string(), ...HANDOVER }),
+      limit: BODY_LIMITS.shipment,
       answer: SHIPMENT,
       refusals: [...EITHER_REFUSAL, 'courier_required', 'shipment_not_open', 'shipment_empty'],
     },
@@ -37,6 +39,7 @@ export const SHIPMENT_ENDPOINTS: Endpoint[] = [
       path: '/shipments/:id/receive',
       summary: 'Receive a Sent shipment at its destination',
       request: v.object(HANDOVER),
+      limit: BODY_LIMITS.shipment,
       answer: SHIPMENT,
       refusals: [...EITHER_REFUSAL, 'destination_only', 'shipment_not_sent'],
     },

@@ -3,10 +3,9 @@ import { ENTITIES, KINDS, referenceIn, Refusal, type RecordList } from '@csc/dom
 import { noFeedItems, type FeedItems } from './batch/ports';
 import type { Services } from './services';
 import { hashOfToken } from './sessions';
-import type { Cursor, FeedHead, FeedPage } from './store';
+import type { Asker, Cursor, FeedHead, FeedPage } from './store';
 
-const PAGE_ITEMS = 2000;
-const SLICE_ITEMS = 1000;
+export const SLICE_ITEMS = 1000;
 const CURSOR = /^(\d{1,15})\.([0-9a-f]{0,32})\.([0-9a-f]{32})$/;
 const BEGINNING: Cursor = { position: 0, token: '', referenceVersion: '' };
 const NO_ITEMS = {
@@ -18,7 +17,7 @@ const NO_ITEMS = {
   auditEntries: '',
 };
 
-/** Records come before their entries, and no slice is larger than a page. */
+/** Records come before their entries. A page may begin or end inside a slice. */
 export function slicesOf(items: FeedItems): FeedItems[] {
   const slices: FeedItems[] = [];
   let count = 0;
@@ -63,15 +62,14 @@ function jsonOf(
 export async function changesSince(
   { store, now }: Services,
   token: string,
-  since: string,
-  witness: number,
+  { since, limit, ...asker }: Asker & { since: string; limit: number },
 ): Promise<string> {
-  const head = await store.feedHead(hashOfToken(token), now(), witness);
+  const head = await store.feedHead(hashOfToken(token), now(), asker);
   if (!head) throw new Refusal('session_ended');
   if (head.mustChangePassword) throw new Refusal('password_change_required');
   const page =
     since === textOf(head)
       ? { ...NO_ITEMS, reference: null, resumed: true, cursor: head, remaining: 0 }
-      : await store.feedPage(head.siteId, cursorIn(since), PAGE_ITEMS);
+      : await store.feedPage(head.siteId, cursorIn(since), limit);
   return jsonOf(page, since !== '' && !page.resumed, head);
 }

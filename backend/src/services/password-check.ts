@@ -103,7 +103,11 @@ export async function checkPassword<T>(
   const { email } = attempt;
   const compared = await store.account(email);
   // The slow comparison holds no lock, so whatever it relied on is read again afterwards.
-  const matches = await services.passwordMatches(attempt.password, compared?.passwordHash);
+  const matches = await services.passwordMatches(
+    attempt.password,
+    compared?.passwordHash,
+    'sessionId' in attempt,
+  );
   const lockoutKey = compared || ADDRESS.test(email) ? email : hash('sha256', email);
 
   const outcome = await store.transaction(compared ? [compared.user.siteId] : [], async (tx) => {

@@ -1,7 +1,7 @@
 // Keys and statements that derive from the installation's secret, and so outlive a row lost in a restore.
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-type Purpose = 'proofs' | 'signing' | 'receipt';
+type Purpose = 'proofs' | 'signing' | 'receipt' | 'session' | 'verdict';
 
 export function isSameSecret(given: string, expected: string): boolean {
   const [one, other] = [Buffer.from(given), Buffer.from(expected)];
@@ -25,7 +25,8 @@ export class Seals {
   }
 
   /** Undefined unless this installation sealed it, for this purpose. */
-  open<Statement>(purpose: Purpose, sealed: string): Statement | undefined {
+  open<Statement>(purpose: Purpose, sealed: string | null | undefined): Statement | undefined {
+    if (!sealed) return undefined;
     const [text = '', mac = ''] = sealed.split('.');
     if (!isSameSecret(mac, this.keyFor(purpose, text))) return undefined;
     return JSON.parse(Buffer.from(text, 'base64url').toString());

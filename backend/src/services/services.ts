@@ -7,7 +7,11 @@ export interface Services {
   readonly store: Store;
   readonly now: () => number;
   /** Without a hash it answers false, and takes as long as with one. */
-  readonly passwordMatches: (password: string, hash: string | undefined) => Promise<boolean>;
+  readonly passwordMatches: (
+    password: string,
+    hash: string | undefined,
+    isSignedIn: boolean,
+  ) => Promise<boolean>;
   readonly hashPassword: (password: string) => Promise<string>;
   readonly seals: Seals;
   readonly failureLimit: FailureLimit;

@@ -33,9 +33,8 @@ export async function signIn(
   const { email, password } = request;
   const device = deviceFieldsOf(request, 'unknown', services.now());
   const attempt = { email, password, purpose: 'sign_in', device } as const;
-  services.failureLimit.check(address, services.now());
-  try {
-    return await checkPassword(services, attempt, async (tx, account, now) => {
+  return services.failureLimit.run(address, services.now(), () =>
+    checkPassword(services, attempt, async (tx, account, now) => {
       const { user, siteName, mustChangePassword } = account;
       const { email, ...actor } = user;
       const [token, sessionId] = [randomBytes(32).toString('base64url'), randomUUID()];
@@ -55,7 +54,14 @@ export async function signIn(
       };
       await tx.startSession(session, hashOfToken(token));
       const expiresAt = new Date(session.expiresAt).toISOString();
+      // It counts only where the session's row is lost, and cannot learn of a change of password.
+      const voucher = services.seals.seal('session', {
+        ...session,
+        proofKey: undefined,
+        mustChangePassword: false,
+      });
       return {
+        voucher,
         token,
         expiresAt,
         user,
@@ -65,11 +71,8 @@ export async function signIn(
         signingKey,
         mustChangePassword,
       };
-    });
-  } catch (error) {
-    if (error instanceof Refusal) services.failureLimit.count(address);
-    throw error;
-  }
+    }),
+  );
 }
 
 async function attemptIn(

@@ -27,7 +27,7 @@ export async function sendOrReceive(
   };
   const refusal = await runDirectly(services, caller, { entity: 'shipment', op, payload }, call);
   if (refusal) throw refusal;
-  const [shipment] = await services.store.transaction([], (tx) =>
+  const [shipment] = await services.store.transaction([caller.actor.siteId], (tx) =>
     tx.byId('shipment', [shipmentId]),
   );
   return shipment;

@@ -26,7 +26,15 @@ export interface Cursor extends FeedMark {
   readonly referenceVersion: string;
 }
 
-export interface FeedHead extends Cursor, Pick<ChangesPage, 'chainHead' | 'witnessedHash'> {
+export type ChainState = Pick<ChangesPage, 'chainHead' | 'witnessedHash'>;
+
+export interface Asker {
+  /** The number of an entry in its site's chain. */
+  readonly witness: number;
+  readonly appVersion: string | null;
+}
+
+export interface FeedHead extends Cursor, ChainState {
   readonly siteId: string;
   readonly mustChangePassword: boolean;
 }
@@ -62,9 +70,10 @@ export interface Store {
   emailOf(userId: string): Promise<string>;
   liveSession(tokenHash: string, now: number): Promise<Session | undefined>;
   endSession(id: string, at: number): Promise<void>;
-  /** For a live session's site. `witness` is the number of an entry in that site's chain. */
-  feedHead(tokenHash: string, now: number, witness: number): Promise<FeedHead | undefined>;
-  /** Whole slices after the cursor, up to `mostItems` in all, from one snapshot. */
+  chainAt(siteId: string, witness: number): Promise<ChainState>;
+  /** For a live session's site. It also notes the contact. */
+  feedHead(tokenHash: string, now: number, asker: Asker): Promise<FeedHead | undefined>;
+  /** Up to `mostItems` after the cursor, from one snapshot. */
   feedPage(siteId: string, after: Cursor, mostItems: number): Promise<FeedPage>;
   /** Locks the sites in id order. Work that loses a race is undone and run again. */
   transaction<T>(siteIds: readonly string[], work: (tx: Transaction) => Promise<T>): Promise<T>;

@@ -3,10 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { applyEntry, completed, KINDS } from '@csc/domain';
 import type { AuditEntry, Entity, Records } from '@csc/domain';
 import { sql } from 'kysely';
-import type { Columns } from '../db/bulk';
 import { batchesOf } from '../db/cursor';
 import type { Database } from '../db/tables';
-import { RECORD_COLUMNS } from '../db/write-batch';
+import { columnsOf } from '../db/write-batch';
 import { Difference } from './difference';
 
 interface Stored {
@@ -36,7 +35,7 @@ function faultOf({ entity, id, record, keys, entries }: Stored): string | null {
   const trail: AuditEntry[] = JSON.parse(`[${entries ?? ''}]`);
   const rebuilt = trail.reduce<Records[Entity] | undefined>(applyEntry, undefined);
   if (rebuilt?.id !== id) return 'has no entry that creates it';
-  const columns = (RECORD_COLUMNS[entity] ?? {}) as Columns<Records[Entity]>;
+  const columns = columnsOf(entity);
   const storedKeys: Values = JSON.parse(keys);
   const rebuiltKeys: Values = {};
   for (const name in storedKeys) rebuiltKeys[name] = columns[name]?.[1](rebuilt);

@@ -58,11 +58,12 @@ export class Client {
   }
 
   /** As the app sends it: in this user's name, with the proof of this sign-in. */
-  signed<O extends Operation>(unsigned: O) {
-    const { user, proofKey, sessionId } = this.session;
+  signed<O extends Operation>(unsigned: O, withPassword = false) {
+    const { user, proofKey, signingKey, sessionId } = this.session;
     const operation = { ...unsigned, userId: user.id };
-    const mac = createHmac('sha256', proofKey).update(signedText(operation)).digest('hex');
-    return { ...operation, proof: `${sessionId}.${mac}` };
+    const mac = (key) => createHmac('sha256', key).update(signedText(operation)).digest('hex');
+    const proof = `${sessionId}.${mac(proofKey)}`;
+    return { ...operation, proof, passwordProof: withPassword ? mac(signingKey) : undefined };
   }
 
   registration(fields = {}) {
@@ -93,7 +94,17 @@ export class Client {
   }
 
   invalidation(sampleId: string, fields = {}) {
-    return this.operation('sample.invalidate', { sampleId, invalidReason: 'spilled', ...fields });
+    return this.signature('sample.invalidate', { sampleId, invalidReason: 'spilled', ...fields });
+  }
+
+  /** As a phone signs offline. */
+  signature<P>(name: string, payload: P) {
+    return this.signed(this.operation(name, payload), true);
+  }
+
+  async receipt() {
+    return (await this.post('/auth/verify-password', { password: this.server.password })).body
+      .receipt;
   }
 
   async push(...operations: unknown[]) {

@@ -99,3 +99,23 @@ export const editSample = defineCommand({
     }
   },
 });
+
+/** A time that came from a wrong clock, and that someone has found to be right after all. */
+export const confirmTime = defineCommand({
+  shape: v.object({ sampleId: uuid, reason: text }),
+  channel: 'outbox',
+  signing: null,
+  fixes: {},
+  target: ({ sampleId }) => sampleId,
+  reads: (needs, { sampleId }) => needs.record('sample', sampleId),
+  rule(ledger, payload) {
+    const reason = inField('reason', () => parseReason(payload.reason));
+    const { id, collectedAt } = ledger.get('sample', payload.sampleId);
+    ledger.change('sample', id, {
+      action: 'confirm',
+      field: 'collectedAt',
+      to: collectedAt,
+      reason,
+    });
+  },
+});

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { Refusal } from '../refusals';
 import { parseShape, text, uuid } from '../shapes';
 import type { AnyChannel, Definition } from './define';
-import { editSample } from './edit-sample';
+import { confirmTime, editSample } from './edit-sample';
 import { invalidateSample } from './invalidate';
 import { collectSample, prepareSample } from './new-tubes';
 import { replaceAliquot } from './record-again';
@@ -18,6 +18,7 @@ export const COMMANDS = {
   'sample.collect': collectSample,
   'sample.replace_aliquot': replaceAliquot,
   'sample.edit': editSample,
+  'sample.confirm_time': confirmTime,
   'sample.invalidate': invalidateSample,
   'sample.prepare': prepareSample,
   'shipment.create': shipments.createShipment,
@@ -30,6 +31,7 @@ export const COMMANDS = {
   'session.sign_in_failed': session.failPassword,
   'session.sign_out': session.signOut,
   'session.miss_entry': session.missEntry,
+  'session.give_up_lost': session.giveUpLost,
 } satisfies Record<`${string}.${string}`, Record<keyof AnyDefinition, unknown>>;
 
 /** It has no rule of its own: it replays another command, or sets that aside. */

@@ -124,7 +124,7 @@ export const prepareSample = defineCommand({
   }),
   channel: 'outbox',
   signing: null,
-  fixes: { code_taken: ['code'] },
+  fixes: { code_taken: ['code'], time_in_future: ['time'], before_parent: ['time'] },
   target: ({ parentSampleId }) => parentSampleId,
   reads(needs, { parentSampleId, children }) {
     // A later command of the batch may look at a child's lineage.

@@ -1,7 +1,10 @@
 // What a phone tells the trail about its user, and about the trail itself. These change no record.
 import * as v from 'valibot';
+import { parseReason } from '../fields';
 import { UNKNOWN_USER_ID, type Ledger } from '../ledger';
 import { PASSWORD_PURPOSE } from '../records';
+import { inField } from '../refusals';
+import { text, uuid } from '../shapes';
 import { CHAIN_HEAD, type AuditAction } from '../trail';
 import { defineCommand, type Definition } from './define';
 
@@ -49,5 +52,20 @@ export const missEntry = defineCommand({
       field: `entry ${number}`,
       oldValue: hash,
       note: 'This phone saw an entry that the server no longer has: it was restored or altered.',
+    }),
+});
+
+/** Changes that a restored server lost and no phone has sent again. The trail keeps what they were. */
+export const giveUpLost = defineCommand({
+  ...NO_RECORD,
+  channel: 'phone',
+  shape: v.object({ recordId: uuid, entries: v.array(v.looseObject({ id: uuid })), reason: text }),
+  rule: (ledger, { recordId, entries, reason }) =>
+    void ledger.log({
+      entity: 'trail',
+      recordId,
+      action: 'report',
+      oldValue: JSON.stringify(entries),
+      reason: inField('reason', () => parseReason(reason)),
     }),
 });

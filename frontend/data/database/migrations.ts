@@ -139,6 +139,43 @@ const SECOND = `
   create trigger outbox_keeps_work before delete on outbox
   when old.state in ('pending', 'failed', 'waiting', 'confirmed')
   begin select raise(abort, 'saved work allows no delete'); end;
+
+  -- What a restored server needs in order to take an item again: its verdict and its session, under seal.
+  alter table outbox add verdict text;
+  create table vouchers (session_id text primary key, voucher text not null) without rowid;
+
+  -- Entries that the server once sent and no longer has, by their position in its former order.
+  create table lost_entries (
+    position integer primary key, record_id text not null, id text not null,
+    operation_id text not null, is_awaited integer not null, body text not null
+  );
+  create index lost_entries_by_record on lost_entries (record_id);
+  create index lost_entries_by_operation on lost_entries (operation_id);
+  drop trigger server_entries_no_delete;
+  create trigger server_entries_no_delete before delete on server_entries
+  when not exists (select 1 from lost_entries where record_id = old.record_id and id = old.id)
+  begin select raise(abort, 'server_entries allows no delete'); end;
+
+  -- Only another phone can send these again.
+  create view missing_entries as select * from lost_entries l
+    where is_awaited and not exists (select 1 from outbox where id = l.operation_id);
+  drop view unsettled;
+  create view unsettled (record_id, state) as
+    select e.record_id, o.state from outbox o join local_entries e on e.operation_id = o.id
+    where o.state in ('pending', 'failed', 'waiting') and o.resolved_by is null
+    union all
+    select record_id, state from outbox
+    where state = 'failed' and resolved_by is null and record_id is not null
+    union all
+    select record_id, 'missing' from missing_entries;
+
+  -- Tubes that were dated after the clock had jumped, until the server shows whether it was right.
+  create table unsure_times (
+    sample_id text primary key, time text not null, saved_at real not null,
+    contact_at real not null, ahead_ms real not null, set_back_ms real not null, error_ms real
+  ) without rowid;
+  create index unsure_times_by_contact on unsure_times (contact_at);
+  create index unsure_times_wrong on unsure_times (saved_at) where error_ms;
 `;
 
 export const MIGRATIONS: readonly string[] = [FIRST, SECOND];

@@ -71,6 +71,29 @@ export async function storeRecords(
   if (entity === 'subject') await indexSubjects(sql, records as Subject[]);
 }
 
+/** Leaves each record showing as it did, until it is known what a restored server lost of it. */
+export async function storeBehind(
+  sql: Writer,
+  entity: Entity,
+  records: readonly Records[Entity][],
+  generation: number,
+): Promise<void> {
+  const known = await sql.write<{ id: string }>(
+    `update ${KINDS[entity].list} as r set generation = ?, set_aside = 0, proposed = r.body <> given.value,
+       server_body = nullif(given.value, r.body)
+     from json_each(?) given where r.id = given.value ->> 'id' returning id`,
+    generation,
+    JSON.stringify(records),
+  );
+  const knownIds = new Set(known.map(({ id }) => id));
+  await storeRecords(
+    sql,
+    entity,
+    records.filter(({ id }) => !knownIds.has(id)),
+    generation,
+  );
+}
+
 export async function propose(sql: Writer, changed: readonly Tagged[]): Promise<void> {
   for (const entity of ENTITIES) {
     const records = changed
@@ -101,29 +124,42 @@ export async function overlay(sql: Writer, entries: readonly AuditEntry[]): Prom
   }
 }
 
-/** Puts unsent work back on top of the records that a pull has just replaced. */
+/** What the server has yet to show, oldest first: what it lost, then this phone's own work. */
+function standingEntries(
+  sql: Writer,
+  states: string,
+  test: string,
+  ...params: string[]
+): Promise<AuditEntry[]> {
+  return bodies(
+    sql,
+    `select body, 0 as is_own, position as seq, 0 as place from lost_entries e where is_awaited and (${test})
+     union all
+     select e.body, 1, o.seq, e.rowid from outbox o cross join local_entries e on e.operation_id = o.id
+     where o.state in (${states}) and o.resolved_by is null and (${test}) and not ${HAS_COME_BACK}
+       and not exists (select 1 from lost_entries where operation_id = o.id)
+     order by is_own, seq, place`,
+    ...params,
+  );
+}
+
+/** Puts that back on top of the records that a pull has just replaced. */
 export async function overlayPending(sql: Writer): Promise<void> {
   const replaced = ENTITIES.map(
     (entity) =>
       `exists (select 1 from ${KINDS[entity].list} where id = e.record_id and not proposed)`,
   );
-  const entries = await bodies<AuditEntry>(
-    sql,
-    `select e.body from outbox o cross join local_entries e on e.operation_id = o.id
-     where o.state = 'pending' and o.resolved_by is null and (${replaced.join(' or ')})
-       and not ${HAS_COME_BACK} order by o.seq, e.rowid`,
-  );
-  await overlay(sql, entries);
+  await overlay(sql, await standingEntries(sql, `'pending'`, replaced.join(' or ')));
 }
 
 /** Takes a refused action off its records at once, since the pull that would do so may not come. */
 export async function withdrawProposal(sql: Writer, operationId: string): Promise<void> {
-  const touched = 'in (select record_id from local_entries where operation_id = ?)';
-  const standing = await bodies<AuditEntry>(
+  await sql.write('update lost_entries set is_awaited = 0 where operation_id = ?', operationId);
+  const touched = 'in (select record_id from local_entries where operation_id = ?1)';
+  const standing = await standingEntries(
     sql,
-    `select e.body from local_entries e cross join outbox o on o.id = e.operation_id
-     where e.record_id ${touched} and o.state in ('pending', 'accepted') and o.resolved_by is null
-       and not ${HAS_COME_BACK} order by o.seq, e.rowid`,
+    `'pending', 'accepted'`,
+    `e.record_id ${touched}`,
     operationId,
   );
   for (const entity of ENTITIES) {

@@ -1,8 +1,7 @@
 // Which items need attention, and which others wait on them.
 import type { Sql } from '../database/database';
-import { itemsWhere, type OutboxItem } from './items';
+import { idsIn, itemsWhere, type OutboxItem } from './items';
 
-const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const UNRESOLVED = `state in ('pending', 'failed', 'waiting') and resolved_by is null`;
 
 export interface AttentionItem {
@@ -32,7 +31,7 @@ async function refusedItems(sql: Sql, lastSeq = Number.MAX_SAFE_INTEGER): Promis
     `${UNRESOLVED} and +seq <= ? and name <> 'operation.resolve'`,
     lastSeq,
   )) {
-    const named = JSON.stringify(currentPayload(item)).match(UUIDS) ?? [];
+    const named = idsIn(currentPayload(item));
     const blockers = new Set(named.flatMap((id) => blockersOf.get(creatorOf.get(id)) ?? []));
     for (const id of blockers) refused.get(id)?.dependents.push(item);
     if (item.state !== 'pending') {
@@ -60,18 +59,25 @@ export interface OutboxCounts {
   readonly pending: number;
   /** The rows of the list of refused items. */
   readonly attention: number;
+  /** Records with a change that a restored server lost, and that this phone cannot send again. */
+  readonly missing: number;
 }
 
 export async function countItems(sql: Sql): Promise<OutboxCounts> {
-  const [counts] = await sql.all<{ pending: number; lastRefused: number | null }>(
+  const [counts] = await sql.all<{ pending: number; missing: number; lastRefused: number | null }>(
     `select
        (select count(*) from outbox where state = 'pending') -
          (select count(*) from outbox indexed by outbox_sessions
           where name glob 'session.*' and state = 'pending') as pending,
+       (select count(distinct record_id) from missing_entries) as missing,
        (select max(seq) from outbox indexed by outbox_by_state
         where state in ('failed', 'waiting') and resolved_by is null) as lastRefused`,
   );
-  const { pending = 0, lastRefused } = counts ?? {};
+  const { pending = 0, missing = 0, lastRefused } = counts ?? {};
   // What was saved after the last refusal can only wait under a row.
-  return { pending, attention: lastRefused ? (await attentionItems(sql, lastRefused)).length : 0 };
+  return {
+    pending,
+    missing,
+    attention: lastRefused ? (await attentionItems(sql, lastRefused)).length : 0,
+  };
 }

@@ -8,6 +8,7 @@ import type { Clock } from '../clock';
 
 export interface Author {
   readonly actor: Actor;
+  readonly clock: Clock;
   /** A signature also needs the key that its author's password gives. */
   sign(command: Command, signingKey?: string): Operation;
 }
@@ -21,6 +22,7 @@ export function authorOf(
   const { email, ...actor } = signIn.user;
   return {
     actor,
+    clock,
     sign({ name, payload }, signingKey) {
       const [entity = '', op = ''] = name.split('.');
       const operation = {

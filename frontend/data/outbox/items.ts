@@ -70,3 +70,10 @@ export async function idsCreatedBy(sql: Sql, operationId: string): Promise<strin
   const entries = await entriesOf(sql, operationId);
   return entries.filter(({ action }) => action === 'create').map(({ recordId }) => recordId);
 }
+
+const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+/** Every id that a payload or an entry names, at any depth. */
+export function idsIn(values: unknown): string[] {
+  return JSON.stringify(values).match(UUIDS) ?? [];
+}

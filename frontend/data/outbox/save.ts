@@ -3,6 +3,7 @@ import { decide, loadWorld, parseCommand, Refusal } from '@csc/domain';
 import type { Changes, DirectCommand, Operation, Reference, Sample, World } from '@csc/domain';
 import { LIST, type Sql, type Writer } from '../database/database';
 import { NEEDING_ATTENTION, recordSource } from '../database/read-records';
+import { noteUnsureTimes } from '../unsure-times';
 import { contextOf, type Author } from './author';
 import { storeChanges } from './items';
 import { queue } from './transitions';
@@ -73,6 +74,8 @@ export async function save(
 ): Promise<Changes> {
   const { operation, changes } = await rehearse(scope, command, signingKey);
   await storeChanges(scope.sql, changes);
+  const doubt = scope.author.clock.doubt();
+  if (doubt) await noteUnsureTimes(scope.sql, changes, doubt);
   await queue(scope.sql, operation, scope.author.actor);
   return changes;
 }

@@ -1,12 +1,5 @@
 // Every way in which an outbox item is added or changes. No other module writes to that table.
-import {
-  COMMAND_NAMES,
-  commandNameOf,
-  isOnlineOnly,
-  parseCommand,
-  Refusal,
-  targetOf,
-} from '@csc/domain';
+import { commandNameOf, parseCommand, Refusal, targetOf } from '@csc/domain';
 import type { Actor, Operation, OperationResult } from '@csc/domain';
 import { LIST, type Writer } from '../database/database';
 import { HAS_COME_BACK } from '../database/write-records';
@@ -16,7 +9,9 @@ type Objection = Refusal | OperationResult;
 
 const stored = (why: Objection): string =>
   JSON.stringify(
-    why instanceof Refusal ? { code: why.code, reason: why.message, values: why.values } : why,
+    why instanceof Refusal
+      ? { code: why.code, reason: why.message, values: why.values }
+      : { ...why, verdict: undefined },
   );
 
 async function add(sql: Writer, operation: Operation, author: Actor, state: string): Promise<void> {
@@ -40,7 +35,7 @@ export function queue(sql: Writer, operation: Operation, author: Actor): Promise
 
 export async function noteFailedUpload(
   sql: Writer,
-  seqs: readonly number[],
+  seqs: readonly (number | null)[],
   why: Refusal,
 ): Promise<void> {
   await sql.write(
@@ -50,11 +45,15 @@ export async function noteFailedUpload(
   );
 }
 
-export async function accept(sql: Writer, seqs: readonly number[]): Promise<void> {
+export async function accept(sql: Writer, seqs: readonly (number | null)[]): Promise<void> {
   await sql.write(
     `update outbox set state = 'accepted' where seq in ${LIST}`,
     JSON.stringify(seqs),
   );
+}
+
+export async function keepVerdict(sql: Writer, seq: number, verdict: string): Promise<void> {
+  await sql.write('update outbox set verdict = ? where seq = ?', verdict, seq);
 }
 
 /** An item with nothing in it for a user to correct closes itself. The server keeps its refusal. */
@@ -77,13 +76,20 @@ export async function refuse(
 export async function confirmAccepted(sql: Writer): Promise<void> {
   // Unless the server has lost it since, as in a restore: then it goes up again.
   await sql.write(
-    `update outbox set state = iif(name in ${LIST} or exists (
+    `update outbox set state = iif(exists (
        select 1 from local_entries e where e.operation_id = outbox.id and ${HAS_COME_BACK}
+       -- A call whose answer was lost has no entries of its own.
+       union all
+       select 1 from (select outbox.record_id, outbox.id as operation_id) e where ${HAS_COME_BACK}
      ), 'confirmed', 'pending')
      where state = 'accepted'`,
-    JSON.stringify(COMMAND_NAMES.filter(isOnlineOnly)),
   );
   await sql.write(`update outbox set state = 'checked' where state = 'unanswered'`);
+}
+
+/** A restored server has lost what came of these. They keep their place in the order. */
+export async function sendAgain(sql: Writer, ids: readonly string[]): Promise<void> {
+  await sql.write(`update outbox set state = 'pending' where id in ${LIST}`, JSON.stringify(ids));
 }
 
 // Resolving a refusal.
@@ -120,13 +126,12 @@ export async function keepCorrection(
 /** The server refused the resolution, so the item has that problem now. */
 export async function reopen(sql: Writer, id: string, result: OperationResult): Promise<void> {
   await sql.write(
-    `update outbox set resolved_by = null, last_error = ?, state = iif(?, 'pending', state)
+    `update outbox set resolved_by = null, last_error = ?, correction = iif(?, null, correction)
      where id = ? and state in ('failed', 'waiting')
        -- The server holds another operation under this id, and keeps no refusal to resolve.
        and last_error ->> 'code' is not 'operation_id_reused'`,
     stored(result),
-    // The server has lost the refused operation, so it has to see it again first.
-    Number(result.code === 'unknown_operation'),
+    Number(result.code === 'correction_not_allowed'),
     id,
   );
 }

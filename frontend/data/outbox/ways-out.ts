@@ -39,6 +39,10 @@ export function waysOut(name: CommandName, refusals: readonly RefusalCode[]): Wa
 
 type Changes = Record<string, { from: unknown; to: unknown }>;
 
+export function timeFieldOf(payload: Correction): string {
+  return 'children' in payload ? 'preparedAt' : 'collectedAt';
+}
+
 /** The value that a payload gives a field, whether it creates a record or edits one. */
 export function enteredValue(payload: Correction, field: string): unknown {
   return payload.changes ? (payload.changes as Changes)[field]?.to : payload[field];

@@ -10,6 +10,7 @@ import type { Sync } from '../sync/sync';
 import { LockedOut, PasswordGuard } from './password-guard';
 import { OpenSession, type Credentials, type PasswordEvidence } from './open-session';
 import { nextState, type Ending, type AccessEvent, type AccessState } from './state';
+import { UnsentWork } from './unsent-work';
 
 const CREDENTIALS = 'credentials';
 const LAST_TOUCH = 'last-touch';
@@ -39,6 +40,7 @@ function untilStudiesKnown(sync: Sync): Promise<void> {
 export class Access {
   readonly state: StoreApi<AccessState> = createStore<AccessState>(() => ({ phase: 'starting' }));
   readonly clock: Clock;
+  readonly unsent: UnsentWork;
   readonly newId: () => string;
   private readonly device: Device;
   private deviceId = '';
@@ -50,6 +52,7 @@ export class Access {
   constructor(device: Device) {
     this.device = device;
     this.clock = new Clock(device);
+    this.unsent = new UnsentWork(device);
     this.newId = () => newIdOn(device);
   }
 
@@ -57,6 +60,7 @@ export class Access {
     const { settings, secrets, apiUrl } = this.device;
     try {
       await this.clock.load();
+      await this.unsent.load();
       const knownId = await settings.getItem(DEVICE_ID);
       // iOS keeps the keychain of an app that was removed.
       if (knownId === null) await secrets.removeItem(CREDENTIALS);
@@ -206,7 +210,11 @@ export class Access {
 
   private isExpired(): boolean {
     const state = this.state.getState();
-    return this.current !== null && 'expiresAt' in state && this.clock.now() >= state.expiresAt;
+    return (
+      this.current !== null &&
+      'expiresAt' in state &&
+      this.clock.read().latestNow >= state.expiresAt
+    );
   }
 
   /** The clock may only have been set forward, so the app locks and asks the server the time. */
@@ -222,7 +230,7 @@ export class Access {
   }
 
   private surroundings(): Parameters<typeof OpenSession.open>[0] {
-    return { device: this.device, clock: this.clock, deviceId: this.deviceId };
+    return { device: this.device, clock: this.clock, deviceId: this.deviceId, unsent: this.unsent };
   }
 
   private dispatch(event: AccessEvent): void {

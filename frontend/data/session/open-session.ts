@@ -1,7 +1,6 @@
 // One sign-in while it lasts: its database, its sync and its password checks.
-import { digestOf, Refusal } from '@csc/domain';
+import { Refusal } from '@csc/domain';
 import type { PasswordAnswer, PasswordPurpose, SignInAnswer } from '@csc/domain';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { Api, isUndecided } from '../api';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
@@ -12,10 +11,11 @@ import { authorOf } from '../outbox/author';
 import { countItems } from '../outbox/attention';
 import { Queue } from '../queue';
 import { SiteData } from '../site';
-import { readPosition } from '../sync/pull';
-import { Sync } from '../sync/sync';
+import { readPosition } from '../sync/position';
+import { Sync, type SyncStart } from '../sync/sync';
 import { PasswordCache } from './password-cache';
 import { PasswordGuard } from './password-guard';
+import { databaseNameOf, lastSyncKeyOf, type UnsentWork } from './unsent-work';
 
 /** On Wi-Fi that leads nowhere, the phone does not keep its user waiting for what it can check. */
 const PATIENCE_MS = 3000;
@@ -33,11 +33,7 @@ export interface Surroundings {
   readonly device: Device;
   readonly clock: Clock;
   readonly deviceId: string;
-}
-
-/** Each server and site has its own database, so a user from another site sees nothing of it. */
-export function databaseNameOf(apiUrl: string, siteId: string): string {
-  return `site-${bytesToHex(digestOf(`${apiUrl} ${siteId}`)).slice(0, 16)}.db`;
+  readonly unsent: UnsentWork;
 }
 
 export class OpenSession {
@@ -54,10 +50,11 @@ export class OpenSession {
     around: Surroundings,
     credentials: Credentials,
     database: Database,
-    api: Api,
-    sync: Sync,
+    start: SyncStart,
   ) {
     const { device, deviceId, clock } = around;
+    const api = new Api(device, clock, credentials.token);
+    const author = authorOf(credentials, deviceId, clock, () => newIdOn(device));
     this.around = around;
     this.credentials = credentials;
     this.database = database;
@@ -66,29 +63,40 @@ export class OpenSession {
     this.site = new SiteData(
       database,
       api,
-      sync,
-      authorOf(credentials, deviceId, clock, () => newIdOn(device)),
+      new Sync({ database, api, clock, author }, start),
+      author,
     );
   }
 
   static async open(around: Surroundings, credentials: Credentials): Promise<OpenSession> {
-    const { device, clock } = around;
-    const name = databaseNameOf(device.apiUrl, credentials.user.siteId);
+    const { device, unsent } = around;
+    const { user, siteName, sessionId, voucher } = credentials;
+    const name = databaseNameOf(device.apiUrl, user.siteId);
     const database = await openDatabase(device, name);
-    await database.transaction(indexOlderSubjects);
-    const api = new Api(device, clock, credentials.token);
-    const lastSyncKey = `last-sync ${name}`;
-    const sync = new Sync(database, api, clock, {
+    await database.transaction(async (sql) => {
+      await indexOlderSubjects(sql);
+      if (voucher)
+        await sql.write('insert or ignore into vouchers values (?, ?)', sessionId, voucher);
+    });
+    const session = new OpenSession(around, credentials, database, {
       ...(await countItems(database)),
       position: await readPosition(database),
-      lastSyncAt: await readJson<number>(device.settings, lastSyncKey),
+      lastSyncAt: await readJson<number>(device.settings, lastSyncKeyOf(name)),
     });
-    sync.status.subscribe(({ lastSyncAt }, before) => {
-      if (lastSyncAt === before.lastSyncAt) return;
-      // Only ever shown, and written again by the next sync.
-      device.settings.setItem(lastSyncKey, String(lastSyncAt)).catch(() => undefined);
+    const site = { id: user.siteId, name: siteName };
+    const { status } = session.site.sync;
+    unsent.note(site, status.getState());
+    status.subscribe((now, before) => {
+      unsent.note(site, now);
+      if (now.lastSyncAt === before.lastSyncAt) return;
+      // Written again by the next sync.
+      device.settings.setItem(lastSyncKeyOf(name), String(now.lastSyncAt)).catch(() => undefined);
+      void unsent.carry(
+        session.api,
+        now.reference.sites.filter(({ id }) => id !== site.id),
+      );
     });
-    return new OpenSession(around, credentials, database, api, sync);
+    return session;
   }
 
   checkPassword(password: string, purpose: PasswordPurpose): Promise<PasswordEvidence> {
@@ -120,6 +128,7 @@ export class OpenSession {
 
   async close(pushFirst: boolean): Promise<void> {
     await this.site.sync.close(pushFirst);
+    await this.around.unsent.idle();
     await this.passwords.erase().finally(() => this.database.close());
   }
 

@@ -10,7 +10,7 @@ interface Count {
   readonly offline?: number;
   readonly lock?: {
     readonly until: number;
-    readonly untilAtLeastMs: number;
+    readonly untilAtMostMs?: number;
     readonly byServer: boolean;
   };
 }
@@ -71,17 +71,18 @@ export class PasswordGuard {
   }
 
   private async lock(forMs: number, byServer: boolean): Promise<LockedOut> {
-    const { now, atLeastMs } = this.clock.read();
-    const lock = { until: now + forMs, untilAtLeastMs: atLeastMs + forMs, byServer };
+    const { now, atMostMs } = this.clock.read();
+    const lock = { until: now + forMs, untilAtMostMs: atMostMs + forMs, byServer };
     await this.clock.save();
     await this.settings.setItem(this.key, JSON.stringify({ failures: 0, lock }));
     return new LockedOut(forMs);
   }
 
-  // Only time that surely passed counts, so setting the clock forward shortens nothing.
-  private leftOf(lock: NonNullable<Count['lock']>): number {
-    const { atLeastMs, confirmedNow } = this.clock.read();
-    return Math.min(lock.untilAtLeastMs - atLeastMs, lock.until - confirmedNow);
+  // Sleep counts, and so a clock set forward. That buys no more tries than waiting does, as it uses
+  // up the session too.
+  private leftOf({ until, untilAtMostMs = Infinity }: NonNullable<Count['lock']>): number {
+    const { atMostMs, confirmedNow } = this.clock.read();
+    return Math.min(untilAtMostMs - atMostMs, until - confirmedNow);
   }
 
   private async read(): Promise<Count> {

@@ -1,15 +1,28 @@
 // Sends the outbox in order, one batch at a time.
-import { MOST_OPERATIONS, Refusal, type OperationResult } from '@csc/domain';
-import { NoAnswer, pack, type Api, type Packed } from '../api';
-import type { Database } from '../database/database';
+import { MOST_OPERATIONS, Refusal, type ChainHead, type PushAnswer } from '@csc/domain';
+import { pack, type Api, type Packed } from '../api';
+import { LIST, type Database } from '../database/database';
 import { noteFailedUpload } from '../outbox/transitions';
+import { heldSeqs } from './held';
+import { Portion } from './portion';
+import { movePosition, readPosition } from './position';
 import { storeVerdicts } from './verdicts';
 
 /** Well under the server's limit even if every character takes three bytes. */
 const MOST_BATCH_CHARACTERS = 2_000_000;
+const PROOF = '"proof":"';
+
+/** A resolution brings the item that it resolves, in case the server has lost that. */
+const WAITING = `select seq, iif(verdict is null, operation, json_set(operation, '$.verdict', verdict)) as operation,
+  iif(name = 'operation.resolve', (
+    select json_set(r.operation, '$.verdict', r.verdict, '$.wasRefused', json('true')) from outbox r
+    where r.id = o.operation ->> '$.payload.refusedOperationId' and r.state in ('failed', 'waiting')
+  ), null) as refused
+  from outbox o where state = 'pending' and seq > ? and seq not in ${LIST} order by seq limit ?`;
 
 interface Batch {
-  readonly seqs: number[];
+  /** Null for an item that only comes along. */
+  readonly seqs: (number | null)[];
   readonly packed: Packed;
   /** More items may be waiting behind it. */
   readonly isFull: boolean;
@@ -18,71 +31,92 @@ interface Batch {
 export class Pusher {
   private readonly database: Database;
   private readonly api: Api;
-  private batchSize = MOST_OPERATIONS;
+  private readonly siteId: string;
+  private readonly portion = new Portion(1, MOST_OPERATIONS);
 
-  constructor(database: Database, api: Api) {
+  constructor(database: Database, api: Api, siteId: string) {
     this.database = database;
     this.api = api;
+    this.siteId = siteId;
   }
 
-  /** While the server decides one batch, the phone stores the last verdicts and packs the next. */
-  async pushAll(onBatch: () => Promise<void>): Promise<void> {
+  /**
+   * While the server decides one batch, the phone stores the last verdicts and packs the next. Gives
+   * the number of items that it held back.
+   */
+  async pushAll(onBatch: () => Promise<void>): Promise<number> {
+    const position = await readPosition(this.database);
+    if (position.recheckedUpTo !== null) return Infinity;
+    let { witness } = position;
     let storeLast = async (): Promise<void> => {};
     let batch = await this.batchAfter(0);
     while (batch) {
       const { seqs, isFull } = batch;
-      const answer = this.send(batch);
+      const answer = this.send(batch, witness);
       answer.catch(() => undefined);
       // The request has to leave before the thread gets busy.
       if (isFull) await new Promise((resolve) => setTimeout(resolve, 1));
       await storeLast();
-      batch = isFull ? await this.batchAfter(Math.max(...seqs)) : null;
+      batch = isFull ? await this.batchAfter(seqs.at(-1) ?? 0) : null;
 
-      const results = await answer;
+      const { results, chainHead } = await answer;
+      witness = chainHead;
       storeLast = async () => {
         storeLast = async () => {};
-        await this.database.transaction((sql) => storeVerdicts(sql, seqs, results));
+        await this.database.transaction(async (sql) => {
+          await storeVerdicts(sql, seqs, results);
+          await movePosition(sql, { witness: chainHead });
+        });
         await onBatch();
       };
       if (batch) continue;
       await storeLast();
       batch = await this.batchAfter(0);
     }
+    return (await this.database.snapshot(heldSeqs)).length;
   }
 
-  private async batchAfter(seq: number): Promise<Batch | null> {
-    const size = this.batchSize;
-    const waiting = await this.database.all<{ seq: number; operation: string }>(
-      `select seq, operation from outbox where state = 'pending' and seq > ? order by seq limit ?`,
-      seq,
-      size,
-    );
-    let characters = 0;
-    const rows = waiting.filter(
-      (row, index) => (characters += row.operation.length) <= MOST_BATCH_CHARACTERS || index === 0,
-    );
-    if (rows.length === 0) return null;
-    return {
-      seqs: rows.map((row) => row.seq),
-      packed: pack(`{"operations":[${rows.map(({ operation }) => operation).join(',')}]}`),
-      isFull: waiting.length === MOST_OPERATIONS,
-    };
-  }
+  private batchAfter(afterSeq: number): Promise<Batch | null> {
+    return this.database.snapshot(async (sql) => {
+      const held = JSON.stringify(await heldSeqs(sql));
+      type Row = { seq: number; operation: string; refused: string | null };
+      const waiting = await sql.all<Row>(WAITING, afterSeq, held, this.portion.size);
+      const seqs: Batch['seqs'] = [];
+      const operations: string[] = [];
+      let characters = 0;
+      for (const { seq, operation, refused } of waiting) {
+        characters += operation.length + (refused?.length ?? 0);
+        const isOver =
+          characters > MOST_BATCH_CHARACTERS || seqs.length + (refused ? 2 : 1) > MOST_OPERATIONS;
+        if (isOver && seqs.length > 0) break;
+        seqs.push(...(refused ? [null, seq] : [seq]));
+        operations.push(...(refused ? [refused, operation] : [operation]));
+      }
+      if (seqs.length === 0) return null;
 
-  private async send({ seqs, packed }: Batch): Promise<OperationResult[]> {
-    try {
-      const { results } = await this.api.postPacked<{ results: OperationResult[] }>(
-        '/sync/outbox',
-        packed,
+      const sessionIds = new Set(
+        operations.map((text) => text.substr(text.lastIndexOf(PROOF) + PROOF.length, 36)),
       );
-      if (results.length !== seqs.length) throw new Refusal('server_error');
-      this.batchSize = Math.min(MOST_OPERATIONS, this.batchSize * 2);
-      return results;
+      const [{ vouchers } = {}] = await sql.all<{ vouchers: string }>(
+        `select json_group_array(voucher) as vouchers from vouchers where session_id in ${LIST}`,
+        JSON.stringify([...sessionIds]),
+      );
+      const packed = pack(`{"vouchers":${vouchers},"operations":[${operations.join(',')}]}`);
+      return { seqs, packed, isFull: waiting.length === MOST_OPERATIONS };
+    });
+  }
+
+  private async send({ seqs, packed }: Batch, witness: ChainHead | null): Promise<PushAnswer> {
+    const seen = witness ? `&witness=${witness.number}&hash=${witness.hash}` : '';
+    try {
+      const answer = await this.portion.measure(seqs.length, () =>
+        this.api.postPacked<PushAnswer>(`/sync/outbox?site=${this.siteId}${seen}`, packed),
+      );
+      if (answer.results.length !== seqs.length) throw new Refusal('server_error');
+      return answer;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      // A smaller batch may get through a slow link or a strict proxy.
-      if (!(error instanceof NoAnswer) || error.timedOut)
-        this.batchSize = Math.ceil(seqs.length / 2);
+      if (error.code === 'past_changed') throw new Refusal('past_changed', witness ?? {});
       await noteFailedUpload(this.database, seqs, error);
       throw error;
     }

@@ -4,6 +4,7 @@ import type { Sync } from './sync';
 /** Long enough for the screen to answer first, and for a run of scans to go up together. */
 const AFTER_SAVE_MS = 200;
 const EVERY_MS = 30_000;
+const WHILE_HELD_MS = 5000;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -20,7 +21,10 @@ export function keepSynced(sync: Sync): () => void {
     if (before.running && !status.running) {
       failures = status.problem ? failures + 1 : 0;
       if (failures > 0) runIn(Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS));
-      else runIn(status.pending > 0 ? AFTER_SAVE_MS : EVERY_MS);
+      else
+        runIn(
+          status.pending > status.held ? AFTER_SAVE_MS : status.held > 0 ? WHILE_HELD_MS : EVERY_MS,
+        );
     } else if (!status.running && status.revision !== before.revision) {
       runIn(AFTER_SAVE_MS);
     }

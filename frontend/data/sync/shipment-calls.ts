@@ -5,6 +5,7 @@ import { recordsFrom, type Sql } from '../database/database';
 import { itemsWhere, storeChanges } from '../outbox/items';
 import { rehearse, type SaveScope } from '../outbox/save';
 import * as outbox from '../outbox/transitions';
+import { wrongTimes } from '../unsure-times';
 
 /** What came of a call whose answer was lost: not known yet, or the record now shows the truth. */
 export async function lostCallOf(
@@ -51,6 +52,11 @@ export async function callShipment(
     if (disputed) throw new Refusal('needs_attention', disputed);
     const [leftIn] = call.name === 'shipment.send' ? await tubesLeftIn(scope.sql, shipmentId) : [];
     if (leftIn) throw new Refusal('tube_still_packed', { code: leftIn.tubeQr });
+    // Once it has left, its time cannot be corrected.
+    const misdated = (await wrongTimes(scope.sql)).find(
+      ({ tube }) => tube.shipmentId === shipmentId,
+    );
+    if (misdated) throw new Refusal('time_unconfirmed', { code: misdated.tube.tubeQr });
     const rehearsed = await rehearse(scope, call);
     await outbox.beginCall(scope.sql, rehearsed.operation, scope.author.actor, shipmentId);
     return rehearsed;

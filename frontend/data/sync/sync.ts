@@ -1,15 +1,25 @@
 // One sync at a time: push, then pull. It also holds what the screens show of that.
-import { Refusal, type Reference, type RefusalCode } from '@csc/domain';
+import { Refusal } from '@csc/domain';
+import type { ChainHead, Reference, RefusalCode } from '@csc/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NoAnswer, type Api } from '../api';
-import type { Clock } from '../clock';
+import type { Clock, ClockFinding } from '../clock';
 import type { Database } from '../database/database';
 import { countItems, type OutboxCounts } from '../outbox/attention';
+import type { Author } from '../outbox/author';
+import { save } from '../outbox/save';
 import { Queue } from '../queue';
-import { pullAll, sizeOf, type FeedPosition } from './pull';
+import { applyFindings } from '../unsure-times';
+import { heldSeqs } from './held';
+import { beginRecheck } from './lost';
+import { movePosition, readPosition, type FeedPosition } from './position';
+import { Puller, sizeOf } from './pull';
 import { Pusher } from './push';
 
-export interface SyncStatus extends OutboxCounts {
+/** A server whose past keeps changing must not hold the phone in one sync for ever. */
+const MOST_ROUNDS = 6;
+
+export interface SyncStatus extends OutboxCounts, Pick<FeedPosition, 'hasPastChanged'> {
   /** Whether the server answered the last call. */
   readonly online: boolean;
   readonly running: boolean;
@@ -18,44 +28,48 @@ export interface SyncStatus extends OutboxCounts {
   readonly lastSyncAt: number | null;
   /** From 0 to 1 during a pull of several pages. */
   readonly progress: number | null;
-  readonly missingOnServer: number;
+  /** Pending items that wait for another phone, after a restore. */
+  readonly held: number;
   readonly clockErrorMs: number;
   readonly reference: Reference;
   /** Rises with each change to what the database holds. */
   readonly revision: number;
 }
 
+export type SyncStart = OutboxCounts & { position: FeedPosition; lastSyncAt: number | null };
+
+interface Parts {
+  readonly database: Database;
+  readonly api: Api;
+  readonly clock: Clock;
+  readonly author: Author;
+}
+
 export class Sync {
   readonly status: StoreApi<SyncStatus>;
-  private readonly database: Database;
-  private readonly api: Api;
-  private readonly clock: Clock;
+  private readonly parts: Parts;
   private readonly pusher: Pusher;
+  private readonly puller: Puller;
   private readonly queue = new Queue();
-  private position: FeedPosition;
   private mustSettle = true;
+  private appliedFindings: readonly ClockFinding[] = [];
   private queued: Promise<void> | null = null;
   private isClosed = false;
 
-  constructor(
-    database: Database,
-    api: Api,
-    clock: Clock,
-    start: OutboxCounts & { position: FeedPosition; lastSyncAt: number | null },
-  ) {
+  constructor(parts: Parts, start: SyncStart) {
+    const { database, api, clock, author } = parts;
     const { position, ...known } = start;
-    this.database = database;
-    this.api = api;
-    this.clock = clock;
-    this.pusher = new Pusher(database, api);
-    this.position = position;
+    this.parts = parts;
+    this.pusher = new Pusher(database, api, author.actor.siteId);
+    this.puller = new Puller(database, api);
     this.status = createStore<SyncStatus>(() => ({
       ...known,
       online: true,
       running: false,
       problem: null,
       progress: null,
-      missingOnServer: position.missingOnServer,
+      held: 0,
+      hasPastChanged: position.hasPastChanged,
       clockErrorMs: clock.read().offsetMs,
       reference: position.reference,
       revision: 0,
@@ -84,50 +98,90 @@ export class Sync {
     this.status.setState(({ revision }) => ({ ...news, revision: revision + 1 }));
   }
 
+  async dismissChangedPast(): Promise<void> {
+    await this.parts.database.transaction((sql) => movePosition(sql, { hasPastChanged: false }));
+    this.status.setState({ hasPastChanged: false });
+  }
+
   /** Waits for the running sync, and gives what is queued a last chance to go up if asked to. */
   close(pushFirst: boolean): Promise<void> {
     this.isClosed = true;
     return this.queue.run(async () => {
-      if (pushFirst) await this.pusher.pushAll(async () => undefined).catch(() => undefined);
+      if (pushFirst)
+        await this.pusher.pushAll(() => this.announceAnswer({})).catch(() => undefined);
     });
   }
 
   private async announceAnswer(news: Partial<SyncStatus>): Promise<void> {
-    this.announceChange({ ...news, ...(await countItems(this.database)), online: true });
+    this.announceChange({ ...news, ...(await countItems(this.parts.database)), online: true });
   }
 
   private async pushAndPull(): Promise<void> {
+    const { clock } = this.parts;
     this.status.setState({ running: true });
     try {
-      await this.pusher.pushAll(() => {
-        this.mustSettle = true;
-        return this.announceAnswer({});
-      });
-      await this.pull();
-      this.status.setState({ online: true, problem: null, lastSyncAt: this.clock.now() });
+      for (let round = 1; !(await this.round()); round++)
+        if (round === MOST_ROUNDS) throw new Refusal('past_changed');
+      await this.noteWrongTimes();
+      this.status.setState({ online: true, problem: null, lastSyncAt: clock.now() });
     } catch (error) {
       const problem = error instanceof Refusal ? error.code : 'storage_failed';
       this.status.setState({ online: !(error instanceof NoAnswer), problem });
       throw error;
     } finally {
-      this.status.setState({
-        running: false,
-        progress: null,
-        clockErrorMs: this.clock.read().offsetMs,
-      });
+      this.status.setState({ running: false, progress: null, clockErrorMs: clock.read().offsetMs });
     }
+  }
+
+  /** False when it has given the next push something to do. */
+  private async round(): Promise<boolean> {
+    try {
+      const wereHeld = await this.pusher.pushAll(() => {
+        this.mustSettle = true;
+        return this.announceAnswer({});
+      });
+      await this.pull();
+      const held = wereHeld && (await this.parts.database.snapshot(heldSeqs)).length;
+      this.status.setState({ held });
+      return held >= wereHeld;
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.code !== 'past_changed') throw error;
+      await this.recheck(error.values as Partial<ChainHead>);
+      return false;
+    }
+  }
+
+  private async recheck({ number, hash }: Partial<ChainHead>): Promise<void> {
+    const { database, author } = this.parts;
+    await database.transaction(async (sql) => {
+      const { reference } = await beginRecheck(sql);
+      if (number && hash)
+        await save(
+          { sql, author, reference },
+          { name: 'session.miss_entry', payload: { number, hash } },
+        );
+    });
+    await this.announceAnswer({ hasPastChanged: true });
   }
 
   private async pull(): Promise<void> {
     let stored = 0;
-    await pullAll(this.database, this.api, this.position, this.mustSettle, (position, page) => {
-      this.position = position;
+    const from = await readPosition(this.parts.database);
+    await this.puller.pullAll(from, this.mustSettle, ({ reference }, page) => {
       this.mustSettle = page.hasMore;
       stored += sizeOf(page);
       if (this.isClosed) throw new Refusal('session_ended');
-      const { reference, missingOnServer } = position;
       const progress = page.hasMore ? stored / (stored + page.remaining) : null;
-      return this.announceAnswer({ reference, missingOnServer, progress });
+      // The same lists, so that no screen redraws for them.
+      return this.announceAnswer(page.sites.length > 0 ? { reference, progress } : { progress });
     });
+  }
+
+  private async noteWrongTimes(): Promise<void> {
+    const { findings } = this.parts.clock.read();
+    if (findings.length === 0 || findings === this.appliedFindings) return;
+    await this.parts.database.transaction((sql) => applyFindings(sql, findings));
+    this.appliedFindings = findings;
+    await this.announceAnswer({});
   }
 }

@@ -19,8 +19,8 @@ async function storeRefusal(sql: Writer, seq: number, result: OperationResult): 
 
 export async function storeVerdicts(
   sql: Writer,
-  seqs: number[],
-  results: OperationResult[],
+  seqs: readonly (number | null)[],
+  results: readonly OperationResult[],
 ): Promise<void> {
   await outbox.accept(
     sql,
@@ -28,6 +28,8 @@ export async function storeVerdicts(
   );
   for (const [index, seq] of seqs.entries()) {
     const result = results[index];
-    if (result && result.status !== 'ok') await storeRefusal(sql, seq, result);
+    if (seq === null || !result) continue;
+    if (result.verdict) await outbox.keepVerdict(sql, seq, result.verdict);
+    if (result.status !== 'ok') await storeRefusal(sql, seq, result);
   }
 }

@@ -1,5 +1,12 @@
 // The promises that must hold once every phone has synced.
-import { applyEntry, codeKeysOf, ENTITIES, KINDS, subjectNumberKey } from '@csc/domain';
+import {
+  applyEntry,
+  codeKeysOf,
+  ENTITIES,
+  KINDS,
+  subjectNumberKey,
+  type AuditEntry,
+} from '@csc/domain';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { shownRecords } from '../database/read-records';
@@ -25,7 +32,13 @@ export function joinFeeds(feeds) {
   const join = (table) => [
     ...new Map(feeds.flatMap((feed) => feed[table]).map((record) => [record.id, record])).values(),
   ];
-  return { subjects: join('subjects'), samples: join('samples'), shipments: join('shipments') };
+  const [subjects, samples, shipments, auditEntries] = [
+    'subjects',
+    'samples',
+    'shipments',
+    'auditEntries',
+  ].map(join);
+  return { subjects, samples, shipments, auditEntries };
 }
 
 export function checkServer(feeds) {
@@ -44,7 +57,11 @@ export function checkServer(feeds) {
 }
 
 async function checkPhone(phone: Phone, feed) {
-  expect(phone.status, 'a phone that cannot finish').toMatchObject({ pending: 0, problem: null });
+  expect(phone.status, 'a phone that cannot finish').toMatchObject({
+    pending: 0,
+    missing: 0,
+    problem: null,
+  });
   for (const entity of ENTITIES) {
     const shown = await phone.site.read((sql) => shownRecords(sql, entity, ''));
     const onServer = new Map(feed[KINDS[entity].list].map((record) => [record.id, record]));
@@ -55,7 +72,9 @@ async function checkPhone(phone: Phone, feed) {
     const onPhone = new Map(unflagged.map(({ record }) => [record.id, record]));
     expect(onPhone, 'a phone that disagrees with the server').toEqual(onServer);
     for (const id of onPhone.keys()) {
-      const history = (await phone.history(id)).filter(({ state }) => state !== 'refused');
+      const history = (await phone.history(id)).filter(
+        ({ state }) => state !== 'refused' && state !== 'lost',
+      );
       const sent = history.filter(({ state, refusal }) => state === 'confirmed' || !refusal);
       expect(sent.map(({ entry }) => entry).reverse(), 'a history that differs').toEqual(
         entriesFor(feed, id),
@@ -64,14 +83,14 @@ async function checkPhone(phone: Phone, feed) {
   }
 }
 
-function fateOf(action: SavedAction, feed, resolutionId, flaggedIds: Set<string>) {
+function fateOf(action: SavedAction, feed, { resolutionId, wasRefused }, flaggedIds: Set<string>) {
   // An invalidation that lost to a send leaves a warning, although it is refused.
   const effectOf = (id) =>
     feed.auditEntries.filter(
       (entry) =>
         entry.operationId === id &&
         entry.action !== 'resolve' &&
-        entry.field !== 'lateInvalidation',
+        (entry.field !== 'lateInvalidation' || (id === action.id && !wasRefused)),
     );
   const fates = {
     accepted: effectOf(action.id).length > 0,
@@ -104,14 +123,41 @@ export async function checkSite(
   const flaggedIds = new Set(
     flagged.flatMap(({ item, dependents }) => [item, ...dependents].map(({ id }) => id)),
   );
-  const { rows } = await sql<{ id: string; resolved_by: string }>`
-    select id, resolved_by from operations where site_id = ${site.id}`.execute(server.db);
-  const resolutions = new Map(rows.map((row) => [row.id, row.resolved_by]));
+  const { rows } = await sql<{ id: string }>`
+    select id, resolved_by as "resolutionId", result is not null as "wasRefused" from operations where site_id = ${site.id}`.execute(
+    server.db,
+  );
+  const resolutions = new Map(rows.map((row) => [row.id, row]));
 
   const outcome = { accepted: 0, corrected: 0, setAside: 0, attention: 0 };
   for (const action of saved.filter(({ phone }) => phones.includes(phone)))
-    outcome[fateOf(action, feed, resolutions.get(action.id), flaggedIds)]++;
+    outcome[fateOf(action, feed, resolutions.get(action.id) ?? {}, flaggedIds)]++;
   for (const phone of phones) await checkPhone(phone, feed);
   // A refused send is flagged too, although it was never saved.
   return { ...outcome, attention: flaggedIds.size };
+}
+
+/** Gives the number of entries that the server has stored anew. */
+export function checkRestored(before, after) {
+  const changesIn = (feeds) =>
+    new Map<string, AuditEntry>(
+      feeds
+        .flatMap((feed) => feed.auditEntries)
+        .filter(({ entity }) => entity !== 'user' && entity !== 'trail')
+        .map((entry) => [entry.id, entry]),
+    );
+  const [was, is] = [changesIn(before), changesIn(after)];
+  // A call is first dated by its arrival, and then by the moment at which it was made.
+  const timeless = (entries) =>
+    Object.fromEntries(
+      [...entries].map(([id, entry]) => {
+        const asCall = /^(send|receive)$/.test(entry.action) && {
+          correctedTime: null,
+          alsoSet: null,
+        };
+        return [id, { ...entry, serverTime: null, ...asCall }];
+      }),
+    );
+  expect(timeless(is), 'a change that did not come back as it was').toEqual(timeless(was));
+  return [...is].filter(([id, { serverTime }]) => was.get(id).serverTime !== serverTime).length;
 }

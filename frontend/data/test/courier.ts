@@ -12,10 +12,16 @@ export async function collectSentBoxes(
   excuse: Excuse,
 ) {
   for (const box of world.boxes.filter(({ sentWith }) => !sentWith)) {
-    const { rows } = await sql`select 1 from shipments
-      where id = ${box.shipmentId} and body::jsonb ->> 'status' = 'Sent'`.execute(server.db);
+    const { rows } = await sql<{
+      id: string;
+    }>`select body ->> 'operationId' as id from audit_entries
+      where record_id = ${box.shipmentId} and body ->> 'action' = 'send'`.execute(server.db);
     if (rows.length === 0) continue;
+    box.sendId = rows[0].id;
     box.sentWith = world.tubesIn(box);
-    excuses.grantUnsettledPacking(box, unheard, excuse);
+    const accepted = await sql<{
+      id: string;
+    }>`select id from operations where result is null`.execute(server.db);
+    excuses.grantUnsettledPacking(box, unheard, new Set(accepted.rows.map(({ id }) => id)), excuse);
   }
 }

@@ -10,14 +10,12 @@ export type Excuse =
   | 'twinCard'
   /** Two tubes had labels with one code, and the phone knew of only the other. */
   | 'twinTube'
-  /** The tube went in or out on another phone, whose work was unsent or refused when the box left. */
+  /** The tube went in or out on another phone, whose work was unsent, refused or lost when the box left. */
   | 'packedElsewhere'
   /** The same on any phone, when a send that had gone unanswered reached the server after all. */
   | 'lateSend';
 
-const UNSETTLED_PACKING = `select record_id as id from outbox
-  where name in ('shipment.add', 'shipment.remove') and state in ('pending', 'failed', 'waiting')
-    and (resolved_by is null or resolved_by in (select id from outbox where state = 'pending'))`;
+const PACKINGS = `select id, record_id, resolved_by from outbox where name in ('shipment.add', 'shipment.remove')`;
 
 export class Excuses {
   private readonly records: { id: string; excuse: Excuse }[] = [];
@@ -43,12 +41,12 @@ export class Excuses {
     for (const tube of tubes) this.packings.push({ box, tube, excuse });
   }
 
-  /** Read from the disks, as a phone may be signed out. */
-  grantUnsettledPacking(box: Box, phones: Phone[], excuse: Excuse) {
-    const rows = phones
-      .flatMap((phone) => [...phone.databases.values()])
-      .flatMap((database) => database.all(UNSETTLED_PACKING));
-    const tubes = rows.map(({ id }) => this.world.thingOf(String(id)) as Tube);
+  /** `settled` are the operations that the server has accepted. */
+  grantUnsettledPacking(box: Box, phones: Phone[], settled: Set<unknown>, excuse: Excuse) {
+    const tubes = phones
+      .flatMap((phone) => phone.onDisk(PACKINGS))
+      .filter(({ id, resolved_by }) => !settled.has(id) && !settled.has(resolved_by))
+      .map(({ record_id }) => this.world.thingOf(String(record_id)) as Tube);
     this.grantPacking(box, tubes, excuse);
   }
 

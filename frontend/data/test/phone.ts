@@ -115,6 +115,10 @@ export class Phone {
     await this.sync();
   }
 
+  sign(command) {
+    return this.access.sign(command, PASSWORD, this.state.user?.email);
+  }
+
   async signOut() {
     await this.access.signOut();
     await this.access.closed();
@@ -127,6 +131,11 @@ export class Phone {
   reconnect() {
     this.network = networks.good;
     return this.sync();
+  }
+
+  /** Also while it is signed out. */
+  onDisk(query: string) {
+    return [...this.databases.values()].flatMap((database) => database.all(query));
   }
 
   outbox() {

@@ -24,6 +24,7 @@ export interface Box {
   readonly siteId: string;
   readonly toSiteId: string;
   /** What was in it when it left. */
+  sendId?: string;
   sentWith?: Tube[];
 }
 

@@ -1,5 +1,5 @@
 // The real server, Fastify on PGlite, with a clock to move. Each story gets sites of its own.
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import bcrypt from 'bcrypt';
@@ -54,6 +54,7 @@ export class TestServer {
     this.clock = RELEASED_AT;
     await restoreReleased({ dataDir: this.dataDir });
     await this.open();
+    await seedDemo(this.db, PASSWORD);
   }
 
   async stop() {
@@ -61,25 +62,34 @@ export class TestServer {
     rmSync(this.directory, { recursive: true });
   }
 
-  /** Gives the way to restore the backup. */
-  async backUp() {
-    const backup = mkdtempSync(join(this.directory, 'backup-'));
-    const copy = async (from: string, to: string) => {
-      await this.close();
-      rmSync(to, { recursive: true });
-      cpSync(from, to, { recursive: true });
-      await this.open();
+  /** Copies every table, as a dump does, and gives the way to put that copy back. */
+  async backUp(schema = 'backup') {
+    const { rows } = await sql<{ name: string }>`
+      select tablename as name from pg_tables where schemaname = 'public'`.execute(this.db);
+    const forEach = (step: (table: string) => string) =>
+      rows.map(({ name }) => step(name)).join(';');
+    await sql
+      .raw(
+        `drop schema if exists ${schema} cascade; create schema ${schema}; ${forEach((table) => `create table ${schema}.${table} as table ${table}`)}`,
+      )
+      .execute(this.db);
+    return async () => {
+      const refill = (table) =>
+        `delete from ${table}; insert into ${table} overriding system value table ${schema}.${table}`;
+      await sql
+        .raw(`set local session_replication_role = replica; ${forEach(refill)}`)
+        .execute(this.db);
     };
-    await copy(this.dataDir, backup);
-    return () => copy(backup, this.dataDir);
   }
 
   async addSite(id: string, kind = 'clinical') {
     await sql`insert into sites (id, name, kind) values (${id}, ${id}, ${kind})`.execute(this.db);
     const addUser = async (userId: string, role: string) => {
       const email = `${userId}@example.org`;
-      await sql`insert into users (id, email, display_name, role, site_id, password_hash)
-        values (${userId}, ${email}, ${userId}, ${role}, ${id}, ${QUICK_HASH})`.execute(this.db);
+      await sql`insert into users (id, email, display_name, role, site_id, password_hash, must_change_password)
+        values (${userId}, ${email}, ${userId}, ${role}, ${id}, ${QUICK_HASH}, false)`.execute(
+        this.db,
+      );
       return { id: userId, email };
     };
     const staff = await addUser(`${id}-staff`, 'site_staff');

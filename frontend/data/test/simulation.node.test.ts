@@ -1,6 +1,7 @@
 // SEEDS=1-500 or SEEDS=37 chooses the seeds.
+import { hash } from 'node:crypto';
 import { asActiveSubject } from '@csc/domain';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { shownRecords } from '../database/read-records';
 import { SiteData } from '../site';
 import { TestServer } from './server';
@@ -8,14 +9,18 @@ import { Simulation } from './simulation';
 import { Tally } from './tally';
 
 // The slow hash would take half of each seed's time. The session's stories run the real one.
-vi.mock('../session/password-hash', () => ({ hashPassword: async (password) => password }));
+vi.mock('../session/password-hash', () => ({
+  hashPassword: async (password) => hash('sha512', password, 'buffer'),
+}));
 
 const [first, last = first] = (process.env.SEEDS ?? '1-8').split('-').map(Number);
 const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 const server = new TestServer();
 const totals = new Tally();
-beforeAll(async () => void (await server.start()));
+let empty;
+beforeAll(async () => void (empty = await (await server.start()).backUp('empty')));
+afterEach(() => empty());
 afterAll(async () => {
   if (process.env.SEEDS) process.stdout.write(`${totals}\n`);
   await server.stop();

@@ -1,8 +1,9 @@
 // Three phones of a clinic and one of a preparation lab work through a bad day, against the real server.
 import { HOUR_MS, MINUTE_MS } from '@csc/domain';
 import { expect } from 'vitest';
+import { verify } from '../../../backend/src/verify/verify';
 import { receive, send } from './box-work';
-import { checkServer, checkSite, joinFeeds } from './checker';
+import { checkRestored, checkServer, checkSite, joinFeeds } from './checker';
 import { clinicJobs, doAJob, labJobs, type Job } from './commands';
 import { collectSentBoxes } from './courier';
 import { Excuses } from './excuses';
@@ -14,7 +15,7 @@ import { setAside } from './refusal-work';
 import { PASSWORD, type TestServer, type TestSite } from './server';
 import { Tally } from './tally';
 import { checkNoTwinsLeft, checkTruth } from './truth-checker';
-import { unlessRefused, User, type Day } from './user';
+import { REASON, unlessRefused, User, type Day } from './user';
 
 const STEPS = 190;
 
@@ -32,6 +33,7 @@ export class Simulation {
   private readonly random: Random;
   private readonly day: Day;
   private readonly held: (() => Promise<Response>)[] = [];
+  private isAtWork = true;
   private readonly offline = new Set<Phone>();
 
   constructor(
@@ -55,9 +57,16 @@ export class Simulation {
         await (await phone.restart()).signIn(this.workplaceOf(phone).site.tech);
         phone.network = this.badNetworkOf(phone);
       }
-      for (let step = 0; step < STEPS; step++) await this.step(this.nextPhone());
+      const [firstDump, restoreAt] = [random.below(STEPS), random.below(STEPS * 2)];
+      let restore;
+      for (let step = 0; step < STEPS; step++) {
+        if (step === firstDump) restore = await this.server.backUp();
+        if (step === restoreAt && restore) await this.restoreWhileAtWork(restore);
+        await this.step(this.nextPhone());
+      }
       while (this.held.length > 0) await this.deliverLate(0);
-      const { counts } = await this.settleAndCheck();
+      const { counts, feeds } = await this.settleAndCheck();
+      await this.restoreOvernight(restore, feeds);
 
       for (const phone of phones)
         for (const refused of await phone.attention())
@@ -65,10 +74,41 @@ export class Simulation {
       const last = await this.settleAndCheck();
       expect(last.counts.attention, 'items without a way out').toBe(0);
       checkNoTwinsLeft(day, last.records);
+      await verify(this.server.db);
       return { ...counts, ...day.tally.counts };
     } finally {
       for (const phone of phones) phone.discard();
     }
+  }
+
+  /** Work that nobody knew to hold back may now come first, and what it stands against needs attention. */
+  private async restoreWhileAtWork(restore: () => Promise<void>) {
+    await restore();
+    // Requests on their way end with the server.
+    this.held.length = 0;
+    this.day.tally.add('restores during work');
+  }
+
+  /** With nothing new in between, every change comes back as it was, with no tap but signing in. */
+  private async restoreOvernight(restore: () => Promise<void>, before) {
+    const { phones, random, day } = this;
+    this.server.wait(MINUTE_MS);
+    await restore();
+    this.isAtWork = false;
+    for (const phone of phones) phone.network = this.badNetworkOf(phone);
+    this.offline.clear();
+    for (let step = 0; step < 20; step++) {
+      const phone = random.pick(phones);
+      const email = random.pick(this.workplaceOf(phone).users).email;
+      if (phone.state.phase === 'signedOut')
+        await unlessRefused(() => phone.access.signIn(email, PASSWORD));
+      else if (random.below(5) === 0) await this.killDuring(phone, () => phone.sync());
+      else await phone.sync();
+      await phone.access.closed();
+    }
+    while (this.held.length > 0) await this.held.shift()();
+    const { feeds } = await this.settleAndCheck();
+    day.tally.add('entries sent again overnight', checkRestored(before, feeds));
   }
 
   private async addSites() {
@@ -93,7 +133,8 @@ export class Simulation {
   private badNetworkOf(phone: Phone): Network {
     const workingMeanwhile: Network = async (deliver, url) => {
       const answer = await deliver();
-      if (url.includes('/sync/') && phone.state.phase === 'active') await this.work(phone);
+      if (url.includes('/sync/') && this.isAtWork && phone.state.phase === 'active')
+        await this.work(phone);
       return answer;
     };
     return (...request) => {
@@ -177,6 +218,40 @@ export class Simulation {
     await phone.restart();
   }
 
+  /** After a restore, one phone's work may wait for another's, and that in turn for the first's. */
+  private async syncUntilStill() {
+    const stateOf = () => String(this.phones.map(({ status }) => [status.pending, status.missing]));
+    for (let last = ''; last !== stateOf();) {
+      last = stateOf();
+      for (const phone of [...this.phones, ...this.phones]) await phone.sync();
+    }
+  }
+
+  /** Someone decides to stop waiting, but only for what its own phone has sent again in vain. */
+  private async giveUpRefusedResends() {
+    const items = (await Promise.all(this.phones.map((phone) => phone.outbox()))).flat();
+    const coming = items.filter(({ state }) => state === 'pending');
+    const done = new Set(
+      this.phones
+        .flatMap((phone) => phone.onDisk(`select id from outbox where state = 'confirmed'`))
+        .map(({ id }) => id),
+    );
+    for (const phone of this.phones) {
+      const missing = await phone.site.read((sql) =>
+        sql.all<never>('select * from missing_entries'),
+      );
+      const vain = missing.find(
+        ({ operation_id }) =>
+          !coming.some(({ id }) => id === operation_id) && !done.has(operation_id),
+      );
+      if (!vain) continue;
+      await phone.site.giveUpLost([vain.record_id], REASON);
+      this.day.tally.add('records given up after a resend was refused');
+      return true;
+    }
+    return false;
+  }
+
   private async settleAndCheck() {
     const { server, day } = this;
     for (const phone of this.phones) {
@@ -184,7 +259,8 @@ export class Simulation {
       await phone.signOut();
       await phone.signIn(this.workplaceOf(phone).site.tech);
     }
-    for (const phone of this.phones) await phone.sync();
+    do await this.syncUntilStill();
+    while (await this.giveUpRefusedResends());
     const tally = new Tally();
     const feeds = [];
     for (const workplace of [this.clinic, this.lab]) {
@@ -194,6 +270,6 @@ export class Simulation {
     checkServer(feeds);
     const records = joinFeeds(feeds);
     tally.addAll(checkTruth(day, records));
-    return { counts: tally.counts, records };
+    return { counts: tally.counts, records, feeds };
   }
 }

@@ -1,5 +1,6 @@
 // What the stories share: a server, a new clinic for each test, and the day's usual actions.
 import { randomUUID } from 'node:crypto';
+import { definitionOf } from '@csc/domain';
 import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
 import { newCode } from '../../../backend/test/support/client';
 import { Phone } from './phone';
@@ -27,7 +28,8 @@ export function useClinic() {
 }
 
 export async function save<P>(phone: Phone, name: string, payload: P) {
-  await phone.site.save({ name, payload } as never);
+  const command = { name, payload } as never;
+  await (definitionOf(name as never).signing ? phone.sign(command) : phone.site.save(command));
   return payload;
 }
 

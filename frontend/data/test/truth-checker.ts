@@ -1,5 +1,12 @@
 // Compares the server's records with the people, tubes and boxes that they are about.
-import { codeKey, codeKeysOf, type Sample, type Shipment, type Subject } from '@csc/domain';
+import {
+  codeKey,
+  codeKeysOf,
+  type AuditEntry,
+  type Sample,
+  type Shipment,
+  type Subject,
+} from '@csc/domain';
 import { expect } from 'vitest';
 import type { Excuse } from './excuses';
 import { CENTRAL_LAB, type Box, type Tube } from './physical';
@@ -10,6 +17,7 @@ export interface ServerRecords {
   subjects: Subject[];
   samples: Sample[];
   shipments: Shipment[];
+  auditEntries: AuditEntry[];
 }
 
 class TruthChecker {
@@ -77,6 +85,8 @@ class TruthChecker {
 
   checkSentBox(box: Box) {
     const { world, excuses } = this.day;
+    if (!this.records.auditEntries.some(({ operationId }) => operationId === box.sendId))
+      return this.tally.add('boxes whose send a restore lost for good');
     const rows = this.records.samples.filter(({ shipmentId }) => shipmentId === box.shipmentId);
     const listed = rows.map(({ id }) => world.thingOf(id) as Tube);
     const differing = [

@@ -1,5 +1,5 @@
 // Someone who holds a phone in one hand and a card or tube in the other.
-import { Refusal, type ScanRule } from '@csc/domain';
+import { definitionOf, Refusal, type ScanRule } from '@csc/domain';
 import { shownRecords } from '../database/read-records';
 import type { SiteData } from '../site';
 import type { SavedAction } from './checker';
@@ -76,7 +76,10 @@ export class User {
   /** The labels go on only if the phone says that it saved. */
   async save(name: string, payload, labels: { code: string; on: Thing; recordId: string }[] = []) {
     const { phone, site, day } = this;
-    const { entries } = await site.save({ name, payload } as never);
+    const command = { name, payload } as never;
+    const { entries } = await (definitionOf(name as never).signing
+      ? phone.sign(command)
+      : site.save(command));
     const actionId = entries[0].operationId;
     day.saved.push({ id: actionId, name, payload, userId: site.actor.id, phone });
     day.world.labels.push(...labels.map((label) => ({ ...label, actionId, phone })));

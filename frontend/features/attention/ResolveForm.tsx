@@ -7,7 +7,7 @@ import { object, string } from 'yup';
 import { Button, FormTextField, goBack, Notice, SubScreen, Text } from '@/components';
 import { useAccess, useSite } from '@/shared/hooks';
 import { currentPayload } from '@/data/outbox/attention';
-import { enteredValue, type WayOut } from '@/data/outbox/ways-out';
+import { enteredValue, timeFieldOf, type WayOut } from '@/data/outbox/ways-out';
 import { showField } from '@/shared/audit/values';
 import { explain } from '@/shared/forms/explain';
 import { ReasonField } from '@/shared/forms/ReasonField';
@@ -46,7 +46,8 @@ export function ResolveForm({ work, way, possibleFixes, onRefused, onBack }: Pro
     defaultValues: {
       reason: '',
       subjectNumber: String(enteredValue(payload, 'subjectNumber') ?? ''),
-      collectedAt: String(enteredValue(payload, 'collectedAt') ?? clock.time()),
+      collectedAt:
+        work.likelyTime ?? String(enteredValue(payload, timeFieldOf(payload)) ?? clock.time()),
     },
     resolver: yupResolver(
       object({

@@ -1,7 +1,7 @@
 // What the user has answered, and the resolution that it makes.
 import type { Fix, Subject } from '@csc/domain';
 import { currentPayload } from '@/data/outbox/attention';
-import { overCurrent, withCode, withTyped, withValue } from '@/data/outbox/ways-out';
+import { overCurrent, timeFieldOf, withCode, withTyped, withValue } from '@/data/outbox/ways-out';
 import type { Correction, WayOut } from '@/data/outbox/ways-out';
 import type { SiteData } from '@/data/site';
 import type { Scan } from '@/shared/scanner/scanning';
@@ -35,7 +35,7 @@ function correctionOf(work: RefusedWork, fixes: readonly Fix[], answers: Answers
     void Object.assign(correction, change({ ...currentPayload(work.item), ...correction }));
 
   if (fixes.includes('number')) amend((it) => withValue(it, 'subjectNumber', subjectNumber));
-  if (fixes.includes('time')) amend((it) => withValue(it, 'collectedAt', collectedAt));
+  if (fixes.includes('time')) amend((it) => withValue(it, timeFieldOf(it), collectedAt));
   if (fixes.includes('overCurrent')) amend((it) => overCurrent(it, work.current ?? {}));
   if (fixes.includes('subject')) amend(() => ({ subjectId: card?.subject.id }));
   for (const [index, { code }] of Object.entries(newLabels))

@@ -61,4 +61,33 @@ export const attention = {
   },
   current: 'Now on record',
   resolve: 'Resolve',
+  lost: {
+    title: 'Lost Changes',
+    intro:
+      'The server was restored, and lacks these changes. Sync the phone that made them, and they come back by themselves. Choose a record only if that phone is gone.',
+    all: 'Choose all',
+    giveUp_one: 'Stop waiting for {{count}} record',
+    giveUp_other: 'Stop waiting for {{count}} records',
+    outcome:
+      'Each goes back to what the server has, and one that it lacks is set aside. The trail keeps what was lost. Do again whatever still holds, such as an invalidation.',
+    usual: 'That phone is gone',
+    confirm: 'Go on without the changes',
+    none: 'Nothing is missing',
+    noneWhy: 'The server has every change that this phone has seen.',
+  },
+  times: {
+    title: 'Check Times',
+    intro:
+      'This phone’s clock was wrong when these tubes were saved. Check each against your notes. Either answer goes into its history.',
+    tube: '{{code}} · subject {{number}}',
+    recorded: 'Recorded',
+    likely: 'Likely',
+    correct: 'Use the likely time',
+    confirm: 'The recorded time is right',
+    other: 'Enter another time',
+    corrected: 'The phone’s clock was wrong',
+    confirmed: 'Checked after the phone’s clock was found wrong',
+    none: 'No time is in doubt',
+    noneWhy: 'Tubes that were dated by a wrong clock are listed here.',
+  },
 } as const;

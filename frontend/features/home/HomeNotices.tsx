@@ -9,6 +9,9 @@ import { useAccess, useSignedIn, useSyncStatus } from '@/shared/hooks';
 import { useKeptDrafts } from '@/shared/drafts/useKeptDrafts';
 import { explain, explainRefusal } from '@/shared/forms/explain';
 import { ClockNotice } from '@/shared/sync/ClockNotice';
+import { LostNotice } from '@/shared/sync/LostNotice';
+import { UnsentNotices } from '@/shared/sync/UnsentNotices';
+import { useWrongTimes } from '@/shared/sync/useWrongTimes';
 import { useNow } from '@/shared/useNow';
 
 function UnsavedNotices(): ReactElement {
@@ -36,11 +39,12 @@ function UnsavedNotices(): ReactElement {
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation('home');
   const { clock } = useAccess();
-  const { expiresAt } = useSignedIn();
+  const { expiresAt, site } = useSignedIn();
   const online = useSyncStatus((status) => status.online);
   const problem = useSyncStatus((status) => status.problem);
   const attention = useSyncStatus((status) => status.attention);
-  const missing = useSyncStatus((status) => status.missingOnServer);
+  const hasPastChanged = useSyncStatus((status) => status.hasPastChanged);
+  const misdated = useWrongTimes()?.length ?? 0;
   const now = useNow();
   // Offered only here, where no form is open.
   const { install } = useStore(updates);
@@ -72,9 +76,30 @@ export function HomeNotices(): ReactElement {
           }
         />
       )}
-      {missing > 0 && (
-        <Notice tone="error" title={t('missing')} message={t('missingWhy', { count: missing })} />
+      {hasPastChanged && (
+        <Notice
+          tone="error"
+          title={t('pastChanged')}
+          message={t('pastChangedWhy')}
+          action={{
+            label: t('noted'),
+            onPress: () => void site.sync.dismissChangedPast().catch(() => undefined),
+          }}
+        />
       )}
+      <LostNotice />
+      {misdated > 0 && (
+        <Notice
+          tone="error"
+          title={t('misdated', { count: misdated })}
+          message={t('misdatedWhy')}
+          action={{
+            label: t('checkTimes'),
+            onPress: () => router.push('/attention/times' as Href),
+          }}
+        />
+      )}
+      <UnsentNotices exceptSiteId={site.actor.siteId} />
       {expiresAt - now < HOUR_MS && (
         <Notice
           tone="warning"

@@ -22,9 +22,12 @@ export const home = {
   updateNow: 'Update now',
   ending: 'Your session ends at {{time}}',
   endingWhy: 'Sign out and in again while you have signal. Unsent work is kept.',
-  missing: 'The server has lost records',
-  missingWhy_one:
-    'It was restored or replaced, and lacks {{count}} record that this phone has. The record is kept here. Tell your administrator.',
-  missingWhy_other:
-    'It was restored or replaced, and lacks {{count}} records that this phone has. They are kept here. Tell your administrator.',
+  pastChanged: 'The server’s past has changed',
+  pastChangedWhy:
+    'It was restored, or its trail was altered. This phone sends again what it saved. Tell your administrator.',
+  noted: 'I have told them',
+  misdated_one: '{{count}} tube may have the wrong time',
+  misdated_other: '{{count}} tubes may have the wrong time',
+  misdatedWhy: 'This phone’s clock was wrong while it had no signal.',
+  checkTimes: 'Check the times',
 } as const;

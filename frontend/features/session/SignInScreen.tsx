@@ -13,6 +13,7 @@ import { useAccess } from '@/shared/hooks';
 import { useAction } from '@/shared/forms/useAction';
 import { PasswordField } from '@/shared/account/PasswordField';
 import { usePasswordError } from '@/shared/account/usePasswordError';
+import { UnsentNotices } from '@/shared/sync/UnsentNotices';
 import { NewPasswordForm } from './NewPasswordForm';
 
 export function SignInScreen(): ReactElement {
@@ -67,6 +68,7 @@ export function SignInScreen(): ReactElement {
       </View>
       {!apiUrl && <Notice tone="error" message={t('noServer')} />}
       {ending && ending !== 'signedOut' && <Notice message={t(`ending.${ending}`)} />}
+      <UnsentNotices />
       <FormTextField
         control={control}
         name="email"

@@ -11,9 +11,9 @@ export const account = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutUnsent_one:
-    '{{count}} item has not reached the server. It stays on this phone under your name, and goes up when anyone from this site signs in.',
+    '{{count}} item has not reached the server. It stays on this phone under your name, and goes up when anyone signs in.',
   signOutUnsent_other:
-    '{{count}} items have not reached the server. They stay on this phone under your name, and go up when anyone from this site signs in.',
+    '{{count}} items have not reached the server. They stay on this phone under your name, and go up when anyone signs in.',
   signOutUnsaved:
     'Not saved yet: {{codes}}, from subject {{number}}. It stays on this phone, for the next user to finish.',
   signOutOffline: 'You are offline. Nobody can sign in on this phone until it has a connection.',

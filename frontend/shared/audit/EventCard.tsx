@@ -3,7 +3,7 @@ import clsx from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, Text, type IconName, type Tone } from '@/components';
+import { Badge, Card, Icon, Text, type IconName, type Tone } from '@/components';
 import { tones } from '@/components/tones';
 import type { HistoryEvent, Line } from './events';
 import { SignatureBlock } from './SignatureBlock';
@@ -76,6 +76,7 @@ export function EventCard({ event }: { event: HistoryEvent }): ReactElement {
           {refusal ? <Text variant="small">{refusal}</Text> : null}
         </View>
       )}
+      {state === 'lost' && <Badge tone={resolution ? 'neutral' : 'error'} label={t('lost')} />}
       <View className="gap-0.5">
         {lines.map((line, index) => (
           <ChangeLine key={index} line={line} />

@@ -45,6 +45,7 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
     case 'storageTempC':
       return t('records:temperature', { celsius: text });
     case 'collectedAt':
+    case 'preparedAt':
     case 'drawnAt':
       return isTime(text) ? showTime(text) : text;
     case 'status':

@@ -31,7 +31,7 @@ export const records = {
   notArrived: 'This site’s data has not arrived',
   notArrivedHint: 'The first download is not complete. It goes on by itself when there is signal.',
   syncNow: 'Sync now',
-  refused: 'The server refused work on this record.',
+  refused: 'The server refused or lost work on this record.',
   review: 'Review',
   aliquots: {
     waiting_one: '{{count}} aliquot is still on the old record, and cannot be used.',

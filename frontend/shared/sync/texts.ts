@@ -13,6 +13,7 @@ export const sync = {
     'sample.collect': 'Collection of {{record}}',
     'sample.replace_aliquot': 'New record of aliquot {{record}}',
     'sample.edit': 'Edit of {{record}}',
+    'sample.confirm_time': 'Confirmation of the time of {{record}}',
     'sample.invalidate': 'Invalidation of {{record}}',
     'sample.prepare': 'Preparation from {{record}}',
     'shipment.create': 'New shipment {{record}}',
@@ -22,6 +23,18 @@ export const sync = {
     'shipment.send': 'Sending of {{record}}',
     'shipment.receive': 'Receipt of {{record}}',
   } satisfies Record<Exclude<DirectCommand['name'], `session.${string}`>, string>,
+  lost_one: 'The server lost changes to {{count}} record',
+  lost_other: 'The server lost changes to {{count}} records',
+  lostWhy:
+    'They come back when the phone that made them syncs. Until then, those tubes cannot be prepared or shipped.',
+  showLost: 'Show them',
+  unsent: {
+    title: 'Work for {{site}} is on this phone',
+    pending_one: '{{count}} item is unsent. It goes up when anyone is signed in with signal.',
+    pending_other: '{{count}} items are unsent. They go up when anyone is signed in with signal.',
+    attention_one: '{{count}} item needs attention from someone of that site.',
+    attention_other: '{{count}} items need attention from someone of that site.',
+  },
   notAccepted: 'Not accepted: {{what}}',
   resolveIt: 'Resolve it',
 } as const;

@@ -42,19 +42,30 @@ begin
   select site, position, token, ${ID_LISTS.map((list) => `new_${list}`).join(', ')} from head;
 end $$;
 
--- Every phone asks this all day, and a function keeps its plan.
-create function head_of_feed(hash_of_token text, moment timestamptz, witness bigint) returns json
-language plpgsql stable as $$
+create function head_of_chain(site text, witness bigint) returns jsonb language plpgsql stable as $$
 begin
-  return json_build_object(
-    'siteId', head.site_id, 'position', position, 'token', token,
-    'mustChangePassword', must_change_password,
-    'referenceVersion', (select reference_version from installation),
-    'chainHead', (select json_build_object('number', number, 'hash', encode(hash, 'hex'))
-      from chain_heads where chain = head.site_id),
-    'witnessedHash', (select encode(hash, 'hex')
-      from audit_entries where chain = head.site_id and number = witness))
-  from sessions join feed_heads head on head.site_id = sessions.site_id
+  return jsonb_build_object(
+    'chainHead', (select jsonb_build_object('number', number, 'hash', encode(hash, 'hex'))
+      from chain_heads where chain = site),
+    'witnessedHash', (select encode(hash, 'hex') from audit_entries where chain = site and number = witness));
+end $$;
+
+-- Every phone asks this all day, and a function keeps its plan.
+create function head_of_feed(hash_of_token text, moment timestamptz, witness bigint, version text)
+returns jsonb language plpgsql as $$
+declare asker sessions;
+begin
+  select * into asker from sessions
   where token_hash = hash_of_token and ended_at is null and expires_at > moment;
+  if not found then return null; end if;
+  if (asker.last_contact_at > moment - interval '1 minute') is not true then
+    update sessions set last_contact_at = moment, app_version = version
+    where id = (select id from sessions where id = asker.id for no key update skip locked);
+  end if;
+  return head_of_chain(asker.site_id, witness) || jsonb_build_object(
+    'siteId', site_id, 'position', position, 'token', token,
+    'mustChangePassword', asker.must_change_password,
+    'referenceVersion', (select reference_version from installation))
+  from feed_heads where site_id = asker.site_id;
 end $$;
 `;

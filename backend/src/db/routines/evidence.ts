@@ -1,11 +1,11 @@
 // The trail and the records exactly as they are stored, and the audit of those who read them out.
 import { ENTITIES, KINDS } from '@csc/domain';
-import { RECORD_COLUMNS } from '../write-batch';
+import { columnsOf } from '../write-batch';
 import { NO_SITE } from './appending';
 import { AS_OWNER } from './foundations';
 
 const recordsWithEntries = ENTITIES.map((entity) => {
-  const keys = Object.keys(RECORD_COLUMNS[entity] ?? {}).filter((name) => name !== 'body');
+  const keys = Object.keys(columnsOf(entity)).filter((name) => name !== 'body');
   return `
     select '${entity}' as entity, id::text collate "C" as id, body::text as record,
       json_build_object(${keys.map((name) => `'${name}', ${name}`).join(', ')})::text as keys,
@@ -27,6 +27,18 @@ create view console.chain_heads as
 select chain, number, encode(hash, 'hex') as hash from public.chain_heads;
 
 create view console.stored_records as ${recordsWithEntries.join(' union all ')};
+
+create function console_parts.note_restore() returns void ${AS_OWNER} as $$
+declare
+  present text := concat_ws(' ', 'audit_entries'::regclass::oid, oid) from pg_database where datname = current_database();
+  former text := storage_id from installation;
+begin
+  if former = present then return; end if;
+  update installation set storage_id = present where storage_id is not distinct from former;
+  if found and former is not null then
+    perform audit('trail', 'restores', 'restore', null, null, 'The database was restored from a dump, or copied.', null);
+  end if;
+end $$;
 
 create function console.audit_export(what text, study text) returns void ${AS_OWNER} as $$
 begin

@@ -8,9 +8,14 @@ export const AS_OWNER = `language plpgsql security definer
   set search_path = public, console_parts, pg_temp set standard_conforming_strings = on`;
 
 export const foundations = String.raw`
+-- Sites may be waiting for what this transaction has locked, so it cannot be left open for long.
+create function console_parts.limit_idling() returns text language sql
+  return set_config('idle_in_transaction_session_timeout', '1min', true);
+
 -- One administrator at a time, so that a check still holds when its change is committed.
 create function console_parts.take_turn() returns void language plpgsql as $$
 begin
+  perform limit_idling();
   perform from installation for update;
 end $$;
 
@@ -51,6 +56,7 @@ declare
   moment text := to_char(clock_timestamp() at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
   id uuid := gen_random_uuid();
 begin
+  perform limit_idling();
   if action = 'update' then reason := required('reason', reason, 500); end if;
   perform append_to_trail(null, array[id], array[entity], array[record_id], array[json_build_object(
     'id', id, 'operationId', operation_id, 'entity', entity, 'recordId', record_id,

@@ -19,6 +19,14 @@ select u.email, u.display_name as name, u.role, site.name as site, u.active,
 from users u join public.sites site on site.id = u.site_id left join lockouts using (email)
 order by u.email;
 
+-- What a lost device saved after its last contact is not on the server.
+create view console.devices as
+select distinct on (device_id, s.site_id) device_id, site.name as site, display_name as last_user,
+  coalesce(last_contact_at, started_at) as last_contact, app_version,
+  ended_at is null and expires_at > now() as is_signed_in, s.site_id
+from sessions s join public.sites site on site.id = s.site_id
+order by device_id, s.site_id, last_contact desc;
+
 create view console.administrators as
 select pg_get_userbyid(grantee) as name from pg_namespace, aclexplode(nspacl)
 where nspname = 'console' and privilege_type = 'USAGE' and grantee <> nspowner;

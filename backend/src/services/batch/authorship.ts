@@ -13,7 +13,7 @@ import {
   type Time,
 } from '@csc/domain';
 import { isSameSecret } from '../seals';
-import type { Session } from './ports';
+import type { Session, Upload } from './ports';
 
 const PROOF = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.([0-9a-f]{64})$/;
 const TOLERANCE_MS = CLOCK_TOLERANCE_MINUTES * MINUTE_MS;
@@ -35,19 +35,19 @@ export function isProvedBy(
 export function authorOf(
   operation: Operation,
   content: string,
-  caller: Session,
+  { caller, siteId }: Upload,
   sessions: ReadonlyMap<string, Session>,
 ): Session {
   const { proof, userId } = operation;
-  if (!proof && !caller.proofRequired && (userId ?? caller.actor.id) === caller.actor.id)
-    return caller;
+  const isOwn = (userId ?? caller.actor.id) === caller.actor.id && siteId === caller.actor.siteId;
+  if (!proof && !caller.proofRequired && isOwn) return caller;
 
   const [, sessionId = '', mac = ''] = PROOF.exec(proof ?? '') ?? [];
   const session = sessions.get(sessionId);
   if (
     session &&
     session.actor.id === userId &&
-    session.actor.siteId === caller.actor.siteId &&
+    session.actor.siteId === siteId &&
     !session.mustChangePassword &&
     isProvedBy(session.proofKey, mac, operation, content)
   )
@@ -55,16 +55,16 @@ export function authorOf(
   throw new Refusal('proof_invalid');
 }
 
-/** The device's time less its known error, and never later than the server's own clock. */
-export function correctedTimeOf(
-  { deviceTime, clockOffsetMs, proof }: Operation,
-  now: number,
-): Time {
+/** The device's time less its known error. */
+export function claimedInstantOf({ deviceTime, clockOffsetMs }: Operation): number {
+  return instantOf(deviceTime) + Math.round(clockOffsetMs ?? 0);
+}
+
+export function correctedTimeOf(operation: Operation, arrivedAt: number): Time {
   // A client that sends no proofs is online, and has no say in when it acted.
-  if (!proof) return timeAt(now, offsetOf(deviceTime));
-  const instant = Math.min(instantOf(deviceTime) + Math.round(clockOffsetMs ?? 0), now);
+  const instant = Math.min(operation.proof ? claimedInstantOf(operation) : Infinity, arrivedAt);
   if (instant < EARLIEST_MS) throw new Refusal('time_too_old');
-  return timeAt(instant, offsetOf(deviceTime));
+  return timeAt(instant, offsetOf(operation.deviceTime));
 }
 
 export function isWithinSignIn(session: Session, instant: number): boolean {

@@ -1,10 +1,12 @@
 import type { OperationResult } from '@csc/domain';
 import type { Seals } from '../seals';
 import { BatchDecider } from './decider';
-import type { BatchSource, BatchWrites, Session } from './ports';
-import { readBatch, type Channel } from './read-batch';
+import type { BatchSource, BatchWrites, Upload } from './ports';
+import { readBatch } from './read-batch';
 
-const PART_SIZE = 125;
+const PART_ITEMS = 125;
+/** One operation can change thousands of tubes, and other requests need their turn. */
+const PART_ENTRIES = 2000;
 
 /**
  * Reads and decides, but writes nothing: a batch that loses a race can be decided again. It comes
@@ -13,15 +15,19 @@ const PART_SIZE = 125;
 export async function* decideBatch(
   source: BatchSource,
   seals: Seals,
-  caller: Session,
-  operations: readonly unknown[],
-  channel: Channel,
+  upload: Upload,
   now: number,
 ): AsyncGenerator<{ results: OperationResult[]; writes: BatchWrites }> {
-  const batch = await readBatch(source, seals, caller, operations, channel);
-  for (let start = 0; start < batch.items.length; start += PART_SIZE) {
-    const decider = new BatchDecider(batch, seals, caller, now);
-    const results = batch.items.slice(start, start + PART_SIZE).map((item) => decider.decide(item));
+  const batch = await readBatch(source, seals, upload);
+  const waiting = [...batch.items].reverse();
+  while (waiting.length > 0) {
+    const decider = new BatchDecider(batch, seals, upload, now);
+    const results: OperationResult[] = [];
+    while (results.length < PART_ITEMS && decider.pending.entries.length < PART_ENTRIES) {
+      const item = waiting.pop();
+      if (!item) break;
+      results.push(decider.decide(item));
+    }
     const verdicts = [...decider.verdicts.values()];
     const writes = {
       ...(await decider.pending.finish(source)),

@@ -21,12 +21,20 @@ import {
   type Payload,
 } from '@csc/domain';
 import type { Seals } from '../seals';
-import { authorOf, correctedTimeOf, isProvedBy, isWithinSignIn } from './authorship';
+import {
+  authorOf,
+  claimedInstantOf,
+  correctedTimeOf,
+  isProvedBy,
+  isWithinSignIn,
+} from './authorship';
 import { PendingWrites } from './pending-writes';
-import type { KeptRefusal, PasswordReceipt, Session, Verdict } from './ports';
+import type { KeptRefusal, PasswordReceipt, Session, Upload, Verdict } from './ports';
 import { originalOf, receiptIn, type Batch, type Item } from './read-batch';
 
 const RECEIPT_LIFE_MS = 10 * MINUTE_MS;
+
+type SealedVerdict = Pick<Verdict, 'id' | 'datedAt'> & Pick<OperationResult, 'code' | 'values'>;
 
 function resultOf(id: string | null, refusal: Refusal): OperationResult {
   const { status, code, message, values } = refusal;
@@ -45,43 +53,65 @@ export class BatchDecider {
   readonly endedSessions: { id: string; at: number }[] = [];
   private readonly batch: Batch;
   private readonly seals: Seals;
-  private readonly caller: Session;
+  private readonly upload: Upload;
   private readonly now: number;
   private readonly serverTime: string;
 
-  constructor(batch: Batch, seals: Seals, caller: Session, now: number) {
+  constructor(batch: Batch, seals: Seals, upload: Upload, now: number) {
     this.seals = seals;
     this.batch = batch;
-    this.caller = caller;
+    this.upload = upload;
     this.now = now;
     this.serverTime = new Date(now).toISOString();
-    this.pending = new PendingWrites(batch.world, caller.actor.siteId);
+    this.pending = new PendingWrites(batch.world, upload.siteId);
   }
 
   decide(item: Item): OperationResult {
-    const { id, fingerprint } = item;
-    const { siteId } = this.caller.actor;
+    const { id, fingerprint, operation } = item;
+    const { siteId, caller } = this.upload;
     const earlier = id === null ? undefined : this.verdictOf(id);
     if (earlier && (earlier.fingerprint !== fingerprint || earlier.siteId !== siteId)) {
       return resultOf(id, new Refusal('operation_id_reused'));
     }
-    if (earlier && isFinal(earlier)) return earlier.refusal?.result ?? { id, status: 'ok' };
+    if (earlier && isFinal(earlier)) return this.answerFor(earlier);
 
     const { decision, context } = this.decideItem(item);
     this.pending.add(decision);
     const result = decision.refusal
       ? resultOf(id, decision.refusal)
       : ({ id, status: 'ok' } as const);
-    if (id !== null) {
+    // Nobody may leave unproved work in another site's name.
+    if (id !== null && (context || siteId === caller.actor.siteId)) {
       const refusal = decision.refusal && {
         result,
         operation: canonicalJson(item.raw),
         context,
         resolvedBy: null,
       };
-      this.verdicts.set(id, { id, siteId, fingerprint, refusal });
+      const isRedated =
+        context &&
+        !(operation instanceof Refusal) &&
+        operation.proof &&
+        instantOf(context.correctedTime) < claimedInstantOf(operation);
+      const verdict = {
+        id,
+        siteId,
+        fingerprint,
+        datedAt: isRedated ? context.correctedTime : null,
+        refusal,
+      };
+      this.verdicts.set(id, verdict);
+      return this.answerFor(verdict);
     }
     return result;
+  }
+
+  /** A phone keeps under seal whatever a restored server might decide otherwise. */
+  private answerFor({ id, datedAt, refusal }: Verdict): OperationResult {
+    const result = refusal?.result ?? { id, status: 'ok' };
+    if (!this.upload.caller.proofRequired || !(refusal || datedAt)) return result;
+    const sealed: SealedVerdict = { id, datedAt, code: result.code, values: result.values };
+    return { ...result, verdict: this.seals.seal('verdict', sealed) };
   }
 
   private verdictOf(id: string): Verdict | undefined {
@@ -95,8 +125,13 @@ export class BatchDecider {
     let context: Context | null = null;
     const outcome = attempt(() => {
       if (operation instanceof Refusal) throw operation;
-      const author = authorOf(operation, content, this.caller, this.batch.sessions);
-      const correctedTime = correctedTimeOf(operation, this.now);
+      const author = authorOf(operation, content, this.upload, this.batch.sessions);
+      const sealed = this.seals.open<SealedVerdict>('verdict', operation.verdict);
+      const once = sealed?.id === operation.id ? sealed : undefined;
+      const correctedTime = correctedTimeOf(
+        operation,
+        once?.datedAt ? instantOf(once.datedAt) : this.now,
+      );
       const savedAt = instantOf(correctedTime);
       context = {
         operationId: operation.id,
@@ -109,6 +144,7 @@ export class BatchDecider {
         afterTheFact: Boolean(operation.proof),
       };
       if (command instanceof Refusal) throw command;
+      if (operation.wasRefused) throw new Refusal(once?.code ?? 'refused_before', once?.values);
       if (operation.proof && !isWithinSignIn(author, savedAt)) throw new Refusal('sign_in_ended');
       if (!operation.proof && definitionOf(command.name).channel === 'phone')
         throw new Refusal('proof_required');

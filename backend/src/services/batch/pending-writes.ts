@@ -13,7 +13,7 @@ export class PendingWrites {
   private readonly world: World;
   private readonly siteId: string;
   private readonly records = new Map<string, { before: Tagged | undefined; after: Tagged }>();
-  private readonly entries: AuditEntry[] = [];
+  readonly entries: AuditEntry[] = [];
 
   constructor(world: World, siteId: string) {
     this.world = world;

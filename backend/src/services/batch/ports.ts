@@ -49,6 +49,8 @@ export interface Verdict {
   readonly siteId: string;
   /** 32 hex digits. */
   readonly fingerprint: string;
+  /** The time that it was given because its own was in the future. */
+  readonly datedAt: string | null;
   readonly refusal: KeptRefusal | null;
 }
 
@@ -82,4 +84,14 @@ export interface BatchWrites {
   readonly spentReceipts: readonly PasswordReceipt[];
   readonly endedSessions: readonly { id: string; at: number }[];
   readonly feeds: ReadonlyMap<string, FeedItems>;
+}
+
+export interface Upload {
+  readonly caller: Session;
+  /** Whose work it is: the caller's site, unless a phone carries another's. */
+  readonly siteId: string;
+  readonly operations: readonly unknown[];
+  readonly vouchers: readonly string[];
+  /** Queued on a phone, or a call that the caller makes right now. */
+  readonly channel: 'outbox' | 'endpoint';
 }

@@ -21,10 +21,9 @@ import {
 } from '@csc/domain';
 import type { Seals } from '../seals';
 import { claimedSessionId } from './authorship';
-import type { BatchSource, KeptRefusal, PasswordReceipt, Session, Verdict } from './ports';
+import type { BatchSource, KeptRefusal, PasswordReceipt, Session, Upload, Verdict } from './ports';
 
-/** How operations came: queued on a phone, or as a call that the caller makes right now. */
-export type Channel = 'outbox' | 'endpoint';
+type Channel = Upload['channel'];
 
 export interface Item {
   readonly raw: unknown;
@@ -53,7 +52,8 @@ function idIn(value: unknown): string | null {
 
 function commandOf(operation: Operation, channel: Channel): Command {
   const command = parseCommand(commandNameOf(operation), operation.payload);
-  if (channel === 'outbox' && isOnlineOnly(command.name)) {
+  // A phone queues one only to send it again, after a restore.
+  if (channel === 'outbox' && isOnlineOnly(command.name) && !operation.proof) {
     throw new Refusal('operation_malformed', { problem: `${operation.op} has its own endpoint.` });
   }
   return command;
@@ -117,11 +117,9 @@ async function readReceipts(
 export async function readBatch(
   source: BatchSource,
   seals: Seals,
-  caller: Session,
-  raws: readonly unknown[],
-  channel: Channel,
+  { caller, operations, vouchers, channel }: Upload,
 ): Promise<Batch> {
-  const items = raws.map((raw) => readItem(raw, channel));
+  const items = operations.map((raw) => readItem(raw, channel));
   const commands = items.flatMap(({ command }) => (command instanceof Refusal ? [] : command));
   const resolutions = commands.flatMap(({ name, payload }) =>
     name === 'operation.resolve' ? payload : [],
@@ -156,6 +154,11 @@ export async function readBatch(
     (ids) => source.sessions(ids),
   );
   sessions.set(caller.id, caller);
+  for (const voucher of vouchers) {
+    const lost = seals.open<Omit<Session, 'proofKey'>>('session', voucher);
+    if (lost && !sessions.has(lost.id) && sessionIds.includes(lost.id))
+      sessions.set(lost.id, { ...lost, proofKey: seals.keyFor('proofs', lost.id) });
+  }
   const receipts = await readReceipts(
     source,
     seals,

@@ -1,0 +1,1 @@
+export { WrongTimesScreen as default } from '@/features/attention/WrongTimesScreen';

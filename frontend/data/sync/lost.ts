@@ -1,0 +1,79 @@
+// Finds out what a restored server lost, by reading its feed afresh, and keeps that until it is back.
+import { ENTITIES, KINDS, type AuditEntry } from '@csc/domain';
+import { bodies, LIST, type Sql, type Writer } from '../database/database';
+import { dropProposals, markSetAside, overlayPending } from '../database/write-records';
+import { sendAgain } from '../outbox/transitions';
+import { movePosition, readPosition, type FeedPosition } from './position';
+
+/** More than any phone has entries. What was lost last comes first, as the rest was waiting for it. */
+const POSITIONS_A_RESTORE = 2 ** 32;
+
+export async function beginRecheck(sql: Writer): Promise<FeedPosition> {
+  const [last] = await sql.all<{ row: number }>(
+    'select coalesce(max(rowid), 0) as row from server_entries',
+  );
+  return movePosition(sql, {
+    cursor: null,
+    witness: null,
+    generation: (await readPosition(sql)).generation + 1,
+    recheckedUpTo: last?.row ?? 0,
+    hasPastChanged: true,
+  });
+}
+
+/** An entry that came again took a new row, and a record that did has this generation. */
+export async function endRecheck(
+  sql: Writer,
+  { recheckedUpTo, generation }: FeedPosition,
+): Promise<void> {
+  const lost = await sql.write<{ operation_id: string }>(
+    `insert into lost_entries
+     select rowid - ?, record_id, id, body ->> 'operationId', body ->> 'entity' in ${LIST}, body
+     from server_entries where rowid <= ? returning operation_id`,
+    generation * POSITIONS_A_RESTORE,
+    JSON.stringify(ENTITIES),
+    recheckedUpTo,
+  );
+  await sql.write('delete from server_entries where rowid <= ?', recheckedUpTo);
+  await sendAgain(
+    sql,
+    lost.map((entry) => entry.operation_id),
+  );
+  for (const entity of ENTITIES) {
+    await sql.write(
+      `update ${KINDS[entity].list} set generation = null, server_body = null, proposed = 1 where generation < ?`,
+      generation,
+    );
+  }
+}
+
+/** To be called with each entry that arrives. */
+export async function noteReturned(sql: Writer, entries: readonly AuditEntry[]): Promise<void> {
+  if ((await sql.all('select 1 from lost_entries limit 1')).length === 0) return;
+  const ids = JSON.stringify(entries.map(({ operationId }) => operationId));
+  await sql.write(`delete from lost_entries where operation_id in ${LIST}`, ids);
+}
+
+const isGivenUpIn = (table: string): string => `exists (select 1 from ${table} e
+  where e.record_id = l.record_id and e.body ->> 'entity' = 'trail' and instr(e.body, l.id))`;
+
+/** Shows each record as the server has it, under what is still on its way. */
+export async function settle(sql: Writer): Promise<void> {
+  const givenUp = await sql.write<{ record_id: string; action: string }>(
+    `update lost_entries set is_awaited = 0 where position in (select position from missing_entries l
+       where ${isGivenUpIn('server_entries')} or ${isGivenUpIn('local_entries')})
+     returning record_id, body ->> 'action' as action`,
+  );
+  const gone = givenUp.filter(({ action }) => action === 'create').map((entry) => entry.record_id);
+  await markSetAside(sql, gone, true);
+  await dropProposals(sql);
+  await overlayPending(sql);
+}
+
+export function missingEntriesOf(sql: Sql, recordId: string): Promise<AuditEntry[]> {
+  return bodies(
+    sql,
+    'select body from missing_entries where record_id = ? order by position',
+    recordId,
+  );
+}
