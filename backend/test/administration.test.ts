@@ -101,5 +101,19 @@ test('the commands refuse a running demo, and work on it once it has stopped', a
   const script = `select create_site('North', 'clinical'); select count(*) from issued_labels;`;
   expect((await run(['console'], script)).output).toMatch(/\nNorth\n[^]*\n3\n/);
   await run(['export', 'audit', '-o', join(files, 'audit.csv')]);
-  expect(readCsv(readFileSync(join(files, 'audit.csv'), 'utf8')).at(-1).record).toBe('North');
+  expect(readCsv(readFileSync(join(files, 'audit.csv'), 'utf8')).slice(-2)).toMatchObject([
+    { record: 'North' },
+    { action: 'export', field: 'audit' },
+  ]);
+
+  const digest = join(files, 'digest.json');
+  expect(await run(['verify', '--output', digest])).toMatchObject({
+    status: 0,
+    output: expect.stringContaining('is whole'),
+  });
+  expect((await run(['verify', '--against', digest])).status).toBe(0);
+  expect(await run(['verify', '--against', join(files, 'audit.csv')])).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('is not a digest'),
+  });
 }, 300_000);

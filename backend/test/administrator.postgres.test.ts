@@ -59,7 +59,7 @@ test.each([
 
 test('an administrator reads every view, and none shows a hash, token or key', async () => {
   const { rows } = await owner.query(`select password_hash as secret from users
-    union select token_hash from sessions union select proof_key from sessions`);
+    union select token_hash from sessions union select proof_key from sessions union select secret from installation`);
   for (const view of await relationsIn('console')) {
     const shown = JSON.stringify((await admin.query(`select * from ${view}`)).rows);
     for (const { secret } of rows) expect(shown).not.toContain(secret);
@@ -71,6 +71,37 @@ test('a temporary table of the same name does not divert the trail', async () =>
     select console.create_site('South Clinic', 'clinical')`);
   const trail = `select user_name from console.audit_trail where record = 'South Clinic'`;
   expect((await owner.query(trail)).rows).toEqual([{ user_name: role }]);
+});
+
+test('no function that runs as the owner takes a type or setting of its caller’s', async () => {
+  const { rows } = await owner.query(
+    `select proname, proconfig, proargtypes::regtype[]::text[] as types from pg_proc where prosecdef`,
+  );
+  expect(rows.length).toBeGreaterThan(10);
+  for (const { proname, proconfig, types } of rows) {
+    expect(proconfig, proname).toContain('search_path=public, console_parts, pg_temp');
+    expect(['text', 'text[]', 'name', 'boolean'], proname).toEqual(expect.arrayContaining(types));
+  }
+});
+
+test.each([
+  `create_sample_type('Saliva', 'collection', 'x'::pg_temp.own)`,
+  `change_sample_type('Urine', default_volume_ml => 'x'::pg_temp.own, reason => 'Test')`,
+])('a temporary type’s cast runs as the administrator in %s', async (call) => {
+  await admin.query(`begin; create type pg_temp.own as enum ('x');
+    create function pg_temp.who(pg_temp.own) returns text language plpgsql
+      as $$ begin raise exception 'Run by %', current_user; end $$;
+    create cast (pg_temp.own as text) with function pg_temp.who`);
+  await expect(admin.query(`select console.${call}`)).rejects.toThrow(`Run by ${role}`);
+  await admin.query('rollback');
+});
+
+test('an administrator can verify, and a transaction left open after a change times out', async () => {
+  expect(await run(adminUrl, 'verify')).toMatchObject({ status: 0 });
+  await admin.query(`begin; select console.create_site('Left Open', 'clinical')`);
+  const { rows } = await admin.query('show idle_in_transaction_session_timeout');
+  await admin.query('rollback');
+  expect(Object.values(rows[0])).toEqual(['1min']);
 });
 
 test('a script that fails halfway changes nothing', async () => {

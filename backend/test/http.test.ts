@@ -62,10 +62,11 @@ test.each([
   ['something that is not HTTP', 'hello', 400],
   ['a broken content type', 'POST /auth/sign-in HTTP/1.1\r\ncontent-type: ;;', 400],
   ['a range past the end', 'GET /index.html HTTP/1.1\r\nrange: bytes=900-', 400],
+  ['a body announced as too large', 'POST /auth/sign-in HTTP/1.1\r\ncontent-length: 20000', 413],
   [
-    'a body announced as too large',
-    `POST /sync/outbox HTTP/1.1\r\ncontent-length: ${MOST_BODY_BYTES + 1}`,
-    413,
+    'a large body with no token, before it is read,',
+    `POST /sync/outbox HTTP/1.1\r\ncontent-length: ${MOST_BODY_BYTES}`,
+    401,
   ],
 ])("%s is refused with a code and the server's time", async (_, head, status) => {
   expect(await exchange(head)).toMatch(
@@ -75,7 +76,7 @@ test.each([
 
 test('the reference page documents every call, operation and refusal, from local files', async () => {
   const { body } = await request(server, '/docs/json');
-  expect(Object.keys(body.paths)).toHaveLength(8);
+  expect(Object.keys(body.paths)).toHaveLength(9);
   const { Error: error, ...operations } = body.components.schemas;
   expect(Object.keys(operations)).toEqual(COMMAND_NAMES.filter((name) => !isOnlineOnly(name)));
   expect(operations['sample.collect'].properties.payload.required).toContain('tubeQr');

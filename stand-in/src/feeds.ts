@@ -1,5 +1,5 @@
 // Each site's feed, as a list of ids.
-import { randomBytes } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { DEMO_REFERENCE } from '@csc/backend/demo/data';
 import type { FeedItems } from '@csc/backend/services/batch/ports';
 import type { Cursor, FeedPage } from '@csc/backend/services/store';
@@ -10,14 +10,15 @@ const joined = (items: object[]): string => JSON.stringify(items).slice(1, -1);
 
 export class Feeds {
   private readonly ids = new Map<string, string[]>();
-  private readonly token = randomBytes(16).toString('hex');
+  private readonly version = randomUUID();
 
-  private cursorAt(position: number): Cursor {
-    return { position, token: position > 0 ? this.token : '', referenceVersion: this.token };
+  private cursorAt(siteId: string, position: number): Cursor {
+    const token = hash('md5', this.version + siteId);
+    return { position, token, referenceVersion: token };
   }
 
   head(siteId: string): Cursor {
-    return this.cursorAt(this.ids.get(siteId)?.length ?? 0);
+    return this.cursorAt(siteId, this.ids.get(siteId)?.length ?? 0);
   }
 
   append(siteId: string, items: FeedItems): void {
@@ -26,7 +27,7 @@ export class Feeds {
 
   page(tables: Tables, siteId: string, after: Cursor, mostItems: number): FeedPage {
     const feed = this.ids.get(siteId) ?? [];
-    const resumed = after.token === this.token && after.position <= feed.length;
+    const resumed = after.token === this.head(siteId).token && after.position <= feed.length;
     const start = resumed ? after.position : 0;
     const ids = feed.slice(start, start + mostItems);
 
@@ -43,9 +44,9 @@ export class Feeds {
       ...(Object.fromEntries(lists) as Record<RecordList, string>),
       shipmentItems: joined(items),
       auditEntries: joined([...tables.entries.values()].filter(({ id }) => listed.has(id))),
-      reference: resumed && after.referenceVersion === this.token ? null : DEMO_REFERENCE,
+      reference: resumed && after.referenceVersion === after.token ? null : DEMO_REFERENCE,
       resumed,
-      cursor: this.cursorAt(start + ids.length),
+      cursor: this.cursorAt(siteId, start + ids.length),
       remaining: feed.length - start - ids.length,
     };
   }

@@ -9,14 +9,16 @@ export interface BodyLimit {
   readonly depth: number;
 }
 
+/** Each takes many times its two bytes once it is parsed. */
+const MOST_CONTAINERS = 150_000;
+
 export const BODY_LIMITS = {
   credentials: { bytes: 16 * 1024, depth: 4 },
   shipment: { bytes: 1024 * 1024, depth: 8 },
-  batch: { bytes: MOST_BODY_BYTES, depth: 64 },
+  // An operation that nests too deep is rejected alone, and holds up no other.
+  batch: { bytes: MOST_BODY_BYTES, depth: MOST_CONTAINERS },
 } satisfies Record<string, BodyLimit>;
 
-/** Each takes many times its two bytes once it is parsed. */
-const MOST_CONTAINERS = 150_000;
 const [QUOTE, BACKSLASH, OPENING, CLOSING] = Buffer.from('"\\{}');
 /** Setting this bit turns a square bracket into a curly one. */
 const CURLY = 0x20;

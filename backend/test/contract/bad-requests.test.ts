@@ -175,3 +175,36 @@ test('no odd value in any field of an operation, or of its correction, fails the
   }
   expect((await tech.pull()).auditEntries.some(({ action }) => action === 'resolve')).toBe(true);
 });
+
+test.each([
+  ['/auth/sign-in', '['.repeat(4_000_000), 'at most 16 KiB'],
+  ['/auth/sign-in', '['.repeat(5000), 'nests at most'],
+  ['/sync/outbox', `{"operations":[[${'{},'.repeat(2_000_000)}{}]]}`, 'objects and lists'],
+])('%s refuses a small gzip of many brackets before parsing it', async (path, json, problem) => {
+  const headers = { ...users.staff.headers, ...GZIP };
+  expect(
+    await request(server, path, { method: 'POST', body: gzipSync(json), headers }),
+  ).toMatchObject({
+    status: 413,
+    body: { message: expect.stringContaining(problem) },
+  });
+});
+
+test('a batch that makes too many entries stops, and goes on from there when it is sent again', async () => {
+  const { hillview } = users;
+  const { subjectId, subjectNumber } = await hillview.save(hillview.registration());
+  await hillview.push(...Array.from({ length: 499 }, () => hillview.collection(subjectId)));
+  const numberAt = (step) => `${subjectNumber}${step || ''}`;
+  const operations = Array.from({ length: 45 }, (_, step) =>
+    hillview.operation('subject.edit', {
+      subjectId,
+      reason: 'Again',
+      changes: { subjectNumber: { from: numberAt(step), to: numberAt(step + 1) } },
+    }),
+  );
+  expect(await hillview.post('/sync/outbox', { operations })).toMatchObject({
+    status: 413,
+    body: { message: expect.stringContaining('The first 40 operations were decided') },
+  });
+  expect(new Set(await hillview.verdicts(...operations))).toEqual(new Set(['ok']));
+});

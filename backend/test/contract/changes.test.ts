@@ -70,3 +70,27 @@ test('a long feed comes in pages that count down, and miss or repeat nothing', a
   expect(auditEntries.map(({ recordId }) => recordId)).toEqual(ids);
   expect(samples.map(({ id }) => id).sort()).toEqual(ids.sort());
 });
+
+test.each([1, 7, 333])('pages of %i items together hold what whole pages do', async (limit) => {
+  const { hillview } = users;
+  const { cursor: start } = await hillview.pull();
+  const { subjectId, sampleId } = await hillview.collect();
+  await hillview.push(...Array.from({ length: limit * 2 }, () => hillview.collection(subjectId)));
+  await hillview.ship('central-lab', sampleId);
+  const pages = [{ cursor: start, hasMore: true }];
+  while (pages.at(-1).hasMore)
+    pages.push(
+      (await hillview.get(`/sync/changes?limit=${limit}&since=${pages.at(-1).cursor}`)).body,
+    );
+
+  const whole = await hillview.pull(start);
+  const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+  const joined = (list) => pages.slice(1).flatMap((page) => page[list]);
+  expect(joined('auditEntries')).toEqual(whole.auditEntries);
+  for (const list of ['subjects', 'samples', 'shipments'])
+    expect(byId(joined(list))).toEqual(byId(whole[list]));
+  expect(
+    Math.max(...pages.slice(1).map((page) => page.samples.length + page.auditEntries.length)),
+  ).toBeLessThanOrEqual(limit);
+  expect(pages.at(-1).cursor).toBe(whole.cursor);
+});

@@ -10,11 +10,14 @@ async function receiptOf(user, purpose?: string) {
     .receipt;
 }
 
+/** As a client without proofs. */
 async function checkerWith(passwordReceipt: string | undefined) {
   const { staff } = users;
   const { sampleId } = await staff.collect();
-  await staff.save(staff.invalidation(sampleId, { passwordReceipt }));
-  return (await staff.sample(sampleId)).signature.passwordCheckedBy;
+  const [verdict] = await staff.verdicts(
+    staff.operation('sample.invalidate', { sampleId, invalidReason: 'spilled', passwordReceipt }),
+  );
+  return (await staff.sample(sampleId)).signature?.passwordCheckedBy ?? verdict;
 }
 
 test("an invalidation's entry is a signature: name, time, meaning and who checked the password", async () => {
@@ -43,13 +46,36 @@ test("an invalidation's entry is a signature: name, time, meaning and who checke
 
 test('a receipt vouches once, soon, for its own user, and only if asked for an invalidation', async () => {
   const receipt = await receiptOf(users.staff);
-  expect([await checkerWith(receipt), await checkerWith(receipt)]).toEqual(['server', 'phone']);
-  expect(await checkerWith(await receiptOf(users.tech))).toBe('phone');
-  expect(await checkerWith(await receiptOf(users.staff, 'unlock'))).toBe('phone');
-  expect([await checkerWith('made up'), await checkerWith(undefined)]).toEqual(['phone', 'phone']);
+  expect([await checkerWith(receipt), await checkerWith(receipt)]).toEqual([
+    'server',
+    'signature_missing',
+  ]);
+  expect(await checkerWith(await receiptOf(users.tech))).toBe('signature_missing');
+  expect(await checkerWith(await receiptOf(users.staff, 'unlock'))).toBe('signature_missing');
+  expect([await checkerWith('made up'), await checkerWith(undefined)]).toEqual([
+    'signature_missing',
+    'signature_missing',
+  ]);
   const stale = await receiptOf(users.staff);
   server.wait(11 * MINUTE_MS);
-  expect(await checkerWith(stale)).toBe('phone');
+  expect(await checkerWith(stale)).toBe('signature_missing');
+});
+
+test('a proof of the sign-in is no signature, not even for a shipped tube or when tried again', async () => {
+  const { staff } = users;
+  const { sampleId } = await staff.collect();
+  await staff.ship('central-lab', sampleId);
+  const unsigned = staff.signed(
+    staff.operation('sample.invalidate', { sampleId, invalidReason: 'spilled' }),
+  );
+  const borrowed = { ...unsigned, passwordProof: staff.invalidation(sampleId).passwordProof };
+  const again = staff.operation('operation.resolve', {
+    refusedOperationId: unsigned.id,
+    reason: 'Again',
+    correction: {},
+  });
+  expect(await staff.verdicts(borrowed, again)).toEqual(['signature_missing', 'signature_missing']);
+  expect(await staff.sample(sampleId)).toMatchObject({ signature: null });
 });
 
 test('an invalidation that had to wait for its tube keeps its receipt', async () => {

@@ -87,12 +87,17 @@ test("a lost card's code is never freed", async () => {
 test('a sample saved before a withdrawal is accepted after it; a later one is not, even backdated', async () => {
   const { staff, tech } = users;
   const { subjectId } = await staff.save(staff.registration());
-  const offline = tech.collection(subjectId);
+  const offline = tech.signed(tech.collection(subjectId));
   server.wait(MINUTE_MS);
   await staff.save(staff.operation('subject.withdraw', { subjectId, reason: 'Moved away' }));
   server.wait(MINUTE_MS);
   const backdated = tech.collection(subjectId, { collectedAt: offline.payload.collectedAt });
-  expect(await tech.verdicts(offline, backdated)).toEqual(['ok', 'subject_withdrawn']);
+  const unproved = { ...tech.collection(subjectId), deviceTime: offline.deviceTime };
+  expect(await tech.verdicts(offline, tech.signed(backdated), unproved)).toEqual([
+    'ok',
+    'subject_withdrawn',
+    'subject_withdrawn',
+  ]);
 });
 
 test("another site's records are answered like records that do not exist", async () => {

@@ -1,7 +1,10 @@
+import { attempt as tryRule, withCheckCharacter } from '@csc/domain';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { checkNewPassword } from '../../src/services/password-rule';
 import { useBackend } from '../support/backend';
-import { newCode, post, signIn } from '../support/client';
+import { newCode, post, request, signIn } from '../support/client';
 
 const backend = useBackend();
 // The console reads the database's clock.
@@ -113,7 +116,7 @@ describe('studies, sites and sample types', () => {
 describe('accounts', () => {
   test('a reset replaces the password, and neither it nor a hash is in the trail', async () => {
     const { password } = await newAccount('reset');
-    const chosen = 'é'.repeat(36);
+    const chosen = `${'é'.repeat(32)} and one`;
     await call(`reset_password(' Reset@Example.org ', '${chosen}', 'Forgot')`);
     expect((await attempt('reset', password)).status).toBe(401);
     expect((await attempt('reset', chosen)).status).toBe(200);
@@ -191,4 +194,88 @@ describe('views', () => {
     expect(refused.find(({ id }) => id === damaged.id).payload.comments).toBe('�� \\u0000 �');
     expect(JSON.stringify(refused)).not.toContain(again.proof);
   });
+});
+
+test('a password that an administrator set opens nothing until its user has changed it', async () => {
+  const { client, password } = await newAccount('first');
+  const colleague = await signIn(backend, 'staff');
+  const administrator = await signIn({ ...backend, password }, 'first');
+  expect(client.session.mustChangePassword).toBe(true);
+  for (const answer of [
+    await client.get('/sync/changes'),
+    await client.post('/sync/outbox', { operations: [] }),
+    await client.post('/auth/verify-password', { password }),
+  ])
+    expect(answer).toMatchObject({ status: 403, body: { code: 'password_change_required' } });
+
+  const newPassword = 'heron under the bridge';
+  expect((await client.post('/auth/change-password', { password, newPassword })).status).toBe(204);
+  expect(await client.verdicts(client.signed(client.registration()))).toEqual(['ok']);
+  expect(await colleague.verdicts(administrator.signed(administrator.registration()))).toEqual([
+    'proof_invalid',
+  ]);
+  expect((await attempt('first', newPassword)).body.mustChangePassword).toBe(false);
+  const again = await call(`reset_password('first@example.org', reason => 'Forgot')`);
+  expect((await attempt('first', again)).body.mustChangePassword).toBe(true);
+});
+
+test('the console and the API refuse the same passwords, in the same words', async () => {
+  const pieces = fc.constantFrom(
+    'Password',
+    'dragon',
+    'QWERTY',
+    '1234',
+    '!',
+    ' ',
+    'é',
+    '😀',
+    'ab',
+    'x9k',
+    '\n',
+    '[',
+  );
+  const passwords = fc
+    .sample(fc.array(pieces, { maxLength: 9 }), { seed: 20270106, numRuns: 150 })
+    .map((some) => some.join(''));
+  const verdicts = new Set();
+  for (const password of [...passwords, 'é'.repeat(37)]) {
+    const inApi = tryRule(() => checkNewPassword(password))?.message;
+    const inConsole = await sql`select console.create_account('@', '', '', '', ${password})`
+      .execute(backend.db)
+      .catch(({ message }) => message);
+    expect(inConsole, password).toEqual(
+      inApi ?? expect.stringContaining('e-mail address must look like'),
+    );
+    verdicts.add(inApi);
+  }
+  expect(verdicts.size).toBe(4);
+});
+
+test('a label is registered only with its right check character', async () => {
+  const issue = (code) =>
+    call(`issue_labels('DEMO-01', 'tube', array['${code}'])`).catch(({ message }) => message);
+  for (const body of fc.sample(fc.stringMatching(/^TUB-[A-Z0-9-]{8,12}$/), {
+    seed: 1,
+    numRuns: 30,
+  })) {
+    const code = withCheckCharacter(body);
+    expect(await issue(body + (code.endsWith('7') ? '8' : '7'))).toContain('check character');
+    expect(await issue(code)).toBe(code);
+  }
+});
+
+test('the view of devices has each one’s last contact and version', async () => {
+  const staff = await signIn(backend, 'staff', { deviceId: 'ward-7' });
+  backend.wait(300_000);
+  await request(backend, '/sync/changes', {
+    headers: { ...staff.headers, 'x-app-version': '0.2.0' },
+  });
+  expect(await rows(`select * from console.devices where device_id = 'ward-7'`)).toMatchObject([
+    {
+      site: 'Riverside Clinic',
+      last_user: 'Riverside Staff',
+      last_contact: new Date(backend.now()),
+      app_version: '0.2.0',
+    },
+  ]);
 });

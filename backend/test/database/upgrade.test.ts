@@ -2,7 +2,9 @@ import { applyEntry, withCheckCharacter } from '@csc/domain';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openDatabase } from '../../src/db/open';
+import { seedDemo } from '../../src/demo/seed';
 import { buildApp } from '../../src/http/app';
+import { verify } from '../../src/verify/verify';
 import { RELEASED_AT, restoreReleased } from '../released';
 import { emptyLocation, temporaryDirectory } from '../support/backend';
 import { signIn } from '../support/client';
@@ -51,6 +53,17 @@ test.each([...TABLES, ...VIEWS])('every row of %s is as 0.1.0 left it', (name) =
   );
 });
 
+test('the old entries are chained, and all of it verifies', async () => {
+  const numbers = Object.values(await verify(db)).map(({ number }) => number);
+  expect(numbers.reduce((sum, number) => sum + number)).toBe(before.audit_entries.length);
+});
+
+test('an old password has to be changed, unless it is the demo’s', async () => {
+  expect((await signIn(server, 'staff')).session.mustChangePassword).toBe(true);
+  await seedDemo(db, TEST_PASSWORD);
+  expect((await signIn(server, 'staff')).session.mustChangePassword).toBe(false);
+});
+
 test('the sites pull every record, and each still equals its trail', async () => {
   const pulled = new Set();
   for (const mailbox of ['staff', 'prep', 'lab']) {
@@ -95,4 +108,5 @@ test('work goes on with the old records: a box is received, and an Invalid tube 
   const fields = { replacesSampleId: old.id, collectedAt: old.collectedAt };
   const { sampleId } = await tech.save(tech.collection(old.subjectId, fields));
   expect(await tech.sample(sampleId)).toMatchObject({ status: 'Processed' });
+  await verify(db);
 });

@@ -21,7 +21,7 @@ test('a list that was left out of earlier pages is fetched once phone and server
   expect(await second.shown('shipment', shipmentId)).toBeNull();
   await (await second.restart()).reconnect();
   expect(await second.shown('shipment', shipmentId)).toMatchObject({ sync: 'synced' });
-  expect(second.status.missingOnServer).toBe(0);
+  expect(second.status.missing).toBe(0);
 });
 
 test('every request says the app’s version', async () => {

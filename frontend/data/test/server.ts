@@ -11,6 +11,7 @@ import { seedDemo } from '../../../backend/src/demo/seed';
 import { buildApp } from '../../../backend/src/http/app';
 import { RELEASED_AT, restoreReleased } from '../../../backend/test/released';
 import { signIn } from '../../../backend/test/support/client';
+import { copyTables } from '../../../backend/test/support/tables';
 
 export const PASSWORD = 'correct horse battery';
 const QUICK_HASH = bcrypt.hashSync(PASSWORD, 4);
@@ -43,8 +44,8 @@ export class TestServer {
     this.clock += ms;
   }
 
-  async start() {
-    await this.open();
+  async start(databaseUrl?: string) {
+    await this.open(databaseUrl);
     await seedDemo(this.db, PASSWORD);
     return this;
   }
@@ -57,29 +58,20 @@ export class TestServer {
     await seedDemo(this.db, PASSWORD);
   }
 
+  /** The same address, over another PostgreSQL database. */
+  async moveTo(databaseUrl: string) {
+    await this.close();
+    await this.open(databaseUrl);
+  }
+
   async stop() {
     await this.close();
     rmSync(this.directory, { recursive: true });
   }
 
-  /** Copies every table, as a dump does, and gives the way to put that copy back. */
-  async backUp(schema = 'backup') {
-    const { rows } = await sql<{ name: string }>`
-      select tablename as name from pg_tables where schemaname = 'public'`.execute(this.db);
-    const forEach = (step: (table: string) => string) =>
-      rows.map(({ name }) => step(name)).join(';');
-    await sql
-      .raw(
-        `drop schema if exists ${schema} cascade; create schema ${schema}; ${forEach((table) => `create table ${schema}.${table} as table ${table}`)}`,
-      )
-      .execute(this.db);
-    return async () => {
-      const refill = (table) =>
-        `delete from ${table}; insert into ${table} overriding system value table ${schema}.${table}`;
-      await sql
-        .raw(`set local session_replication_role = replica; ${forEach(refill)}`)
-        .execute(this.db);
-    };
+  /** Gives the way to restore the backup. */
+  backUp(name?: string) {
+    return copyTables(this.db, name);
   }
 
   async addSite(id: string, kind = 'clinical') {
@@ -106,8 +98,8 @@ export class TestServer {
       where user_id = ${user.id} and ended_at is null`.execute(this.db);
   }
 
-  private async open() {
-    this.db = await openDatabase({ dataDir: this.dataDir });
+  private async open(databaseUrl?: string) {
+    this.db = await openDatabase(databaseUrl ? { databaseUrl } : { dataDir: this.dataDir });
     this.app = await buildApp({ db: this.db, webRoot: join(this.directory, 'web'), now: this.now });
   }
 

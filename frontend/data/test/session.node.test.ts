@@ -80,7 +80,7 @@ describe('the idle lock', () => {
 });
 
 describe('wrong passwords', () => {
-  test('offline, five lock for 15 minutes, whatever restarts and clock changes follow', async () => {
+  test('offline, five lock for 15 minutes, across restarts, and asleep too', async () => {
     const phone = await offlinePhone();
     await phone.access.unlock(PASSWORD);
     const answers = [];
@@ -89,10 +89,9 @@ describe('wrong passwords', () => {
       await phone.restart();
     }
     expect(answers).toEqual([...Array(4).fill('wrong_password'), 'locked']);
-    phone.clockErrorMs = HOUR_MS;
-    server.wait(14 * MINUTE_MS);
-    expect(await refusalOf(phone.access.unlock(PASSWORD))).toBe('locked');
-    server.wait(MINUTE_MS);
+    phone.sleep(14 * MINUTE_MS);
+    await expect(phone.access.unlock(PASSWORD)).rejects.toMatchObject({ leftMs: MINUTE_MS });
+    phone.sleep(MINUTE_MS);
     expect(await refusalOf(phone.access.unlock(PASSWORD))).toBe('accepted');
   });
 
@@ -109,9 +108,30 @@ describe('wrong passwords', () => {
 
   test('the server checks a password when it can, and only then is there a receipt', async () => {
     const phone = await phoneOf(clinic.staff);
-    expect(await phone.access.checkPassword(PASSWORD, 'invalidate')).toEqual(expect.any(String));
+    expect(await phone.access.checkPassword(PASSWORD, 'invalidate')).toHaveProperty('receipt');
     phone.network = networks.portal;
-    expect(await phone.access.checkPassword(PASSWORD, 'invalidate')).toBeNull();
+    expect(await phone.access.checkPassword(PASSWORD, 'invalidate')).not.toHaveProperty('receipt');
+  });
+
+  test('setting the clock to and fro buys no more tries than waiting would', async () => {
+    const phone = await offlinePhone();
+    let tries = 0;
+    for (let round = 0; round < 100 && phone.state.phase !== 'signedOut'; round++) {
+      phone.clockErrorMs = round % 2 ? 0 : 15 * MINUTE_MS;
+      await phone.access.tick();
+      tries += 5;
+    }
+    expect(tries).toBeLessThanOrEqual((12 * 60 * 5) / 15);
+  });
+
+  test('a stranger’s five wrong sign-ins stop neither unlocking nor signing', async () => {
+    const phone = await phoneOf(clinic.staff);
+    const stranger = await phoneOf(null);
+    for (let tries = 0; tries < 5; tries++)
+      await refusalOf(stranger.access.signIn(clinic.staff.email, 'wrong'));
+    await phone.access.unlock(PASSWORD);
+    phone.network = networks.offline;
+    expect(await refusalOf(phone.access.checkPassword(PASSWORD, 'invalidate'))).toBe('accepted');
   });
 });
 
@@ -199,5 +219,67 @@ describe('Wrong clock', () => {
     await phone.signIn(clinic.staff);
     expect(await phaseOf(phone)).toBe('active');
     expect((await clinic.feed()).samples).toHaveLength(1);
+  });
+});
+
+describe('signatures', () => {
+  const invalidation = ({ sampleId }) =>
+    ({ name: 'sample.invalidate', payload: { sampleId, invalidReason: 'spilled' } }) as const;
+
+  test('one made offline is accepted, and nothing on the phone’s disk could make one', async () => {
+    const phone = await offlinePhone();
+    const subject = await register(phone);
+    const [signed, forged] = [await collect(phone, subject), await collect(phone, subject)];
+    const { signingKey } = await phone.access.checkPassword(PASSWORD, 'invalidate');
+    expect(
+      JSON.stringify([[...phone.secrets], [...phone.settings], phone.onDisk('select * from meta')]),
+    ).not.toContain(signingKey);
+    await phone.sign(invalidation(signed));
+    await phone.site.save(invalidation(forged));
+    await phone.reconnect();
+    expect((await phone.shown('sample', signed.sampleId)).record.signature.passwordCheckedBy).toBe(
+      'phone',
+    );
+    expect(await phone.attention()).toMatchObject([
+      { item: { recordId: forged.sampleId, lastError: { code: 'signature_missing' } } },
+    ]);
+  });
+
+  test('the first since opening or unlocking takes the e-mail address too', async () => {
+    const phone = await phoneOf(clinic.staff);
+    const subject = await register(phone);
+    const sign = async (email) =>
+      refusalOf(phone.access.sign(invalidation(await collect(phone, subject)), PASSWORD, email));
+    expect([
+      await sign(''),
+      await sign(clinic.tech.email),
+      await sign(` ${clinic.staff.email.toUpperCase()}`),
+      await sign(''),
+    ]).toEqual(['wrong_signer', 'wrong_signer', 'accepted', 'accepted']);
+    await phone.access.unlock(PASSWORD);
+    expect(await sign('')).toBe('wrong_signer');
+  });
+
+  test('after a change of password, only the new one signs offline', async () => {
+    const phone = await phoneOf(clinic.staff);
+    const tube = await collect(phone, await register(phone));
+    await phone.access.changePassword(PASSWORD, 'heron under the bridge');
+    phone.network = networks.offline;
+    expect(await refusalOf(phone.sign(invalidation(tube)))).toBe('wrong_password');
+    await phone.access.sign(invalidation(tube), 'heron under the bridge', clinic.staff.email);
+    await phone.reconnect();
+    expect(phone.status).toMatchObject({ pending: 0, attention: 0 });
+  });
+});
+
+test('a sign-out from the lock screen is put down to nobody', async () => {
+  const phone = await phoneOf(clinic.staff);
+  phone.sleep(HOUR_MS);
+  await phone.access.tick();
+  await phone.signOut();
+  expect((await signInEntries()).at(-1)).toMatchObject({
+    action: 'sign_out',
+    userId: 'unknown',
+    note: 'from the lock screen',
   });
 });

@@ -38,14 +38,26 @@ test('Shared phone: the next user’s sync names the first on the sample and its
   ]);
 });
 
-test('a user from another site sees nothing of it, and it waits for its own site', async () => {
+test('a user from another site sees only that it is there, and it goes up under its author', async () => {
   const { phone, tube } = await leftBehind();
-  await phone.signIn((await server.addSite(`${clinic.id}-b`)).staff);
+  const unsent = () => phone.access.unsent.bySite.getState()[clinic.id];
+  await phone.restart();
+  expect(unsent()).toMatchObject({ name: clinic.id, pending: 2 });
+  const other = await server.addSite(`${clinic.id}-b`);
+  await phone.signIn(other.staff);
+  await phone.access.unsent.idle();
   expect(await phone.shown('sample', tube.sampleId)).toBeNull();
-  await phone.signOut();
-  expect((await clinic.feed()).samples).toEqual([]);
-  await phone.signIn(clinic.tech);
-  expect((await clinic.feed()).samples).toHaveLength(1);
+  expect(unsent()).toMatchObject({ pending: 0, attention: 0 });
+  expect((await clinic.feed()).samples).toMatchObject([{ createdBy: clinic.staff.id }]);
+  expect((await other.feed()).samples).toEqual([]);
+});
+
+test('nobody saves their own work in another site’s name', async () => {
+  const colleague = await (await server.addSite(`${clinic.id}-b`)).colleague();
+  const operations = [colleague.registration(), colleague.signed(colleague.registration())];
+  const { body } = await colleague.post(`/sync/outbox?site=${clinic.id}`, { operations });
+  expect(body.results).toMatchObject([{ code: 'proof_invalid' }, { code: 'proof_invalid' }]);
+  expect(await colleague.verdicts(...operations)).toEqual(['ok', 'ok']);
 });
 
 test.each([

@@ -8,11 +8,11 @@ import { TestServer, type TestSite } from './server';
 
 export { newCode };
 
-export function useClinic() {
+export function useClinic(databaseUrl?: () => Promise<string>) {
   const server = new TestServer();
   const clinic = {} as TestSite;
   const phones: Phone[] = [];
-  beforeAll(async () => void (await server.start()));
+  beforeAll(async () => void (await server.start(await databaseUrl?.())));
   beforeEach(async () => void Object.assign(clinic, await server.addSite(randomUUID())));
   afterEach(() => phones.splice(0).forEach((phone) => phone.discard()));
   afterAll(() => server.stop());
@@ -63,9 +63,9 @@ export const prepare = (phone: Phone, { sampleId }, tubeQr = newCode('TUB-')) =>
 export const edit = (phone: Phone, { sampleId }, changes: object) =>
   save(phone, 'sample.edit', { sampleId, changes, reason: 'Misread' });
 
-export async function pack(phone: Phone, { sampleId }) {
+export async function pack(phone: Phone, { sampleId }, toSiteId = 'central-lab') {
   const shipmentId = randomUUID();
-  await save(phone, 'shipment.create', { shipmentId, toSiteId: 'central-lab' });
+  await save(phone, 'shipment.create', { shipmentId, toSiteId });
   return save(phone, 'shipment.add', { shipmentId, sampleId });
 }
 

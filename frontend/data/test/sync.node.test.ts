@@ -1,8 +1,9 @@
+import { gzipSync } from 'node:zlib';
 import { MOST_OPERATIONS } from '@csc/domain';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/open';
-import { Turns } from '../database/chunked-writer';
+import { ChunkedWriter } from '../database/chunked-writer';
 import { keepSynced } from '../sync/schedule';
 import { failingServer, networks, onlyFor } from './networks';
 import { collect, edit, pack, register, send, useClinic } from './stories';
@@ -140,11 +141,11 @@ test('a long first sync shows progress, and resumes where the app was killed', a
   expect(count).toEqual([{ tubes: 3000 }]);
 });
 
-test('a save made during a long write goes between two of its turns, and no item is skipped', async () => {
-  const database = await openDatabase((await phoneOf(null)).device(), 'turns.db');
+test('a save made during a long write goes between two of its chunks, and no item is skipped', async () => {
+  const database = await openDatabase((await phoneOf(null)).device(), 'chunks.db');
   const order = [];
   let saving;
-  await new Turns(database).take('number', [...Array(2000).keys()], async (_, part) => {
+  await new ChunkedWriter(database).write('number', [...Array(2000).keys()], async (_, part) => {
     saving ??= database.transaction(async () => order.push('save'));
     order.push(...part);
   });
@@ -198,29 +199,24 @@ describe('Upgrade', () => {
   });
 });
 
-describe('a server restored from a backup', () => {
-  test('the phone pulls afresh, keeps what the server lacks, and says so', async () => {
-    const { phone, subject, tube } = await phoneWithUnsentTube();
-    const restore = await server.backUp();
-    await phone.sync();
-    await restore();
-    await edit(phone, tube, { volumeMl: { from: 5, to: 4 } });
-    const next = await collect(phone, subject);
-    await phone.sync();
-    expect(phone.status).toMatchObject({ missingOnServer: 1, attention: 1, pending: 0 });
-    expect((await phone.shown('sample', tube.sampleId)).record.tubeQr).toBe(tube.tubeQr);
-    expect((await clinic.feed()).samples).toMatchObject([{ id: next.sampleId }]);
-  });
-
-  test('work that it accepted and lost before the phone had pulled it goes up again', async () => {
-    const { phone, tube } = await phoneWithUnsentTube();
-    const restore = await server.backUp();
-    phone.network = onlyFor('/sync/changes', networks.offline);
-    await phone.sync();
-    await restore();
-    await phone.reconnect();
-    await phone.sync();
-    expect((await clinic.feed()).samples).toMatchObject([{ id: tube.sampleId }]);
-    expect(await phone.outbox()).toEqual([]);
-  });
+test('on a link that times out on a whole page, pages shrink until the phone has caught up', async () => {
+  const phone = await phoneOf(clinic.staff);
+  const colleague = await clinic.colleague();
+  const { subjectId } = await colleague.save(colleague.registration());
+  await colleague.push(...Array.from({ length: 1000 }, () => colleague.collection(subjectId)));
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
+  const BYTES_A_MS = 50 / 8;
+  phone.network = async (deliver, _, { signal }) => {
+    const answer = await deliver();
+    vi.advanceTimersByTime(
+      gzipSync(await answer.clone().arrayBuffer(), { level: 1 }).length / BYTES_A_MS,
+    );
+    signal.throwIfAborted();
+    return answer;
+  };
+  await phone.sync();
+  expect(phone.status.problem).toBe('connection_required');
+  await phone.sync();
+  expect(phone.status.problem).toBeNull();
+  expect(phone.onDisk('select id from samples')).toHaveLength(1000);
 });
