@@ -1,7 +1,7 @@
 // What a hurried, gloved person does to the screens of a small phone.
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import { colleague, expect, newCode, press, seen, startAs, test } from './support/app';
+import { colleague, expect, newCode, picture, press, seen, startAs, test } from './support/app';
 import { clear, isFilming, show, showAt } from './support/camera';
 import { addTube, startPacking, startPreparing } from './support/handling';
 import { holdPhone, PHONES, tapTwice } from './support/hands';
@@ -12,9 +12,6 @@ const cameraOf = (page: Page) => page.getByRole('img', { name: /^Camera/ });
 const see = (page: Page, text: string | RegExp) => expect(seen(page, text)).toBeVisible();
 const seeWhole = (page: Page, text: string | RegExp) =>
   expect(seen(page, text)).toBeInViewport({ ratio: 1 });
-const picture = (page: Page, name: string) =>
-  page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-
 async function twoSubjects(server) {
   const tech = await colleague(server, 'tech');
   const first = await tech.save(tech.registration({ subjectNumber: '1001', yearOfBirth: 1974 }));
@@ -32,7 +29,7 @@ for (const name of ['small', 'notched'] as const) {
     server,
   }) => {
     const { first, second } = await twoSubjects(server);
-    await page.route('**/sync/changes', async (route) => {
+    await page.route('**/sync/changes?*', async (route) => {
       const response = await route.fetch();
       const json = await response.json();
       for (let extra = 0; extra < 11; extra++)
@@ -164,6 +161,7 @@ test('on the smallest phone, what a signature does comes before its password', a
   await seeWhole(page, /will show that their parent is Invalid/);
   await picture(page, 'signing');
   await page.getByRole('checkbox').click();
+  await page.getByLabel('E-mail').pressSequentially('staff@example.org');
   await page.getByLabel('Password', { exact: true }).pressSequentially(server.password);
   await tapTwice(button(page, 'Sign and invalidate'));
 

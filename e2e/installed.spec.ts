@@ -71,7 +71,7 @@ test('an update waits for the open form, and keeps unsent work', async ({ page }
     const { qrCode } = await tech.save(tech.registration());
     await startAs(page, server);
     await untilCached(page);
-    await page.context().route('**/sync/outbox', (route) => route.abort());
+    await page.context().route('**/sync/outbox?*', (route) => route.abort());
     await scanBoth(page, qrCode, newCode('TUB-'));
     await page.getByLabel('Comments').fill('Typed before the update');
 
@@ -88,7 +88,7 @@ test('an update waits for the open form, and keeps unsent work', async ({ page }
     await expect(seen(page, 'Pending sync: 1')).toBeVisible();
     await expect(seen(page, 'A new version is ready')).toBeHidden();
 
-    await page.context().unroute('**/sync/outbox');
+    await page.context().unroute('**/sync/outbox?*');
     await press(page, 'Sync now');
     await expect
       .poll(async () => (await tech.pull()).samples)

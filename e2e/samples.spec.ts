@@ -61,6 +61,7 @@ for (const network of ['online', 'offline']) {
     await press(page, 'Continue');
     await expect(seen(page, `${sent.tubeQr} (Central Lab)`)).toBeVisible();
     await page.getByRole('checkbox').click();
+    await field(page, 'E-mail').fill('staff@example.org');
     await field(page, 'Password').fill('wrong');
     await press(page, 'Sign and invalidate');
     await expect(seen(page, 'The password is wrong.')).toBeVisible();
@@ -206,6 +207,7 @@ test('every samples screen is accessible, at 320 px and with text at 200%', asyn
   await check('Why is this tube invalid?');
   await press(page, 'Continue');
   await check('This is final');
+  await field(page, 'E-mail').fill('staff@example.org');
   await field(page, 'Password').fill(server.password);
   await press(page, 'Sign and invalidate');
   await check('Invalid: Spilled');

@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/accessibility';
-import { colleague, expect, press, seen, signIn, startAs, test } from './support/app';
+import { colleague, expect, picture, press, seen, signIn, startAs, test } from './support/app';
 
 test('Acceptance check 2: five wrong passwords lock sign-in for 15 minutes, each audited', async ({
   page,
@@ -60,4 +60,31 @@ test('users of all four sites can take turns on one device', async ({ page, serv
     await expect(seen(page, /^Last synced/)).toBeVisible();
     await press(page, 'Sign out');
   }
+});
+
+test('a user changes their password, and the new one unlocks with no signal', async ({
+  page,
+  server,
+}) => {
+  await page.clock.install();
+  await startAs(page, server);
+  await press(page, 'Change password');
+  const field = (name) => page.getByLabel(name, { exact: true });
+  await field('Present password').fill(server.password);
+  for (const name of ['New password', 'New password again'])
+    await field(name).fill('Password2027!');
+  await press(page, 'Save new password');
+  await expect(seen(page, 'too easy to guess')).toBeVisible();
+  await picture(page, 'change-password');
+  await expectAccessible(page);
+  for (const name of ['New password', 'New password again'])
+    await field(name).fill('heron under the bridge');
+  await press(page, 'Save new password');
+  await press(page, 'Done');
+
+  await page.context().setOffline(true);
+  await page.clock.fastForward('16:00');
+  await field('Password').fill('heron under the bridge');
+  await press(page, 'Unlock');
+  await expect(seen(page, 'Riverside Clinic')).toBeVisible();
 });

@@ -7,7 +7,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['**/*.test.{ts,tsx}'],
   // These run under Vitest, against the real server.
-  testPathIgnorePatterns: ['/node_modules/', '\\.node\\.test\\.ts$'],
+  testPathIgnorePatterns: ['/node_modules/', '\\.(node|postgres)\\.test\\.ts$'],
   setupFilesAfterEnv: ['./test/device/setup.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/device/stylesheet.ts',

@@ -76,3 +76,7 @@ export const test = base.extend<
     await Promise.all(phones.map((context) => context.close()));
   },
 });
+
+/** For a person to look at. */
+export const picture = (page: Page, name: string) =>
+  page.screenshot({ path: test.info().outputPath(`${name}.png`) });

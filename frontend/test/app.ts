@@ -80,3 +80,9 @@ export async function startAs(mailbox = 'staff') {
   await signIn(mailbox);
   await screen.findByText(/^Last synced/);
 }
+
+/** Fills in a signature. Only the first since opening or unlocking asks for the address. */
+export async function signAs(mailbox = 'staff', password = server.password) {
+  await type('Password', password);
+  if (screen.queryByLabelText('E-mail')) await type('E-mail', `${mailbox}@example.org`);
+}

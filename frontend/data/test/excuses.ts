@@ -71,7 +71,9 @@ async function knowsOf(phone: Phone, label: Label) {
   const entity = isTube(label.on) ? 'sample' : 'subject';
   const shown = await phone.shown(entity, label.recordId);
   return (
-    shown !== null && codeKeysOf({ entity, record: shown.record }).includes(codeKey(label.code))
+    shown !== null &&
+    shown.sync !== 'setAside' &&
+    codeKeysOf({ entity, record: shown.record }).includes(codeKey(label.code))
   );
 }
 

@@ -6,7 +6,7 @@ import { openDatabase } from '../database/open';
 import { ChunkedWriter } from '../database/chunked-writer';
 import { keepSynced } from '../sync/schedule';
 import { failingServer, networks, onlyFor } from './networks';
-import { collect, edit, pack, register, send, useClinic } from './stories';
+import { collect, pack, register, send, useClinic } from './stories';
 
 const { server, clinic, phoneOf } = useClinic();
 afterEach(() => void vi.useRealTimers());

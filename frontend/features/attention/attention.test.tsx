@@ -12,14 +12,18 @@ async function start() {
   const tube = await other.collect();
   const started = jest.spyOn(Access.prototype, 'start');
   await startAs();
-  const { site } = started.mock.contexts.at(-1).state.getState();
+  const access = started.mock.contexts.at(-1);
+  const { site } = access.state.getState();
   await setOnline(false);
   server.setOffline(false);
   const online = globalThis.fetch;
   globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
 
   async function saveHere({ entity, op, payload }) {
-    await Promise.all([site.save({ name: `${entity}.${op}`, payload }), pass(0)]);
+    const command = { name: `${entity}.${op}`, payload };
+    if (op === 'invalidate')
+      await Promise.all([access.sign(command, server.password, 'staff@example.org'), pass(5000)]);
+    else await Promise.all([site.save(command), pass(0)]);
     return payload;
   }
   async function review(title) {

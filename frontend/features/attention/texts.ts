@@ -69,7 +69,7 @@ export const attention = {
     giveUp_one: 'Stop waiting for {{count}} record',
     giveUp_other: 'Stop waiting for {{count}} records',
     outcome:
-      'Each goes back to what the server has, and one that it lacks is set aside. The trail keeps what was lost. Do again whatever still holds, such as an invalidation.',
+      'Each goes back to what the server has, and one that it lacks is set aside: take its label off. The trail keeps what was lost. Do again whatever still holds, such as an invalidation.',
     usual: 'That phone is gone',
     confirm: 'Go on without the changes',
     none: 'Nothing is missing',

@@ -1,7 +1,7 @@
 import { MINUTE_MS, showTimeOfDay } from '@csc/domain';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { newCode, pass, press, server, type } from '@/test/app';
+import { newCode, pass, press, server, signAs } from '@/test/app';
 import { confirmCard, entriesOf, lookAway, openCollect, pick, reachDetails } from '@/test/collect';
 import { save, scan, see, synced, valueOf } from '@/test/collect';
 
@@ -78,7 +78,7 @@ test('its aliquots are signed off and relabelled under the new record', async ()
   await save();
   await press('Record the aliquots again');
   await press('Continue');
-  await type('Password', server.password);
+  await signAs();
   await press('Sign and invalidate');
   const labels = new Map(old.aliquots.map(({ tubeQr }) => [tubeQr, newCode('TUB-')]));
   await see('Scan an aliquot’s old label');

@@ -89,7 +89,8 @@ export function PreparationForm({
       prompt={t('scanChild')}
       rule={asChildOf(parent, codes)}
       workId={started.id}
-      carried={[parent.tubeQr, ...codes, ...handled]}
+      job="prepare"
+      carried={[parent.tubeQr, ...codes]}
       needsTap={(code) => removed.some((tube) => tube.code === code)}
       onRefuse={stopForOtherSubject}
       question={

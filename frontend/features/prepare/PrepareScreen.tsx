@@ -60,7 +60,7 @@ function ParentStep({ handled, savedIds, onStart }: ParentProps): ReactElement {
       <Scanner
         prompt={t('scanParent')}
         rule={rule}
-        carried={handled}
+        job="prepare"
         needsTap={(_, code) => isAmong(code, handled)}
         offer={t('stillInView')}
         onAccept={start}

@@ -136,3 +136,50 @@ describe('on a real phone', () => {
     expect(secrets.size).toBe(0);
   });
 });
+
+describe('passwords', () => {
+  const FRESH = 'heron under the bridge';
+  async function choose(fresh, repeated = fresh) {
+    await type('New password', fresh);
+    await type('New password again', repeated);
+    await press('Save new password');
+  }
+
+  test('one that an administrator set has to be changed before anything opens', async () => {
+    server.resetPassword('staff@example.org', 'given by the administrator');
+    launch();
+    await screen.findByText(/Ask your study’s administrator/);
+    await signIn('staff', 'given by the administrator');
+    await choose(FRESH, 'heron under the fridge');
+    await screen.findByText('The two are not the same.');
+    await choose('Password2027!');
+    await screen.findByText(/too easy to guess/);
+    await choose(FRESH);
+    await screen.findByText(/^Last synced/);
+  });
+
+  test('that screen lapses, so that the next person cannot choose it', async () => {
+    server.resetPassword('staff@example.org', 'given by the administrator');
+    launch();
+    await signIn('staff', 'given by the administrator');
+    await screen.findByLabelText('New password');
+    await pass(6 * MINUTE_MS);
+    await choose(FRESH);
+    await screen.findByText('Your session has ended. Sign in again.');
+  });
+
+  test('a change needs the present password and a connection', async () => {
+    await startAs();
+    await press('Change password');
+    await type('Present password', 'wrong');
+    await choose(FRESH);
+    await screen.findByText('The password is wrong.');
+    await type('Present password', server.password);
+    await setOnline(false);
+    await press('Save new password');
+    await screen.findByText(/^Connection required/);
+    await setOnline(true);
+    await press('Save new password');
+    await screen.findByText('Password changed', {}, { timeout: 20_000 });
+  });
+});

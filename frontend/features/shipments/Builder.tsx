@@ -24,7 +24,7 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
   const { record, leftIn } = view;
   const shipmentId = record.id;
   const sending = useSending(shipmentId);
-  const { packed, removed, error, pack, remove, undoRemoval } = usePacking(shipmentId);
+  const { scans, removed, error, pack, remove, undoRemoval } = usePacking(shipmentId);
   const codeField = useCodeField();
   // The box may already be sent, or its list is being confirmed.
   const isFrozen = view.lostCall === 'unanswered' || sending.manifest !== null;
@@ -33,7 +33,7 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
     <Scanner
       prompt={t('scanTubes')}
       rule={asTubeToPack(shipmentId, site.actor)}
-      carried={packed}
+      job={`pack ${shipmentId}`}
       needsTap={({ id }) => site.read((sql) => wasPackedIn(sql, id, shipmentId))}
       offer={t('putBack')}
       codeField={codeField}
@@ -73,7 +73,7 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
     >
       <TubeList
         view={view}
-        scans={packed.length}
+        scans={scans}
         onRemove={isFrozen ? undefined : remove}
         summary={useRouteText(record)}
       >

@@ -5,8 +5,8 @@ import type { Scan } from '@/shared/scanner/scanning';
 import { typedCodes } from '@/shared/scanner/typedCodes';
 
 interface Packing {
-  /** The codes that went into the box since this screen opened. */
-  readonly packed: readonly string[];
+  /** How many tubes went into the box since this screen opened. */
+  readonly scans: number;
   /** The tubes that came out and could go back, the last first. */
   readonly removed: readonly Sample[];
   readonly error: unknown;
@@ -17,13 +17,13 @@ interface Packing {
 
 export function usePacking(shipmentId: string): Packing {
   const site = useSite();
-  const [packed, setPacked] = useState<string[]>([]);
+  const [scans, setScans] = useState(0);
   const [removed, setRemoved] = useState<Sample[]>([]);
   const [error, setError] = useState<unknown>(null);
 
-  async function pack({ id: sampleId, tubeQr }: Sample, scan?: Scan): Promise<void> {
+  async function pack({ id: sampleId }: Sample, scan?: Scan): Promise<void> {
     setError(null);
-    setPacked((codes) => [...codes, tubeQr]);
+    setScans((count) => count + 1);
     const payload = { shipmentId, sampleId, manualEntry: typedCodes(scan) };
     await site.save({ name: 'shipment.add', payload });
     setRemoved((tubes) => tubes.filter(({ id }) => id !== sampleId));
@@ -38,5 +38,5 @@ export function usePacking(shipmentId: string): Packing {
     [site, shipmentId],
   );
   const undoRemoval = (): void => void (removed[0] && pack(removed[0]).catch(setError));
-  return { packed, removed, error, pack, remove, undoRemoval };
+  return { scans, removed, error, pack, remove, undoRemoval };
 }

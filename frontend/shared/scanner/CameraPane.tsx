@@ -39,7 +39,8 @@ const corners = [
 interface Props {
   /** Called again and again while a code is in view. Android reads one code a frame; others, all. */
   onCode: (raw: string) => void;
-  onStart?: () => void;
+  /** Gives what to call when the camera stops. */
+  onStart?: () => (() => void) | void;
   tone?: Tone;
   size?: keyof typeof SHARES;
 }
@@ -68,7 +69,7 @@ export function CameraPane({
   useLiveText(isBlocked ? t('outside') : undefined);
 
   useLayoutEffect(() => {
-    if (running) onStart?.();
+    if (running) return onStart?.();
   }, [running, onStart]);
 
   // The field that is being typed in needs the room.

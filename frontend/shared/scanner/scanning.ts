@@ -7,6 +7,7 @@ import type { Access } from '@/data/session/access';
 import { isUnknown, type SiteData } from '@/data/site';
 import { vibrateAccepted, vibrateRefused } from './feedback';
 import { keyOf, Sightings } from './sightings';
+import { usedCodesOf } from './usedCodes';
 
 /** How long codes count as seen at once. Android reports one code a frame, so it needs several. */
 const TOGETHER_MS = Platform.OS === 'android' ? 200 : 10;
@@ -40,6 +41,8 @@ export interface ScannerRules<T> {
   onRefuse?: (refusal: Refusal, scan: Scan) => boolean | Promise<boolean>;
   /** Codes from the step before. One that is in view as the camera starts is offered, not taken. */
   carried?: readonly string[];
+  /** Carries every code that a scanner of this job has taken, until a camera has seen it leave. */
+  job?: string;
   /** True for what the camera only ever offers, such as a tube that was taken off the list. */
   needsTap?: (value: T, code: string) => boolean | Promise<boolean>;
   /** The draft or refused item that the code is for. */
@@ -103,9 +106,16 @@ export class Scanning<T> {
     if (rules && !this.isPaused()) this.sightings.forget(this.skipped.splice(0));
   }
 
-  readonly cameraStarted = (): void => {
-    this.sightings = new Sightings(this.rules?.carried ?? [], this.access.clock.now());
+  /** Gives what to call when the camera stops. */
+  readonly cameraStarted = (): (() => void) => {
+    const { clock } = this.access;
+    const used = usedCodesOf(this.site, this.rules?.job);
+    const sightings = new Sightings([...(this.rules?.carried ?? []), ...used], clock.now());
+    this.sightings = sightings;
     this.state.setState({ inView: null });
+    return () => {
+      for (const code of used) if (!sightings.mayBeInView(code, clock.now())) used.delete(code);
+    };
   };
 
   readonly see = (raw: string): void => {
@@ -233,6 +243,7 @@ export class Scanning<T> {
         ...(outcome?.kind === 'several' ? outcome.codes : []),
       ];
       const beside = seen.filter((code) => keyOf(code) !== keyOf(first.scan.code));
+      usedCodesOf(site, this.rules.job).add(first.scan.code);
       await this.rules.onAccept(first.value, first.scan, beside);
       return { kind: 'accepted', scan: first.scan };
     } catch (error) {

@@ -32,6 +32,11 @@ export class Sightings {
     return this.carried.has(key) && now < this.startedAt + CAMERA_START_MS ? 'lingering' : 'shown';
   }
 
+  /** False only if the camera has looked for longer than a hand would cover it. */
+  mayBeInView(raw: string, now: number): boolean {
+    return now < this.startedAt + CAMERA_START_MS || this.wasSeenSince(raw, now - CAMERA_START_MS);
+  }
+
   wasSeenSince(raw: string, instant: number): boolean {
     return (this.seenAt.get(keyOf(raw)) ?? -Infinity) > instant;
   }

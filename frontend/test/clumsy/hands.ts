@@ -42,7 +42,8 @@ export class Hands {
   /** At times the finger bounces, onto whatever has appeared in that place. */
   async tap({ name, element }, view: View): Promise<View> {
     this.story.push(`taps "${name}"`);
-    if (SENDS_CODE_BOX.test(name) && view.inCodeBox) this.job.presented(view.inCodeBox, 'typed');
+    if (SENDS_CODE_BOX.test(name) && view.inCodeField)
+      this.job.presented(view.inCodeField, 'typed');
     this.job.tapped(name, view);
     const nativeEvent = { pageX: 100, pageY: 100 * ++taps };
     await this.touch(element, nativeEvent);
@@ -73,7 +74,7 @@ export class Hands {
     const isReader = box.props.value === this.lastSent && this.random.below(2) === 0;
     const isSent = isReader || this.random.below(2) === 0;
     const text = isReader ? box.props.value + code : code;
-    this.story.push(`types ${text}${isSent ? ' and Enter' : ' and leaves it in the Code box'}`);
+    this.story.push(`types ${text}${isSent ? ' and Enter' : ' and leaves it in the Code field'}`);
     await this.fill(box, text);
     this.lastSent = isSent ? code : null;
     if (!isSent) return this.tally.add('codes left in the box');

@@ -27,7 +27,7 @@ export interface Job {
   /** Gives the words for the story. */
   colleagueActs(colleague): Promise<string>;
 
-  /** A code reached the app: the camera first saw it, or the Code box was sent with it. */
+  /** A code reached the app: the camera first saw it, or the Code field was sent with it. */
   presented(code: string, intent: Intent): void;
   /** A tap that the person meant. A second, bouncing tap is not told. */
   tapped(name: string, view: View): void;

@@ -27,7 +27,7 @@ export class Packing implements Job {
   private readonly sentIds = new Set<string>();
   /** Whether these are listed depends on when the phone hears, so only the server's list counts. */
   private readonly invalidated = new Set<string>();
-  private inCodeBox: string | undefined;
+  private inCodeField: string | undefined;
 
   constructor(
     private readonly random: Random,
@@ -51,7 +51,7 @@ export class Packing implements Job {
   leanings(view: View): Leanings {
     return [
       [/^New shipment$/, view.control(/^SHP-.*Open/) ? 0 : 100],
-      [/^Close and send$/, 1 + view.listed.length * (view.inCodeBox ? 15 : 3)],
+      [/^Close and send$/, 1 + view.listed.length * (view.inCodeField ? 15 : 3)],
       [/^Send shipment$/, view.fields.get('Courier reference')?.props.value ? 40 : 2],
       [/^Close$/, view.isSheet ? 12 : 3],
       ...LEANINGS,
@@ -90,7 +90,7 @@ export class Packing implements Job {
 
   tapped(name: string, view: View) {
     this.presentations.tapped(name, view);
-    if (name === 'Close and send') this.inCodeBox = view.inCodeBox;
+    if (name === 'Close and send') this.inCodeField = view.inCodeField;
     if (name.startsWith('Remove ')) {
       const [code] = codesIn(name);
       this.box.delete(code);
@@ -100,7 +100,7 @@ export class Packing implements Job {
   }
 
   check(view: View, onDesk: string[]) {
-    const { inCodeBox, invalidated } = this;
+    const { inCodeField, invalidated } = this;
     const justSent = server.tables.shipments.find(
       ({ id, sentAt }) => sentAt && !this.sentIds.has(id),
     );
@@ -111,9 +111,12 @@ export class Packing implements Job {
         this.box,
       );
     if (view.control(/^Send shipment$/))
-      insist(!this.isPackable(inCodeBox), `The box was closed with ${inCodeBox} in the Code box.`);
+      insist(
+        !this.isPackable(inCodeField),
+        `The box was closed with ${inCodeField} in the Code field.`,
+      );
     this.presentations.keepOnly(onDesk);
-    this.inCodeBox = undefined;
+    this.inCodeField = undefined;
   }
 
   checkAnswered(code: string, view: View) {

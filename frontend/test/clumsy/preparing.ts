@@ -8,7 +8,8 @@ import { codesIn, type View } from './view';
 
 const LEANINGS: Leanings = [
   [/^(Serum separation|Aliquoting)$/, 40],
-  [/^Prepare another$/, 70],
+  [/^(Prepare another|Stay with .*)$/, 70],
+  [/^Switch to /, 15],
   [/^(Finish it|Keep working|Keep it|Discard|Discard it)$/, 15],
   [/^(Remove |Undo$|Scan another parent$)/, 5],
   [/^Change type$/, 1.5],
@@ -25,7 +26,7 @@ export class Preparing implements Job {
   private readonly saved = new Map<string, string[]>();
   private readonly invalidated = new Set<string>();
   private parent: string | null = null;
-  private inCodeBox: string | undefined;
+  private inCodeField: string | undefined;
 
   constructor(
     private readonly random: Random,
@@ -45,13 +46,13 @@ export class Preparing implements Job {
 
   leanings(view: View): Leanings {
     return [
-      [/^Save preparation$/, 1 + view.listed.length * (view.inCodeBox ? 40 : 15)],
+      [/^Save preparation$/, 1 + view.listed.length * (view.inCodeField ? 40 : 15)],
       ...LEANINGS,
     ];
   }
 
   urgeToShow(view: View) {
-    return view.control(/^Scan again$/) ? 10 : 45;
+    return view.control(/^(Scan again|Stay with .*)$/) ? 10 : 45;
   }
 
   nextCode(view: View) {
@@ -76,7 +77,7 @@ export class Preparing implements Job {
 
   tapped(name: string, view: View) {
     this.presentations.tapped(name, view);
-    if (name === 'Save preparation') this.inCodeBox = view.inCodeBox;
+    if (name === 'Save preparation') this.inCodeField = view.inCodeField;
     if (name === 'Finish it')
       for (const parent of this.unsaved.keys()) this.presentations.add(parent);
     if (name === 'Discard') this.unsaved.delete(this.parent);
@@ -98,7 +99,7 @@ export class Preparing implements Job {
     else if (view.line(/^Preparation type$/)) this.noteParent(view.line(/^TUB-\w+$/));
     if (isListing) this.presentations.checkList(view.listed, this.unsaved.get(this.parent));
     this.presentations.keepOnly(onDesk);
-    this.inCodeBox = undefined;
+    this.inCodeField = undefined;
   }
 
   checkAnswered(code: string, view: View) {
@@ -130,9 +131,12 @@ export class Preparing implements Job {
   }
 
   private noteSaved() {
-    const { parent, inCodeBox } = this;
+    const { parent, inCodeField } = this;
     if (!parent) return;
-    insist(!this.isFree(inCodeBox), `${parent} was Processed with ${inCodeBox} in the Code box.`);
+    insist(
+      !this.isFree(inCodeField),
+      `${parent} was Processed with ${inCodeField} in the Code field.`,
+    );
     this.saved.set(parent, [...this.unsaved.get(parent)]);
     this.unsaved.delete(parent);
     this.parent = null;

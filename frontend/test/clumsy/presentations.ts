@@ -25,6 +25,7 @@ export class Presentations {
   /** Choosing a code, or undoing its removal, presents it anew. */
   tapped(name: string, view: View): void {
     if (name === 'Undo') this.add(codesIn(view.line(/^Removed /))[0]);
+    if (name.startsWith('Switch to ')) this.add(codesIn(view.line(/ is from subject /))[0]);
     if (!/^(Use )?TUB-\w+$/.test(name)) return;
     this.add(codesIn(name)[0]);
     this.tally.add('questions answered');
@@ -43,6 +44,6 @@ export class Presentations {
 
 /** A good tube must join the list, unless the app asks about it or is already asking. */
 export function checkTakenOrAsked(code: string, view: View): void {
-  const isAnswered = view.control(new RegExp(`^((Remove |Use )?${code}|Scan again)$`));
+  const isAnswered = view.control(new RegExp(`^((Remove |Use )?${code}|Scan again|Stay with .*)$`));
   insist(isAnswered, `${code} was presented, and is neither on the list nor asked about.`);
 }

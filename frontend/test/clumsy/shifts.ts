@@ -6,7 +6,9 @@ import { Shift } from './shift';
 import { Tally } from './tally';
 
 // The slow hash would take much of each seed's time. The session's tests run the real one.
-jest.mock('@/data/session/password-hash', () => ({ hashPassword: async (password) => password }));
+jest.mock('@/data/session/password-hash', () => ({
+  hashPassword: async (password) => require('node:crypto').hash('sha512', password, 'buffer'),
+}));
 
 // React Native's mocks keep every render's props, which fills the heap over many seeds.
 afterEach(() => jest.clearAllMocks());

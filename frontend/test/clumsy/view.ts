@@ -48,7 +48,7 @@ export class View {
     return this.controls.flatMap(({ name }) => (name.startsWith('Remove ') ? codesIn(name) : []));
   }
 
-  get inCodeBox(): string | undefined {
+  get inCodeField(): string | undefined {
     return codesIn(this.fields.get('Code')?.props.value ?? '')[0];
   }
 

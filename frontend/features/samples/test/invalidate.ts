@@ -1,7 +1,7 @@
 import { shipmentCodeOf } from '@csc/domain';
 import { screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { colleague, pass, press, server, setOnline, type } from '@/test/app';
+import { colleague, pass, press, server, setOnline, signAs, type } from '@/test/app';
 import { databases } from '@/test/device';
 import { expectNewestEvent, openTube, sees } from './steps';
 
@@ -15,7 +15,7 @@ async function confirm(reason = 'Spilled') {
 }
 
 async function sign(password = server.password) {
-  await type('Password', password);
+  await signAs('staff', password);
   await press('Sign and invalidate');
 }
 
