@@ -10,7 +10,7 @@ export interface BodyLimit {
 }
 
 /** Each takes many times its two bytes once it is parsed. */
-const MOST_CONTAINERS = 150_000;
+const MOST_CONTAINERS = 250_000;
 
 export const BODY_LIMITS = {
   credentials: { bytes: 16 * 1024, depth: 4 },

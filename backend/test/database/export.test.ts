@@ -72,17 +72,18 @@ test.runIf(inject('backend').kind === 'postgres')(
   'what is saved during an export is not in it',
   async () => {
     const addEntries = (count) =>
-      sql`insert into audit_entries (id, entity, record_id, body)
-        select gen_random_uuid(), 'user', 'x', '{}' from generate_series(1, ${count}::int)`.execute(
+      sql`select append_to_trail(null, array_agg(gen_random_uuid()), array_agg('user'::text),
+        array_agg('x'::text), array_agg('{}'::json)) from generate_series(1, ${count}::int)`.execute(
         backend.db,
       );
     await addEntries(20_000);
+    // Each export adds an entry of its own first.
     const before = readCsv(await exported('audit')).length;
     let chunks = 0;
     const file = new Writable({
       write: (_, __, done) => (++chunks === 2 ? addEntries(1).then(() => done(), done) : done()),
     });
-    expect(await exportCsv(backend.db, { kind: 'audit' }, file, () => {})).toBe(before);
-    expect(readCsv(await exported('audit'))).toHaveLength(before + 1);
+    expect(await exportCsv(backend.db, { kind: 'audit' }, file, () => {})).toBe(before + 1);
+    expect(readCsv(await exported('audit'))).toHaveLength(before + 3);
   },
 );

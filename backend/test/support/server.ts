@@ -22,13 +22,14 @@ interface Options {
   /** Empty for the generated one. */
   password?: string;
   port?: number;
+  nodeOptions?: string[];
 }
 
 /** Rejects with what the program printed, if it ends instead of serving. */
 export async function startServer(options: Options = {}) {
   const { databaseUrl = '', password = TEST_PASSWORD, port = 0 } = options;
   const dataDir = options.dataDir ?? mkdtempSync(join(tmpdir(), 'csc-data-'));
-  const child = spawn(process.execPath, [...PROGRAM, 'demo'], {
+  const child = spawn(process.execPath, [...(options.nodeOptions ?? []), ...PROGRAM, 'demo'], {
     cwd: ROOT,
     env: {
       ...process.env,

@@ -53,7 +53,7 @@ test('all that was done after the dump comes back at both sites, under its autho
     await phone.access.closed();
     await phone.signIn(user);
   }
-  for (const phone of [early, lab, late]) await phone.sync();
+  for (const phone of [early, lab, late, early]) await phone.sync();
 
   const after = await clinic.feed();
   const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
