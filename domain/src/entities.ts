@@ -67,12 +67,18 @@ export function codesOf({ entity, record }: Tagged): string[] {
   return KINDS[entity].codes?.(record as never) ?? [];
 }
 
-const DEFAULTS = perEntity((entity) => {
-  const defaults = Object.entries(v.getDefaults(KINDS[entity].shape));
-  return Object.fromEntries(defaults.filter(([, value]) => value !== undefined));
+const DEFAULTS = perEntity((entity) =>
+  Object.entries(v.getDefaults(KINDS[entity].shape)).filter(([, value]) => value !== undefined),
+);
+
+/** Parsed, which gives an object that engines copy and fill many times faster than a built one. */
+const BLANKS = perEntity((entity) => {
+  const fields = Object.keys(KINDS[entity].shape.entries).map((field) => [field, null]);
+  return JSON.parse(JSON.stringify(Object.fromEntries([...fields, ...DEFAULTS[entity]])));
 });
 
-/** A body with the fields that it lacks, as one stored by an older version does. */
+/** A body with the fields that it lacks, as a new one or one stored by an older version does. */
 export function completed<E extends Entity>(entity: E, body: object): Records[E] {
-  return { ...DEFAULTS[entity], ...body } as Records[E];
+  const isWhole = DEFAULTS[entity].every(([field]) => field in body);
+  return isWhole ? (body as Records[E]) : Object.assign({ ...BLANKS[entity] }, body);
 }

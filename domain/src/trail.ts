@@ -64,14 +64,14 @@ export function fromAuditValue(shape: FieldShape, value: string | null): unknown
 }
 
 export function recordFrom(created: AuditEntry, initial: object): Records[Entity] {
-  return completed(created.entity as Entity, {
+  const record = completed(created.entity as Entity, {
     id: created.recordId,
-    ...initial,
     createdBy: created.userId,
     createdAt: created.correctedTime,
     updatedAt: created.correctedTime,
     version: 1,
   });
+  return Object.assign(record, initial);
 }
 
 export function applyEntry<R extends Records[Entity] | undefined>(record: R, entry: AuditEntry): R {
@@ -80,11 +80,8 @@ export function applyEntry<R extends Records[Entity] | undefined>(record: R, ent
   if (!record || action === 'resolve' || field === null) return record;
   const shape = (KINDS[entity as Entity].shape.entries as Record<string, FieldShape>)[field];
   if (!shape) throw new Error(`A ${entity} has no field ${field}.`);
-  return {
-    ...record,
-    [field]: fromAuditValue(shape, newValue),
-    ...entry.alsoSet,
-    updatedAt: entry.correctedTime,
-    version: entry.recordVersion,
-  };
+  const changed: Record<string, unknown> = { ...record };
+  changed[field] = fromAuditValue(shape, newValue);
+  const stamps = { updatedAt: entry.correctedTime, version: entry.recordVersion };
+  return Object.assign(changed, entry.alsoSet, stamps) as R;
 }
