@@ -31,7 +31,7 @@ export interface Changes {
   readonly entries: readonly AuditEntry[];
 }
 
-type Remarks = Partial<Pick<AuditEntry, 'reason' | 'note'>>;
+type Remarks = Partial<Pick<AuditEntry, 'reason' | 'note' | 'signature'>>;
 type Facts = Pick<AuditEntry, 'entity' | 'recordId' | 'action'> &
   Partial<Pick<AuditEntry, 'recordVersion' | 'field' | 'oldValue' | 'newValue' | 'alsoSet'>> &
   Partial<Pick<AuditEntry, 'userId' | 'userName'>> &
@@ -63,6 +63,7 @@ export function auditEntry(
     alsoSet: facts.alsoSet ?? null,
     reason: facts.reason ?? null,
     note: facts.note === undefined ? usualNote : facts.note,
+    signature: facts.signature,
   };
 }
 
@@ -100,6 +101,11 @@ export class Ledger {
 
   get<E extends Entity>(entity: E, id: string): Records[E] {
     return this.world.visible(entity, id, this.siteId);
+  }
+
+  /** With what this action has changed so far. */
+  latest<R extends Records[Entity]>(record: R): R {
+    return (this.records.get(record.id)?.record ?? record) as R;
   }
 
   signature(): Signature {

@@ -2,6 +2,11 @@ import type { Sample } from './records';
 import { Refusal } from './refusals';
 import { instantOf, showTime } from './times';
 
+const INHERITED = [
+  ...(['subjectId', 'studyId', 'subjectNumber', 'drawnAt', 'subjectWithdrawn'] as const),
+  ...(['parentInvalid', 'parentReplaced', 'lateInvalidation', 'doNotTest', 'causes'] as const),
+];
+
 type Dated = Pick<Sample, 'collectedAt'>;
 
 export function checkChildrenLater(parent: Dated, children: readonly Dated[]): void {
@@ -9,4 +14,26 @@ export function checkChildrenLater(parent: Dated, children: readonly Dated[]): v
   const earlier = children.find((child) => instantOf(child.collectedAt) < drawn);
   if (!earlier) return;
   throw new Refusal('after_children', { time: showTime(earlier.collectedAt) }, 'collectedAt');
+}
+
+export function originFor({
+  origin,
+  parentSampleId,
+  tubeQr,
+  sampleTypeId,
+  siteId,
+}: Sample): Sample['origin'] {
+  return parentSampleId === null ? { tubeQr, sampleTypeId, siteId } : origin;
+}
+
+/** What a tube takes from the one that it is prepared from. */
+export function inheritedFrom(
+  parent: Sample,
+): Pick<Sample, (typeof INHERITED)[number] | 'origin' | 'parentSampleId'> {
+  const copied = Object.fromEntries(INHERITED.map((field) => [field, parent[field]]));
+  return {
+    ...(copied as Pick<Sample, (typeof INHERITED)[number]>),
+    parentSampleId: parent.id,
+    origin: originFor(parent),
+  };
 }

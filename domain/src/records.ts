@@ -77,6 +77,7 @@ export const SUBJECT = v.object({
   yearOfBirth: v.nullable(number),
   status: v.picklist(['Active', 'Withdrawn']),
   withdrawnAt: later(TIME),
+  useRevokedAt: later(TIME),
 });
 export type Subject = Shaped<typeof SUBJECT>;
 
@@ -101,7 +102,12 @@ export const INVALID_REASONS = [
 export type InvalidReason = (typeof INVALID_REASONS)[number];
 
 /** What a password can be entered to sign, and what that signature then means. */
-export const MEANINGS = { invalidate: 'invalidation' } as const;
+export const MEANINGS = {
+  invalidate: 'invalidation',
+  hold: 'hold',
+  lift_hold: 'release',
+  dispose: 'disposal',
+} as const;
 export type Signing = keyof typeof MEANINGS;
 export const PASSWORD_PURPOSE = v.picklist(['unlock', ...(Object.keys(MEANINGS) as Signing[])]);
 export type PasswordPurpose = v.InferOutput<typeof PASSWORD_PURPOSE>;
@@ -110,7 +116,7 @@ export function isSigning(purpose: string): purpose is Signing {
   return Object.hasOwn(MEANINGS, purpose);
 }
 
-const SIGNATURE = v.object({
+export const SIGNATURE = v.object({
   userId: text,
   name: text,
   signedAt: TIME,
@@ -119,9 +125,28 @@ const SIGNATURE = v.object({
 });
 export type Signature = Shaped<typeof SIGNATURE>;
 
+export const DAMAGES = ['leaked', 'broken', 'thawed', 'haemolysed', 'insufficient'] as const;
+export const CONDITION = v.picklist(['ok', 'missing', ...DAMAGES]);
+export type Condition = v.InferOutput<typeof CONDITION>;
+export const PROBLEM = v.picklist(['missing', ...DAMAGES, 'stray', 'unexpected']);
+
+export const TRANSPORTS = ['ambient', 'chilled', 'frozen'] as const;
+export type Transport = (typeof TRANSPORTS)[number];
+
+/** Why a tube must not be tested. */
+const CAUSE = v.object({
+  kind: v.picklist(['hold', 'revoked', 'identity', 'late']),
+  /** The tube that it was raised on: this one, or one that it derives from. */
+  sampleId: v.nullable(text),
+  siteId: text,
+  /** Never a subject's own. */
+  reason: v.nullable(text),
+});
+export type Cause = Shaped<typeof CAUSE>;
+
 /**
  * A destination sees neither the subject nor the parent, so a tube carries what a lab needs of
- * them: `studyId`, `subjectNumber`, `drawnAt` and its parent's warnings.
+ * them: `studyId`, `subjectNumber`, `drawnAt`, `origin` and their warnings.
  */
 export const SAMPLE = v.object({
   ...STAMPS,
@@ -159,6 +184,21 @@ export const SAMPLE = v.object({
   scannedBy: later(text),
   /** Set by sending and never cleared: it marks a tube that was ever shipped. */
   destinationSiteId: later(text),
+  /** For a derived tube, the draw that it comes from. */
+  origin: later(v.object({ tubeQr: text, sampleTypeId: text, siteId: text })),
+  subjectWithdrawn: flag,
+  /** True while it has any `causes`. */
+  doNotTest: flag,
+  causes: v.optional(v.array(CAUSE), []),
+  receiptCondition: later(CONDITION),
+  receiptNote: later(text),
+  receivedAt: later(TIME),
+  receivedBy: later(text),
+  /** The site that found it in a box on whose list it was not. */
+  foundAtSiteId: later(text),
+  /** Until someone at its own site has acknowledged it. */
+  problem: later(PROBLEM),
+  disposedAt: later(TIME),
 });
 export type Sample = Shaped<typeof SAMPLE>;
 
@@ -173,5 +213,9 @@ export const SHIPMENT = v.object({
   receivedAt: later(TIME),
   receivedBy: later(text),
   receiptNote: later(text),
+  transport: later(v.picklist(TRANSPORTS)),
+  unexpectedCodes: v.optional(v.array(text), []),
+  /** Until someone at the sending site has acknowledged it. */
+  problem: later(PROBLEM),
 });
 export type Shipment = Shaped<typeof SHIPMENT>;

@@ -144,3 +144,15 @@ export function asIncomingShipment(actor: Actor): ScanRule<Shipment> {
     return shipment;
   };
 }
+
+/** Whatever a lab finds in a box, another lab's label included, unless it has that already. */
+export function asTubeInBox(wasSeen: (code: string) => boolean): ScanRule<string> {
+  return ({ world }, raw) => {
+    const code = tidyCode(raw);
+    const label = labelOf(code, world.reference.studies);
+    if (label) checkKind(label.entity, 'sample');
+    if (label) parseCode(code);
+    if (wasSeen(code)) throw new Refusal('code_checked', { code });
+    return code;
+  };
+}

@@ -16,7 +16,7 @@ export const change = <S extends v.GenericSchema>(
   v.nullish(v.object({ from: value, to: value }));
 
 /** Those of a command's codes that were typed. */
-export const manualEntry = v.nullish(v.pipe(v.array(text), v.maxLength(MOST_CHILDREN + 1)));
+export const manualEntry = v.nullish(v.pipe(v.array(text), v.maxLength(MOST_TUBES_IN_LIST + 1)));
 
 /** Parses a value, or refuses it naming the first field that is wrong. */
 export function parseShape<S extends v.GenericSchema>(

@@ -1,7 +1,7 @@
 // How audit entries make a record. Replaying a record's entries gives the record.
 import * as v from 'valibot';
 import { completed, ENTITIES, KINDS, type Entity, type Records } from './entities';
-import { TIME, type Shaped, type STAMPS } from './records';
+import { SIGNATURE, TIME, type Shaped, type STAMPS } from './records';
 
 const text = v.string();
 const maybeText = v.nullable(text);
@@ -15,6 +15,7 @@ export const AUDIT_ENTRY = v.object({
   recordVersion: v.nullable(v.number()),
   action: v.picklist([
     ...(['create', 'update', 'invalidate', 'withdraw', 'link_qr', 'resolve', 'confirm'] as const),
+    ...(['hold', 'lift_hold', 'revoke_use', 'dispose', 'acknowledge'] as const),
     ...(['add_to_shipment', 'remove_from_shipment', 'send', 'receive', 'cancel'] as const),
     ...(['sign_in', 'sign_out', 'sign_in_failed', 'report'] as const),
   ]),
@@ -33,6 +34,8 @@ export const AUDIT_ENTRY = v.object({
   alsoSet: v.nullable(v.record(text, v.unknown())),
   reason: maybeText,
   note: maybeText,
+  /** An invalidation's is in `alsoSet`, as its tube keeps it too. */
+  signature: v.optional(SIGNATURE),
 });
 export type AuditEntry = Shaped<typeof AUDIT_ENTRY>;
 export type AuditAction = AuditEntry['action'];

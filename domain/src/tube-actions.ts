@@ -5,19 +5,21 @@ import { Refusal } from './refusals';
 
 export type TubeAction = 'edit' | 'invalidate' | 'prepare' | 'ship';
 
-/** Null when the action is allowed. */
+/** Null when the action is allowed. One that has happened already is flagged rather than refused. */
 export function whyNot(
   action: TubeAction,
   sample: Sample,
   actor: Actor,
   { sites }: Reference,
+  hasHappened = false,
 ): Refusal | null {
   const code = sample.tubeQr;
   if (action === 'prepare' && actor.role !== 'lab_tech') return new Refusal('technicians_only');
   if (sample.status === 'Invalid') return new Refusal('tube_invalid', { code });
   const usesTheTube = action === 'prepare' || action === 'ship';
   if (usesTheTube && sample.status === 'Processed') return new Refusal('tube_processed', { code });
-  if (usesTheTube && sample.parentReplaced) return new Refusal('parent_replaced', { code });
+  const warning = usesTheTube && !hasHappened ? whyNotUse(sample) : null;
+  if (warning) return warning;
   if (sample.destinationSiteId === actor.siteId) {
     const isHere = (context: string): Refusal => new Refusal('tube_shipped', { code, context });
     if (sample.status === 'Shipped') return isHere('arriving');
@@ -32,6 +34,22 @@ export function whyNot(
     return new Refusal('tube_in_shipment', { code, shipment: shipmentCodeOf(sample.shipmentId) });
   }
   return null;
+}
+
+export function whyNotUse({
+  tubeQr: code,
+  parentReplaced,
+  doNotTest,
+  disposedAt,
+}: Sample): Refusal | null {
+  if (disposedAt) return new Refusal('tube_disposed', { code });
+  if (parentReplaced) return new Refusal('parent_replaced', { code });
+  return doNotTest ? new Refusal('do_not_test', { code }) : null;
+}
+
+/** Null while it is on its way, or missing. */
+export function presentSiteOf({ status, siteId, destinationSiteId }: Sample): string | null {
+  return status === 'Shipped' ? null : (destinationSiteId ?? siteId);
 }
 
 export function checkAction(...facts: Parameters<typeof whyNot>): void {

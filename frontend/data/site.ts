@@ -21,8 +21,6 @@ import { missingEntriesOf, settle } from './sync/lost';
 import { callShipment } from './sync/shipment-calls';
 import type { Sync } from './sync/sync';
 
-const LAST_CARDS = 'last cards';
-
 export type LocalCommand = Exclude<DirectCommand, OnlineCommand>;
 
 /** Whether a sync might change the verdict, as the phone may only lack the record. */
@@ -137,13 +135,13 @@ export class SiteData {
     return this.inScope(({ sql }) => discardDraft(sql, id));
   }
 
-  /** The subjects' cards that were last in front of this phone, whoever was using it. */
-  async lastCards(): Promise<string[]> {
-    return (await readMeta<string[]>(this.database, LAST_CARDS)) ?? [];
+  /** What a job remembers on this phone, whoever uses it next. */
+  recall<T>(key: string): Promise<T | null> {
+    return readMeta<T>(this.database, key);
   }
 
-  keepLastCards(codes: readonly string[]): Promise<void> {
-    return writeMeta(this.database, LAST_CARDS, codes);
+  remember(key: string, value: unknown): Promise<void> {
+    return writeMeta(this.database, key, value);
   }
 
   private scopeOf<Handle extends Sql>(sql: Handle): SaveScope<Handle> {

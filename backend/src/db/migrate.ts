@@ -1,4 +1,5 @@
 import { Migrator, sql, type Migration } from 'kysely';
+import { catchUpOldRecords } from './catch-up';
 import { accounts } from './migrations/001-accounts';
 import { records } from './migrations/002-records';
 import { feeds } from './migrations/003-feeds';
@@ -6,6 +7,7 @@ import { adminConsole } from './migrations/004-console';
 import { plainNumbers } from './migrations/005-plain-numbers';
 import { chains } from './migrations/006-chains';
 import { restores } from './migrations/007-restores';
+import { custody } from './migrations/008-custody';
 import { installRoutines } from './routines/install';
 import type { Database } from './tables';
 
@@ -18,6 +20,7 @@ const SCRIPTS = {
   '005-plain-numbers': plainNumbers,
   '006-chains': chains,
   '007-restores': restores,
+  '008-custody': custody,
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers may start together. */
@@ -31,4 +34,5 @@ export async function migrate(db: Database): Promise<void> {
   if (error) throw error;
   await installRoutines(db);
   await sql`select console_parts.note_restore()`.execute(db);
+  await catchUpOldRecords(db);
 }

@@ -14,7 +14,7 @@ import {
   type Operation,
   type PasswordPurpose,
 } from '@csc/domain';
-import { noFeedItems } from './batch/ports';
+import { NO_WRITES, noFeedItems } from './batch/ports';
 import type { Services } from './services';
 import type { Account, Lockout, Transaction } from './store';
 
@@ -80,14 +80,8 @@ function audit(
   );
   const items = { ...noFeedItems(), entries: [entry.id] };
   const writes = {
-    created: [],
-    changed: [],
-    newCodes: [],
+    ...NO_WRITES,
     entries: [entry],
-    newVerdicts: [],
-    changedVerdicts: [],
-    spentReceipts: [],
-    endedSessions: [],
     feeds: new Map(account ? [[actor.siteId, items]] : []),
   };
   return tx.write(writes, account ? actor.siteId : null);

@@ -3,10 +3,8 @@ import type { Session } from './batch/ports';
 import { runDirectly, type DirectCall } from './operations';
 import type { Services } from './services';
 
-interface Handover extends DirectCall {
-  readonly courierRef?: string;
+interface ShipmentCall extends DirectCall {
   readonly sampleIds?: string[] | null;
-  readonly note?: string | null;
   readonly manualEntry?: boolean | string[] | null;
 }
 
@@ -16,13 +14,13 @@ export async function sendOrReceive(
   caller: Session,
   op: 'send' | 'receive',
   shipmentId: string,
-  call: Handover,
+  call: ShipmentCall,
 ): Promise<Shipment | undefined> {
+  const { operationId, deviceId, deviceTime, ...given } = call;
   const payload = {
+    ...given,
     shipmentId,
-    courierRef: call.courierRef,
     sampleIds: call.sampleIds?.toSorted(),
-    note: call.note,
     manualEntry: call.manualEntry === true ? [shipmentCodeOf(shipmentId)] : call.manualEntry || [],
   };
   const refusal = await runDirectly(services, caller, { entity: 'shipment', op, payload }, call);

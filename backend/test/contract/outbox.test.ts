@@ -191,7 +191,7 @@ test('a long batch that turns out to concern another site is still decided in or
   expect(verdicts).toHaveLength(606);
   expect([verdicts[0], verdicts[303]]).toEqual(['unknown_record', 'tube_shipped']);
   expect(verdicts.filter((verdict) => verdict === 'ok')).toHaveLength(604);
-  expect((await staff.pull(cursor)).auditEntries).toHaveLength(605);
+  expect((await staff.pull(cursor)).auditEntries).toHaveLength(606);
   expect((await lab.sample(shipped.sampleId)).lateInvalidation).toBe('spilled');
 });
 

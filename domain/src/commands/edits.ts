@@ -12,6 +12,7 @@ const FIELD_NAMES = {
   collectedAt: 'time',
   storageTempC: 'storage temperature',
   comments: 'comments',
+  courierRef: 'courier reference',
 } as const;
 
 export type EditableField = keyof typeof FIELD_NAMES;

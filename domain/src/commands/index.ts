@@ -4,29 +4,38 @@ import { Refusal } from '../refusals';
 import { parseShape, text, uuid } from '../shapes';
 import type { AnyChannel, Definition } from './define';
 import { confirmTime, editSample } from './edit-sample';
+import { disposeOfSample, holdSample, liftHold } from './holds';
 import { invalidateSample } from './invalidate';
 import { collectSample, prepareSample } from './new-tubes';
+import { acknowledgeProblem, receiveLate, receiveShipment } from './receipt';
 import { replaceAliquot } from './record-again';
 import * as session from './session';
 import * as shipments from './shipments';
-import { createSubject, editSubject, withdrawSubject } from './subjects';
+import { createSubject, editSubject, revokeUse, withdrawSubject } from './subjects';
 
 export const COMMANDS = {
   'subject.create': createSubject,
   'subject.edit': editSubject,
   'subject.withdraw': withdrawSubject,
+  'subject.revoke_use': revokeUse,
   'sample.collect': collectSample,
   'sample.replace_aliquot': replaceAliquot,
   'sample.edit': editSample,
   'sample.confirm_time': confirmTime,
   'sample.invalidate': invalidateSample,
   'sample.prepare': prepareSample,
+  'sample.hold': holdSample,
+  'sample.lift_hold': liftHold,
+  'sample.dispose': disposeOfSample,
+  'sample.receive_late': receiveLate,
   'shipment.create': shipments.createShipment,
   'shipment.add': shipments.addToShipment,
   'shipment.remove': shipments.removeFromShipment,
   'shipment.cancel': shipments.cancelShipment,
   'shipment.send': shipments.sendShipment,
-  'shipment.receive': shipments.receiveShipment,
+  'shipment.receive': receiveShipment,
+  'shipment.edit': shipments.editShipment,
+  'problem.acknowledge': acknowledgeProblem,
   'session.unlock': session.unlock,
   'session.sign_in_failed': session.failPassword,
   'session.sign_out': session.signOut,

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { castsDoubt, raise } from '../do-not-test';
 import { parseReason, parseText } from '../fields';
 import type { Ledger } from '../ledger';
 import { INVALID_REASONS, type Sample } from '../records';
@@ -10,17 +11,20 @@ import { defineCommand } from './define';
 
 /** The tube cannot become Invalid any more, but no lab may test it or its children unknowingly. */
 function warnLab(ledger: Ledger, shipped: Sample[], reason: string): void {
-  const tubes = shipped.flatMap((tube) => [tube, ...ledger.world.descendantsOf(tube.id)]);
-  for (const tube of new Set(tubes)) {
-    if (tube.lateInvalidation !== null || tube.status === 'Invalid') continue;
+  for (const source of shipped) {
+    const tubes = [source, ...ledger.world.descendantsOf(source.id)].filter(
+      (tube) => ledger.latest(tube).lateInvalidation === null && tube.status !== 'Invalid',
+    );
     const alsoSet = { signature: ledger.signature() };
-    ledger.change('sample', tube.id, {
-      action: 'update',
-      field: 'lateInvalidation',
-      to: reason,
-      alsoSet,
-      reason,
-    });
+    for (const { id } of tubes)
+      ledger.change('sample', id, {
+        action: 'update',
+        field: 'lateInvalidation',
+        to: reason,
+        alsoSet,
+        reason,
+      });
+    raise(ledger, tubes, { kind: 'late', sampleId: source.id, siteId: ledger.siteId, reason });
   }
 }
 
@@ -90,6 +94,13 @@ export const invalidateSample = defineCommand({
         to: true,
         reason,
       });
+    }
+    for (const { id, status } of castsDoubt(invalidReason) ? [sample, ...chosen] : []) {
+      const unwarned = ledger.world
+        .descendantsOf(id)
+        .filter((tube) => !ledger.latest(tube).causes.some(({ kind }) => kind === 'identity'));
+      if (status !== 'Invalid')
+        raise(ledger, unwarned, { kind: 'identity', sampleId: id, siteId: ledger.siteId, reason });
     }
   },
 });

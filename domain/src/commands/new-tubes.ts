@@ -1,8 +1,10 @@
 // The two ways that a tube comes to be: drawn from a subject, or prepared from another tube.
 import * as v from 'valibot';
 import { codeKey, parseCode } from '../codes';
+import { flagsFor, revocationBy } from '../do-not-test';
 import { checkTemperature, parseText } from '../fields';
 import type { Ledger } from '../ledger';
+import { inheritedFrom } from '../lineage';
 import type { Sample, SampleType, Time } from '../records';
 import { attempt, inField, Refusal } from '../refusals';
 import { asUnusedCode, checkActive } from '../scans';
@@ -105,6 +107,10 @@ export const collectSample = defineCommand({
       storageTempC,
       comments,
       status: 'Collected',
+      ...(subject.status === 'Withdrawn' && {
+        subjectWithdrawn: true,
+        ...flagsFor(subject.useRevokedAt ? [revocationBy(subject)] : []),
+      }),
     } as const;
     if (!payload.replacesSampleId) return ledger.create('sample', payload.sampleId, draw);
     const old = ledger.get('sample', payload.replacesSampleId);
@@ -120,6 +126,7 @@ export const prepareSample = defineCommand({
     sampleTypeId: text,
     children: v.pipe(v.array(NEW_TUBE), v.maxLength(MOST_CHILDREN)),
     preparedAt: v.nullish(text),
+    comments: v.nullish(text),
     manualEntry,
   }),
   channel: 'outbox',
@@ -133,11 +140,12 @@ export const prepareSample = defineCommand({
   },
   rule(ledger, payload) {
     const { sampleTypeId, children } = payload;
-    const { actor } = ledger.context;
+    const { actor, afterTheFact } = ledger.context;
     checkType(ledger, sampleTypeId, 'preparation');
     if (children.length === 0) throw new Refusal('no_children');
     const parent = ledger.get('sample', payload.parentSampleId);
-    checkAction('prepare', parent, actor, ledger.world.reference);
+    checkAction('prepare', parent, actor, ledger.world.reference, afterTheFact);
+    const comments = inField('comments', () => parseText(payload.comments ?? ''));
 
     const typedKeys = (payload.manualEntry ?? []).map((raw) =>
       attempt(() => codeKey(parseCode(raw))),
@@ -154,18 +162,12 @@ export const prepareSample = defineCommand({
       usedKeys.add(codeKey(code));
       const initial = {
         ...contents,
-        subjectId: parent.subjectId,
-        studyId: parent.studyId,
-        subjectNumber: parent.subjectNumber,
+        ...inheritedFrom(parent),
         siteId: ledger.siteId,
-        parentSampleId: parent.id,
         sampleTypeId,
         collectedAt,
-        drawnAt: parent.drawnAt,
-        comments: '',
+        comments,
         status: 'Prepared',
-        parentInvalid: parent.parentInvalid,
-        lateInvalidation: parent.lateInvalidation,
       } as const;
       ledger.create('sample', child.sampleId, initial, { note: noteFor(code, parent.tubeQr) });
     }

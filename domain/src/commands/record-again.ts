@@ -1,7 +1,8 @@
 // A good specimen on an Invalid record gets a new label and a new record, once. So do its aliquots.
 import * as v from 'valibot';
+import { flagsFor } from '../do-not-test';
 import type { Ledger } from '../ledger';
-import { checkChildrenLater } from '../lineage';
+import { checkChildrenLater, inheritedFrom } from '../lineage';
 import type { InvalidReason, Sample } from '../records';
 import { inField, Refusal } from '../refusals';
 import { asUnusedCode } from '../scans';
@@ -56,7 +57,13 @@ export function createInPlaceOf(
   const noteOf = (link: string): string => [link, move, ledger.note].filter(Boolean).join('; ');
   const status = children.length > 0 ? 'Processed' : fresh.status;
   const note = noteOf(`replaces ${old.tubeQr}`);
-  ledger.create('sample', id, { ...fresh, status, replacesSampleId: old.id }, { note });
+  // A hold is on the specimen, whatever its label.
+  const holds = old.causes.filter(({ kind, sampleId }) => kind === 'hold' && sampleId === old.id);
+  const flags = flagsFor([
+    ...(fresh.causes ?? []),
+    ...holds.map((hold) => ({ ...hold, sampleId: id })),
+  ]);
+  ledger.create('sample', id, { ...fresh, ...flags, status, replacesSampleId: old.id }, { note });
 
   const echo = {
     action: 'update',
@@ -92,11 +99,10 @@ export const replaceAliquot = defineCommand({
     const tubeQr = inField('tubeQr', () => asNewLabel(ledger, payload.tubeQr).code);
     checkChildrenFollow(parent, aliquotsOf(ledger, parent));
 
-    const { subjectId, studyId, subjectNumber, siteId, drawnAt, parentInvalid } = parent;
-    const { sampleTypeId, collectedAt, volumeMl, storageTempC, comments } = old;
+    const { siteId, sampleTypeId, collectedAt, volumeMl, storageTempC, comments } = old;
     createInPlaceOf(ledger, old, payload.sampleId, {
-      ...{ tubeQr, subjectId, studyId, subjectNumber, siteId, parentSampleId: parent.id },
-      ...{ sampleTypeId, collectedAt, drawnAt, volumeMl, storageTempC, comments, parentInvalid },
+      ...inheritedFrom(parent),
+      ...{ tubeQr, siteId, sampleTypeId, collectedAt, volumeMl, storageTempC, comments },
       status: 'Prepared',
     });
   },

@@ -1,18 +1,20 @@
 import * as v from 'valibot';
 import { shipmentCodeOf } from '../codes';
-import { parseCourierRef, parseText } from '../fields';
+import { parseCourierRef, parseReason, parseText } from '../fields';
 import type { Ledger } from '../ledger';
 import type { Needs } from '../needs';
-import type { Reference, Sample, Shipment, Site } from '../records';
+import { TRANSPORTS, type Reference, type Sample, type Shipment, type Site } from '../records';
 import { inField, Refusal } from '../refusals';
-import { asUnusedCode, whyNotReceive } from '../scans';
-import { checkAction, unpackedStatus } from '../tube-actions';
-import { ids, manualEntry, text, uuid } from '../shapes';
+import { asUnusedCode } from '../scans';
+import { checkAction, unpackedStatus, whyNotUse } from '../tube-actions';
+import { change, ids, manualEntry, text, uuid } from '../shapes';
+import { transportFor } from '../transport';
 import { defineCommand } from './define';
+import { checkSomethingChanged, editedValue } from './edits';
 
 const PACKING = v.object({ shipmentId: uuid, sampleId: uuid, manualEntry });
 /** `sampleIds` are the tubes that the user saw. */
-const CONFIRMATION = {
+export const CONFIRMATION = {
   shipmentId: uuid,
   sampleIds: v.optional(ids),
   note: v.nullish(text),
@@ -21,7 +23,7 @@ const CONFIRMATION = {
 
 const readsBoth = (needs: Needs, { shipmentId, sampleId }: v.InferOutput<typeof PACKING>): Needs =>
   needs.record('shipment', shipmentId).record('sample', sampleId);
-const readsContents = (needs: Needs, { shipmentId }: { shipmentId: string }): Needs =>
+export const readsContents = (needs: Needs, { shipmentId }: { shipmentId: string }): Needs =>
   needs.record('shipment', shipmentId).tubesWith('shipmentId', shipmentId);
 
 export function destinationsFor(siteId: string, { sites }: Reference): Site[] {
@@ -36,7 +38,7 @@ function openShipment(ledger: Ledger, id: string): Shipment {
 }
 
 /** The shipment's tubes, which must be those that the user saw. */
-function confirmedTubes(
+export function confirmedTubes(
   ledger: Ledger,
   shipment: Shipment,
   seenIds: string[] | undefined,
@@ -47,14 +49,6 @@ function confirmedTubes(
     throw new Refusal('shipment_changed');
   }
   return tubes;
-}
-
-function notesOf(
-  ledger: Ledger,
-  typed: string | null | undefined,
-): { own: string | null; all: string | null } {
-  const own = inField('note', () => parseText(typed ?? '')) || null;
-  return { own, all: [ledger.note, own].filter(Boolean).join('; ') || null };
 }
 
 export const createShipment = defineCommand({
@@ -88,8 +82,8 @@ export const addToShipment = defineCommand({
   rule(ledger, payload) {
     const shipment = openShipment(ledger, payload.shipmentId);
     const sample = ledger.get('sample', payload.sampleId);
-    const { actor, correctedTime } = ledger.context;
-    checkAction('ship', sample, actor, ledger.world.reference);
+    const { actor, correctedTime, afterTheFact } = ledger.context;
+    checkAction('ship', sample, actor, ledger.world.reference, afterTheFact);
     ledger.change('sample', sample.id, {
       action: 'add_to_shipment',
       field: 'status',
@@ -150,7 +144,11 @@ export const cancelShipment = defineCommand({
 });
 
 export const sendShipment = defineCommand({
-  shape: v.object({ ...CONFIRMATION, courierRef: text }),
+  shape: v.object({
+    ...CONFIRMATION,
+    courierRef: text,
+    transport: v.nullish(v.picklist(TRANSPORTS)),
+  }),
   channel: 'online',
   signing: null,
   fixes: null,
@@ -159,18 +157,24 @@ export const sendShipment = defineCommand({
   rule(ledger, payload) {
     const shipment = openShipment(ledger, payload.shipmentId);
     const courierRef = inField('courierRef', () => parseCourierRef(payload.courierRef));
-    const note = notesOf(ledger, payload.note).all;
+    const ownNote = inField('note', () => parseText(payload.note ?? ''));
+    const note = [ledger.note, ownNote].filter(Boolean).join('; ') || null;
     const tubes = confirmedTubes(ledger, shipment, payload.sampleIds);
     if (tubes.length === 0) throw new Refusal('shipment_empty');
-    const stale = tubes.find(({ parentReplaced }) => parentReplaced);
-    if (stale) throw new Refusal('parent_replaced', { code: stale.tubeQr });
+    // A send is judged after the fact only when a restore has lost it, and the box has left.
+    const warning = ledger.context.afterTheFact ? null : tubes.map(whyNotUse).find(Boolean);
+    if (warning) throw warning;
 
     const move = { action: 'send', field: 'status' } as const;
-    const alsoSet = { courierRef, sentAt: ledger.context.correctedTime };
+    const transport = payload.transport ?? null;
+    const alsoSet = { courierRef, transport, sentAt: ledger.context.correctedTime };
     ledger.change('shipment', shipment.id, { ...move, to: 'Sent', alsoSet, note });
-    for (const { id } of tubes) {
+    for (const { id, storageTempC } of tubes) {
+      const isMisfit =
+        transport && storageTempC !== null && transportFor(storageTempC) !== transport;
       ledger.change('sample', id, {
         ...move,
+        note: isMisfit ? `stored at ${storageTempC} °C, and sent ${transport}` : undefined,
         to: 'Shipped',
         alsoSet: { destinationSiteId: shipment.toSiteId },
       });
@@ -178,27 +182,29 @@ export const sendShipment = defineCommand({
   },
 });
 
-export const receiveShipment = defineCommand({
-  shape: v.object(CONFIRMATION),
-  channel: 'online',
+export const editShipment = defineCommand({
+  shape: v.object({
+    shipmentId: uuid,
+    changes: v.strictObject({ courierRef: change(text) }),
+    reason: text,
+  }),
+  channel: 'outbox',
   signing: null,
-  fixes: null,
+  fixes: { edit_stale: ['overCurrent'] },
   target: ({ shipmentId }) => shipmentId,
-  reads: readsContents,
+  reads: (needs, { shipmentId }) => needs.record('shipment', shipmentId),
   rule(ledger, payload) {
-    // Its destination cannot see a shipment before it is sent, but is told why it cannot receive it.
-    const found = ledger.world.find(payload.shipmentId);
-    const isAddressedHere = found?.entity === 'shipment' && found.record.toSiteId === ledger.siteId;
-    const shipment = isAddressedHere ? found.record : ledger.get('shipment', payload.shipmentId);
-    const { actor, correctedTime } = ledger.context;
-    const refusal = whyNotReceive(shipment, actor);
-    if (refusal) throw refusal;
-    const notes = notesOf(ledger, payload.note);
-    const tubes = confirmedTubes(ledger, shipment, payload.sampleIds);
-
-    const move = { action: 'receive', field: 'status', to: 'Received' } as const;
-    const alsoSet = { receivedAt: correctedTime, receivedBy: actor.id, receiptNote: notes.own };
-    ledger.change('shipment', shipment.id, { ...move, alsoSet, note: notes.all });
-    for (const { id } of tubes) ledger.change('sample', id, move);
+    const reason = inField('reason', () => parseReason(payload.reason));
+    const { id, fromSiteId, courierRef } = ledger.get('shipment', payload.shipmentId);
+    if (fromSiteId !== ledger.siteId) throw new Refusal('sender_only');
+    if (courierRef === null) throw new Refusal('shipment_unsent');
+    const to = editedValue('courierRef', courierRef, payload.changes.courierRef, parseCourierRef);
+    checkSomethingChanged(to);
+    ledger.change('shipment', id, {
+      action: 'update',
+      field: 'courierRef',
+      to: to ?? courierRef,
+      reason,
+    });
   },
 });

@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 import { parseCode } from '../codes';
+import { markWithdrawn, raise, revocationBy } from '../do-not-test';
 import { checkYearOfBirth, parseReason, parseSubjectNumber } from '../fields';
 import type { Ledger } from '../ledger';
+import type { Needs } from '../needs';
+import type { Subject } from '../records';
 import { inField, Refusal } from '../refusals';
 import { asUnusedCode } from '../scans';
 import { checkSomethingChanged, editedValue } from './edits';
@@ -124,25 +127,55 @@ export const editSubject = defineCommand({
   },
 });
 
-export const withdrawSubject = defineCommand({
+const CONSENT = {
   shape: v.object({ subjectId: uuid, reason: text, manualEntry }),
   channel: 'outbox',
   signing: null,
   fixes: {},
-  target: ({ subjectId }) => subjectId,
-  reads: (needs, { subjectId }) => needs.record('subject', subjectId),
+  target: ({ subjectId }: { subjectId: string }): string => subjectId,
+  reads: (needs: Needs, { subjectId }: { subjectId: string }): Needs =>
+    needs.record('subject', subjectId).tubesWith('subjectId', subjectId),
+} as const;
+
+function withdraw(ledger: Ledger, { id }: Subject, reason: string): void {
+  const alsoSet = { withdrawnAt: ledger.context.correctedTime };
+  ledger.change('subject', id, {
+    action: 'withdraw',
+    field: 'status',
+    to: 'Withdrawn',
+    alsoSet,
+    reason,
+  });
+  markWithdrawn(ledger, ledger.world.samplesWith('subjectId', id));
+}
+
+export const withdrawSubject = defineCommand({
+  ...CONSENT,
   rule(ledger, payload) {
     const reason = inField('reason', () => parseReason(payload.reason));
     const subject = ledger.get('subject', payload.subjectId);
-    if (subject.status === 'Withdrawn') {
+    if (subject.status === 'Withdrawn')
       throw new Refusal('already_withdrawn', { subject: subject.subjectNumber });
-    }
+    withdraw(ledger, subject, reason);
+  },
+});
+
+/** Whoever revokes the use of their samples has withdrawn too. */
+export const revokeUse = defineCommand({
+  ...CONSENT,
+  rule(ledger, payload) {
+    const reason = inField('reason', () => parseReason(payload.reason));
+    const subject = ledger.get('subject', payload.subjectId);
+    if (subject.useRevokedAt)
+      throw new Refusal('already_revoked', { subject: subject.subjectNumber });
+    if (subject.status === 'Active') withdraw(ledger, subject, reason);
+    const to = ledger.context.correctedTime;
     ledger.change('subject', subject.id, {
-      action: 'withdraw',
-      field: 'status',
-      to: 'Withdrawn',
-      alsoSet: { withdrawnAt: ledger.context.correctedTime },
+      action: 'revoke_use',
+      field: 'useRevokedAt',
+      to,
       reason,
     });
+    raise(ledger, ledger.world.samplesWith('subjectId', subject.id), revocationBy(subject));
   },
 });

@@ -121,6 +121,9 @@ const SECOND = `
     where status = 'Invalid';
   ${packingIndex('server_entries')} ${packingIndex('local_entries')}
 
+  create index samples_with_problem on samples (set_aside) where instr(body, '"problem":"');
+  create index samples_not_to_test on samples (status) where instr(body, '"doNotTest":true');
+
   -- Tubes that were scanned and not yet saved. record_id is their subject, or their parent.
   create table drafts (
     id text primary key, job text not null, record_id text not null, user_name text,

@@ -9,6 +9,10 @@ export type WayOut = 'samePerson' | 'correct' | 'tryAgain' | 'setAside';
 const FOR_GOOD: readonly RefusalCode[] = [
   'already_withdrawn',
   'subject_withdrawn',
+  'already_revoked',
+  'already_held',
+  'tube_disposed',
+  'problem_changed',
   'tube_invalid',
   'tube_processed',
   'tube_shipped',

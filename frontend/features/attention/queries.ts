@@ -1,9 +1,11 @@
 import {
   codeKey,
   codeKeysOf,
+  ENTITIES,
   shipmentCodeOf,
   type AuditEntry,
-  type Sample,
+  type Entity,
+  type Records,
   type Subject,
   type Time,
 } from '@csc/domain';
@@ -19,7 +21,7 @@ import type { Labelled } from '@/shared/sync/refused';
 
 export interface RefusedWork extends AttentionItem, Labelled {
   /** The record that it is about, as it now stands. */
-  readonly current: Subject | Sample | undefined;
+  readonly current: Records[Entity] | undefined;
   /** The subject that it was entered for, if this phone has them. */
   readonly subject: Subject | undefined;
   /** Those of its codes that the server has on another record. */
@@ -32,7 +34,7 @@ export async function readRefused(sql: Sql, operationId: string): Promise<Refuse
   const found = await attentionItem(sql, operationId);
   if (!found) return null;
   const { item, dependents } = found;
-  const entity = item.name.startsWith('subject.') ? 'subject' : 'sample';
+  const entity = ENTITIES.find((one) => item.name.startsWith(`${one}.`)) ?? 'sample';
   const payload = currentPayload(item);
   const codes = codesIn(payload);
   const ownIds = await idsCreatedBy(sql, item.id);

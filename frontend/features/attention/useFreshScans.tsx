@@ -63,7 +63,7 @@ export function useFreshScans(
         prompt={t('scanNew', { code: codes[replacing] ?? '' })}
         rule={asUnusedCode(
           item.name.startsWith('subject.') ? 'subject' : 'sample',
-          current?.studyId,
+          current && 'studyId' in current ? current.studyId : undefined,
         )}
         onAccept={({ code }, scan) => {
           const others = Object.entries(newLabels).filter(([index]) => Number(index) !== replacing);

@@ -8,6 +8,9 @@ import { useAccess, useSite } from '@/shared/hooks';
 import type { SiteData } from '@/data/site';
 import type { Collection } from './collection';
 
+/** The subjects' cards that were last in front of this phone. */
+const LAST_CARDS = 'last cards';
+
 const CHECK_EVERY_MS = 5000;
 
 /** A sync may have withdrawn, renumbered or re-carded the subject. */
@@ -30,13 +33,14 @@ export function useLapses(collection: Collection): void {
 
   useEffect(() => {
     // A card can lie there through a restart or a change of user. If the storage fails, Save says so.
-    site.lastCards().then(
-      (codes) => collection.note({ type: 'cardsRemembered', codes }),
+    site.recall<string[]>(LAST_CARDS).then(
+      (codes) => collection.note({ type: 'cardsRemembered', codes: codes ?? [] }),
       () => undefined,
     );
     const stops = [
       collection.state.subscribe(({ lastCards }, before) => {
-        if (lastCards !== before.lastCards) site.keepLastCards(lastCards).catch(() => undefined);
+        if (lastCards !== before.lastCards)
+          site.remember(LAST_CARDS, lastCards).catch(() => undefined);
       }),
       access.state.subscribe(({ phase }) => {
         if (phase === 'locked') collection.note({ type: 'lapsed', lapse: 'locked' });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button, Screen, Text, type IconName } from '@/components';
 import { useSignedIn } from '@/shared/hooks';
 import { SignOutButton } from '@/shared/account/SignOutButton';
+import { CustodyNotices } from './CustodyNotices';
 import { HomeNotices } from './HomeNotices';
 import { SyncCard } from './SyncCard';
 
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
         <Text color="quiet">{`${t(`role.${user.role}`)} · ${siteName}`}</Text>
       </View>
       <HomeNotices />
+      <CustodyNotices />
       <SyncCard />
       {tiles.map((tile) => (
         <Button

@@ -14,6 +14,7 @@ import { useCodeField } from '@/shared/scanner/useCodeField';
 import type { Scan } from '@/shared/scanner/scanning';
 import { isAmong } from '@/shared/scanner/sightings';
 import { ChildRow } from './ChildRow';
+import { DetailsRow } from './DetailsRow';
 import { OtherParent } from './OtherParent';
 import { PrepareSteps } from './PrepareSteps';
 import { usePreparation, type Started } from './usePreparation';
@@ -155,6 +156,7 @@ export function PreparationForm({
           onVolumeChange={save.reset}
         />
       ))}
+      <DetailsRow control={control} onChange={preparation.setDetails} />
       {guard.question}
     </SubScreen>
   );

@@ -17,7 +17,7 @@ import { isAmong } from '@/shared/scanner/sightings';
 import { PreparationForm } from './PreparationForm';
 import { Prepared } from './Prepared';
 import { PrepareSteps } from './PrepareSteps';
-import type { Preparation, Started } from './usePreparation';
+import type { Carried, Preparation, Started } from './usePreparation';
 
 interface ParentProps {
   /** The tubes just handled, which may still lie under the camera. */
@@ -87,9 +87,11 @@ export function PrepareScreen(): ReactElement {
   const [handled, setHandled] = useState<string[]>([]);
   const [savedIds, setSavedIds] = useState<string[]>([]);
 
+  const [carried, setCarried] = useState<Carried | null>(null);
+
   function begin(next: Started): void {
     setChildIds(null);
-    setStarted(next);
+    setStarted(next.form.typeId ? next : { ...next, form: { ...next.form, ...carried } });
   }
 
   if (site.actor.role !== 'lab_tech') {
@@ -118,7 +120,8 @@ export function PrepareScreen(): ReactElement {
       onSwitch={(tube, scan) =>
         void startFrom(site, tube, scan, newId()).then(begin, () => setStarted(null))
       }
-      onSaved={(children) => {
+      onSaved={(children, settings) => {
+        setCarried(settings);
         setHandled([parent.tubeQr, ...children.map(({ tubeQr }) => tubeQr)]);
         setSavedIds([...savedIds, parent.id]);
         setChildIds(children.map(({ sampleId }) => sampleId));

@@ -20,11 +20,18 @@ const rules = object({
   typeId: string().defined(),
   /** When its last tube was scanned. That is its time, since Save may come much later. */
   scannedAt: string().defined(),
+  /** In place of that, if the user has set one. */
+  preparedAt: string(),
+  comments: string(),
+  /** For its first tube, from the preparation before. */
+  temperature: string(),
   parentScan: object({ code: string().defined(), typed: boolean().defined() }),
   children: array(child).defined(),
 });
 
 export type Preparation = InferType<typeof rules>;
+/** What the next parent starts with. */
+export type Carried = Pick<Preparation, 'typeId' | 'temperature'>;
 type Child = InferType<typeof child>;
 
 /** A preparation that is starting, or one that was kept. */
@@ -43,13 +50,14 @@ interface PreparationForm {
   readonly add: (scan: Scan) => void;
   readonly remove: (index: number) => void;
   readonly undoRemoval: () => void;
+  readonly setDetails: (details: Pick<Preparation, 'preparedAt' | 'comments'>) => void;
   readonly discard: () => void;
   readonly save: Action<[]>;
 }
 
 export function usePreparation(
   { id, parent, form: first }: Started,
-  onSaved: (children: { sampleId: string; tubeQr: string }[]) => void,
+  onSaved: (children: { sampleId: string; tubeQr: string }[], carried: Carried) => void,
 ): PreparationForm {
   const { clock, newId } = useAccess();
   const site = useSite();
@@ -71,16 +79,17 @@ export function usePreparation(
         storageTempC: parseTemperature(temperature),
       }));
       const manualEntry = typedCodes(values.parentScan, ...values.children);
-      const preparedAt = values.scannedAt || undefined;
+      const preparedAt = values.preparedAt || values.scannedAt || undefined;
       const payload = {
         parentSampleId: parent.id,
         sampleTypeId: typeId,
         children,
         preparedAt,
+        comments: values.comments,
         manualEntry,
       };
       await site.save({ name: 'sample.prepare', payload }, id);
-      onSaved(children);
+      onSaved(children, { typeId, temperature: values.children[0]?.temperature });
     }),
   );
 
@@ -122,11 +131,16 @@ export function usePreparation(
       setValue('scannedAt', clock.time());
       const [before] = getValues('children');
       const volume = before?.volume ?? String(type?.defaultVolumeMl);
-      put({ ...scan, volume, temperature: before?.temperature ?? '' });
+      put({ ...scan, volume, temperature: before?.temperature ?? getValues('temperature') ?? '' });
     },
     remove(index) {
       setRemoved([{ ...getValues(`children.${index}`) }, ...removed]);
       remove(index);
+      save.reset();
+    },
+    setDetails({ preparedAt, comments }) {
+      setValue('preparedAt', preparedAt);
+      setValue('comments', comments);
       save.reset();
     },
     undoRemoval: () => removed[0] && put(removed[0]),

@@ -22,8 +22,9 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
   const { t } = useTranslation('shipments');
   const site = useSite();
   const { record, leftIn } = view;
+  const toTakeOut = leftIn[0] ?? view.notToShip;
   const shipmentId = record.id;
-  const sending = useSending(shipmentId);
+  const sending = useSending(record);
   const { scans, removed, error, pack, remove, undoRemoval } = usePacking(shipmentId);
   const codeField = useCodeField();
   // The box may already be sent, or its list is being confirmed.
@@ -54,14 +55,14 @@ export function Builder({ view }: { view: ShipmentView }): ReactElement {
           {!sending.send.busy && <LostCallNotice view={view} />}
           {codeField.notice}
           {error ? <Notice tone="error" message={explain(error)} /> : null}
-          {leftIn[0] ? (
+          {toTakeOut && !isFrozen ? (
             <Notice
               small
               tone="error"
-              message={t('leftIn', { code: leftIn[0].tubeQr })}
+              message={t(leftIn[0] ? 'leftIn' : 'notToShip', { code: toTakeOut.tubeQr })}
               action={{
-                label: t('isOut', { code: leftIn[0].tubeQr }),
-                onPress: () => leftIn[0] && remove(leftIn[0]),
+                label: t('isOut', { code: toTakeOut.tubeQr }),
+                onPress: () => remove(toTakeOut),
               }}
             />
           ) : (

@@ -1,9 +1,11 @@
+import { TRANSPORTS } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormTextField, Notice, Sheet, Text } from '@/components';
+import { Button, Card, Choices, Notice, Sheet, Text } from '@/components';
 import { explain } from '@/shared/forms/explain';
 import { useLeaveGuard } from '@/shared/forms/useLeaveGuard';
 import { useNames } from '@/shared/records/names';
+import { CourierField } from './CourierField';
 import { WarningsNotice } from './notices';
 import type { ShipmentView } from './queries';
 import type { Sending } from './useSending';
@@ -29,7 +31,9 @@ export function SendButton({
       <Button
         icon="paper-plane-outline"
         label={t('close')}
-        disabled={view.lostCall === 'unanswered' || view.leftIn.length > 0}
+        disabled={
+          view.lostCall === 'unanswered' || view.leftIn.length > 0 || Boolean(view.notToShip)
+        }
         onPress={onClose}
       />
       {manifest && (
@@ -44,22 +48,23 @@ export function SendButton({
             </>
           }
         >
-          <Text>{t('sendWhat', { count: manifest.sampleIds.length, site })}</Text>
+          <Text>{t('sendWhat', { count: manifest.tubes.length, site })}</Text>
           <WarningsNotice manifest={manifest} />
+          <CourierField control={control} name="courierRef" />
+          <Choices
+            compact
+            label={t('transport')}
+            options={TRANSPORTS.map((value) => ({ value, label: t(`transports.${value}`) }))}
+            value={sending.transport}
+            onChange={sending.setTransport}
+          />
           <Card>
             <Text variant="heading">{view.record.qrCode}</Text>
             <Text variant="small" color="quiet">
               {t('writeCode')}
             </Text>
           </Card>
-          <FormTextField
-            control={control}
-            name="courierRef"
-            label={t('courier')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            autoComplete="off"
-          />
+          {sending.question}
         </Sheet>
       )}
       {guard.question}

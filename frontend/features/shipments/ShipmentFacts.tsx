@@ -21,9 +21,11 @@ export function ShipmentFacts({ shipment }: { shipment: Shipment }): ReactElemen
     ['from', names.site(shipment.fromSiteId)],
     ['to', names.site(shipment.toSiteId)],
     ['courier', shipment.courierRef],
+    ['transport', shipment.transport && t(`transports.${shipment.transport}`)],
     ['sentAt', shipment.sentAt && showTime(shipment.sentAt)],
     ['receivedAt', shipment.receivedAt && showTime(shipment.receivedAt)],
     ['receiptNote', shipment.receiptNote],
+    ['unexpected', shipment.unexpectedCodes.join(', ')],
   ] as const;
   return (
     <Card>

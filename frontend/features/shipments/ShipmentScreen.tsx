@@ -6,6 +6,8 @@ import { useSite, useSiteQuery } from '@/shared/hooks';
 import { StatusBadge, SyncBadge } from '@/shared/records/badges';
 import { DetailHead, DetailScreen, MissingRecord } from '@/shared/records/DetailScreen';
 import { Builder } from './Builder';
+import { CourierButton } from './CourierButton';
+import { ManifestButton } from './ManifestButton';
 import { LostCallNotice, RefusedNotice } from './notices';
 import { viewShipment, type ShipmentView } from './queries';
 import { ReceiveButton } from './ReceiveButton';
@@ -15,6 +17,7 @@ import { TubeList } from './TubeList';
 
 function Summary({ view }: { view: ShipmentView }): ReactElement {
   const { record } = view;
+  const { actor } = useSite();
   return (
     <>
       <RefusedNotice view={view} />
@@ -23,8 +26,10 @@ function Summary({ view }: { view: ShipmentView }): ReactElement {
         <StatusBadge status={record.status} />
         <SyncBadge sync={view.sync} />
       </DetailHead>
+      {record.sentAt && <ManifestButton shipment={record} />}
       <ShipmentLinks shipment={record} />
       <ShipmentFacts shipment={record} />
+      {record.sentAt && record.fromSiteId === actor.siteId && <CourierButton shipment={record} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
-import type { Sample, Shipment } from '@csc/domain';
-import { LIST, type Sql } from '@/data/database/database';
+import { isSameCourierRef, type Sample, type Shipment } from '@csc/domain';
+import { LIST, recordsFrom, type Sql } from '@/data/database/database';
 import { shownRecord, shownRecords, type Shown } from '@/data/database/read-records';
 import { disputedTubesOf, lostCallOf, tubesLeftIn } from '@/data/sync/shipment-calls';
 
@@ -9,6 +9,9 @@ const RANK = `case status when 'Open' then 1 when 'Sent' then iif(body ->> 'toSi
 const IN_SHIPMENT = 'shipment_id = ? and set_aside = 0';
 /** Spelled as in the index, so that a page costs the same however full the box is. */
 const LAST_PACKED_FIRST = `order by unixepoch(body ->> 'scannedAt', 'subsec') desc, rowid desc`;
+
+const NOT_TO_SHIP = `select body from samples indexed by samples_not_to_test
+  where instr(body, '"doNotTest":true') and status = 'InShipment' and ${IN_SHIPMENT} limit 1`;
 
 export interface ListedShipment extends Shown<Shipment> {
   readonly group: (typeof GROUPS)[number];
@@ -46,6 +49,8 @@ export interface ShipmentView extends Shown<Shipment> {
   readonly lostCall: Awaited<ReturnType<typeof lostCallOf>>;
   readonly disputedCodes: string[];
   readonly leftIn: Sample[];
+  /** A packed tube that has since been marked, and has to come out again. */
+  readonly notToShip: Sample | undefined;
 }
 
 /** Read after every scan, so it loads no packed tube. */
@@ -62,6 +67,7 @@ export async function viewShipment(sql: Sql, id: string): Promise<ShipmentView |
     lostCall: await lostCallOf(sql, id),
     disputedCodes: (await disputedTubesOf(sql, id)).map(({ code }) => code),
     leftIn: await tubesLeftIn(sql, id),
+    notToShip: (await recordsFrom(sql, 'sample', NOT_TO_SHIP, id))[0],
   };
 }
 
@@ -77,21 +83,51 @@ export function tubesIn(
 
 /** The tubes that a user confirms. The server refuses the call if it has any others. */
 export interface Manifest {
-  readonly sampleIds: string[];
-  /** How many have an Invalid parent, or were invalidated too late. */
+  readonly tubes: Sample[];
+  /** How many must not be tested, or have an Invalid parent. */
   readonly warnings: number;
 }
 
 export async function manifestOf(sql: Sql, shipmentId: string): Promise<Manifest> {
-  const tubes = await sql.all<{ id: string; hasWarning: number }>(
-    `select id, body ->> 'parentInvalid' or body ->> 'lateInvalidation' is not null as hasWarning
-     from samples where ${IN_SHIPMENT}`,
+  const tubes = await recordsFrom(
+    sql,
+    'sample',
+    `select body from samples where ${IN_SHIPMENT} order by code_key`,
     shipmentId,
   );
-  return {
-    sampleIds: tubes.map(({ id }) => id),
-    warnings: tubes.filter(({ hasWarning }) => hasWarning).length,
-  };
+  return { tubes, warnings: tubes.filter((tube) => tube.doNotTest || tube.parentInvalid).length };
+}
+
+export function shipmentsTo(sql: Sql, siteId: string): Promise<Shipment[]> {
+  return recordsFrom(
+    sql,
+    'shipment',
+    `select body from shipments where status = 'Sent' and body ->> 'toSiteId' = ?`,
+    siteId,
+  );
+}
+
+export function halfChecked(sql: Sql): Promise<Shipment[]> {
+  return recordsFrom(
+    sql,
+    'shipment',
+    `select body from shipments s where status = 'Sent' and exists (select 1 from meta where key = 'receipt ' || s.id)`,
+  );
+}
+
+/** Another box that this site has sent under that reference. */
+export async function sentUnder(
+  sql: Sql,
+  { id, fromSiteId }: Shipment,
+  typed: string,
+): Promise<string | undefined> {
+  const sent = await sql.all<{ code: string; reference: string }>(
+    `select body ->> 'qrCode' as code, body ->> 'courierRef' as reference from shipments
+     where id <> ? and body ->> 'fromSiteId' = ? and reference is not null order by rowid desc`,
+    id,
+    fromSiteId,
+  );
+  return sent.find(({ reference }) => isSameCourierRef(reference, typed))?.code;
 }
 
 /** True of a tube that is out of the shipment, if someone took it out. */

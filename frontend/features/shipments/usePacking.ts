@@ -33,7 +33,11 @@ export function usePacking(shipmentId: string): Packing {
       setError(null);
       site
         .save({ name: 'shipment.remove', payload: { shipmentId, sampleId: tube.id } })
-        .then(() => tube.status !== 'Invalid' && setRemoved((tubes) => [tube, ...tubes]), setError);
+        .then(
+          () =>
+            tube.status !== 'Invalid' && !tube.doNotTest && setRemoved((tubes) => [tube, ...tubes]),
+          setError,
+        );
     },
     [site, shipmentId],
   );

@@ -1,11 +1,21 @@
-import { parseCourierRef, Refusal } from '@csc/domain';
+import {
+  parseCourierRef,
+  Refusal,
+  transportFor,
+  type Sample,
+  type Shipment,
+  type Transport,
+} from '@csc/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { useSite } from '@/shared/hooks';
 import { checkedBy } from '@/shared/forms/rules';
 import { useAction, type Action } from '@/shared/forms/useAction';
+import { useQuestion } from '@/shared/forms/useQuestion';
+import { useSite } from '@/shared/hooks';
+import { useReuseQuestion } from './CourierField';
 import { manifestOf, type Manifest } from './queries';
 
 const resolver = yupResolver(object({ courierRef: checkedBy(parseCourierRef) }));
@@ -15,19 +25,57 @@ export interface Sending {
   readonly isTyped: boolean;
   /** The tubes as they were when the user closed the box; null while it is being packed. */
   readonly manifest: Manifest | null;
+  readonly transport: Transport | null;
+  readonly setTransport: (transport: Transport) => void;
+  readonly question: ReactElement | null;
   readonly close: Action<[]>;
   readonly send: Action<[]>;
   readonly reopen: () => void;
 }
 
-export function useSending(shipmentId: string): Sending {
+const needOf = ({ storageTempC }: Sample): Transport | null =>
+  storageTempC === null ? null : transportFor(storageTempC);
+
+export function useSending(shipment: Shipment): Sending {
+  const { t } = useTranslation('shipments');
   const site = useSite();
+  const question = useQuestion();
+  const isMeantAgain = useReuseQuestion(question);
   const [manifest, setManifest] = useState<Manifest | null>(null);
+  const [chosen, setTransport] = useState<Transport | null>(null);
   const form = useForm({ defaultValues: { courierRef: '' }, resolver });
+  const tubes = manifest?.tubes ?? [];
+  // It starts at what the box needs, if any tube's storage says so.
+  const transport = chosen ?? tubes.map(needOf).find(Boolean) ?? null;
+
+  async function isMeantToTravelSo(): Promise<boolean> {
+    const misfits = tubes.filter((tube) => (needOf(tube) ?? transport) !== transport);
+    const [first] = misfits;
+    if (!first || !transport) return true;
+    const values = {
+      count: misfits.length,
+      code: first.tubeQr,
+      celsius: String(first.storageTempC),
+      how: t(`transports.${transport}`).toLowerCase(),
+    };
+    return question.ask({
+      title: t('misfit.title'),
+      message: t('misfit.why', values),
+      confirmLabel: t('misfit.yes', values),
+      cancelLabel: t('misfit.no'),
+    });
+  }
+
   const send = useAction(
     form.handleSubmit(async ({ courierRef }) => {
-      if (!manifest) return;
-      const payload = { shipmentId, courierRef, sampleIds: manifest.sampleIds };
+      if (!manifest || !(await isMeantAgain(shipment, courierRef)) || !(await isMeantToTravelSo()))
+        return;
+      const payload = {
+        shipmentId: shipment.id,
+        courierRef,
+        transport,
+        sampleIds: tubes.map(({ id }) => id),
+      };
       try {
         await site.call({ name: 'shipment.send', payload });
         setManifest(null);
@@ -40,16 +88,15 @@ export function useSending(shipmentId: string): Sending {
   );
   const close = useAction(async () => {
     send.reset();
-    const packed = await site.read((sql) => manifestOf(sql, shipmentId));
-    if (packed.sampleIds.length === 0) throw new Refusal('shipment_empty');
+    const packed = await site.read((sql) => manifestOf(sql, shipment.id));
+    if (packed.tubes.length === 0) throw new Refusal('shipment_empty');
     setManifest(packed);
   });
   return {
     control: form.control,
     isTyped: form.formState.isDirty,
-    manifest,
-    close,
-    send,
+    question: question.dialog,
+    ...{ manifest, transport, setTransport, close, send },
     reopen() {
       if (!send.busy) setManifest(null);
     },

@@ -31,6 +31,9 @@ function Facts({ subject }: { subject: Subject }): ReactElement {
       {subject.withdrawnAt !== null && (
         <ValueRow label={t('withdrawnAt')}>{showTime(subject.withdrawnAt)}</ValueRow>
       )}
+      {subject.useRevokedAt !== null && (
+        <ValueRow label={t('useRevokedAt')}>{showTime(subject.useRevokedAt)}</ValueRow>
+      )}
       {subject.formerCodes.length > 0 && (
         <ValueRow label={t('formerCodes')}>{subject.formerCodes.join(', ')}</ValueRow>
       )}
@@ -86,7 +89,7 @@ export function SubjectScreen(): ReactElement {
         label={t('edit')}
         onPress={() => router.push(`/subject/${subject.id}/edit` as Href)}
       />
-      {subject.status === 'Active' && <WithdrawButton subject={subject} />}
+      {!subject.useRevokedAt && <WithdrawButton subject={subject} />}
     </View>
   );
   return (

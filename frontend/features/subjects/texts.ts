@@ -41,11 +41,25 @@ export const subjects = {
   saveChanges: 'Save changes',
   saveAgain: 'Save again to replace it.',
   editReasons: { typo: 'Typing error', lost: 'Card lost', damaged: 'Card damaged' },
-  withdraw: 'Withdraw',
-  withdrawTitle: 'Withdraw {{number}}',
-  withdrawWhy:
-    'This cannot be undone. No new samples can be collected. Those already taken stay usable.',
-  withdrawConfirm: 'Withdraw subject',
+  useRevokedAt: 'Use revoked on',
+  withdrawal: {
+    button: 'Withdraw',
+    title: 'Withdraw {{number}}',
+    why: 'This cannot be undone. No new samples can be collected.',
+    confirm: 'Withdraw subject',
+  },
+  revocation: {
+    button: 'Revoke use',
+    title: 'Revoke Use for {{number}}',
+    why: 'This cannot be undone. Every tube of this subject is marked “Do not test”, at every site. No lab sees your reason.',
+    confirm: 'Revoke the use of all samples',
+  },
+  use: {
+    question: 'May samples already taken still be used?',
+    kept: 'Yes, they may be used',
+    revoked: 'No: mark them “Do not test”',
+    required: 'Ask the subject, and choose one.',
+  },
   withdrawReasons: {
     consent: 'Consent withdrawn',
     lost: 'Lost to follow-up',

@@ -31,9 +31,23 @@ export interface HistoryEvent extends Omit<HistoryEntry, 'labels'> {
 }
 
 /** The rest of `alsoSet` repeats the entry's own user, time, reason or note. */
-const NEWS = ['shipmentId', 'destinationSiteId', 'courierRef'];
+const NEWS = [
+  'shipmentId',
+  'destinationSiteId',
+  'courierRef',
+  'transport',
+  'receiptCondition',
+  'receivedAt',
+  'unexpectedCodes',
+];
 
-const SAID_BY_TITLE = ['parentReplaced', 'leftInShipmentId'];
+const SAID_BY_TITLE = [
+  'parentReplaced',
+  'leftInShipmentId',
+  'subjectWithdrawn',
+  'useRevokedAt',
+  'disposedAt',
+];
 
 const t = i18n.getFixedT(null, 'audit');
 
@@ -46,7 +60,8 @@ function labelOf(field: string, isDraw: boolean): string {
 function firstValues(values: [string, unknown][], glossary: Glossary, isDraw = false): Line[] {
   return values
     .filter(
-      ([field, value]) => isKnownField(field) && value !== null && value !== '' && value !== false,
+      ([field, value]) =>
+        isKnownField(field) && value !== null && value !== false && String(value) !== '',
     )
     .map(([field, value]) => ({
       label: labelOf(field, isDraw),
@@ -92,7 +107,9 @@ function linesOf(
 function kindOf({ action, field }: AuditEntry): HistoryEvent['kind'] {
   if (action === 'resolve' && field === null) return 'sentAgain';
   if (field === 'leftInShipmentId') return 'takenOut';
+  if (action === 'receive' && field === 'receiptCondition') return 'missing';
   if (action !== 'update') return action;
+  if (field === 'causes' || field === 'subjectWithdrawn' || field === 'foundAtSiteId') return field;
   if (field === 'replacedBySampleId') return 'replaced';
   if (field === 'parentReplaced') return field;
   if (field === 'status') return 'processed';
@@ -101,7 +118,15 @@ function kindOf({ action, field }: AuditEntry): HistoryEvent['kind'] {
 }
 
 /** An action is named for its weightiest entry: an invalidation also unpacks its tube. */
-const WEIGHTIEST: HistoryEvent['kind'][] = ['invalidate', 'lateInvalidation', 'create', 'update'];
+const WEIGHTIEST: HistoryEvent['kind'][] = [
+  'invalidate',
+  'lateInvalidation',
+  'create',
+  'revoke_use',
+  'parentInvalid',
+  'causes',
+  'update',
+];
 
 function eventOf(group: HistoryEntry[], names: Names, ownId?: string): HistoryEvent {
   const { entry, state, refusal, resolution, labels } = group[0] as HistoryEntry;
@@ -126,7 +151,9 @@ function eventOf(group: HistoryEntry[], names: Names, ownId?: string): HistoryEv
     lines: isPacking ? [] : group.flatMap((item) => linesOf(item.entry, { names, labels })),
     reason: reason && hasListedReason ? showInvalidReason(reason) : reason,
     note: entries.find((one) => one.note)?.note ?? null,
-    signature: entries.map(({ alsoSet }) => alsoSet?.signature as Signature).find(Boolean) ?? null,
+    signature:
+      entries.map((one) => one.signature ?? (one.alsoSet?.signature as Signature)).find(Boolean) ??
+      null,
   };
 }
 

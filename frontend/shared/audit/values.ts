@@ -1,5 +1,5 @@
 // A stored value in the words that the screens use. A refused value may be anything at all.
-import { INVALID_REASONS, isTime, shipmentCodeOf, showTime } from '@csc/domain';
+import { INVALID_REASONS, isTime, shipmentCodeOf, showTime, type Cause } from '@csc/domain';
 import type { Names } from '@/shared/records/names';
 import { i18n } from '@/i18n';
 import { audit } from './texts';
@@ -25,6 +25,11 @@ export function showInvalidReason(stored: string): string {
   return i18n.t(`invalidReason.${reason}`, { ns: 'records' }) + stored.slice(reason.length);
 }
 
+export function showCause({ kind, siteId, reason }: Cause, names: Names): string {
+  const shown = kind === 'hold' ? (reason ?? '') : showInvalidReason(reason ?? '');
+  return i18n.t(`cause.${kind}`, { ns: 'records', site: names.site(siteId), reason: shown });
+}
+
 export function partsOf(json: string): [string, Record<string, unknown>][] {
   try {
     return Object.entries(Object(JSON.parse(json))).map(([key, part]) => [key, Object(part)]);
@@ -36,7 +41,7 @@ export function partsOf(json: string): [string, Record<string, unknown>][] {
 export function showValue(field: string, value: unknown, glossary: Glossary): string {
   const t = i18n.getFixedT(null, ['audit', 'records']);
   if (value === null || value === undefined || value === '') return t('empty');
-  const text = String(value);
+  const text = typeof value === 'object' ? JSON.stringify(value) : String(value);
   const { names, labels } = glossary;
   const show = (name: string, part: unknown): string => showValue(name, part, glossary);
   switch (field) {
@@ -47,12 +52,15 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
     case 'collectedAt':
     case 'preparedAt':
     case 'drawnAt':
+    case 'receivedAt':
+    case 'arrivedAt':
       return isTime(text) ? showTime(text) : text;
     case 'status':
       return t(`records:status.${text as 'Active'}`, { defaultValue: text });
     case 'comments':
       return `“${text}”`;
     case 'parentInvalid':
+    case 'subjectWithdrawn':
       return t(text === 'true' ? 'yes' : 'no');
     case 'lateInvalidation':
       return showInvalidReason(text);
@@ -61,6 +69,7 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
     case 'sampleTypeId':
       return names.type(text);
     case 'siteId':
+    case 'foundAtSiteId':
     case 'fromSiteId':
     case 'toSiteId':
     case 'destinationSiteId':
@@ -73,6 +82,28 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
     case 'replacesSampleId':
     case 'replacedBySampleId':
       return labels[text] ?? t('elsewhere');
+    case 'causes':
+      return (
+        partsOf(text)
+          .map(([, cause]) => showCause(cause as Cause, names))
+          .join(' ') || t('no')
+      );
+    case 'origin': {
+      const [[, origin] = []] = partsOf(`[${text}]`);
+      return t('origin', {
+        code: show('tubeQr', origin?.tubeQr),
+        type: show('sampleTypeId', origin?.sampleTypeId),
+        site: show('siteId', origin?.siteId),
+      });
+    }
+    case 'condition':
+    case 'receiptCondition':
+    case 'problem':
+      return t([`records:condition.${text as 'ok'}`, `problem.${text as 'stray'}`], {
+        defaultValue: text,
+      });
+    case 'unexpectedCodes':
+      return text.replace(/[[\]"]/g, '').replaceAll(',', ', ');
     case 'children':
       return (
         partsOf(text)

@@ -41,17 +41,20 @@ export function SyncBadge({ sync }: { sync: SyncState }): ReactElement {
 /** Whatever is out of the ordinary about a listed record; usually nothing. */
 export function Flags({ sync, tube }: { sync: SyncState; tube?: Sample }): ReactElement | null {
   const { t } = useTranslation('records');
-  const isMarked = tube?.parentInvalid || tube?.lateInvalidation || tube?.replacedBySampleId;
-  if (sync === 'synced' && !isMarked) return null;
-  return (
-    <View className="flex-row flex-wrap gap-1">
-      {sync !== 'synced' && <SyncBadge sync={sync} />}
-      {tube?.parentInvalid && !tube.parentReplaced && (
-        <Badge tone="error" label={t('parentInvalid')} />
-      )}
-      {tube?.parentReplaced && <Badge tone="error" label={t('parentReplaced')} />}
-      {tube?.lateInvalidation ? <Badge tone="error" label={t('doNotTest')} /> : null}
-      {tube?.replacedBySampleId ? <Badge label={t('replaced')} /> : null}
-    </View>
-  );
+  const condition = tube?.receiptCondition;
+  const flags = [
+    tube?.doNotTest && <Badge key="test" tone="error" label={t('doNotTest')} />,
+    tube?.parentReplaced && <Badge key="again" tone="error" label={t('parentReplaced')} />,
+    tube?.parentInvalid && !tube.parentReplaced && (
+      <Badge key="parent" tone="error" label={t('parentInvalid')} />
+    ),
+    condition && condition !== 'ok' && (
+      <Badge key="condition" tone="error" label={t(`condition.${condition}`)} />
+    ),
+    tube?.subjectWithdrawn && <Badge key="withdrawn" tone="warning" label={t('withdrawn')} />,
+    tube?.disposedAt && <Badge key="disposed" label={t('disposed')} />,
+    tube?.replacedBySampleId && <Badge key="replaced" label={t('replaced')} />,
+    sync !== 'synced' && <SyncBadge key="sync" sync={sync} />,
+  ].filter(Boolean);
+  return flags.length > 0 ? <View className="flex-row flex-wrap gap-1">{flags}</View> : null;
 }

@@ -20,6 +20,9 @@ import { usePicture } from './usePicture';
 import { useZoom } from './useZoom';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+const WITH_BARCODES: BarcodeSettings = {
+  barcodeTypes: ['qr', 'code128', 'code39', 'itf14', 'datamatrix'],
+};
 /** Of the window's height. */
 const SHARES = { low: 0.17, usual: 0.23, tall: 0.36 };
 const frames: Record<Tone, string> = {
@@ -42,6 +45,8 @@ interface Props {
   /** Gives what to call when the camera stops. */
   onStart?: () => (() => void) | void;
   tone?: Tone;
+  /** For a courier's label. */
+  readsBarcodes?: boolean;
   size?: keyof typeof SHARES;
 }
 
@@ -51,6 +56,7 @@ export function CameraPane({
   onStart,
   tone = 'neutral',
   size = 'usual',
+  readsBarcodes,
 }: Props): ReactElement | null {
   const { t } = useTranslation('camera');
   const [inFront, isUnderSheet, isKeyboardUp] = [
@@ -91,7 +97,7 @@ export function CameraPane({
             facing="back"
             zoom={zoom}
             enableTorch={torch}
-            barcodeScannerSettings={QR_ONLY}
+            barcodeScannerSettings={readsBarcodes ? WITH_BARCODES : QR_ONLY}
             onBarcodeScanned={onRead}
             onMountError={reportFailure}
           />

@@ -22,6 +22,7 @@ export interface ScannerProps<T> extends Omit<ScannerRules<T>, 'isPaused'> {
   prompt: string;
   /** For a screen with little else on it. */
   tall?: boolean;
+  readsBarcodes?: boolean;
   /** Stands in the verdict's place. Until it is answered, the camera only watches. */
   question?: ReactNode;
   /** The words with which a code in view is offered. */
@@ -33,6 +34,7 @@ export interface ScannerProps<T> extends Omit<ScannerRules<T>, 'isPaused'> {
 export function Scanner<T>({
   prompt,
   tall,
+  readsBarcodes,
   question,
   offer,
   codeField,
@@ -93,6 +95,7 @@ export function Scanner<T>({
       )}
       <CameraPane
         size={tall ? 'tall' : hasVerdict || isTyping ? 'low' : 'usual'}
+        readsBarcodes={readsBarcodes}
         onCode={scanning.see}
         onStart={scanning.cameraStarted}
         tone={question ? 'warning' : outcome ? tones[outcome.kind] : 'neutral'}

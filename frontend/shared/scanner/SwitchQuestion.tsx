@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Notice } from '@/components';
+import { Button, Notice, type IconName } from '@/components';
 
 interface Props {
+  icon?: IconName;
   title: string;
   message: string;
   switchLabel: string;
@@ -11,8 +12,9 @@ interface Props {
   onStay: () => void;
 }
 
-/** A scanner's `question`, when a code of another subject comes into view. */
+/** A scanner's `question`, when a code comes into view that may not belong. */
 export function SwitchQuestion({
+  icon = 'swap-horizontal',
   title,
   message,
   switchLabel,
@@ -24,13 +26,7 @@ export function SwitchQuestion({
     <>
       <Notice small tone="warning" icon="hand-left" title={title} message={message} />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          compact
-          className="grow"
-          icon="swap-horizontal"
-          label={switchLabel}
-          onPress={onSwitch}
-        />
+        <Button compact className="grow" icon={icon} label={switchLabel} onPress={onSwitch} />
         <Button compact className="grow" variant="secondary" label={stayLabel} onPress={onStay} />
       </View>
     </>

@@ -22,6 +22,8 @@ const BYSTANDERS: readonly RefusalCode[] = [
   'code_unknown_prefix',
   'code_taken',
   'code_repeated',
+  'code_checked',
+  'code_not_courier',
 ];
 
 export interface Scan {
@@ -32,6 +34,8 @@ export interface Scan {
 
 export interface ScannerRules<T> {
   rule: ScanRule<T>;
+  /** Gets the text as it was read when `rule` has refused it, and may know better. */
+  lookUp?: (raw: string, refusal: Refusal) => Promise<T | Refusal>;
   /** May throw, and the code is then shown as refused. `beside` were in view with it. */
   onAccept: (value: T, scan: Scan, beside: string[]) => void | Promise<void>;
   /**
@@ -178,7 +182,7 @@ export class Scanning<T> {
   /** Null when the job took over, and undefined when nothing was meant. */
   private async decideAmong(
     readings: Reading[],
-    { rule, workId, looksAgain }: ScannerRules<T>,
+    { rule, lookUp, workId, looksAgain }: ScannerRules<T>,
     hasSynced: boolean,
   ): Promise<Outcome | null | undefined> {
     const { site } = this;
@@ -186,7 +190,12 @@ export class Scanning<T> {
       readings.map(async ({ raw, how }) => {
         const typed = how === 'typed';
         const scan = { code: await site.spell(raw, typed), typed };
-        return { scan, how, value: await site.scan(scan.code, rule, workId) };
+        const value = await site.scan(scan.code, rule, workId);
+        return {
+          scan,
+          how,
+          value: value instanceof Refusal && lookUp ? await lookUp(raw, value) : value,
+        };
       }),
     );
     for (const { scan, value } of judged) {

@@ -19,6 +19,6 @@ export async function listRefused(sql: Sql): Promise<Labelled & { rows: Attentio
 
 export function titleOf({ name, recordId }: OutboxItem, labels: Glossary['labels']): string {
   const id = recordId ?? '';
-  const record = labels[id] ?? (name.startsWith('shipment.') ? shipmentCodeOf(id) : '');
+  const record = labels[id] ?? (/^(shipment|problem)\./.test(name) ? shipmentCodeOf(id) : '');
   return i18n.t(`sync:kind.${name as keyof typeof sync.kind}`, { record });
 }

@@ -14,27 +14,65 @@ select study.code as study, t."subjectNumber" as subject_number, t."tubeQr" as t
   t.signature->>'meaning' as signature_meaning,
   t.signature->>'passwordCheckedBy' as password_checked_by,
   manifest."qrCode" as shipment_code, destination.name as destination, manifest."courierRef" as courier_ref,
-  manifest."sentAt" as sent_at, manifest."receivedAt" as received_at, receiver.display_name as received_by,
+  manifest."sentAt" as sent_at, receipt.received_at, receiver.display_name as received_by,
   s.id, s.subject_id, s.parent_sample_id, t."sampleTypeId" as sample_type_id,
   t."siteId" as site_id, t."createdBy" as created_by_id, t.signature->>'userId' as signed_by_id,
-  s.shipment_id, manifest."receivedBy" as received_by_id
+  s.shipment_id, receipt.received_by as received_by_id,
+  manifest.transport, t."receiptCondition" as receipt_condition, t."receiptNote" as receipt_note,
+  finder.name as found_at_site, t.problem as unacknowledged_problem,
+  coalesce(t."doNotTest", false) as do_not_test,
+  case when t."doNotTest" then (
+    select string_agg(concat_ws(': ', cause->>'kind', cause->>'reason'), '; ')
+    from json_array_elements(t.causes) cause) end as do_not_test_causes,
+  subject.body->>'useRevokedAt' as use_revoked_at, t."disposedAt" as disposed_at,
+  t.origin->>'tubeQr' as draw_tube_code, replaced.body->>'tubeQr' as replaces_tube_code
 from samples s
 cross join json_to_record(s.body) t (
   "tubeQr" text, "studyId" text, "subjectNumber" text, "siteId" text, "sampleTypeId" text,
   "collectedAt" text, "drawnAt" text, "volumeMl" float8, "storageTempC" integer, comments text,
   status text, "invalidReason" text, "invalidText" text, signature json, "parentInvalid" boolean,
-  "lateInvalidation" text, "createdBy" text, "createdAt" text, "updatedAt" text, version integer)
+  "lateInvalidation" text, "createdBy" text, "createdAt" text, "updatedAt" text, version integer,
+  "receiptCondition" text, "receiptNote" text, "receivedAt" text, "receivedBy" text,
+  "foundAtSiteId" text, problem text, "doNotTest" boolean, causes json, "disposedAt" text,
+  origin json, "replacesSampleId" uuid)
 left join public.studies study on study.id = t."studyId"
 left join public.sample_types kind on kind.id = t."sampleTypeId"
 left join public.sites site on site.id = t."siteId"
 left join users author on author.id = t."createdBy"
 left join subjects subject on subject.id = s.subject_id
 left join samples parent on parent.id = s.parent_sample_id
-left join shipments shipment on shipment.id = s.shipment_id
+left join public.shipments shipment on shipment.id = s.shipment_id
 left join json_to_record(shipment.body) manifest ("qrCode" text, "toSiteId" text, "courierRef" text,
-  "sentAt" text, "receivedAt" text, "receivedBy" text) on true
+  "sentAt" text, "receivedAt" text, "receivedBy" text, transport text) on true
 left join public.sites destination on destination.id = manifest."toSiteId"
-left join users receiver on receiver.id = manifest."receivedBy";
+-- Version 0.1.0 recorded a receipt on the box alone.
+cross join lateral (select
+  case when t."receiptCondition" is null then manifest."receivedAt" else t."receivedAt" end,
+  case when t."receiptCondition" is null then manifest."receivedBy" else t."receivedBy" end
+) receipt (received_at, received_by)
+left join users receiver on receiver.id = receipt.received_by
+left join public.sites finder on finder.id = t."foundAtSiteId"
+left join samples replaced on replaced.id = t."replacesSampleId";
+
+create view console.shipments as
+select b."qrCode" as shipment_code, sender.name as site, destination.name as destination, b.status,
+  b."courierRef" as courier_ref, b.transport, b."sentAt" as sent_at, b."receivedAt" as received_at,
+  receiver.display_name as received_by, b."receiptNote" as receipt_note,
+  contents.tubes, contents.missing, contents.damaged,
+  array_to_string(b."unexpectedCodes", ' ') as unexpected_codes, b.problem as unacknowledged_problem,
+  s.id, b."fromSiteId" as site_id, b."toSiteId" as destination_id
+from public.shipments s
+cross join json_to_record(s.body) b ("qrCode" text, "fromSiteId" text, "toSiteId" text, status text,
+  "courierRef" text, transport text, "sentAt" text, "receivedAt" text, "receivedBy" text,
+  "receiptNote" text, "unexpectedCodes" text[], problem text)
+cross join lateral (
+  select count(*)::integer as tubes,
+    count(*) filter (where body->>'receiptCondition' = 'missing')::integer as missing,
+    count(*) filter (where body->>'receiptCondition' not in ('ok', 'missing'))::integer as damaged
+  from samples where shipment_id = s.id) contents
+left join public.sites sender on sender.id = b."fromSiteId"
+left join public.sites destination on destination.id = b."toSiteId"
+left join users receiver on receiver.id = b."receivedBy";
 
 -- A collected tube counts as prepared when its first child was.
 create view console.turnaround as
@@ -53,9 +91,8 @@ select a.chain, a.number, e."serverTime"::timestamptz as server_time, e."userNam
   a.entity, coalesce(known.name, a.record_id) as record, e.field, e."oldValue" as old_value,
   e."newValue" as new_value, e.reason, e.note, study.code as study, site.name as site,
   e."deviceTime" as device_time, e."correctedTime" as corrected_time,
-  e."alsoSet"#>>'{signature,name}' as signed_by, e."alsoSet"#>>'{signature,signedAt}' as signed_at,
-  e."alsoSet"#>>'{signature,meaning}' as signature_meaning,
-  e."alsoSet"#>>'{signature,passwordCheckedBy}' as password_checked_by,
+  block->>'name' as signed_by, block->>'signedAt' as signed_at,
+  block->>'meaning' as signature_meaning, block->>'passwordCheckedBy' as password_checked_by,
   e."alsoSet"::text as also_set, e."recordVersion" as record_version, a.id, a.record_id,
   e."userId" as user_id, a.site_id, e."deviceId" as device_id, e."operationId" as operation_id,
   a.sequence, encode(a.hash, 'hex') as hash
@@ -63,11 +100,12 @@ from audit_entries a
 cross join json_to_record(a.body) e (
   "serverTime" text, "userName" text, action text, field text, "oldValue" text, "newValue" text,
   reason text, note text, "deviceTime" text, "correctedTime" text, "alsoSet" json,
-  "recordVersion" integer, "userId" text, "deviceId" text, "operationId" text)
+  "recordVersion" integer, "userId" text, "deviceId" text, "operationId" text, signature json)
+cross join lateral (select coalesce(e.signature, e."alsoSet"->'signature')) signed (block)
 left join (
   select 'sample', id::text collate "C", body->>'tubeQr', body->>'studyId' from samples
   union all select 'subject', id::text, body->>'subjectNumber', body->>'studyId' from subjects
-  union all select 'shipment', id::text, body->>'qrCode', null from shipments
+  union all select 'shipment', id::text, body->>'qrCode', null from public.shipments
   union all select 'user', id, email, null from users
   union all select 'study', id, code, id from public.studies
   union all select 'site', id, name, null from public.sites

@@ -86,6 +86,18 @@ export interface BatchWrites {
   readonly feeds: ReadonlyMap<string, FeedItems>;
 }
 
+export const NO_WRITES: BatchWrites = {
+  created: [],
+  changed: [],
+  newCodes: [],
+  entries: [],
+  newVerdicts: [],
+  changedVerdicts: [],
+  spentReceipts: [],
+  endedSessions: [],
+  feeds: new Map(),
+};
+
 export interface Upload {
   readonly caller: Session;
   /** Whose work it is: the caller's site, unless a phone carries another's. */

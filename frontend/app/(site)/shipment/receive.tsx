@@ -1,1 +1,1 @@
-export { ReceiveScreen as default } from '@/features/shipments/ReceiveScreen';
+export { ReceiveScreen as default } from '@/features/shipments/receive/ReceiveScreen';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ListRow, ValueRow } from '@/components';
+import { showValue } from '@/shared/audit/values';
 import { StatusBadge } from '@/shared/records/badges';
 import { openRecord } from '@/shared/records/links';
 import { useNames } from '@/shared/records/names';
@@ -24,6 +25,11 @@ export function Facts({ tube: { record, recordedBy } }: { tube: TubeFacts }): Re
       {parentSampleId !== null && (
         <ValueRow label={t('detail.drawn')}>{showTime(record.drawnAt)}</ValueRow>
       )}
+      {record.origin && (
+        <ValueRow label={t('detail.origin')}>
+          {showValue('origin', record.origin, { names, labels: {} })}
+        </ValueRow>
+      )}
       <ValueRow label={t('field.storageTempC')}>
         {celsius === null ? t('detail.notRecorded') : t('records:temperature', { celsius })}
       </ValueRow>
@@ -33,6 +39,12 @@ export function Facts({ tube: { record, recordedBy } }: { tube: TubeFacts }): Re
       <ValueRow label={t('detail.site')}>{names.site(record.siteId)}</ValueRow>
       {destinationSiteId !== null && (
         <ValueRow label={t('detail.sentTo')}>{names.site(destinationSiteId)}</ValueRow>
+      )}
+      {record.receivedAt && (
+        <ValueRow label={t('detail.received')}>{showTime(record.receivedAt)}</ValueRow>
+      )}
+      {record.receiptNote && (
+        <ValueRow label={t('detail.receiptNote')}>{record.receiptNote}</ValueRow>
       )}
       {recordedBy !== null && <ValueRow label={t('detail.recordedBy')}>{recordedBy}</ValueRow>}
       <ValueRow label={t('detail.recorded')}>{showTime(record.createdAt)}</ValueRow>

@@ -10,6 +10,7 @@ import { useTube } from '@/shared/records/tube';
 import { Actions } from './Actions';
 import { Facts, Relations } from './Facts';
 import { Lineage } from './Lineage';
+import { SignedActions } from './SignedActions';
 import { Waiting } from './Waiting';
 import { Warnings } from './Warnings';
 
@@ -28,6 +29,8 @@ export function SampleScreen(): ReactElement {
     );
   }
   const { record, sync } = tube;
+  // Once it has left, a hold is all that can still reach it, so that takes the place of Edit.
+  const hasLeft = record.destinationSiteId !== null;
   return (
     <DetailScreen
       // Starts again from the top, where the reason and the signature appear.
@@ -39,6 +42,7 @@ export function SampleScreen(): ReactElement {
             <Notice tone="success" message={t('edit.saved')} />
           )}
           <Actions tube={tube} />
+          {hasLeft && <SignedActions tube={record} among={['hold', 'lift_hold']} />}
         </>
       }
     >
@@ -53,6 +57,12 @@ export function SampleScreen(): ReactElement {
       <Warnings tube={tube} />
       <Waiting tube={record} />
       <Facts tube={tube} />
+      {sync !== 'setAside' && (
+        <SignedActions
+          tube={record}
+          among={hasLeft ? ['dispose'] : ['hold', 'lift_hold', 'dispose']}
+        />
+      )}
       <Relations tube={tube} />
       <Lineage tube={tube} />
       <History recordId={id} />

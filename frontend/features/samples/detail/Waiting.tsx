@@ -11,7 +11,7 @@ const STILL_HERE: readonly SampleStatus[] = ['Collected', 'Prepared', 'InShipmen
 export function Waiting({ tube }: { tube: Sample }): ReactElement | null {
   const { t } = useTranslation('samples');
   const now = useNow();
-  if (!STILL_HERE.includes(tube.status)) return null;
+  if (!STILL_HERE.includes(tube.status) || tube.disposedAt) return null;
   const total = Math.max(0, Math.floor((now - instantOf(tube.collectedAt)) / MINUTE_MS));
   const parts = {
     days: Math.floor(total / (24 * 60)),

@@ -1,12 +1,13 @@
-import type { Sample } from '@csc/domain';
+import { showTime, type Sample } from '@csc/domain';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow, Notice, Text } from '@/components';
 import { SignatureBlock } from '@/shared/audit/SignatureBlock';
-import { showInvalidReason } from '@/shared/audit/values';
+import { showCause, showInvalidReason } from '@/shared/audit/values';
 import { openRecord } from '@/shared/records/links';
+import { useNames } from '@/shared/records/names';
 import { AliquotsNotice } from '@/shared/records/AliquotsNotice';
 import type { TubeFacts } from '@/shared/records/tube';
 
@@ -22,27 +23,51 @@ function OtherRecord({ title, tube }: { title: string; tube: Sample }): ReactEle
 export function Warnings({ tube }: { tube: TubeFacts }): ReactElement {
   const { record, sync, replaces, replacedBy } = tube;
   const { t } = useTranslation(['samples', 'records']);
-  const { invalidReason, invalidText, lateInvalidation, parentInvalid, signature } = record;
-  const isCondemned = invalidReason !== null || lateInvalidation !== null;
+  const names = useNames();
+  const { invalidReason, invalidText, parentInvalid, signature, receiptCondition, foundAtSiteId } =
+    record;
   return (
     <>
-      {isCondemned && (
+      {invalidReason && (
         <View className="gap-2 rounded-control border border-error bg-error-soft p-3">
           <View accessible role="status" className="gap-0.5">
             <Text variant="label" color="error">
-              {invalidReason
-                ? t('detail.invalid', { reason: showInvalidReason(invalidReason) })
-                : t('detail.late')}
+              {t('detail.invalid', { reason: showInvalidReason(invalidReason) })}
             </Text>
             {invalidText ? <Text>{invalidText}</Text> : null}
-            <Text variant={invalidReason ? 'small' : 'body'}>
-              {invalidReason
-                ? t('detail.codeTaken')
-                : t('detail.lateWhy', { reason: showInvalidReason(lateInvalidation ?? '') })}
-            </Text>
+            <Text variant="small">{t('detail.codeTaken')}</Text>
           </View>
           {signature && <SignatureBlock signature={signature} />}
         </View>
+      )}
+      {record.doNotTest && (
+        <Notice
+          tone="error"
+          icon="hand-left"
+          title={t('detail.doNotTest')}
+          message={record.causes.map((cause) => showCause(cause, names)).join('\n')}
+        />
+      )}
+      {record.disposedAt && (
+        <Notice message={t('detail.disposed', { time: showTime(record.disposedAt) })} />
+      )}
+      {receiptCondition && receiptCondition !== 'ok' && (
+        <Notice
+          tone="error"
+          title={t(`records:condition.${receiptCondition}`)}
+          message={[
+            t(receiptCondition === 'missing' ? 'detail.missing' : 'detail.damaged'),
+            record.receiptNote,
+          ]
+            .filter(Boolean)
+            .join(' ')}
+        />
+      )}
+      {foundAtSiteId && !record.receivedAt && (
+        <Notice tone="warning" message={t('detail.foundAt', { site: names.site(foundAtSiteId) })} />
+      )}
+      {record.subjectWithdrawn && !record.doNotTest && (
+        <Notice tone="warning" title={t('records:withdrawn')} message={t('detail.withdrawnWhy')} />
       )}
       {replacedBy && (
         <OtherRecord
@@ -62,13 +87,15 @@ export function Warnings({ tube }: { tube: TubeFacts }): ReactElement {
           message={t('detail.parentReplacedWhy')}
         />
       )}
-      {parentInvalid && !record.parentReplaced && (
-        <Notice
-          tone="error"
-          title={t('records:parentInvalid')}
-          message={t('detail.parentInvalidWhy')}
-        />
-      )}
+      {parentInvalid &&
+        !record.parentReplaced &&
+        !record.causes.some(({ kind }) => kind === 'identity') && (
+          <Notice
+            tone="error"
+            title={t('records:parentInvalid')}
+            message={t('detail.parentInvalidWhy')}
+          />
+        )}
       {sync === 'attention' && (
         <Notice
           tone="warning"

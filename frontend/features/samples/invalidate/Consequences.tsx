@@ -1,4 +1,4 @@
-import { shipmentCodeOf, type Sample } from '@csc/domain';
+import { castsDoubt, shipmentCodeOf, type InvalidReason, type Sample } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,12 +25,14 @@ export function descendantsOf({ record, family }: TubeFacts): Descendants {
 
 interface Props extends Descendants {
   tube: Sample;
+  reason: InvalidReason;
   includesUnshipped: boolean;
   onInclude: (includes: boolean) => void;
 }
 
 export function Consequences({
   tube,
+  reason,
   unshipped,
   shipped,
   includesUnshipped,
@@ -52,6 +54,7 @@ export function Consequences({
           ),
       )}
       {count > 0 && <Text>{t('invalidate.children', { count })}</Text>}
+      {count > 0 && castsDoubt(reason) && <Text bold>{t('invalidate.doubted')}</Text>}
       {unshipped.length > 0 && (
         <View>
           <Checkbox

@@ -53,6 +53,7 @@ export function SignSheet({ tube, invalidation, only, onSigned, onClose }: Props
       {!only && (
         <Consequences
           tube={record}
+          reason={invalidation.invalidReason}
           unshipped={unshipped}
           shipped={shipped}
           includesUnshipped={includesUnshipped}

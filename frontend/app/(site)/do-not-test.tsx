@@ -1,0 +1,1 @@
+export { NotToTestScreen as default } from '@/features/home/NotToTestScreen';
