@@ -39,15 +39,28 @@ export function raise(
   }
 }
 
+/** A doubt is never lifted, so a tube needs only the first. */
+export function raiseDoubt(
+  ledger: Ledger,
+  tubes: readonly Sample[],
+  { id: sampleId, siteId }: Sample,
+  reason: string | null,
+): void {
+  const unwarned = tubes.filter(
+    (tube) => !ledger.latest(tube).causes.some(({ kind }) => kind === 'identity'),
+  );
+  raise(ledger, unwarned, { kind: 'identity', sampleId, siteId, reason });
+}
+
 export function lift(
   ledger: Ledger,
   tubes: readonly Sample[],
-  cause: Cause,
+  lifted: readonly Cause[],
   remarks: Remarks,
 ): void {
   for (const tube of tubes) {
     const { causes } = ledger.latest(tube);
-    const left = causes.filter((one) => !isSameCause(one, cause));
+    const left = causes.filter((one) => !lifted.some((cause) => isSameCause(one, cause)));
     if (left.length < causes.length) setCauses(ledger, tube, left, remarks);
   }
 }

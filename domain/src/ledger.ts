@@ -85,6 +85,7 @@ export class Ledger {
   private readonly signing: Signing | null;
   private readonly records = new Map<string, Tagged>();
   private readonly entries: AuditEntry[] = [];
+  private readonly entryIds = new Set<string>();
 
   constructor(world: World, context: Context, note: string | null, signing: Signing | null) {
     this.signing = signing;
@@ -121,7 +122,11 @@ export class Ledger {
   }
 
   log(facts: Facts): AuditEntry {
-    const entry = auditEntry(this.context, facts, this.note);
+    let entry = auditEntry(this.context, facts, this.note);
+    // One action can change a field twice, as when it gives a tube two causes.
+    while (this.entryIds.has(entry.id))
+      entry = { ...entry, id: derivedId(entry.operationId, entry.id) };
+    this.entryIds.add(entry.id);
     this.entries.push(entry);
     return entry;
   }

@@ -1,6 +1,7 @@
 import type { Sample } from './records';
 import { Refusal } from './refusals';
 import { instantOf, showTime } from './times';
+import type { World } from './world';
 
 const INHERITED = [
   ...(['subjectId', 'studyId', 'subjectNumber', 'drawnAt', 'subjectWithdrawn'] as const),
@@ -36,4 +37,15 @@ export function inheritedFrom(
     parentSampleId: parent.id,
     origin: originFor(parent),
   };
+}
+
+/** Every record that a tube's specimen has had, oldest first. */
+export function recordsOfSpecimen(world: World, tube: Sample): Sample[] {
+  const earlier = world.chainFrom(tube, 'replacesSampleId').slice(1).reverse();
+  return [...earlier, ...world.chainFrom(tube, 'replacedBySampleId')];
+}
+
+/** What was prepared from a specimen under any of its labels, at any depth. */
+export function derivedFrom(world: World, tube: Sample): Sample[] {
+  return recordsOfSpecimen(world, tube).flatMap(({ id }) => world.descendantsOf(id));
 }

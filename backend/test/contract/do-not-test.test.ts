@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { useBackend, useUsers } from '../support/backend';
 
 const server = useBackend();
@@ -6,6 +6,9 @@ const users = useUsers(server);
 
 const sign = (user, op, sampleId, reason = 'Wrong subject?') =>
   user.signature(`sample.${op}`, { sampleId, reason });
+
+const kindsOf = async (user, { sampleId }) =>
+  (await user.sample(sampleId)).causes.map(({ kind }) => kind);
 
 /** A draw at the preparation lab, with one aliquot there and one at the central lab. */
 async function spread() {
@@ -144,5 +147,145 @@ test('only the site that holds a tube disposes of it, once', async () => {
   expect((await prep.history(sent.sampleId)).at(-1)).toMatchObject({
     action: 'dispose',
     signature: { meaning: 'disposal', userId: 'central-tech' },
+  });
+});
+
+test('an invalidation that takes a shipped aliquot along gives it both of its causes', async () => {
+  const { tech, lab } = users;
+  const { sampleId } = await tech.collect();
+  const [child] = (await tech.save(tech.preparation(sampleId, [1]))).children;
+  await tech.ship('central-lab', child.sampleId);
+  await tech.save(
+    tech.invalidation(sampleId, { invalidReason: 'mislabelled', descendantIds: [child.sampleId] }),
+  );
+  expect(await kindsOf(lab, child)).toEqual(['late', 'identity']);
+});
+
+test('one signature holds a tube and its aliquot, and what comes from both has both holds', async () => {
+  const { tech } = users;
+  const { sampleId } = await tech.collect();
+  const [child] = (await tech.save(tech.preparation(sampleId, [2]))).children;
+  const [grandchild] = (await tech.save(tech.preparation(child.sampleId, [1]))).children;
+  await tech.save(
+    tech.signature('sample.hold', { sampleId, alsoIds: [child.sampleId], reason: 'Thawed' }),
+  );
+  expect(await kindsOf(tech, grandchild)).toEqual(['hold', 'hold']);
+});
+
+test('a release that was signed offline does not lift a later hold', async () => {
+  const { staff, tech } = users;
+  const { sampleId } = await staff.collect();
+  await staff.save(sign(staff, 'hold', sampleId, 'Cloudy'));
+  const release = (heldFor) =>
+    tech.signature('sample.lift_hold', { sampleId, reason: 'Checked', heldFor });
+  await staff.save(sign(staff, 'lift_hold', sampleId));
+  await staff.save(sign(staff, 'hold', sampleId, 'Wrong subject?'));
+  expect(await tech.verdicts(release('Cloudy'), release('Wrong subject?'))).toEqual([
+    'problem_changed',
+    'ok',
+  ]);
+});
+
+test('a disposal that was signed offline stands although a colleague listed the tube in a box', async () => {
+  const { staff, tech } = users;
+  const { sampleId } = await staff.collect();
+  const shipmentId = await staff.pack('central-lab', sampleId);
+  const online = { sampleId, reason: 'Dropped', passwordReceipt: await tech.receipt() };
+  expect(
+    await tech.verdicts(tech.operation('sample.dispose', online), sign(tech, 'dispose', sampleId)),
+  ).toEqual(['tube_in_shipment', 'ok']);
+  expect((await staff.send(shipmentId)).body.code).toBe('tube_disposed');
+});
+
+test('a missing tube that turns up at its sender can be disposed of there', async () => {
+  const { staff, lab } = users;
+  const { sampleId } = await staff.collect();
+  const shipmentId = await staff.ship('central-lab', sampleId);
+  const disposal = async (user) =>
+    user.verdicts(
+      user.operation('sample.dispose', {
+        sampleId,
+        reason: 'Left in the fridge',
+        passwordReceipt: await user.receipt(),
+      }),
+    );
+  expect(await disposal(staff)).toEqual(['tube_elsewhere']);
+  await lab.receive(shipmentId, { exceptions: [{ sampleId, condition: 'missing' }] });
+  expect([...(await disposal(lab)), ...(await disposal(staff))]).toEqual(['tube_elsewhere', 'ok']);
+});
+
+describe('a tube that is recorded again', () => {
+  const invalidate = ({ sampleId }, invalidReason = 'other') =>
+    users.tech.save(users.tech.invalidation(sampleId, { invalidReason, text: 'Wrong type' }));
+  const again = ({ sampleId, collectedAt }, subjectId) =>
+    users.tech.collection(subjectId, { replacesSampleId: sampleId, collectedAt });
+
+  async function recordAgain(old, subjectId = old.subjectId) {
+    await invalidate(old);
+    return users.tech.save(again(old, subjectId));
+  }
+
+  async function drawWithShippedAliquot() {
+    const { tech } = users;
+    const old = await tech.collect();
+    const [shipped] = (await tech.save(tech.preparation(old.sampleId, [1]))).children;
+    await tech.ship('central-lab', shipped.sampleId);
+    return { old, shipped };
+  }
+
+  test('passes a hold, and its release, to the aliquots that left under its old label', async () => {
+    const { tech, lab } = users;
+    const { old, shipped } = await drawWithShippedAliquot();
+    const fresh = await recordAgain(old);
+    expect(await kindsOf(lab, shipped)).toEqual([]);
+    await tech.save(sign(tech, 'hold', fresh.sampleId));
+    expect(await kindsOf(lab, shipped)).toEqual(['hold']);
+    await tech.save(sign(tech, 'lift_hold', fresh.sampleId));
+    expect(await kindsOf(lab, shipped)).toEqual([]);
+  });
+
+  test('keeps its hold, and one release lifts it under both labels', async () => {
+    const { tech, lab } = users;
+    const { old, shipped } = await drawWithShippedAliquot();
+    await tech.save(sign(tech, 'hold', old.sampleId));
+    const fresh = await recordAgain(old);
+    expect(await kindsOf(tech, fresh)).toEqual(['hold']);
+    await tech.save(sign(tech, 'lift_hold', fresh.sampleId));
+    expect([...(await kindsOf(tech, old)), ...(await kindsOf(lab, shipped))]).toEqual([]);
+  });
+
+  test.each([
+    ['hold', { doNotTest: true }],
+    ['dispose', { disposedAt: expect.any(String) }],
+  ])('takes a %s that was signed offline under its old label', async (op, outcome) => {
+    const { staff, tech } = users;
+    const old = await tech.collect();
+    const offline = sign(staff, op, old.sampleId);
+    const fresh = await recordAgain(old);
+    await staff.save(offline);
+    expect(await tech.sample(fresh.sampleId)).toMatchObject(outcome);
+  });
+
+  test('after its disposal is refused, or stays disposed of if that was done offline', async () => {
+    const { staff, tech } = users;
+    const old = await tech.collect();
+    await invalidate(old);
+    await staff.save(sign(staff, 'dispose', old.sampleId));
+    expect(await tech.verdicts(again(old, old.subjectId))).toEqual(['tube_disposed']);
+    const { sampleId } = await tech.save(tech.signed(again(old, old.subjectId)));
+    expect((await tech.sample(sampleId)).disposedAt).not.toBeNull();
+  });
+
+  test('under another subject casts doubt on the aliquots that have left', async () => {
+    const { tech, lab } = users;
+    const { old, shipped } = await drawWithShippedAliquot();
+    await recordAgain(old, (await tech.save(tech.registration())).subjectId);
+    expect(await kindsOf(lab, shipped)).toEqual(['identity']);
+  });
+
+  test('and then found mislabelled casts doubt on the aliquots of its old label', async () => {
+    const { old, shipped } = await drawWithShippedAliquot();
+    await invalidate(await recordAgain(old), 'mislabelled');
+    expect(await kindsOf(users.lab, shipped)).toEqual(['identity']);
   });
 });

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { castsDoubt, raise } from '../do-not-test';
+import { castsDoubt, raise, raiseDoubt } from '../do-not-test';
 import { parseReason, parseText } from '../fields';
 import type { Ledger } from '../ledger';
+import { derivedFrom } from '../lineage';
 import { INVALID_REASONS, type Sample } from '../records';
 import { inField, Refusal } from '../refusals';
 import { whyNot } from '../tube-actions';
@@ -95,12 +96,9 @@ export const invalidateSample = defineCommand({
         reason,
       });
     }
-    for (const { id, status } of castsDoubt(invalidReason) ? [sample, ...chosen] : []) {
-      const unwarned = ledger.world
-        .descendantsOf(id)
-        .filter((tube) => !ledger.latest(tube).causes.some(({ kind }) => kind === 'identity'));
-      if (status !== 'Invalid')
-        raise(ledger, unwarned, { kind: 'identity', sampleId: id, siteId: ledger.siteId, reason });
+    for (const tube of castsDoubt(invalidReason) ? [sample, ...chosen] : []) {
+      if (tube.status !== 'Invalid')
+        raiseDoubt(ledger, derivedFrom(ledger.world, tube), tube, reason);
     }
   },
 });

@@ -1,8 +1,8 @@
 // A good specimen on an Invalid record gets a new label and a new record, once. So do its aliquots.
 import * as v from 'valibot';
-import { flagsFor } from '../do-not-test';
+import { flagsFor, raiseDoubt } from '../do-not-test';
 import type { Ledger } from '../ledger';
-import { checkChildrenLater, inheritedFrom } from '../lineage';
+import { checkChildrenLater, derivedFrom, inheritedFrom } from '../lineage';
 import type { InvalidReason, Sample } from '../records';
 import { inField, Refusal } from '../refusals';
 import { asUnusedCode } from '../scans';
@@ -16,14 +16,16 @@ const SPOILT: readonly (InvalidReason | null)[] = ['haemolysed', 'spilled'];
 
 /** Whether an aliquot is still to follow a tube above it that was recorded again. */
 export function awaitsNewLabel(aliquot: Sample): boolean {
-  const isHere = aliquot.destinationSiteId === null && !SPOILT.includes(aliquot.invalidReason);
-  return isHere && aliquot.parentReplaced && !aliquot.replacedBySampleId;
+  const isHere = aliquot.destinationSiteId === null && !aliquot.disposedAt;
+  const isSound = !SPOILT.includes(aliquot.invalidReason);
+  return isHere && isSound && aliquot.parentReplaced && !aliquot.replacedBySampleId;
 }
 
-function checkReplaceable(old: Sample, byId: string): void {
+function checkReplaceable({ context }: Ledger, old: Sample, byId: string): void {
   const code = old.tubeQr;
   if (old.destinationSiteId !== null) throw new Refusal('tube_shipped', { code });
   if (old.status !== 'Invalid') throw new Refusal('tube_not_invalid', { code });
+  if (old.disposedAt && !context.afterTheFact) throw new Refusal('tube_disposed', { code });
   // A phone that corrects its own refused replacement may still show that one.
   if ((old.replacedBySampleId ?? byId) !== byId) throw new Refusal('already_replaced', { code });
 }
@@ -48,7 +50,7 @@ export function createInPlaceOf(
   id: string,
   fresh: InitialValues<'sample'>,
 ): void {
-  checkReplaceable(old, id);
+  checkReplaceable(ledger, old, id);
   const children = aliquotsOf(ledger, old);
   checkChildrenFollow(fresh, children);
 
@@ -57,27 +59,30 @@ export function createInPlaceOf(
   const noteOf = (link: string): string => [link, move, ledger.note].filter(Boolean).join('; ');
   const status = children.length > 0 ? 'Processed' : fresh.status;
   const note = noteOf(`replaces ${old.tubeQr}`);
-  // A hold is on the specimen, whatever its label.
+  // A hold or a disposal is of the specimen, whatever its label.
   const holds = old.causes.filter(({ kind, sampleId }) => kind === 'hold' && sampleId === old.id);
   const flags = flagsFor([
     ...(fresh.causes ?? []),
     ...holds.map((hold) => ({ ...hold, sampleId: id })),
   ]);
-  ledger.create('sample', id, { ...fresh, ...flags, status, replacesSampleId: old.id }, { note });
+  const carried = { ...flags, disposedAt: old.disposedAt, replacesSampleId: old.id };
+  ledger.create('sample', id, { ...fresh, ...carried, status }, { note });
 
   const echo = {
     action: 'update',
     note: noteOf(`${old.tubeQr} replaced by ${fresh.tubeQr}`),
   } as const;
   ledger.change('sample', old.id, { ...echo, field: 'replacedBySampleId', to: id });
-  const { world } = ledger;
-  const earlier = world.chainFrom(old, 'replacesSampleId');
-  for (const tube of earlier.flatMap((record) => world.descendantsOf(record.id))) {
+  const derived = derivedFrom(ledger.world, old);
+  for (const tube of derived) {
     // One that has left can get no new label, so it stays usable unless its subject was wrong.
     const hasLeft = tube.destinationSiteId !== null || tube.siteId !== old.siteId;
     if (tube.parentReplaced || (hasLeft && tube.subjectId === fresh.subjectId)) continue;
     ledger.change('sample', tube.id, { ...echo, field: 'parentReplaced', to: true });
   }
+  // Whatever the invalidation gave as its reason, these are now known to name the wrong subject.
+  const misnamed = derived.filter(({ subjectId }) => subjectId !== fresh.subjectId);
+  raiseDoubt(ledger, misnamed, old, old.invalidReason);
 }
 
 export const replaceAliquot = defineCommand({
@@ -90,7 +95,7 @@ export const replaceAliquot = defineCommand({
     needs.newId(sampleId).lineage(replacesSampleId).code(tubeQr),
   rule(ledger, payload) {
     const old = ledger.get('sample', payload.replacesSampleId);
-    checkReplaceable(old, payload.sampleId);
+    checkReplaceable(ledger, old, payload.sampleId);
     const oldParent = old.parentSampleId === null ? old : ledger.get('sample', old.parentSampleId);
     const parent = ledger.world.chainFrom(oldParent, 'replacedBySampleId').slice(1).pop();
     if (!parent) throw new Refusal('parent_not_replaced', { code: old.tubeQr });
