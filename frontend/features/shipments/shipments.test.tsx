@@ -331,9 +331,11 @@ describe('receiving', () => {
     await press('Type the code');
     await type('Code', qrCode.toLowerCase());
     await press('Use this code');
+    await press('Arrival and note');
     await type('Note', 'Dry ice gone');
+    await press('Done');
     await press('Confirm receipt of 1 tube');
-    await screen.findByText('Its tubes are now Received.');
+    await screen.findByText('Shipment received');
     await press('Done');
     await screen.findByText('Finished');
     expect((await other.pull()).shipments).toMatchObject([{ receiptNote: 'Dry ice gone' }]);
@@ -358,7 +360,7 @@ describe('receiving', () => {
     await setOnline(true);
     await pass(2000);
     await camera.show(qrCode);
-    await screen.findByText('1 tube');
+    await screen.findByText('Scan each tube: 0 of 1');
     await setOnline(false);
     await press('Confirm receipt of 1 tube');
     await screen.findByText(/^Connection required/);

@@ -215,6 +215,7 @@ test('withdrawing needs a reason, and is audited', async () => {
   await press('Withdraw subject');
   await screen.findByText('Give a reason.');
   await press('Consent withdrawn', 'radio');
+  await press('Yes, they may be used', 'radio');
   await press('Withdraw subject');
   await screen.findByText('Withdrawn on');
   await pass(1000);
@@ -279,6 +280,7 @@ test.each([
   await press('Withdraw');
   await type('Or write your own', typed);
   if (usual) await press(usual, 'radio');
+  await press('Yes, they may be used', 'radio');
   await press('Withdraw subject');
   await pass(1000);
   expect(entries('withdraw')).toMatchObject([{ reason }]);

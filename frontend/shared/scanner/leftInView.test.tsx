@@ -50,12 +50,12 @@ test('an aliquot of the preparation before last does not become the parent', asy
   await press('Save preparation');
   await press('Prepare another');
   await scan(child, second.tubeQr);
-  await press('Serum separation', 'radio');
+  await see('0 new tubes');
   await scan(child, newCode('TUB-'));
   await press('Save preparation');
   await press('Prepare another');
   await scan(child);
-  expect(screen.queryByText('Preparation type')).toBeNull();
+  expect(screen.getByText('Scan the parent tube')).toBeOnTheScreen();
   expect(offerOf(child)).toBeOnTheScreen();
 });
 
@@ -68,8 +68,7 @@ test('a tube taken off one preparation does not join that of the next parent', a
   await press('Save preparation');
   await press('Prepare another');
   await scan(removed, second.tubeQr);
-  await press(second.tubeQr);
-  await press('Serum separation', 'radio');
+  await see('0 new tubes');
   await scan(removed);
   expect(screen.queryByLabelText(`Remove ${removed}`)).toBeNull();
   expect(offerOf(removed)).toBeOnTheScreen();

@@ -70,6 +70,9 @@ export class Desk {
     const read = hasOneCode && bare.length > 0 ? [bare[this.frames++ % bare.length]] : bare;
     for (const label of read)
       if (label.isUnseen) label.isUnseen = !this.witness(label.code, label.intent);
-    await camera.show(...read.map(({ code }) => code));
+    const codes = read.map(({ code }) => code);
+    // A still frame stands for many, among which Android reads each code.
+    for (const frame of this.readsOneCode ? codes.map((code) => [code]) : [codes])
+      await camera.show(...frame);
   }
 }

@@ -4,11 +4,12 @@ import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import { camera } from './camera';
 import { system } from './localization';
 import { network } from './netinfo';
+import { printer } from './print';
 import { secrets } from './secureStore';
 import { databases } from './sqlite';
 import { resetVibration, vibrations } from './vibration';
 
-export { camera, databases, network, secrets, system, vibrations };
+export { camera, databases, network, printer, secrets, system, vibrations };
 
 /** What a screen reader was told to say, oldest first. */
 export const announcements = [];
@@ -44,6 +45,7 @@ export async function resetDevice() {
   await uninstall();
   secrets.clear();
   camera.reset();
+  printer.reset();
   network.setOnline(true);
   resetVibration();
   system.timeZone = 'UTC';

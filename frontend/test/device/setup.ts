@@ -8,6 +8,7 @@ jest.mock('expo-sqlite', () => require('./sqlite'));
 jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-camera', () => require('./camera'));
 jest.mock('expo-localization', () => require('./localization'));
+jest.mock('expo-print/build/ExponentPrint', () => require('./print'));
 jest.mock('expo-secure-store', () => require('./secureStore'));
 jest.mock('@react-native-community/netinfo', () => require('./netinfo'));
 jest.mock('@react-native-async-storage/async-storage', () =>
