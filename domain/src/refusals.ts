@@ -122,6 +122,7 @@ const CONFLICTS = {
   time_unconfirmed: 'The clock was wrong when {{code}} was saved. Check its time first, from Home.',
   needs_attention: '{{code}} needs attention. Resolve that first, from Home.',
   refused_before: 'This was refused before the server was restored.',
+  given_up: 'The server lost this in a restore, and a colleague chose to go on without it.',
   already_resolved: 'This item has already been resolved.',
   sign_in_ended: "This was saved after its author's sign-in had ended.",
 } as const;
@@ -131,6 +132,7 @@ const REQUEST_ERRORS = {
   wrong_credentials: 'The e-mail address or password is wrong.',
   wrong_password: 'The password is wrong.',
   wrong_signer: 'That is not the e-mail address of {{name}}, who is signed in.',
+  app_outdated: 'This version of the app is too old for the server. Update it, and sign in again.',
   password_change_required: 'Someone else set your password. Change it first.',
   locked: 'Too many wrong passwords. Sign-in is locked for 15 minutes.',
   too_many_failures: 'Too many sign-in attempts from this network. Try again in a minute.',

@@ -3,7 +3,7 @@ import { definitionOf, parseCommand, targetOf, type DirectCommand, type Payload 
 import { decide, refused, type Decision } from './decide';
 import { parseReason } from './fields';
 import { auditEntry, MANUAL_ENTRY, type Context } from './ledger';
-import { attempt, inField, Refusal } from './refusals';
+import { attempt, inField, Refusal, type RefusalCode } from './refusals';
 import { parseShape, uuid } from './shapes';
 import { toAuditValue } from './trail';
 import { canonicalJson } from './wire';
@@ -14,7 +14,14 @@ export interface RefusedOperation {
   readonly payload: unknown;
   /** Null when the server could not confirm its author; whoever resolves it then takes it over. */
   readonly context: Context | null;
+  readonly code: RefusalCode | undefined;
 }
+
+/** Nothing shows that such an operation came from its signer, so nobody else may put it through. */
+export const VOIDING_A_SIGNATURE: readonly (RefusalCode | undefined)[] = [
+  'proof_invalid',
+  'sign_in_ended',
+];
 
 type Resolution = Payload<'operation.resolve'>;
 type Values = Record<string, unknown>;
@@ -28,7 +35,8 @@ export function correctedCommand(
   const command = parseCommand(original.name, { ...Object(original.payload), ...correction });
   const { signing, fixes } = definitionOf(command.name);
   // A signature covers exactly what its signer saw, and only its signer can give it.
-  const altersSignature = signing && (Object.keys(correction).length > 0 || !original.context);
+  const isVoid = !original.context || VOIDING_A_SIGNATURE.includes(original.code);
+  const altersSignature = signing && (Object.keys(correction).length > 0 || isVoid);
   if (command.name === 'operation.resolve' || !fixes || altersSignature)
     throw new Refusal('not_correctable');
   return command;
@@ -80,6 +88,7 @@ export function decideResolution(
           field,
           oldValue: field && storable(before[field]),
           newValue: field && storable(after[field]),
+          alsoSet: { refusedOperationId: resolution.refusedOperationId },
           reason,
           note: [wasTyped && field && MANUAL_ENTRY, takeover].filter(Boolean).join('; ') || null,
         }),

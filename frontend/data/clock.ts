@@ -41,7 +41,7 @@ interface Reading {
   /** The server's last word plus all the time that may have passed since. */
   latestNow: number;
   contactAt: number;
-  /** Since that contact: whether the clock has jumped, and how far it was followed back. */
+  /** Since that contact: whether the clock has jumped, and how far it is known to have been set back. */
   hasJumped: boolean;
   setBackMs: number;
   findings: readonly ClockFinding[];
@@ -54,6 +54,7 @@ export class Clock {
   private readonly device: Device;
   private reading: Reading;
   private uptime: number;
+  private wasInFront = false;
 
   constructor(device: Device) {
     const now = device.now();
@@ -97,6 +98,10 @@ export class Clock {
     const now = shown - ignoredMs;
     // Setting the clock hides how long the phone slept, so that counts as idle.
     const passedMs = wasSetBack || wasPutRight ? ranMs + IDLE_LOCK_MS : now - last.now;
+    const isInFront = this.device.isInFront();
+    // Under the user's eyes that was no sleep, but the network putting the clock right.
+    const wasSetForward = jumpMs > JITTER_MS && isInFront && this.wasInFront;
+    this.wasInFront = isInFront;
     this.uptime = uptime;
     this.reading = {
       ...last,
@@ -106,7 +111,7 @@ export class Clock {
       atMostMs: last.atMostMs + passedMs,
       latestNow: last.latestNow + passedMs,
       hasJumped: last.hasJumped || Math.abs(jumpMs) > JITTER_MS,
-      setBackMs: last.setBackMs - (wasSetBack && isFollowed ? jumpMs : 0),
+      setBackMs: last.setBackMs - ((wasSetBack || wasSetForward) && isFollowed ? jumpMs : 0),
     };
     return this.reading;
   }
@@ -115,7 +120,8 @@ export class Clock {
     const last = this.read();
     const { contactAt, setBackMs } = last;
     const errorMs = Math.abs(serverNow - last.now) > JITTER_MS ? serverNow - last.now : 0;
-    const wasWrong = last.hasJumped && Math.max(Math.abs(errorMs), setBackMs) > WRONG_BY_MS;
+    const wasWrong =
+      last.hasJumped && Math.max(Math.abs(errorMs), Math.abs(setBackMs)) > WRONG_BY_MS;
     this.reading = {
       ...UNCONFIRMED,
       offsetMs: last.offsetMs + errorMs,

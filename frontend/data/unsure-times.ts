@@ -8,22 +8,44 @@ import {
   type Sample,
   type Time,
 } from '@csc/domain';
-import { WRONG_BY_MS, type ClockDoubt, type ClockFinding } from './clock';
+import { WRONG_BY_MS, type Clock, type ClockDoubt, type ClockFinding } from './clock';
 import type { Sql, Writer } from './database/database';
+
+const confirmedIn = (table: string): string => `exists (select 1 from ${table} e
+  where e.record_id = u.sample_id and e.body ->> 'action' = 'confirm')`;
+const IS_CONFIRMED = `(${confirmedIn('server_entries')} or ${confirmedIn('local_entries')})`;
 
 export async function noteUnsureTimes(
   sql: Writer,
   { records }: Changes,
-  doubt: ClockDoubt,
+  clock: Clock,
 ): Promise<void> {
+  const doubt = clock.doubt();
+  // What it has learnt of its jumps must last as long as the tubes that it dates.
+  if (doubt) await clock.save();
   for (const { entity, record } of records) {
-    // One that is recorded again takes its time from its former record.
-    if (entity !== 'sample' || record.version > 1 || record.replacesSampleId) continue;
-    await sql.write(
-      'insert into unsure_times values (?, ?, ?, ?, ?, ?, null)',
-      ...[record.id, record.collectedAt, instantOf(record.createdAt)],
-      ...[doubt.contactAt, doubt.aheadMs, doubt.setBackMs],
-    );
+    if (entity !== 'sample') continue;
+    const { id, collectedAt, replacesSampleId, version } = record;
+    if (version === 1 && replacesSampleId) {
+      await sql.write(
+        `insert or ignore into unsure_times select ?, time, saved_at, contact_at, ahead_ms, set_back_ms, error_ms
+         from unsure_times u where sample_id = ? and not ${IS_CONFIRMED}`,
+        ...[id, replacesSampleId],
+      );
+    } else if (doubt && version === 1) {
+      await sql.write(
+        'insert into unsure_times values (?, ?, ?, ?, ?, ?, null)',
+        ...[id, collectedAt, instantOf(record.createdAt)],
+        ...[doubt.contactAt, doubt.aheadMs, doubt.setBackMs],
+      );
+    } else if (doubt) {
+      // A time that was changed under the same clock is no surer.
+      await sql.write(
+        `update unsure_times set time = ?
+         where sample_id = ? and error_ms is null and contact_at = ? and set_back_ms = ?`,
+        ...[collectedAt, id, doubt.contactAt, doubt.setBackMs],
+      );
+    }
   }
 }
 
@@ -63,16 +85,13 @@ export interface WrongTime {
   readonly likely: Time;
 }
 
-const checkedIn = (table: string): string => `exists (select 1 from ${table} e
-  where e.record_id = u.sample_id and e.body ->> 'field' in ('collectedAt', 'preparedAt'))`;
-
 /** Those that nobody has confirmed or corrected, oldest first. */
 export async function wrongTimes(sql: Sql): Promise<WrongTime[]> {
   const rows = await sql.all<{ body: string; time: Time; errorMs: number }>(
     `select t.body, time, error_ms as errorMs from unsure_times u cross join samples t on t.id = u.sample_id
      where error_ms and not t.set_aside and t.status <> 'Invalid'
-       and not ${checkedIn('server_entries')} and not ${checkedIn('local_entries')}
-     order by saved_at`,
+       and t.collected_at = unixepoch(time, 'subsec') and not ${IS_CONFIRMED}
+     order by saved_at, t.rowid`,
   );
   return rows.map(({ body, time, errorMs }) => ({
     tube: completed('sample', JSON.parse(body)),

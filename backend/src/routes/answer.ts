@@ -14,6 +14,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   technicians_only: 403,
   destination_only: 403,
   console_only: 403,
+  app_outdated: 403,
   password_change_required: 403,
   not_found: 404,
   unknown_record: 404,

@@ -1,4 +1,10 @@
-import { PASSWORD_ANSWER, PASSWORD_PURPOSE, SIGN_IN_ANSWER } from '@csc/domain';
+import {
+  APP_VERSION_HEADER,
+  PASSWORD_ANSWER,
+  PASSWORD_PURPOSE,
+  Refusal,
+  SIGN_IN_ANSWER,
+} from '@csc/domain';
 import * as v from 'valibot';
 import { changePassword, signIn, signOut, verifyPassword } from '../services/sessions';
 import { DEVICE, DIRECT_CALL } from './call-fields';
@@ -20,7 +26,9 @@ const CREDENTIALS = v.object({
   ...DEVICE,
   proofRequired: v.pipe(
     v.nullish(v.boolean()),
-    v.description('If true, this token carries only operations that have a valid `proof`.'),
+    v.description(
+      `If true, this token carries only operations that have a valid \`proof\`. It needs the header \`${APP_VERSION_HEADER}\`.`,
+    ),
   ),
 });
 
@@ -33,9 +41,14 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
     needsToken: false,
     request: CREDENTIALS,
     answer: SIGN_IN_ANSWER,
-    refusals: ['wrong_credentials', 'locked', 'too_many_failures'],
-    handle: async (call) =>
-      signIn(call.services, await bodyOf(call, CREDENTIALS, limit), call.address),
+    refusals: ['wrong_credentials', 'locked', 'too_many_failures', 'app_outdated'],
+    async handle(call) {
+      const credentials = await bodyOf(call, CREDENTIALS, limit);
+      // The 0.1.0 app would go on to save work and signatures that can no longer be accepted.
+      if (credentials.proofRequired && !call.header(APP_VERSION_HEADER))
+        throw new Refusal('app_outdated');
+      return signIn(call.services, credentials, call.address);
+    },
   },
   signedInPost(
     {

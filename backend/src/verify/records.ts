@@ -33,6 +33,10 @@ function firstDifference(stored: Values, rebuilt: Values): string | null {
 function faultOf({ entity, id, record, keys, entries }: Stored): string | null {
   if (record === null) return 'has entries, but was deleted';
   const trail: AuditEntry[] = JSON.parse(`[${entries ?? ''}]`);
+  // The order between two chains is in no hash, but each entry's version is.
+  const versions = trail.flatMap(({ recordVersion }) => recordVersion ?? []);
+  if (versions.some((version, at) => version < (versions[at - 1] ?? 0)))
+    return 'has its entries out of order';
   const rebuilt = trail.reduce<Records[Entity] | undefined>(applyEntry, undefined);
   if (rebuilt?.id !== id) return 'has no entry that creates it';
   const columns = columnsOf(entity);

@@ -178,3 +178,11 @@ test('an administrator can sign in and out, but not work in the app', async () =
   expect(await admin.verdicts(admin.registration())).toEqual(['console_only']);
   expect((await admin.post('/auth/sign-out')).status).toBe(204);
 });
+
+test('the 0.1.0 app, which sends proofs but no version, is told to update', async () => {
+  const credentials = { email: 'tech@example.org', password: server.password, proofRequired: true };
+  expect(await post(server, '/auth/sign-in', credentials)).toMatchObject({
+    status: 403,
+    body: { code: 'app_outdated' },
+  });
+});

@@ -1,6 +1,6 @@
 // A named user who speaks HTTP to a server, and the operations that a phone would send.
 import { createHmac, randomUUID } from 'node:crypto';
-import { signedText, withCheckCharacter } from '@csc/domain';
+import { APP_VERSION_HEADER, signedText, withCheckCharacter } from '@csc/domain';
 import type { ChangesPage, Operation, SignInAnswer } from '@csc/domain';
 
 export interface Server {
@@ -181,7 +181,12 @@ export class Client {
 /** `mailbox` is the part of a demo account's address before the @. */
 export async function signIn(server: Server, mailbox: string, fields = {}) {
   const credentials = { email: `${mailbox}@example.org`, password: server.password, ...fields };
-  const { status, body } = await post(server, '/auth/sign-in', credentials);
+  const { status, body } = await post(
+    server,
+    '/auth/sign-in',
+    credentials,
+    'proofRequired' in fields ? { [APP_VERSION_HEADER]: 'test' } : {},
+  );
   if (status !== 200) throw new Error(`Sign-in answered ${status}: ${body.message}`);
   return new Client(server, body);
 }

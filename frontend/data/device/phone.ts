@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { AppState, Platform } from 'react-native';
 import { apiUrl } from './api-url';
 import type { Device } from './ports';
 import { hashCost } from './hash-cost';
@@ -21,6 +22,8 @@ export const phone: Device = {
   randomUuid: randomUUID,
   now: () => Date.now(),
   uptime: () => performance.now(),
+  // A laptop can sleep with the page in view.
+  isInFront: () => Platform.OS !== 'web' && AppState.currentState === 'active',
   zone: systemZone,
 };
 

@@ -29,6 +29,8 @@ export interface Device {
   readonly now: () => number;
   /** Milliseconds that only go forward, though not while the phone sleeps. */
   readonly uptime: () => number;
+  /** Whether the app is on the screen, which shows that the phone is not asleep. */
+  readonly isInFront: () => boolean;
   readonly zone: Zone;
 }
 

@@ -32,6 +32,7 @@ async function queueResolution(
     name: item.name,
     payload: item.operation.payload,
     context: isConfirmed ? contextOf(item.operation, item.author) : null,
+    code: item.lastError?.code,
   };
   const replay = correctedCommand(original, payload);
   const created = await idsCreatedBy(sql, item.id);

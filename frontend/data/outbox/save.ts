@@ -74,8 +74,7 @@ export async function save(
 ): Promise<Changes> {
   const { operation, changes } = await rehearse(scope, command, signingKey);
   await storeChanges(scope.sql, changes);
-  const doubt = scope.author.clock.doubt();
-  if (doubt) await noteUnsureTimes(scope.sql, changes, doubt);
+  await noteUnsureTimes(scope.sql, changes, scope.author.clock);
   await queue(scope.sql, operation, scope.author.actor);
   return changes;
 }

@@ -57,16 +57,12 @@ export async function keepVerdict(sql: Writer, seq: number, verdict: string): Pr
 }
 
 /** An item with nothing in it for a user to correct closes itself. The server keeps its refusal. */
-export async function refuse(
-  sql: Writer,
-  item: OutboxItem,
-  result: OperationResult,
-  closesItself: boolean,
-): Promise<void> {
+export async function refuse(sql: Writer, item: OutboxItem, why: Objection): Promise<void> {
+  const closesItself = item.name === 'operation.resolve' || item.name.startsWith('session.');
   await sql.write(
     'update outbox set state = ?, attempts = attempts + 1, last_error = ?, resolved_by = ? where seq = ?',
-    result.code === 'unknown_record' ? 'waiting' : 'failed',
-    stored(result),
+    why.code === 'unknown_record' ? 'waiting' : 'failed',
+    stored(why),
     closesItself ? item.id : item.resolvedBy,
     item.seq,
   );
@@ -90,6 +86,14 @@ export async function confirmAccepted(sql: Writer): Promise<void> {
 /** A restored server has lost what came of these. They keep their place in the order. */
 export async function sendAgain(sql: Writer, ids: readonly string[]): Promise<void> {
   await sql.write(`update outbox set state = 'pending' where id in ${LIST}`, JSON.stringify(ids));
+}
+
+/** The server has them after all, as when a newer dump is restored over an older one. */
+export async function confirmReturned(sql: Writer, ids: readonly string[]): Promise<void> {
+  await sql.write(
+    `update outbox set state = 'confirmed' where id in ${LIST} and state = 'pending'`,
+    JSON.stringify(ids),
+  );
 }
 
 // Resolving a refusal.

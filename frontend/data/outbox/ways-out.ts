@@ -1,5 +1,6 @@
 // Which ways out fit a refused item, and the correction that each makes.
-import { definitionOf, type CommandName, type Fix, type RefusalCode } from '@csc/domain';
+import { definitionOf, VOIDING_A_SIGNATURE } from '@csc/domain';
+import type { CommandName, Fix, RefusalCode } from '@csc/domain';
 
 export type Correction = Record<string, unknown>;
 
@@ -32,7 +33,7 @@ export function fixesFor(name: CommandName, refusals: readonly RefusalCode[]): F
 
 export function waysOut(name: CommandName, refusals: readonly RefusalCode[]): WayOut[] {
   const { signing, fixes } = definitionOf(name);
-  const isUnsigned = signing && refusals.includes('proof_invalid');
+  const isUnsigned = signing && refusals.some((code) => VOIDING_A_SIGNATURE.includes(code));
   if (!fixes || isUnsigned || refusals.some((code) => FOR_GOOD.includes(code))) return ['setAside'];
   if (fixesFor(name, refusals).length === 0) return ['tryAgain', 'setAside'];
   if (name === 'subject.create') return ['samePerson', 'correct', 'setAside'];

@@ -7,6 +7,7 @@ import { Clock } from '../clock';
 import { newIdOn, readJson, type Device } from '../device/ports';
 import type { LocalCommand } from '../site';
 import type { Sync } from '../sync/sync';
+import { passwordChanger } from './password-changer';
 import { LockedOut, PasswordGuard } from './password-guard';
 import { OpenSession, type Credentials, type PasswordEvidence } from './open-session';
 import { nextState, type Ending, type AccessEvent, type AccessState } from './state';
@@ -107,11 +108,12 @@ export class Access {
     if (!answer.mustChangePassword) return this.begin(answer, password).then(() => null);
 
     const lapsesAt = clock.read().atMostMs + FIRST_PASSWORD_MS;
+    const change = passwordChanger(signedIn, deviceId, password);
     return {
       cancel: () => void signOut().catch(() => undefined),
       change: async (newPassword) => {
         if (clock.read().atMostMs > lapsesAt) throw new Refusal('session_ended');
-        await signedIn.post('/auth/change-password', { password, newPassword, deviceId });
+        await change(newPassword);
         await this.begin(answer, newPassword);
       },
     };

@@ -1,15 +1,20 @@
 // Each site has its own database, so a user of one would never see what waits in another's.
-import { digestOf, type Site } from '@csc/domain';
+import { digestOf, Refusal, type Site } from '@csc/domain';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api';
+import type { Database } from '../database/database';
 import { openDatabase } from '../database/open';
 import { readJson, type Device } from '../device/ports';
 import { countItems, type OutboxCounts } from '../outbox/attention';
 import { Queue } from '../queue';
 import { Pusher } from '../sync/push';
 
-export type UnsentAt = Pick<Site, 'id' | 'name'> & Pick<OutboxCounts, 'pending' | 'attention'>;
+export interface UnsentAt
+  extends Pick<Site, 'id' | 'name'>, Pick<OutboxCounts, 'pending' | 'attention'> {
+  /** The server was restored, and only a user of that site can find out what it lost. */
+  readonly needsOwnUser: boolean;
+}
 
 /** Each server and site has its own database, so a user from another site sees nothing of it. */
 export function databaseNameOf(apiUrl: string, siteId: string): string {
@@ -36,10 +41,19 @@ export class UnsentWork {
     this.bySite.setState((await readJson(this.device.settings, this.key)) ?? {});
   }
 
-  note({ id, name }: Pick<Site, 'id' | 'name'>, { pending, attention }: OutboxCounts): void {
+  note(
+    { id, name }: Pick<Site, 'id' | 'name'>,
+    { pending, attention }: OutboxCounts,
+    needsOwnUser = false,
+  ): void {
     const last = this.bySite.getState()[id];
-    if (last?.pending === pending && last.attention === attention) return;
-    this.bySite.setState({ [id]: { id, name, pending, attention } });
+    if (
+      last?.pending === pending &&
+      last.attention === attention &&
+      last.needsOwnUser === needsOwnUser
+    )
+      return;
+    this.bySite.setState({ [id]: { id, name, pending, attention, needsOwnUser } });
     // Counted again from the databases at the next start.
     this.device.settings
       .setItem(this.key, JSON.stringify(this.bySite.getState()))
@@ -53,24 +67,30 @@ export class UnsentWork {
         const { device, hasLooked } = this;
         this.hasLooked = true;
         for (const site of otherSites) {
-          if (hasLooked && !this.bySite.getState()[site.id]?.pending) continue;
           const name = databaseNameOf(device.apiUrl, site.id);
-          if (
-            !(site.id in this.bySite.getState()) &&
-            !(await device.settings.getItem(lastSyncKeyOf(name)))
-          )
-            continue;
+          const hasDatabase =
+            site.id in this.bySite.getState() ||
+            (!hasLooked && (await device.settings.getItem(lastSyncKeyOf(name))));
+          if (!hasDatabase) continue;
           const database = await openDatabase(device, name);
-          try {
-            const count = async (): Promise<void> => this.note(site, await countItems(database));
-            await count();
-            await new Pusher(database, api, site.id).pushAll(count).catch(() => undefined);
-          } finally {
-            await database.close();
-          }
+          await this.carryFrom(database, api, site).finally(() => database.close());
         }
       })
       .catch(() => undefined);
+  }
+
+  private async carryFrom(database: Database, api: Api, site: Site): Promise<void> {
+    const pusher = new Pusher(database, api, site.id);
+    let needsOwnUser = this.bySite.getState()[site.id]?.needsOwnUser;
+    const count = async (): Promise<void> =>
+      this.note(site, await countItems(database), needsOwnUser);
+    try {
+      await pusher.checkPast();
+      needsOwnUser = (await pusher.pushAll(count)) > 0;
+    } catch (error) {
+      needsOwnUser ||= error instanceof Refusal && error.code === 'past_changed';
+    }
+    await count();
   }
 
   /** Resolves when no other site's database is open. */

@@ -76,6 +76,12 @@ export class Pusher {
     return (await this.database.snapshot(heldSeqs)).length;
   }
 
+  /** Throws `past_changed` if the server no longer has what this phone last saw. */
+  async checkPast(): Promise<void> {
+    const { witness } = await readPosition(this.database);
+    await this.send({ seqs: [], packed: pack('{"operations":[]}'), isFull: false }, witness);
+  }
+
   private batchAfter(afterSeq: number): Promise<Batch | null> {
     return this.database.snapshot(async (sql) => {
       const held = JSON.stringify(await heldSeqs(sql));

@@ -8,10 +8,9 @@ import * as outbox from '../outbox/transitions';
 async function storeRefusal(sql: Writer, seq: number, result: OperationResult): Promise<void> {
   const [item] = await itemsWhere(sql, 'seq = ?', seq);
   if (!item) return;
-  const isResolution = item.name === 'operation.resolve';
-  await outbox.refuse(sql, item, result, isResolution || item.name.startsWith('session.'));
+  await outbox.refuse(sql, item, result);
   await withdrawProposal(sql, item.id);
-  if (!isResolution || result.code === 'already_resolved') return;
+  if (item.name !== 'operation.resolve' || result.code === 'already_resolved') return;
   const { refusedOperationId } = item.operation.payload as Payload<'operation.resolve'>;
   await outbox.reopen(sql, refusedOperationId, result);
   await markSetAside(sql, await idsCreatedBy(sql, refusedOperationId), false);

@@ -73,3 +73,36 @@ test('plain sleep lists nothing, and nor does a time that was typed from another
   await phone.reconnect();
   expect(await listed()).toEqual([]);
 });
+
+async function setBackInSleep() {
+  const setUp = await offline();
+  setUp.phone.sleep(7 * HOUR_MS);
+  setUp.phone.clockErrorMs = -2 * HOUR_MS;
+  return { ...setUp, tube: await setUp.draw() };
+}
+
+test('a clock that the network puts right just before the contact is still found out', async () => {
+  const { phone, draw, listed, tube } = await setBackInSleep();
+  phone.isInFront = true;
+  await phone.access.tick();
+  phone.clockErrorMs = 0;
+  await draw();
+  await phone.reconnect();
+  expect(await listed()).toEqual([[tube.sampleId, tube.trueAt]]);
+});
+
+test('a time that was edited under the same wrong clock is still listed', async () => {
+  const { phone, listed, tube } = await setBackInSleep();
+  const to = phone.access.clock.time(instantOf(tube.collectedAt) - 2 * MINUTE_MS);
+  await edit(phone, tube, { collectedAt: { from: tube.collectedAt, to } });
+  await phone.reconnect();
+  expect(await listed()).toEqual([[tube.sampleId, tube.trueAt - 2 * MINUTE_MS]]);
+});
+
+test('a tube that is recorded again takes its doubtful time along', async () => {
+  const { phone, draw, listed, tube } = await setBackInSleep();
+  await save(phone, 'sample.invalidate', { sampleId: tube.sampleId, invalidReason: 'mislabelled' });
+  const again = await draw({ collectedAt: tube.collectedAt, replacesSampleId: tube.sampleId });
+  await phone.reconnect();
+  expect(await listed()).toEqual([[again.sampleId, tube.trueAt]]);
+});

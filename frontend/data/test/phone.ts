@@ -16,6 +16,8 @@ export class Phone {
   network: Network = networks.good;
   /** How far ahead of the true time its clock is set. */
   clockErrorMs = 0;
+  /** Otherwise, for all that the app can tell, the phone may have slept at any time. */
+  isInFront = false;
   /** Called before each use of the disk or network, and may throw or kill the phone. */
   beforeUse: (what: string) => void = () => {};
   readonly databases = new Map<string, sqlite.Database>();
@@ -63,6 +65,7 @@ export class Phone {
       randomUuid: this.newId,
       now: () => server.now() + this.clockErrorMs,
       uptime: () => server.now() - this.sleptMs,
+      isInFront: () => this.isInFront,
       zone: () => 0,
     };
   }

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@csc/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { networks, onlyFor } from './networks';
-import { collect, edit, newCode, pack, register, save, useClinic } from './stories';
+import { collect, edit, newCode, pack, register, save, send, useClinic } from './stories';
 
 const { server, clinic, phoneOf } = useClinic();
 
@@ -78,17 +79,22 @@ test('a colleague’s lost invalidation still shows, and stops the tube, until t
   });
 });
 
+/** It takes the first page of its feed for one of several, and loses its signal. */
+function halfReading(phone) {
+  phone.network = onlyFor('since=&', async (deliver) => {
+    const answer = await deliver();
+    phone.network = networks.offline;
+    return Response.json({ ...(await answer.json()), hasMore: true }, { headers: answer.headers });
+  });
+  return phone;
+}
+
 test('nothing is rolled back while the feed is only half read again', async () => {
   const { first, second, tube, restore } = await backedUp();
   await invalidate(first, tube);
   await syncEach(first, second);
   await restore();
-  second.network = onlyFor('since=&', async (deliver) => {
-    const answer = await deliver();
-    second.network = networks.offline;
-    return Response.json({ ...(await answer.json()), hasMore: true }, { headers: answer.headers });
-  });
-  await second.sync();
+  await halfReading(second).sync();
   expect((await second.shown('sample', tube.sampleId)).record.status).toBe('Invalid');
 });
 
@@ -147,10 +153,98 @@ test('if that phone is gone, one user decides for all, and the trail keeps what 
     });
     expect((await phone.shown('sample', later.sampleId)).sync).toBe('setAside');
   }
-  expect((await clinic.feed()).auditEntries.at(-1)).toMatchObject({
+  expect((await (await clinic.colleague()).history(later.sampleId)).at(-1)).toMatchObject({
     reason: 'That phone is gone',
     oldValue: expect.stringContaining(later.tubeQr),
   });
+});
+
+test('what a colleague gave up needs attention when its phone returns, and can be put back', async () => {
+  const { first, second, subject, restore } = await backedUp();
+  const later = await collect(first, subject);
+  await syncEach(first, second);
+  await restore();
+  await second.sync();
+  await second.site.giveUpLost([later.sampleId], 'That phone is gone');
+  await syncEach(second, first, first);
+  expect(await onServer(later)).toBeUndefined();
+  const [{ item }] = await first.attention();
+  expect(item.lastError.code).toBe('given_up');
+
+  await first.site.correct(item.id, 'Nobody recorded it again', {});
+  await syncEach(first, second);
+  expect(await onServer(later)).toMatchObject({ createdBy: clinic.staff.id });
+  for (const phone of [first, second])
+    expect((await phone.shown('sample', later.sampleId)).sync).toBe('synced');
+});
+
+test.each([
+  [
+    'corrected',
+    'synced',
+    (site, id) => site.correct(id, 'Relabelled', { tubeQr: newCode('TUB-') }),
+  ],
+  ['set aside', 'setAside', (site, id) => site.setAside(id, 'Recorded again')],
+])('a colleague stops waiting for lost work that was refused and %s', async (_, sync, resolve) => {
+  const { first, second, subject, restore } = await backedUp();
+  const later = await collect(first, subject);
+  await syncEach(first, second);
+  await restore();
+  const unaware = await phoneOf(clinic.tech);
+  await collect(unaware, subject, { tubeQr: later.tubeQr });
+  await syncEach(unaware, second, first);
+  await resolve(first.site, (await first.attention())[0].item.id);
+  await syncEach(first, second);
+  expect(second.status.missing).toBe(0);
+  expect((await second.shown('sample', later.sampleId)).sync).toBe(sync);
+});
+
+test('work keeps its order when an older dump is restored while the feed is read again', async () => {
+  const { first, tube, restore: restoreOlder } = await backedUp();
+  await edit(first, tube, { volumeMl: { from: 5, to: 4 } });
+  await first.sync();
+  const restoreNewer = await server.backUp('newer');
+  await edit(first, tube, { volumeMl: { from: 4, to: 3 } });
+  await first.sync();
+  await restoreNewer();
+  await halfReading(first).sync();
+  await restoreOlder();
+  await first.reconnect();
+  expect(first.status).toMatchObject({ pending: 0, attention: 0 });
+  expect(await onServer(tube)).toMatchObject({ volumeMl: 3 });
+});
+
+test('nothing is sent again that the right dump brings back after the wrong one', async () => {
+  const { first, second, tube, restore: restoreWrong } = await backedUp();
+  const box = await pack(second, tube);
+  await syncEach(second, first);
+  await send(first, box);
+  await syncEach(first, second);
+  const restoreRight = await server.backUp('newer');
+  await restoreWrong();
+  await first.sync();
+  await restoreRight();
+  await syncEach(first, first);
+  expect(first.status).toMatchObject({ pending: 0, attention: 0, missing: 0 });
+  expect(await onServer(tube)).toMatchObject({ status: 'Shipped' });
+});
+
+test('a phone that has moved to another site asks for someone of the first', async () => {
+  const other = await server.addSite(randomUUID());
+  const { first, tube, restore } = await backedUp();
+  const needsOwnUser = async () => {
+    await first.access.unsent.idle();
+    return first.access.unsent.bySite.getState()[clinic.id].needsOwnUser;
+  };
+  await invalidate(first, tube);
+  await first.signOut();
+  await restore();
+  await first.signIn(other.staff);
+  expect(await needsOwnUser()).toBe(true);
+  await first.signOut();
+  await first.signIn(clinic.tech);
+  expect(await needsOwnUser()).toBe(false);
+  expect(await onServer(tube)).toMatchObject({ status: 'Invalid' });
 });
 
 test('a phone notices a past that was rewritten with new hashes', async () => {

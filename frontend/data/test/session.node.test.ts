@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, instantOf, MINUTE_MS } from '@csc/domain';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { networks } from './networks';
 import { PASSWORD } from './server';
@@ -282,4 +283,24 @@ test('a sign-out from the lock screen is put down to nobody', async () => {
     userId: 'unknown',
     note: 'from the lock screen',
   });
+});
+
+test.each([
+  ['its answer', networks.losingAnswers, 'plum river lantern'],
+  ['its answer', networks.losingAnswers, 'another plum lantern'],
+  ['the request', networks.offline, 'another plum lantern'],
+])('a first change of password can be tried again when %s was lost', async (_, network, second) => {
+  await sql`update users set must_change_password = true where id = ${clinic.staff.id}`.execute(
+    server.db,
+  );
+  const phone = await phoneOf(null);
+  const first = await phone.access.signIn(clinic.staff.email, PASSWORD);
+  phone.network = network;
+  await expect(first.change('plum river lantern')).rejects.toMatchObject({
+    code: 'connection_required',
+  });
+  phone.network = networks.good;
+  await first.change(second);
+  await phone.access.unlock(second);
+  expect(phone.state.phase).toBe('active');
 });

@@ -1,9 +1,9 @@
 // A phone that ran 0.1.0 is updated with work unsent, and so is its server.
-import { asUnusedCode, withCheckCharacter } from '@csc/domain';
+import { asUnusedCode, DAY_MS, withCheckCharacter } from '@csc/domain';
 import sqlite from 'node-sqlite3-wasm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { released } from '../../../backend/test/released';
-import { signIn } from '../../../backend/test/support/client';
+import { released, RELEASED_AT } from '../../../backend/test/released';
+import { Client, newCode, signIn } from '../../../backend/test/support/client';
 import { findTubes } from '../../features/samples/list/queries';
 import { findSubjects } from '../../features/subjects/queries';
 import { keptDrafts } from '../drafts';
@@ -87,4 +87,34 @@ test('its refused and waiting items can be resolved', async () => {
   await phone.sync();
   expect(phone.status).toMatchObject({ pending: 0, attention: 0 });
   expect(await onServer(60)).toMatchObject({ subjectNumber: '3004' });
+});
+
+test('its sign-in can neither sign for, nor rewrite, what was recorded after it had ended', async () => {
+  const old = new Client(
+    server,
+    JSON.parse(JSON.parse(released('phone.json')).secrets.credentials),
+  );
+  const backdated = (name, payload) =>
+    old.signed(old.operation(name, payload, { deviceTime: new Date(RELEASED_AT).toISOString() }));
+  server.wait(90 * DAY_MS);
+  const tech = await signIn(server, 'tech');
+  const [one, other] = [await tech.collect(), await tech.collect()];
+  const refused = tech.preparation(one.sampleId, [2]);
+  const [child] = refused.payload.children;
+  child.tubeQr = other.tubeQr;
+  const correction = {
+    parentSampleId: other.sampleId,
+    children: [{ ...child, tubeQr: newCode('TUB-') }],
+  };
+  expect(
+    await tech.verdicts(
+      backdated('sample.invalidate', { sampleId: one.sampleId, invalidReason: 'spilled' }),
+      refused,
+      backdated('operation.resolve', {
+        refusedOperationId: refused.id,
+        reason: 'Checked',
+        correction,
+      }),
+    ),
+  ).toEqual(['signature_missing', 'code_taken', 'correction_not_allowed']);
 });

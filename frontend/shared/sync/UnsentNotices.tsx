@@ -11,14 +11,19 @@ export function UnsentNotices({ exceptSiteId }: { exceptSiteId?: string }): Reac
   return (
     <>
       {sites
-        .filter(({ id, pending, attention }) => id !== exceptSiteId && pending + attention > 0)
-        .map(({ id, name: site, pending, attention }) => (
+        .filter(
+          ({ id, pending, attention, needsOwnUser }) =>
+            id !== exceptSiteId && (pending + attention > 0 || needsOwnUser),
+        )
+        .map(({ id, name: site, pending, attention, needsOwnUser }) => (
           <Notice
             key={id}
             tone="warning"
             title={t('unsent.title', { site })}
             message={[
-              pending > 0 && t('unsent.pending', { count: pending }),
+              needsOwnUser
+                ? t('unsent.restored')
+                : pending > 0 && t('unsent.pending', { count: pending }),
               attention > 0 && t('unsent.attention', { count: attention }),
             ]
               .filter(Boolean)

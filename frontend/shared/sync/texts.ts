@@ -37,6 +37,8 @@ export const sync = {
   showLost: 'Show them',
   unsent: {
     title: 'Work for {{site}} is on this phone',
+    restored:
+      'The server was restored. Someone of that site must sign in here, to send what it lacks.',
     pending_one: '{{count}} item is unsent. It goes up when anyone is signed in with signal.',
     pending_other: '{{count}} items are unsent. They go up when anyone is signed in with signal.',
     attention_one: '{{count}} item needs attention from someone of that site.',

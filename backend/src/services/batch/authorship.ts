@@ -67,7 +67,15 @@ export function correctedTimeOf(operation: Operation, arrivedAt: number): Time {
   return timeAt(instant, offsetOf(operation.deviceTime));
 }
 
+function isByEndOf({ expiresAt, endedAt }: Session, instant: number): boolean {
+  return instant <= Math.min(expiresAt, endedAt ?? Infinity) + TOLERANCE_MS;
+}
+
 export function isWithinSignIn(session: Session, instant: number): boolean {
-  const end = Math.min(session.expiresAt, session.endedAt ?? Infinity);
-  return instant >= session.startedAt - TOLERANCE_MS && instant <= end + TOLERANCE_MS;
+  return instant >= session.startedAt - TOLERANCE_MS && isByEndOf(session, instant);
+}
+
+/** A sign-in from 0.1.0 is judged as it was then, but only for what existed before it ended. */
+export function hasFirstReleaseRules(session: Session, existedSince: Time | undefined): boolean {
+  return session.isOfFirstRelease && (!existedSince || isByEndOf(session, instantOf(existedSince)));
 }

@@ -14,6 +14,7 @@ import {
   MINUTE_MS,
   Refusal,
   refused,
+  targetOf,
   type Command,
   type Context,
   type Decision,
@@ -25,6 +26,7 @@ import {
   authorOf,
   claimedInstantOf,
   correctedTimeOf,
+  hasFirstReleaseRules,
   isProvedBy,
   isWithinSignIn,
 } from './authorship';
@@ -173,8 +175,9 @@ export class BatchDecider {
     if (this.spendReceipt(command, author, savedAt)) return 'server';
     if (!operation.proof) return null;
     const key = this.seals.keyFor('signing', author.id);
-    const isProved = isProvedBy(key, operation.passwordProof ?? '', operation, content);
-    return isProved || author.isOfFirstRelease ? 'phone' : null;
+    if (isProvedBy(key, operation.passwordProof ?? '', operation, content)) return 'phone';
+    const tube = this.batch.world.find(targetOf(command) ?? '');
+    return hasFirstReleaseRules(author, tube?.record.createdAt) ? 'phone' : null;
   }
 
   private spendReceipt(command: Command, author: Session, savedAt: number): boolean {
@@ -206,7 +209,10 @@ export class BatchDecider {
     if (!verdict?.refusal || verdict.siteId !== context.actor.siteId)
       throw new Refusal('unknown_operation');
     if (verdict.refusal.resolvedBy !== null) throw new Refusal('already_resolved');
-    if (!author.isOfFirstRelease) this.checkCorrection(resolution, verdict.refusal);
+    const saved = verdict.refusal.context;
+    const isAsFirstRelease =
+      saved?.deviceId === author.deviceId && hasFirstReleaseRules(author, saved.correctedTime);
+    if (!isAsFirstRelease) this.checkCorrection(resolution, verdict.refusal);
     const decision = decideResolution(
       this.batch.world,
       resolution,

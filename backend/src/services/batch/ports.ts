@@ -21,7 +21,7 @@ export interface Session {
   readonly proofRequired: boolean;
   /** Whoever set the password may be the one who signed in, so nothing is done under it yet. */
   readonly mustChangePassword: boolean;
-  /** Begun under 0.1.0, whose unsent work is judged as it was then. */
+  /** Begun under 0.1.0. */
   readonly isOfFirstRelease: boolean;
   readonly startedAt: number;
   readonly expiresAt: number;

@@ -73,10 +73,19 @@ function readItem(raw: unknown, channel: Channel): Item {
   };
 }
 
-export function originalOf(kept: Pick<KeptRefusal, 'operation' | 'context'>): RefusedOperation {
-  const { entity, op, payload } = Object(JSON.parse(kept.operation));
+export function originalOf({
+  operation,
+  context,
+  result,
+}: Pick<KeptRefusal, 'operation' | 'context'> & Partial<KeptRefusal>): RefusedOperation {
+  const { entity, op, payload } = Object(JSON.parse(operation));
   const isNamed = typeof entity === 'string' && typeof op === 'string';
-  return { name: isNamed ? commandNameOf({ entity, op }) : '', payload, context: kept.context };
+  return {
+    name: isNamed ? commandNameOf({ entity, op }) : '',
+    payload,
+    context,
+    code: result?.code,
+  };
 }
 
 async function loadById<T extends { id: string }>(
