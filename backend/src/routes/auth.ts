@@ -5,10 +5,11 @@ import {
   Refusal,
   SIGN_IN_ANSWER,
 } from '@csc/domain';
+import type { SignInAnswer } from '@csc/domain';
 import * as v from 'valibot';
 import { changePassword, signIn, signOut, verifyPassword } from '../services/sessions';
 import { DEVICE, DIRECT_CALL } from './call-fields';
-import { bodyOf, signedInPost, type Endpoint } from './endpoint';
+import { bodyOf, signedInPost, type Call, type Endpoint } from './endpoint';
 import { BODY_LIMITS } from './read-body';
 
 const limit = BODY_LIMITS.credentials;
@@ -42,7 +43,7 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
     request: CREDENTIALS,
     answer: SIGN_IN_ANSWER,
     refusals: ['wrong_credentials', 'locked', 'too_many_failures', 'app_outdated'],
-    async handle(call) {
+    async handle(call: Call): Promise<SignInAnswer> {
       const credentials = await bodyOf(call, CREDENTIALS, limit);
       // The 0.1.0 app would go on to save work and signatures that can no longer be accepted.
       if (credentials.proofRequired && !call.header(APP_VERSION_HEADER))
