@@ -6,6 +6,7 @@ import type { World } from './world';
 const INHERITED = [
   ...(['subjectId', 'studyId', 'subjectNumber', 'drawnAt', 'subjectWithdrawn'] as const),
   ...(['parentInvalid', 'parentReplaced', 'lateInvalidation', 'doNotTest', 'causes'] as const),
+  ...(['expectedTubeId', 'visit', 'timepoint', 'outOfWindow'] as const),
 ];
 
 type Dated = Pick<Sample, 'collectedAt'>;

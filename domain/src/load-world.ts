@@ -53,6 +53,16 @@ export async function loadWorld(
   for (const entity of ENTITIES) await loadById(entity, needs.ids[entity]);
   world.noteAbsent();
 
+  const subjectIds = new Set(
+    [...needs.tubesWithSubject].flatMap((id) => {
+      const found = world.find(id);
+      // One that is not stored yet is drawn by another of the commands, which names its subject.
+      return found?.entity === 'sample' ? found.record.subjectId : [...needs.ids.subject];
+    }),
+  );
+  await loadById('subject', subjectIds);
+  for (const id of subjectIds) needs.tubesWith('subjectId', id);
+
   let last = [...needs.lineages].flatMap((id) => {
     const found = world.find(id);
     return found?.entity === 'sample' ? found.record : [];

@@ -12,6 +12,7 @@ export class Needs {
   readonly codeKeys = new Set<string>();
   readonly numbers = new Set<string>();
   readonly lineages = new Set<string>();
+  readonly tubesWithSubject = new Set<string>();
   readonly links = {
     subjectId: new Set<string>(),
     shipmentId: new Set<string>(),
@@ -45,6 +46,12 @@ export class Needs {
   tubesWith(link: SampleLink, id: string): this {
     this.links[link].add(id);
     return this;
+  }
+
+  /** A tube, its subject, and all that subject's tubes. */
+  subjectOf(sampleId: string): this {
+    this.tubesWithSubject.add(sampleId);
+    return this.record('sample', sampleId);
   }
 
   /** A tube, its parent, their specimens' other records, and all that derives from any of these. */

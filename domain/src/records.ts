@@ -49,11 +49,38 @@ const SAMPLE_TYPE = v.object({
   name: text,
   category: v.picklist(['collection', 'preparation']),
   defaultVolumeMl: number,
+  /** No longer offered. Its tubes keep it. */
+  retired: v.optional(v.boolean()),
 });
 export type SampleType = Shaped<typeof SAMPLE_TYPE>;
 
+/** A place in a subject's checklist. It outlasts a change to the count or limits of its row. */
+const SLOT = { visit: text, timepoint: v.nullable(text), sampleTypeId: text };
+
+/** A row of a study's schedule. It never changes: a new one takes its place. */
+const EXPECTED_TUBE = v.object({
+  id: text,
+  studyId: text,
+  ...SLOT,
+  count: number,
+  minutesAfterDose: v.nullable(number),
+  /** Either side of that time. */
+  windowMinutes: v.nullable(number),
+  /** Both count from the draw. */
+  prepareWithinMinutes: v.nullable(number),
+  shipWithinHours: v.nullable(number),
+});
+export type ExpectedTube = Shaped<typeof EXPECTED_TUBE>;
+export type Slot = Pick<ExpectedTube, keyof typeof SLOT>;
+
 /** What the administrator sets up, by the name of its list on the wire. */
-export const REFERENCE_LISTS = { studies: STUDY, sites: SITE, sampleTypes: SAMPLE_TYPE };
+export const REFERENCE_LISTS = {
+  studies: STUDY,
+  sites: SITE,
+  sampleTypes: SAMPLE_TYPE,
+  expectedTubes: EXPECTED_TUBE,
+  formerExpectedTubes: EXPECTED_TUBE,
+};
 export type Reference = {
   readonly [L in keyof typeof REFERENCE_LISTS]: readonly Shaped<(typeof REFERENCE_LISTS)[L]>[];
 };
@@ -78,6 +105,9 @@ export const SUBJECT = v.object({
   status: v.picklist(['Active', 'Withdrawn']),
   withdrawnAt: later(TIME),
   useRevokedAt: later(TIME),
+  /** At most one a visit, the latest last. */
+  doses: v.optional(v.array(v.object({ visit: text, dosedAt: TIME })), []),
+  missedDraws: v.optional(v.array(v.object({ ...SLOT, reason: text })), []),
 });
 export type Subject = Shaped<typeof SUBJECT>;
 
@@ -199,6 +229,16 @@ export const SAMPLE = v.object({
   /** Until someone at its own site has acknowledged it. */
   problem: later(PROBLEM),
   disposedAt: later(TIME),
+  /** These four are its draw's. */
+  expectedTubeId: later(text),
+  visit: later(text),
+  timepoint: later(text),
+  outOfWindow: flag,
+  /** A draw that was one more than its row expects. */
+  extra: flag,
+  deviationReason: later(text),
+  /** When a lab reported its results. */
+  reportedAt: later(TIME),
 });
 export type Sample = Shaped<typeof SAMPLE>;
 

@@ -44,6 +44,13 @@ const REJECTIONS = {
   tube_contradicted: '{{code}} is given in two ways that cannot both be true.',
   unknown_study: 'Choose a study from the list.',
   unknown_type: 'Choose a {{category}} type from the list.',
+  not_in_schedule: 'That is not in this study’s schedule. Choose from the checklist.',
+  other_type_expected: '{{timepoint}} expects another sample type.',
+  visit_of_draw: 'An aliquot has the visit of its draw. Correct that on the draw.',
+  out_of_window:
+    '{{timepoint}} is {{minutes}} min late, and its window is {{window}} min. Give a reason.',
+  before_arrival: 'Results for {{code}} cannot be from before it was here ({{time}}).',
+  labs_only: 'Only a technician at a laboratory can report results.',
   unknown_destination: 'Choose another lab as the destination.',
   not_descendant: 'Only tubes prepared from {{code}} can be invalidated with it.',
   not_replaceable: 'Only a tube that was drawn at this site can be collected again.',
@@ -107,6 +114,11 @@ const CONFLICTS = {
   sender_only: 'Only the site that sent it can do this.',
   shipment_unsent: 'This shipment has not been sent, so it has no courier reference.',
   courier_ambiguous: 'Several boxes have that courier reference. Scan the shipment’s own code.',
+  type_retired: '{{name}} is no longer in use. Choose another type.',
+  extra_tube: '{{timepoint}} expects {{expected}} of these, and this is one more. Give a reason.',
+  already_drawn: '{{timepoint}} has been drawn.',
+  dose_recorded: 'The dose of {{visit}} is recorded as {{time}}. Changing it takes a reason.',
+  already_reported: 'Results for {{code}} were reported at {{time}}. Changing that takes a reason.',
   tube_processed: '{{code}} has already been processed into other tubes.',
   tube_in_shipment: '{{code}} is already in shipment {{shipment}}.',
   tube_not_in_shipment: '{{code}} is not in this shipment.',
@@ -150,6 +162,9 @@ export const REFUSAL_TEXTS = { ...REJECTIONS, ...CONFLICTS, ...REQUEST_ERRORS } 
 
 /** Other words for a code, chosen by the value `context`. */
 export const REFUSAL_WORDINGS: Readonly<Record<string, string>> = {
+  out_of_window_early:
+    '{{timepoint}} is {{minutes}} min early, and its window is {{window}} min. Give a reason.',
+  do_not_test_report: '{{code}} is marked “Do not test”, so no results can be reported for it.',
   tube_shipped_arriving: '{{code}} is on its way to this site. Receive its shipment first.',
   tube_shipped_received: '{{code}} was received here. It can be neither changed nor shipped on.',
   tube_shipped_testing:

@@ -16,6 +16,7 @@ export const AUDIT_ENTRY = v.object({
   action: v.picklist([
     ...(['create', 'update', 'invalidate', 'withdraw', 'link_qr', 'resolve', 'confirm'] as const),
     ...(['hold', 'lift_hold', 'revoke_use', 'dispose', 'acknowledge'] as const),
+    ...(['dose', 'miss_draw', 'report_results'] as const),
     ...(['add_to_shipment', 'remove_from_shipment', 'send', 'receive', 'cancel'] as const),
     ...(['sign_in', 'sign_out', 'sign_in_failed', 'report'] as const),
   ]),

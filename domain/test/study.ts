@@ -19,6 +19,8 @@ export const REFERENCE = {
     { id: 'blood', name: 'Blood draw', category: 'collection', defaultVolumeMl: 5 },
     { id: 'serum', name: 'Serum separation', category: 'preparation', defaultVolumeMl: 2 },
   ],
+  expectedTubes: [],
+  formerExpectedTubes: [],
 } as const;
 
 export const technicianAt = (siteId: string) =>

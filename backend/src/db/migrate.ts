@@ -8,6 +8,7 @@ import { plainNumbers } from './migrations/005-plain-numbers';
 import { chains } from './migrations/006-chains';
 import { restores } from './migrations/007-restores';
 import { custody } from './migrations/008-custody';
+import { schedule } from './migrations/009-schedule';
 import { installRoutines } from './routines/install';
 import type { Database } from './tables';
 
@@ -21,6 +22,7 @@ const SCRIPTS = {
   '006-chains': chains,
   '007-restores': restores,
   '008-custody': custody,
+  '009-schedule': schedule,
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers may start together. */

@@ -19,6 +19,19 @@ export interface Tables {
   };
   sites: Site;
   sample_types: Omit<SampleType, 'defaultVolumeMl'> & { default_volume_ml: number };
+  expected_tubes: {
+    id: string;
+    study_id: string;
+    visit: string;
+    timepoint: string | null;
+    sample_type_id: string;
+    count: number;
+    minutes_after_dose: number | null;
+    window_minutes: number | null;
+    prepare_within_minutes: number | null;
+    ship_within_hours: number | null;
+    list_order: number | null;
+  };
   users: {
     id: string;
     email: string;

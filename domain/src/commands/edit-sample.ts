@@ -9,7 +9,9 @@ import { checkAction } from '../tube-actions';
 import { checkChildrenFit, checkVolume } from '../volumes';
 import { checkSomethingChanged, editedValue } from './edits';
 import { change, manualEntry, number, text, uuid } from '../shapes';
+import { showTimepoint } from '../schedule';
 import { defineCommand } from './define';
+import { judgeWindowsAgain, moveDraw } from './deviations';
 
 function parentOf(ledger: Ledger, sample: Sample): Sample | null {
   return sample.parentSampleId === null ? null : ledger.get('sample', sample.parentSampleId);
@@ -42,6 +44,7 @@ export const editSample = defineCommand({
       collectedAt: change(text),
       storageTempC: change(v.nullable(number)),
       comments: change(v.nullable(text)),
+      expectedTubeId: change(v.nullable(text)),
     }),
     reason: text,
     manualEntry,
@@ -55,7 +58,10 @@ export const editSample = defineCommand({
     after_children: ['time'],
   },
   target: ({ sampleId }) => sampleId,
-  reads: (needs, { sampleId }) => needs.lineage(sampleId),
+  reads(needs, { sampleId, changes }) {
+    needs.lineage(sampleId);
+    if (changes.collectedAt ?? changes.expectedTubeId) needs.subjectOf(sampleId);
+  },
   rule(ledger, payload) {
     const reason = inField('reason', () => parseReason(payload.reason));
     const sample = ledger.get('sample', payload.sampleId);
@@ -75,7 +81,16 @@ export const editSample = defineCommand({
     const comments = editedValue('comments', sample.comments, changes.comments, (value) =>
       parseText(value ?? ''),
     );
-    checkSomethingChanged(volume, time, celsius, comments);
+    const rowId = editedValue(
+      'expectedTubeId',
+      sample.expectedTubeId,
+      changes.expectedTubeId,
+      (id) => id,
+      showTimepoint(sample) || null,
+    );
+    checkSomethingChanged(volume, time, celsius, comments, rowId);
+    const isDraw = sample.parentSampleId === null;
+    if (rowId !== undefined && !isDraw) throw new Refusal('visit_of_draw', {}, 'expectedTubeId');
 
     const edit = { action: 'update', reason } as const;
     if (volume !== undefined) {
@@ -84,7 +99,6 @@ export const editSample = defineCommand({
     }
     if (time !== undefined) {
       checkTimeInLineage(ledger, sample, time);
-      const isDraw = sample.parentSampleId === null;
       const alsoSet = isDraw ? { drawnAt: time } : undefined;
       ledger.change('sample', sample.id, { ...edit, field: 'collectedAt', to: time, alsoSet });
       for (const tube of isDraw ? ledger.world.descendantsOf(sample.id) : []) {
@@ -96,6 +110,16 @@ export const editSample = defineCommand({
     }
     if (comments !== undefined) {
       ledger.change('sample', sample.id, { ...edit, field: 'comments', to: comments });
+    }
+    if (rowId !== undefined || (time !== undefined && isDraw && sample.expectedTubeId !== null)) {
+      const subject = ledger.get('subject', sample.subjectId);
+      if (rowId !== undefined) moveDraw(ledger, subject, sample, rowId, reason);
+      judgeWindowsAgain(
+        ledger,
+        subject,
+        [sample, ...ledger.world.descendantsOf(sample.id)],
+        reason,
+      );
     }
   },
 });

@@ -13,16 +13,21 @@ const FIELD_NAMES = {
   storageTempC: 'storage temperature',
   comments: 'comments',
   courierRef: 'courier reference',
+  expectedTubeId: 'visit',
 } as const;
 
 export type EditableField = keyof typeof FIELD_NAMES;
 type Value = string | number | null;
 
-/** Empty text equals no value, and a time equals the same instant at another offset. */
+/** A time equals the same instant at another offset. */
+export function isSameTime(one: Value, other: Value): boolean {
+  const areTimes = isTime(String(one)) && isTime(String(other));
+  return areTimes ? instantOf(String(one)) === instantOf(String(other)) : one === other;
+}
+
+/** Empty text equals no value. */
 export function isSameValue(field: EditableField, one: Value, other: Value): boolean {
-  if (field === 'collectedAt' && isTime(String(one)) && isTime(String(other))) {
-    return instantOf(String(one)) === instantOf(String(other));
-  }
+  if (field === 'collectedAt') return isSameTime(one, other);
   if (field === 'qrCode') return codeKey(String(one)) === codeKey(String(other));
   return toAuditValue(one) === toAuditValue(other);
 }
@@ -36,13 +41,13 @@ export function editedValue<Given extends Value, Clean extends Value>(
   current: Value,
   change: { from: Given; to: Given } | null | undefined,
   clean: (value: Given) => Clean,
+  shown: Value = field === 'collectedAt' ? showTime(String(current)) : toAuditValue(current),
 ): Clean | undefined {
   if (!change || isSameValue(field, change.from, change.to)) return undefined;
   const to = inField(field, () => clean(change.to));
   const isAlreadySo = isSameValue(field, current, to);
   if (isSameValue(field, change.from, current)) return isAlreadySo ? undefined : to;
   if (isAlreadySo) return current as Clean;
-  const shown = field === 'collectedAt' ? showTime(String(current)) : toAuditValue(current);
   throw new Refusal(
     'edit_stale',
     { field: FIELD_NAMES[field], current: shown ?? 'nothing' },

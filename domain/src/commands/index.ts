@@ -9,15 +9,19 @@ import { invalidateSample } from './invalidate';
 import { collectSample, prepareSample } from './new-tubes';
 import { acknowledgeProblem, receiveLate, receiveShipment } from './receipt';
 import { replaceAliquot } from './record-again';
+import { reportAllResults, reportResults } from './results';
 import * as session from './session';
 import * as shipments from './shipments';
 import { createSubject, editSubject, revokeUse, withdrawSubject } from './subjects';
+import { missDraw, recordDose } from './visits';
 
 export const COMMANDS = {
   'subject.create': createSubject,
   'subject.edit': editSubject,
   'subject.withdraw': withdrawSubject,
   'subject.revoke_use': revokeUse,
+  'visit.dose': recordDose,
+  'visit.miss': missDraw,
   'sample.collect': collectSample,
   'sample.replace_aliquot': replaceAliquot,
   'sample.edit': editSample,
@@ -28,6 +32,8 @@ export const COMMANDS = {
   'sample.lift_hold': liftHold,
   'sample.dispose': disposeOfSample,
   'sample.receive_late': receiveLate,
+  'sample.report': reportResults,
+  'sample.report_all': reportAllResults,
   'shipment.create': shipments.createShipment,
   'shipment.add': shipments.addToShipment,
   'shipment.remove': shipments.removeFromShipment,

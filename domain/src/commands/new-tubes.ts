@@ -20,6 +20,7 @@ import { checkChildrenFit, checkVolume } from '../volumes';
 import { createInPlaceOf } from './record-again';
 import { manualEntry, MOST_CHILDREN, number, text, uuid } from '../shapes';
 import { defineCommand } from './define';
+import { dropMissedMark, placeDraw, rowFor } from './deviations';
 
 type Contents = Pick<Sample, 'tubeQr' | 'volumeMl' | 'storageTempC'>;
 
@@ -30,10 +31,16 @@ const NEW_TUBE = v.object({
   storageTempC: v.nullish(number),
 });
 
-function checkType(ledger: Ledger, id: string, category: SampleType['category']): void {
-  const { sampleTypes } = ledger.world.reference;
-  if (sampleTypes.some((type) => type.id === id && type.category === category)) return;
-  throw new Refusal('unknown_type', { category }, 'sampleTypeId');
+function checkType(
+  ledger: Ledger,
+  id: string,
+  category: SampleType['category'],
+  isFromBefore: boolean,
+): void {
+  const type = ledger.world.reference.sampleTypes.find((one) => one.id === id);
+  if (type?.category !== category) throw new Refusal('unknown_type', { category }, 'sampleTypeId');
+  if (type.retired && !isFromBefore)
+    throw new Refusal('type_retired', { name: type.name }, 'sampleTypeId');
 }
 
 function checkContents(
@@ -67,19 +74,28 @@ export const collectSample = defineCommand({
     collectedAt: text,
     comments: v.nullish(text),
     replacesSampleId: v.nullish(uuid),
+    /** Left out, a tube that is recorded again keeps its row. */
+    expectedTubeId: v.nullish(text),
+    deviationReason: v.nullish(text),
     manualEntry,
   }),
   channel: 'outbox',
   signing: null,
   fixes: { code_taken: ['code'], time_in_future: ['time'], unknown_record: ['subject'] },
   target: ({ sampleId }) => sampleId,
-  reads(needs, { sampleId, subjectId, tubeQr, replacesSampleId }) {
+  reads(needs, { sampleId, subjectId, tubeQr, replacesSampleId, expectedTubeId }) {
     needs.newId(sampleId).record('subject', subjectId).code(tubeQr);
     if (replacesSampleId) needs.lineage(replacesSampleId);
+    if (expectedTubeId ?? replacesSampleId) needs.tubesWith('subjectId', subjectId);
   },
   rule(ledger, payload) {
     const { sampleTypeId } = payload;
-    checkType(ledger, sampleTypeId, 'collection');
+    checkType(
+      ledger,
+      sampleTypeId,
+      'collection',
+      ledger.context.afterTheFact || Boolean(payload.replacesSampleId),
+    );
     const collectedAt = inField('collectedAt', () =>
       checkCollectionTime(payload.collectedAt, ledger.now),
     );
@@ -92,6 +108,16 @@ export const collectSample = defineCommand({
       subject.withdrawnAt !== null &&
       ledger.now < instantOf(subject.withdrawnAt);
     if (!savedBeforeWithdrawal) inField('subjectId', () => checkActive(subject));
+
+    const old = payload.replacesSampleId ? ledger.get('sample', payload.replacesSampleId) : null;
+    if (old && (old.parentSampleId !== null || old.siteId !== ledger.siteId))
+      throw new Refusal('not_replaceable');
+    const alike =
+      old?.studyId === subject.studyId && old.sampleTypeId === sampleTypeId ? old : null;
+    const { expectedTubeId = alike?.expectedTubeId } = payload;
+    const row = expectedTubeId ? rowFor(ledger, subject, expectedTubeId, sampleTypeId) : null;
+    const isAsBefore = alike?.subjectId === subject.id && alike.expectedTubeId === expectedTubeId;
+    const reason = payload.deviationReason ?? (isAsBefore ? alike.deviationReason : null);
 
     const draw = {
       tubeQr,
@@ -107,16 +133,15 @@ export const collectSample = defineCommand({
       storageTempC,
       comments,
       status: 'Collected',
+      ...(row && placeDraw(ledger, subject, row, collectedAt, reason)),
       ...(subject.status === 'Withdrawn' && {
         subjectWithdrawn: true,
         ...flagsFor(subject.useRevokedAt ? [revocationBy(subject)] : []),
       }),
     } as const;
-    if (!payload.replacesSampleId) return ledger.create('sample', payload.sampleId, draw);
-    const old = ledger.get('sample', payload.replacesSampleId);
-    if (old.parentSampleId !== null || old.siteId !== ledger.siteId)
-      throw new Refusal('not_replaceable');
-    createInPlaceOf(ledger, old, payload.sampleId, draw);
+    if (old) createInPlaceOf(ledger, old, payload.sampleId, draw);
+    else ledger.create('sample', payload.sampleId, draw);
+    if (row) dropMissedMark(ledger, subject, row, payload.sampleId);
   },
 });
 
@@ -141,7 +166,7 @@ export const prepareSample = defineCommand({
   rule(ledger, payload) {
     const { sampleTypeId, children } = payload;
     const { actor, afterTheFact } = ledger.context;
-    checkType(ledger, sampleTypeId, 'preparation');
+    checkType(ledger, sampleTypeId, 'preparation', afterTheFact);
     if (children.length === 0) throw new Refusal('no_children');
     const parent = ledger.get('sample', payload.parentSampleId);
     checkAction('prepare', parent, actor, ledger.world.reference, afterTheFact);

@@ -57,7 +57,7 @@ declare saved sample_types := row(
   required('name', coalesce(new_name, was.name)),
   one_of('category', coalesce(was.category, new_category), 'collection', 'preparation'),
   as_volume(coalesce(volume, was.default_volume_ml::text)),
-  null);
+  null, coalesce(was.retired, false));
 begin
   perform take_turn();
   if exists (select from sample_types where lower(name) = lower(saved.name) and id <> saved.id) then

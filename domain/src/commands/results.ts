@@ -1,0 +1,99 @@
+// A lab's word that it has reported a tube's results. The results themselves are kept elsewhere.
+import * as v from 'valibot';
+import { parseReason } from '../fields';
+import type { Ledger } from '../ledger';
+import type { Actor, Reference, Sample, Time } from '../records';
+import { inField, Refusal } from '../refusals';
+import { ids, manualEntry, text, uuid } from '../shapes';
+import {
+  checkCollectionTime,
+  CLOCK_TOLERANCE_MINUTES,
+  instantOf,
+  MINUTE_MS,
+  showTime,
+} from '../times';
+import { presentSiteOf } from '../tube-actions';
+import { defineCommand } from './define';
+import { isSameTime } from './edits';
+
+export function reportsResults({ role, siteId }: Actor, { sites }: Reference): boolean {
+  return role === 'lab_tech' && sites.some(({ id, kind }) => id === siteId && kind !== 'clinical');
+}
+
+/** Null when this user's lab has the tube, and may have tested it. */
+export function whyNotReport(
+  tube: Sample,
+  actor: Actor,
+  reference: Reference,
+  hasHappened = false,
+): Refusal | null {
+  const code = tube.tubeQr;
+  if (!reportsResults(actor, reference)) return new Refusal('labs_only');
+  if (tube.status === 'Invalid') return new Refusal('tube_invalid', { code });
+  if (presentSiteOf(tube) !== actor.siteId) return new Refusal('tube_elsewhere', { code });
+  return tube.doNotTest && !hasHappened
+    ? new Refusal('do_not_test', { code, context: 'report' })
+    : null;
+}
+
+function timeOfReport(
+  ledger: Ledger,
+  { receivedAt, collectedAt, tubeQr: code }: Sample,
+  given: Time,
+): Time {
+  const time = inField('reportedAt', () => checkCollectionTime(given, ledger.now));
+  const earliest = receivedAt ?? collectedAt;
+  const earlyMs = instantOf(earliest) - instantOf(time);
+  if (earlyMs > CLOCK_TOLERANCE_MINUTES * MINUTE_MS)
+    throw new Refusal('before_arrival', { code, time: showTime(earliest) }, 'reportedAt');
+  return earlyMs > 0 ? earliest : time;
+}
+
+function reportable(ledger: Ledger, id: string, hasHappened: boolean): Sample {
+  const tube = ledger.get('sample', id);
+  const refusal = whyNotReport(tube, ledger.context.actor, ledger.world.reference, hasHappened);
+  if (refusal) throw refusal;
+  return tube;
+}
+
+const REPORT = { action: 'report_results', field: 'reportedAt' } as const;
+
+/** With a reason it corrects the time, or takes the report back. */
+export const reportResults = defineCommand({
+  shape: v.object({ sampleId: uuid, reportedAt: v.nullable(text), reason: v.nullish(text) }),
+  channel: 'outbox',
+  signing: null,
+  fixes: {},
+  target: ({ sampleId }) => sampleId,
+  reads: (needs, { sampleId }) => needs.record('sample', sampleId),
+  rule(ledger, { sampleId, reportedAt, reason: typed }) {
+    const tube = reportable(ledger, sampleId, ledger.context.afterTheFact || reportedAt === null);
+    const to = reportedAt === null ? null : timeOfReport(ledger, tube, reportedAt);
+    if (to === null && tube.reportedAt === null) throw new Refusal('nothing_changed');
+    if (tube.reportedAt !== null && !isSameTime(tube.reportedAt, to) && !typed)
+      throw new Refusal('already_reported', { code: tube.tubeQr, time: showTime(tube.reportedAt) });
+    const reason = typed ? inField('reason', () => parseReason(typed)) : null;
+    ledger.change('sample', tube.id, { ...REPORT, to, reason });
+  },
+});
+
+/** A tube that a colleague has reported meanwhile keeps that time. */
+export const reportAllResults = defineCommand({
+  shape: v.object({ sampleIds: v.pipe(ids, v.minLength(1)), reportedAt: text, manualEntry }),
+  channel: 'outbox',
+  signing: null,
+  fixes: {},
+  target: ({ sampleIds: [first = ''] }) => first,
+  reads(needs, { sampleIds }) {
+    for (const id of sampleIds) needs.record('sample', id);
+  },
+  rule(ledger, { sampleIds, reportedAt }) {
+    for (const id of new Set(sampleIds)) {
+      const tube = reportable(ledger, id, ledger.context.afterTheFact);
+      ledger.change('sample', id, {
+        ...REPORT,
+        to: tube.reportedAt ?? timeOfReport(ledger, tube, reportedAt),
+      });
+    }
+  },
+});
