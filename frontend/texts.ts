@@ -5,6 +5,7 @@ import { attention } from '@/features/attention/texts';
 import { collect } from '@/features/collect/texts';
 import { home } from '@/features/home/texts';
 import { prepare } from '@/features/prepare/texts';
+import { results } from '@/features/results/texts';
 import { samples } from '@/features/samples/texts';
 import { session } from '@/features/session/texts';
 import { shipments } from '@/features/shipments/texts';
@@ -15,6 +16,7 @@ import { audit } from '@/shared/audit/texts';
 import { drafts } from '@/shared/drafts/texts';
 import { forms } from '@/shared/forms/texts';
 import { records } from '@/shared/records/texts';
+import { schedule } from '@/shared/schedule/texts';
 import { camera } from '@/shared/scanner/cameraTexts';
 import { scanner } from '@/shared/scanner/texts';
 import { sync } from '@/shared/sync/texts';
@@ -32,8 +34,10 @@ const en = {
   prepare,
   records,
   refusal: { ...REFUSAL_TEXTS, ...(REFUSAL_WORDINGS as object) },
+  results,
   samples,
   scanner,
+  schedule,
   session,
   shipments,
   subjects,

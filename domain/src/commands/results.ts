@@ -1,9 +1,11 @@
 // A lab's word that it has reported a tube's results. The results themselves are kept elsewhere.
 import * as v from 'valibot';
+import type { Tagged } from '../entities';
 import { parseReason } from '../fields';
 import type { Ledger } from '../ledger';
 import type { Actor, Reference, Sample, Time } from '../records';
 import { inField, Refusal } from '../refusals';
+import { asAnyRecord, asRecord, type ScanRule } from '../scans';
 import { ids, manualEntry, text, uuid } from '../shapes';
 import {
   checkCollectionTime,
@@ -34,6 +36,24 @@ export function whyNotReport(
   return tube.doNotTest && !hasHappened
     ? new Refusal('do_not_test', { code, context: 'report' })
     : null;
+}
+
+function alreadyReported({ tubeQr: code }: Sample, reportedAt: Time): Refusal {
+  return new Refusal('already_reported', { code, time: showTime(reportedAt) });
+}
+
+/** A tube that awaits its results here, or a box. */
+export function asToReport(actor: Actor): ScanRule<Tagged> {
+  return (view, raw) => {
+    const found = asAnyRecord(view, raw);
+    if (found.entity === 'shipment') return found;
+    const tube = asRecord('sample')(view, raw);
+    const refusal = tube.reportedAt
+      ? alreadyReported(tube, tube.reportedAt)
+      : whyNotReport(tube, actor, view.world.reference);
+    if (refusal) throw refusal;
+    return found;
+  };
 }
 
 function timeOfReport(
@@ -71,7 +91,7 @@ export const reportResults = defineCommand({
     const to = reportedAt === null ? null : timeOfReport(ledger, tube, reportedAt);
     if (to === null && tube.reportedAt === null) throw new Refusal('nothing_changed');
     if (tube.reportedAt !== null && !isSameTime(tube.reportedAt, to) && !typed)
-      throw new Refusal('already_reported', { code: tube.tubeQr, time: showTime(tube.reportedAt) });
+      throw alreadyReported(tube, tube.reportedAt);
     const reason = typed ? inField('reason', () => parseReason(typed)) : null;
     ledger.change('sample', tube.id, { ...REPORT, to, reason });
   },

@@ -110,6 +110,15 @@ const packingIndex = (table: string): string => `
   create index ${table}_by_shipment on ${table} (body ->> '$.alsoSet.shipmentId')
   where instr(body, '"add_to_shipment"');`;
 
+/** A received tube's stage is the site that has it. */
+const WAITING_COLUMNS = {
+  stage: `iif(status = 'Received', body ->> 'destinationSiteId', status)`,
+  expected_id: `body ->> 'expectedTubeId'`,
+  drawn_at: `unixepoch(body ->> 'drawnAt')`,
+};
+const IS_WAITING = `status in ('Collected', 'Prepared', 'InShipment', 'Received') and not set_aside
+  and not instr(body, '"doNotTest":true') and not instr(body, '"disposedAt":"') and not instr(body, '"reportedAt":"')`;
+
 const SECOND = `
   -- Filled in by the app, which alone can read every keyboard's digits.
   alter table subjects add search_key text;
@@ -123,6 +132,12 @@ const SECOND = `
 
   create index samples_with_problem on samples (set_aside) where instr(body, '"problem":"');
   create index samples_not_to_test on samples (status) where instr(body, '"doNotTest":true');
+
+  create index samples_waiting on samples (${Object.values(WAITING_COLUMNS)}) where ${IS_WAITING};
+  create view waiting_tubes (place, ${Object.keys(WAITING_COLUMNS)}) as
+    select rowid, ${Object.values(WAITING_COLUMNS)} from samples indexed by samples_waiting where ${IS_WAITING};
+  create index samples_by_visit on samples (body ->> 'visit') where body ->> 'visit' is not null;
+  create index subjects_by_last_dose on subjects (unixepoch(body ->> '$.doses[#-1].dosedAt'));
 
   -- Tubes that were scanned and not yet saved. record_id is their subject, or their parent.
   create table drafts (

@@ -1,63 +1,18 @@
-import { parseReason } from '@csc/domain';
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { object } from 'yup';
-import {
-  Button,
-  Checkbox,
-  EmptyState,
-  Notice,
-  PagedList,
-  Sheet,
-  SubScreen,
-  Text,
-} from '@/components';
+import { Button, Checkbox, EmptyState, PagedList, SubScreen, Text } from '@/components';
 import { EventCard } from '@/shared/audit/EventCard';
 import { eventsOf } from '@/shared/audit/events';
-import { explain } from '@/shared/forms/explain';
-import { ReasonField } from '@/shared/forms/ReasonField';
-import { checkedBy } from '@/shared/forms/rules';
-import { useAction } from '@/shared/forms/useAction';
+import { ReasonSheet } from '@/shared/forms/ReasonSheet';
 import { useSite, useSiteQuery } from '@/shared/hooks';
 import { useNames } from '@/shared/records/names';
 import { listLost } from './queries';
 
-const resolver = yupResolver(object({ reason: checkedBy(parseReason) }));
-
-function GiveUpSheet({ ids, onClose }: { ids: string[]; onClose: () => void }): ReactElement {
-  const { t } = useTranslation('attention');
-  const site = useSite();
-  const { control, handleSubmit } = useForm({ defaultValues: { reason: '' }, resolver });
-  const giveUp = useAction(
-    handleSubmit(({ reason }) => site.giveUpLost(ids, reason).then(onClose)),
-  );
-  return (
-    <Sheet
-      visible
-      title={t('lost.giveUp', { count: ids.length })}
-      onClose={onClose}
-      footer={
-        <Button
-          variant="destructive"
-          label={t('lost.confirm')}
-          busy={giveUp.busy}
-          onPress={giveUp.run}
-        />
-      }
-    >
-      <Text>{t('lost.outcome')}</Text>
-      <ReasonField control={control} name="reason" usual={[t('lost.usual')]} />
-      {giveUp.error ? <Notice tone="error" message={explain(giveUp.error)} /> : null}
-    </Sheet>
-  );
-}
-
 /** What a restored server lost, and only another phone can send again. */
 export function LostScreen(): ReactElement {
   const { t } = useTranslation('attention');
+  const site = useSite();
   const names = useNames();
   const { data: rows = [], isPending } = useSiteQuery(['lost'], listLost);
   const [ticked, setTicked] = useState<string[]>([]);
@@ -121,7 +76,15 @@ export function LostScreen(): ReactElement {
         )}
       />
       {isAsking && chosen.length > 0 && (
-        <GiveUpSheet ids={chosen} onClose={() => setAsking(false)} />
+        <ReasonSheet
+          destructive
+          title={t('lost.giveUp', { count: chosen.length })}
+          message={t('lost.outcome')}
+          usual={[t('lost.usual')]}
+          confirmLabel={t('lost.confirm')}
+          onConfirm={(reason) => site.giveUpLost(chosen, reason)}
+          onClose={() => setAsking(false)}
+        />
       )}
     </SubScreen>
   );

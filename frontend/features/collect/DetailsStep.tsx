@@ -1,15 +1,15 @@
-import { LONGEST_TEXT, type SampleType } from '@csc/domain';
+import { expectedTube, LONGEST_TEXT, type SampleType } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FormTextField, Notice } from '@/components';
-import { useAccess } from '@/shared/hooks';
+import { Button, FormTextField, Notice, Text } from '@/components';
+import { useAccess, useReference } from '@/shared/hooks';
 import { explain } from '@/shared/forms/explain';
+import { ReasonSheet } from '@/shared/forms/ReasonSheet';
 import { TemperatureField } from '@/shared/forms/TemperatureField';
 import { TimeField, type TimeShortcut } from '@/shared/forms/TimeField';
 import { VolumeField } from '@/shared/forms/VolumeField';
 import { ClockNotice } from '@/shared/sync/ClockNotice';
-import { useNames } from '@/shared/records/names';
 import { AcceptedCode } from '@/shared/scanner/AcceptedCode';
 import type { Scan } from '@/shared/scanner/scanning';
 import { useCollection } from './collection';
@@ -17,6 +17,7 @@ import { StepIndicator } from './StepIndicator';
 import { SubjectFrame, type SubjectProps } from './SubjectFrame';
 import { TypePicker } from './TypePicker';
 import { useDetailsForm } from './useDetailsForm';
+import { useHasSchedule, useTubeName } from './useTubeName';
 import { useTubesToday } from './useTubesToday';
 
 interface Props extends SubjectProps {
@@ -27,15 +28,21 @@ interface Props extends SubjectProps {
 export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): ReactElement {
   const { t } = useTranslation('collect');
   const { clock } = useAccess();
-  const names = useNames();
+  const what = useTubeName();
+  const hasSchedule = useHasSchedule(subject.studyId);
   const { collection, flow } = useCollection();
-  const { form, save, timeQuestion } = useDetailsForm();
+  const { form, save, timeQuestion, deviation } = useDetailsForm();
   const { control } = form;
 
   const today = useTubesToday(subject.id).data;
   const previous = flow.lastSaved ?? today?.[0]?.record;
+  const row = expectedTube(useReference(), flow.expectedTubeId ?? null);
   const shortcuts: TimeShortcut[] = [];
-  if (previous && !flow.replaces)
+  if (
+    previous &&
+    !flow.replaces &&
+    (previous.timepoint === null || previous.timepoint === row?.timepoint)
+  )
     shortcuts.push({ label: t('sameTime'), time: () => previous.collectedAt });
   if (flow.mustConfirmTime && !flow.replaces)
     shortcuts.push({ label: t('now'), time: () => clock.time() });
@@ -52,7 +59,7 @@ export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): Reac
         <Notice tone="error" title={t('notSaved')} message={explain(save.error)} />
       ) : null}
       <Button
-        label={t('save', { type: names.type(flow.typeId ?? ''), number: subject.subjectNumber })}
+        label={t('save', { what, number: subject.subjectNumber })}
         busy={save.busy}
         onPress={save.run}
       />
@@ -73,7 +80,21 @@ export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): Reac
       {isDraftLost && <Notice tone="warning" message={t('draftFailed')} />}
       <View className="gap-2">
         <AcceptedCode scan={tube} onRescan={() => collection.act({ type: 'tubeDropped' })} />
-        <TypePicker compact chosenId={flow.typeId} onChoose={changeType} />
+        {hasSchedule ? (
+          <View className="flex-row items-center justify-between gap-2">
+            <Text variant="label" className="shrink">
+              {flow.expectedTubeId ? what : t('unscheduledAs', { what })}
+            </Text>
+            <Button
+              compact
+              variant="plain"
+              label={t('changeRow')}
+              onPress={() => collection.act({ type: 'wentBack' })}
+            />
+          </View>
+        ) : (
+          <TypePicker compact chosenId={flow.typeId} onChoose={changeType} />
+        )}
       </View>
       <TimeField control={control} name="collectedAt" shortcuts={shortcuts} />
       <View className="flex-row flex-wrap gap-4">
@@ -98,6 +119,22 @@ export function DetailsStep({ subject, tube, isDraftLost, onStop }: Props): Reac
         limit={LONGEST_TEXT}
       />
       {timeQuestion}
+      {deviation && (
+        <ReasonSheet
+          title={t(
+            deviation.refusal.code === 'extra_tube' ? 'deviation.extra' : 'deviation.outOfWindow',
+          )}
+          message={explain(deviation.refusal)}
+          usual={Object.values(
+            t(deviation.refusal.code === 'extra_tube' ? 'deviation.whyExtra' : 'deviation.whyOut', {
+              returnObjects: true,
+            }),
+          )}
+          confirmLabel={t('deviation.save')}
+          onConfirm={deviation.save}
+          onClose={deviation.close}
+        />
+      )}
     </SubjectFrame>
   );
 }

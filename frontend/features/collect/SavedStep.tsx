@@ -1,4 +1,4 @@
-import { showTime, type Sample } from '@csc/domain';
+import { showTime, showTimepoint, type Sample } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +14,9 @@ import { TubeRow } from '@/shared/records/TubeRow';
 import { AliquotsNotice } from '@/shared/records/AliquotsNotice';
 import { useCollection } from './collection';
 import { SubjectFrame, type SubjectProps } from './SubjectFrame';
+import { useHasSchedule } from './useTubeName';
 import { useTubesToday } from './useTubesToday';
+import { VisitPlan } from './VisitPlan';
 
 /** Green only while nothing stands against the record. */
 const LOOKS = {
@@ -41,9 +43,10 @@ export function SavedStep({
     oldId ? shownRecord(sql, 'sample', oldId) : null,
   ).data;
   const today = useTubesToday(subject.id);
+  const hasSchedule = useHasSchedule(subject.studyId);
   const tube = shown?.record ?? sample;
   const facts = t('savedFacts', {
-    type: names.type(tube.sampleTypeId),
+    type: [showTimepoint(tube), names.type(tube.sampleTypeId)].filter(Boolean).join(' · '),
     volume: tube.volumeMl,
     number: subject.subjectNumber,
   });
@@ -87,6 +90,7 @@ export function SavedStep({
           <SyncBadge sync={shown?.sync ?? 'pending'} />
         </View>
       </Card>
+      {hasSchedule && <VisitPlan subject={subject} />}
       {today.error && <ErrorState message={explain(today.error)} onRetry={today.refetch} />}
       {today.data && (
         <View className="gap-2">

@@ -20,6 +20,8 @@ import { OtherCard } from './OtherCard';
 import { StepIndicator } from './StepIndicator';
 import { SubjectFrame, type SubjectProps } from './SubjectFrame';
 import { TypePicker } from './TypePicker';
+import { useHasSchedule, useTubeName } from './useTubeName';
+import { VisitPlan } from './VisitPlan';
 
 /** Null for any card that this subject has, or has had. */
 function asSomeoneOtherThan({ id }: Subject): ScanRule<Subject | null> {
@@ -36,6 +38,13 @@ export function TubeStep({ card, ...subjectProps }: SubjectProps): ReactElement 
   const site = useSite();
   const { collection, flow } = useCollection();
   const { tube, typeId, otherCard, lastLabels, lastSaved, replaces } = flow;
+  const hasSchedule = useHasSchedule(subjectProps.subject.studyId);
+  const what = useTubeName();
+  const prompt = replaces
+    ? t('scanNewLabel')
+    : hasSchedule && what
+      ? t('scanPlanned', { what })
+      : t(lastSaved ? 'scanNextTube' : 'scanTube');
 
   function takeTube(_: unknown, scan: Scan, codes: string[]): void {
     collection.note({ type: 'labelsSeen', codes });
@@ -60,7 +69,7 @@ export function TubeStep({ card, ...subjectProps }: SubjectProps): ReactElement 
         <AcceptedCode scan={tube} onRescan={() => collection.act({ type: 'tubeDropped' })} />
       ) : (
         <Scanner
-          prompt={t(replaces ? 'scanNewLabel' : lastSaved ? 'scanNextTube' : 'scanTube')}
+          prompt={prompt}
           rule={asUnusedCode('sample', subjectProps.subject.studyId)}
           workId={flow.draftId ?? undefined}
           carried={[card.code, ...lastLabels, ...(replaces ? [replaces.tubeQr] : [])]}
@@ -79,8 +88,11 @@ export function TubeStep({ card, ...subjectProps }: SubjectProps): ReactElement 
       footer={tube && typeId && !otherCard ? goOn : undefined}
     >
       <RefusedWorkNotice recordIds={flow.savedIds} />
-      {tube && !typeId && <Notice icon="arrow-down-circle" message={t('typeNeeded')} />}
-      {!otherCard && (
+      {tube && !typeId && (
+        <Notice icon="arrow-down-circle" message={t(hasSchedule ? 'rowNeeded' : 'typeNeeded')} />
+      )}
+      {!otherCard && hasSchedule && <VisitPlan subject={subjectProps.subject} />}
+      {!otherCard && !hasSchedule && (
         <Field label={t('type')}>
           <TypePicker
             chosenId={typeId}

@@ -16,7 +16,9 @@ interface Props {
 /** Tiles that share a row, so that they fit beneath the camera. */
 export function TypePicker({ chosenId, onChoose, compact }: Props): ReactElement {
   const { t } = useTranslation(['collect', 'records']);
-  const types = useReference().sampleTypes.filter(({ category }) => category === 'collection');
+  const types = useReference().sampleTypes.filter(
+    ({ id, category, retired }) => category === 'collection' && (!retired || id === chosenId),
+  );
   if (types.length === 0) return <Notice tone="warning" message={t('noTypes')} />;
   return (
     <View role="radiogroup" aria-label={t('type')} className="flex-row flex-wrap gap-2">

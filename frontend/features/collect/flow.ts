@@ -1,5 +1,5 @@
 // What is known about one collection, and what can happen to it.
-import type { Refusal, Sample, SampleType, Subject, Time } from '@csc/domain';
+import type { ExpectedTube, Refusal, Sample, SampleType, Subject, Time } from '@csc/domain';
 import type { Draft } from '@/data/drafts';
 import type { Scan } from '@/shared/scanner/scanning';
 
@@ -17,11 +17,18 @@ export type Lapse = 'locked' | 'idle' | 'left' | 'reassigned' | Refusal;
 /** What is known of the tube in hand. This much is kept, whatever interrupts. */
 export interface TubeForm {
   readonly typeId: string | null;
+  /** Its row of the schedule. A draft from before there were schedules has none. */
+  readonly expectedTubeId?: string | null;
   readonly tube: Scan | null;
   readonly details: Details;
   readonly isVolumeTyped: boolean;
   /** The Invalid tube that this one replaces. */
   readonly replaces: Pick<Sample, 'id' | 'tubeQr' | 'subjectId' | 'subjectNumber'> | null;
+}
+
+export interface Planned {
+  readonly row: ExpectedTube;
+  readonly sampleType: SampleType;
 }
 
 /** Whose card it is, and the tube that is kept for them. */
@@ -43,6 +50,10 @@ export interface Flow extends TubeForm {
   /** A card whose subject may yet be registered or synced. */
   readonly waitingCard: Scan | null;
   readonly formerNumber: string | null;
+  /** The visit that the user turned to, in place of the one that is proposed. */
+  readonly visit: string | null;
+  /** The user chose the type or row, so no proposal replaces it. */
+  readonly isChosen: boolean;
   /** The tube was kept for a while, so its label and time need a second look. */
   readonly isResumed: boolean;
   readonly mustConfirmTime: boolean;
@@ -61,6 +72,8 @@ export type FlowEvent =
   | { readonly type: 'cardLeftWaiting'; readonly scan: Scan | null }
   | { readonly type: 'subjectUpdated'; readonly subject: Subject }
   | { readonly type: 'typeChosen'; readonly sampleType: SampleType }
+  | { readonly type: 'rowChosen' | 'rowProposed'; readonly planned: Planned | null }
+  | { readonly type: 'visitChosen'; readonly visit: string | null }
   | {
       readonly type: 'tubeScanned';
       readonly scan: Scan;
@@ -68,16 +81,19 @@ export type FlowEvent =
       readonly draftId: string;
     }
   | { readonly type: 'detailsEdited'; readonly details: Details }
-  | { readonly type: 'saved'; readonly sample: Sample; readonly sampleType: SampleType }
+  /** With no schedule, the next tube is most likely of the same type. */
+  | { readonly type: 'saved'; readonly sample: Sample; readonly repeatedType: SampleType | null }
   | { readonly type: 'lapsed'; readonly lapse: Lapse }
   | { readonly type: 'resumed'; readonly draft: Draft<TubeForm> }
   | { readonly type: 'againAsked'; readonly sample: Sample }
   | { readonly type: 'switched' | 'stayed' | 'wentBack' | 'wentOn' | 'ended' }
-  | { readonly type: 'cardDropped' | 'tubeDropped' | 'tubeKept' | 'volumeTyped' };
+  | { readonly type: 'cardDropped' | 'tubeDropped' | 'tubeKept' | 'volumeTyped' | 'touched' };
 
 export const NO_TUBE = {
   draftId: null,
   typeId: null,
+  expectedTubeId: null,
+  isChosen: false,
   tube: null,
   details: { collectedAt: '', volumeMl: '', storageTempC: '', comments: '' },
   isVolumeTyped: false,
@@ -95,6 +111,7 @@ export const START: Flow = {
   otherCard: null,
   waitingCard: null,
   formerNumber: null,
+  visit: null,
   lastSaved: null,
   lastCards: [],
   lastLabels: [],
@@ -102,8 +119,17 @@ export const START: Flow = {
 };
 
 export function draftOf(flow: Flow): Draft<TubeForm> | null {
-  const { draftId: id, subject, typeId, tube, details, isVolumeTyped, replaces } = flow;
+  const {
+    draftId: id,
+    subject,
+    typeId,
+    expectedTubeId,
+    tube,
+    details,
+    isVolumeTyped,
+    replaces,
+  } = flow;
   if (id === null || !subject) return null;
-  const form = { typeId, tube, details, isVolumeTyped, replaces };
+  const form = { typeId, expectedTubeId, tube, details, isVolumeTyped, replaces };
   return { id, job: 'collect', recordId: subject.id, codes: tube ? [tube.code] : [], form };
 }

@@ -3,7 +3,15 @@
 import type { SampleType } from '@csc/domain';
 import type { Draft } from '@/data/drafts';
 import type { Scan } from '@/shared/scanner/scanning';
-import { NO_TUBE, START, type Flow, type FlowEvent, type Holder, type TubeForm } from './flow';
+import {
+  NO_TUBE,
+  START,
+  type Flow,
+  type FlowEvent,
+  type Holder,
+  type Planned,
+  type TubeForm,
+} from './flow';
 
 const MOST_WATCHED = 30;
 
@@ -19,6 +27,11 @@ function withType(flow: Flow, { id, defaultVolumeMl }: SampleType): Flow {
   return { ...flow, typeId: id, details: { ...flow.details, volumeMl } };
 }
 
+function withRow(flow: Flow, planned: Planned | null): Flow {
+  if (!planned) return { ...flow, typeId: null, expectedTubeId: null };
+  return { ...withType(flow, planned.sampleType), expectedTubeId: planned.row.id };
+}
+
 const latest = (codes: readonly string[]): string[] => [...new Set(codes)].slice(0, MOST_WATCHED);
 
 /** Nobody is in the chair. A tube that was scanned stays kept for its own subject. */
@@ -28,9 +41,18 @@ function ended({ lastCards, lastLabels, savedIds }: Flow): Flow {
 
 /** The same, except that a tube being recorded again waits for the next card, without its label. */
 function withoutCard(flow: Flow): Flow {
-  const { replaces, draftId, typeId, details, isVolumeTyped } = flow;
+  const { replaces, draftId, typeId, expectedTubeId, isChosen, details, isVolumeTyped } = flow;
   return replaces
-    ? { ...ended(flow), replaces, draftId, typeId, details, isVolumeTyped }
+    ? {
+        ...ended(flow),
+        replaces,
+        draftId,
+        typeId,
+        expectedTubeId,
+        isChosen,
+        details,
+        isVolumeTyped,
+      }
     : ended(flow);
 }
 
@@ -40,6 +62,8 @@ function resumed(flow: Flow, { id, recordId, codes, form }: Draft<TubeForm>): Fl
   return onward({
     ...flow,
     ...form,
+    expectedTubeId: form.expectedTubeId ?? null,
+    isChosen: form.typeId !== null,
     lastLabels,
     draftId: id,
     isResumed: true,
@@ -94,7 +118,21 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
       return { ...flow, subject, formerNumber: isRenumbered ? subjectNumber : flow.formerNumber };
     }
     case 'typeChosen':
-      return onward(withType(flow, event.sampleType));
+      return onward({ ...withType(flow, event.sampleType), expectedTubeId: null, isChosen: true });
+    case 'rowChosen':
+      return onward({ ...withRow(flow, event.planned), isChosen: true });
+    case 'rowProposed':
+      // A tube that was scanned for one row does not move to the next that comes due.
+      if (flow.step !== 'tube' || flow.isChosen || (flow.tube && flow.typeId)) return flow;
+      return onward(withRow(flow, event.planned));
+    case 'visitChosen': {
+      const step = flow.step === 'saved' ? 'saved' : 'tube';
+      return flow.card
+        ? { ...withRow(flow, null), visit: event.visit, isChosen: false, step }
+        : flow;
+    }
+    case 'touched':
+      return flow;
     case 'tubeScanned': {
       if (!flow.card || flow.otherCard) return flow;
       const { scan: tube, now } = event;
@@ -123,12 +161,12 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
     case 'volumeTyped':
       return { ...flow, isVolumeTyped: true };
     case 'saved': {
-      const { sample, sampleType } = event;
+      const { sample, repeatedType } = event;
       const savedIds = [sample.id, ...flow.savedIds].slice(0, MOST_WATCHED);
       // The card may have lapsed while the tube was being stored.
       if (flow.subject?.id !== sample.subjectId) return { ...flow, savedIds };
       const cleared = { ...flow, ...NO_TUBE, savedIds, lastSaved: sample };
-      return { ...withType(cleared, sampleType), step: 'saved' };
+      return { ...(repeatedType ? withType(cleared, repeatedType) : cleared), step: 'saved' };
     }
     case 'wentBack':
       if (flow.step === 'saved') return ended(flow);
@@ -149,6 +187,8 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
         ...ended(flow),
         replaces: { id, tubeQr, subjectId, subjectNumber },
         typeId: sampleTypeId,
+        expectedTubeId: old.expectedTubeId,
+        isChosen: true,
         isVolumeTyped: true,
         details: {
           collectedAt: old.collectedAt,

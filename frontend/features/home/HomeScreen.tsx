@@ -6,6 +6,7 @@ import { Button, Screen, Text, type IconName } from '@/components';
 import { useSignedIn } from '@/shared/hooks';
 import { SignOutButton } from '@/shared/account/SignOutButton';
 import { CustodyNotices } from './CustodyNotices';
+import { DueLines } from './due/DueLines';
 import { HomeNotices } from './HomeNotices';
 import { SyncCard } from './SyncCard';
 
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
       </View>
       <HomeNotices />
       <CustodyNotices />
+      <DueLines />
       <SyncCard />
       {tiles.map((tile) => (
         <Button

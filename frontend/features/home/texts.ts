@@ -32,6 +32,38 @@ export const home = {
   checkTimes: 'Check the times',
   incoming_one: '{{count}} box is on its way',
   incoming_other: '{{count}} boxes are on their way',
+  results: 'Report results',
+  due: {
+    draw: {
+      title: 'Draws Due',
+      line_one: '{{count, number}} timed draw',
+      line_other: '{{count, number}} timed draws',
+    },
+    prepare: {
+      title: 'To Prepare',
+      line_one: '{{count, number}} tube to prepare',
+      line_other: '{{count, number}} tubes to prepare',
+    },
+    ship: {
+      title: 'To Ship',
+      line_one: '{{count, number}} tube to ship',
+      line_other: '{{count, number}} tubes to ship',
+    },
+    handle: {
+      title: 'Waiting Tubes',
+      line_one: '{{count, number}} tube to prepare or ship',
+      line_other: '{{count, number}} tubes to prepare or ship',
+    },
+    report: {
+      title: 'Awaiting Results',
+      line_one: '{{count, number}} tube awaits results',
+      line_other: '{{count, number}} tubes await results',
+    },
+    first: 'First: subject {{number}}, {{what}}',
+    oldest: 'The oldest was drawn {{duration}} ago',
+    drawnAgo: 'Drawn {{duration}} ago',
+    none: 'Nothing is waiting',
+  },
   notToTest: {
     title: 'Do Not Test',
     notice_one: '{{count}} tube here must not be tested',

@@ -38,7 +38,9 @@ export function PreparationForm({
 }: Props): ReactElement {
   const { t } = useTranslation('prepare');
   const { parent } = started;
-  const types = useReference().sampleTypes.filter(({ category }) => category === 'preparation');
+  const types = useReference().sampleTypes.filter(
+    ({ category, retired }) => category === 'preparation' && !retired,
+  );
   const preparation = usePreparation(started, onSaved);
   const { control, type, rows, removed, save } = preparation;
   const [isChoosing, setChoosing] = useState(false);

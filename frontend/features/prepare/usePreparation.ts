@@ -68,7 +68,7 @@ export function usePreparation(
   const { fields, prepend, remove } = useFieldArray({ control, name: 'children' });
   const [removed, setRemoved] = useState<Child[]>([]);
   const typeId = useWatch({ control, name: 'typeId' });
-  const type = useReference().sampleTypes.find((one) => one.id === typeId);
+  const type = useReference().sampleTypes.find((one) => one.id === typeId && !one.retired);
 
   const save = useAction(
     handleSubmit(async (values) => {

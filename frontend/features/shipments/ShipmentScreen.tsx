@@ -11,6 +11,7 @@ import { ManifestButton } from './ManifestButton';
 import { LostCallNotice, RefusedNotice } from './notices';
 import { viewShipment, type ShipmentView } from './queries';
 import { ReceiveButton } from './ReceiveButton';
+import { ResultsButton } from './ResultsButton';
 import { ShipmentFacts, useRouteText } from './ShipmentFacts';
 import { ShipmentLinks } from './ShipmentLinks';
 import { TubeList } from './TubeList';
@@ -26,6 +27,9 @@ function Summary({ view }: { view: ShipmentView }): ReactElement {
         <StatusBadge status={record.status} />
         <SyncBadge sync={view.sync} />
       </DetailHead>
+      {record.status === 'Received' && record.toSiteId === actor.siteId && (
+        <ResultsButton shipmentId={record.id} />
+      )}
       {record.sentAt && <ManifestButton shipment={record} />}
       <ShipmentLinks shipment={record} />
       <ShipmentFacts shipment={record} />

@@ -11,6 +11,7 @@ import { RecordList } from '@/shared/records/RecordList';
 import { NewShipmentButton } from './NewShipmentButton';
 import { listShipments, type ListedShipment } from './queries';
 import { ReceiveButton } from './ReceiveButton';
+import { ResultsButton } from './ResultsButton';
 import { useRouteText } from './ShipmentFacts';
 
 function ShipmentRow({ record, sync, tubeCount }: ListedShipment): ReactElement {
@@ -52,6 +53,7 @@ export function ShipmentsScreen(): ReactElement {
     >
       <RecordList
         paged={shipments}
+        header={isLab && <ResultsButton />}
         renderItem={(row) => (
           <View className="gap-2">
             {opensGroup(row) && <SectionHeading>{t(`groups.${row.group}`)}</SectionHeading>}

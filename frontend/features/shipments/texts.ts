@@ -11,6 +11,7 @@ export const shipments = {
   destination: 'Destination lab',
   noDestination: 'There is no lab to ship to. Ask the study administrator to add one.',
   start: 'Start packing',
+  reportResults: 'Report results',
   detailTitle: 'Shipment',
   from: 'From',
   to: 'To',

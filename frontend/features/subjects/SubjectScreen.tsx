@@ -15,6 +15,7 @@ import { ShowQrButton } from '@/shared/records/ShowQrButton';
 import { TubeRow } from '@/shared/records/TubeRow';
 import { tubesOfSubject } from './queries';
 import { useSubject } from './useSubject';
+import { Visits } from './Visits';
 import { WithdrawButton } from './WithdrawButton';
 
 const TUBES_A_PAGE = 10;
@@ -101,6 +102,7 @@ export function SubjectScreen(): ReactElement {
       </DetailHead>
       <ShowQrButton code={subject.qrCode} title={subject.subjectNumber} />
       <Facts subject={subject} />
+      {sync !== 'setAside' && <Visits subject={subject} />}
       <Tubes subjectId={subject.id} />
       <History recordId={subject.id} />
     </DetailScreen>

@@ -1,8 +1,9 @@
+import { referenceIn } from '@csc/domain';
 import { auditEntry } from '@csc/domain';
 import { namesIn } from '@/shared/records/names';
 import { eventsOf } from './events';
 
-const names = namesIn({ studies: [], sites: [], sampleTypes: [] });
+const names = namesIn(referenceIn({}));
 const time = '2026-12-08T19:30:00-06:00';
 
 function entry(user, facts) {

@@ -1,5 +1,5 @@
 // Turns audit entries into events: one action's entries together, in plain words.
-import type { AuditEntry, Signature } from '@csc/domain';
+import { canonicalJson, type AuditEntry, type Signature } from '@csc/domain';
 import type { HistoryEntry } from '@/data/history';
 import type { Names } from '@/shared/records/names';
 import { i18n } from '@/i18n';
@@ -80,13 +80,35 @@ function correctedEdit(first: string | null, last: string | null, glossary: Glos
   return [...lines(first, 'asEntered'), ...lines(last, 'asCorrected')];
 }
 
+/** A subject's list is stored whole, and an entry concerns one item of it. */
+function changedItem(
+  field: string,
+  before: string | null,
+  after: string | null,
+  glossary: Glossary,
+): Line {
+  const itemsIn = (json: string | null): string[] =>
+    partsOf(json ?? '').map(([, item]) => canonicalJson(item));
+  const onlyIn = (one: string | null, other: string | null): string =>
+    showValue(
+      field,
+      `[${itemsIn(one).filter((item) => !itemsIn(other).includes(item))}]`,
+      glossary,
+    );
+  return { label: showField(field), from: onlyIn(before, after), to: onlyIn(after, before) };
+}
+
 function linesOf(
   { action, field, oldValue, newValue, alsoSet }: AuditEntry,
   glossary: Glossary,
 ): Line[] {
   if (action === 'create') {
     const initial: Record<string, unknown> = JSON.parse(newValue ?? '{}');
-    const repeated = initial.parentSampleId ? ['subjectId'] : ['subjectId', 'drawnAt'];
+    const repeated = [
+      'subjectId',
+      'expectedTubeId',
+      ...(initial.parentSampleId ? [] : ['drawnAt']),
+    ];
     return firstValues(
       Object.entries(initial).filter(([name]) => !repeated.includes(name)),
       glossary,
@@ -95,6 +117,8 @@ function linesOf(
   }
   if (field === null || SAID_BY_TITLE.includes(field)) return [];
   if (field === 'changes') return correctedEdit(oldValue, newValue, glossary);
+  if (field === 'doses' || field === 'missedDraws')
+    return oldValue === newValue ? [] : [changedItem(field, oldValue, newValue, glossary)];
   const to = showValue(field, newValue, glossary);
   if (action === 'link_qr' && oldValue === null) return [{ label: showField('linkedCode'), to }];
   const label = action === 'resolve' ? showField(field) : labelOf(field, Boolean(alsoSet?.drawnAt));

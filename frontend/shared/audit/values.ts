@@ -1,5 +1,13 @@
 // A stored value in the words that the screens use. A refused value may be anything at all.
-import { INVALID_REASONS, isTime, shipmentCodeOf, showTime, type Cause } from '@csc/domain';
+import {
+  INVALID_REASONS,
+  isTime,
+  shipmentCodeOf,
+  showTime,
+  showTimepoint,
+  type Cause,
+  type Slot,
+} from '@csc/domain';
 import type { Names } from '@/shared/records/names';
 import { i18n } from '@/i18n';
 import { audit } from './texts';
@@ -54,6 +62,9 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
     case 'drawnAt':
     case 'receivedAt':
     case 'arrivedAt':
+    case 'dosedAt':
+    case 'formerDosedAt':
+    case 'reportedAt':
       return isTime(text) ? showTime(text) : text;
     case 'status':
       return t(`records:status.${text as 'Active'}`, { defaultValue: text });
@@ -61,6 +72,8 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
       return `“${text}”`;
     case 'parentInvalid':
     case 'subjectWithdrawn':
+    case 'outOfWindow':
+    case 'extra':
       return t(text === 'true' ? 'yes' : 'no');
     case 'lateInvalidation':
       return showInvalidReason(text);
@@ -68,6 +81,23 @@ export function showValue(field: string, value: unknown, glossary: Glossary): st
       return names.study(text);
     case 'sampleTypeId':
       return names.type(text);
+    case 'expectedTubeId':
+      return names.timepoint(text);
+    case 'doses':
+      return (
+        partsOf(text)
+          .map(([, dose]) => `${dose.visit}, ${show('dosedAt', dose.dosedAt)}`)
+          .join('; ') || t('empty')
+      );
+    case 'missedDraws':
+      return (
+        partsOf(text)
+          .map(
+            ([, slot]) =>
+              `${showTimepoint(slot as Slot)} (${show('sampleTypeId', slot.sampleTypeId)})`,
+          )
+          .join('; ') || t('empty')
+      );
     case 'siteId':
     case 'foundAtSiteId':
     case 'fromSiteId':

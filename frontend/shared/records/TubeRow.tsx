@@ -1,4 +1,4 @@
-import { showTime, type Sample } from '@csc/domain';
+import { showTime, showTimepoint, type Sample } from '@csc/domain';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Text } from '@/components';
@@ -11,10 +11,12 @@ interface Props {
   tube: Shown<Sample>;
   /** A control at the end of the row, such as Remove. */
   action?: ReactNode;
+  /** In place of its status. */
+  badge?: ReactNode;
 }
 
 /** A tube as every list shows it. It opens the tube's detail. */
-export const TubeRow = memo(function TubeRow({ tube, action }: Props): ReactElement {
+export const TubeRow = memo(function TubeRow({ tube, action, badge }: Props): ReactElement {
   const { t } = useTranslation('records');
   const names = useNames();
   const { record, sync } = tube;
@@ -26,11 +28,12 @@ export const TubeRow = memo(function TubeRow({ tube, action }: Props): ReactElem
   return (
     <ListRow
       title={record.tubeQr}
-      badge={<StatusBadge status={record.status} />}
+      badge={badge ?? <StatusBadge status={record.status} />}
       onPress={() => openRecord('sample', record.id)}
       action={action}
     >
       <Text variant="small">{facts.join(' · ')}</Text>
+      {record.visit !== null && <Text variant="small">{showTimepoint(record)}</Text>}
       <Text variant="small" color="quiet">
         {record.parentSampleId === null
           ? showTime(record.collectedAt)

@@ -52,6 +52,9 @@ export function Flags({ sync, tube }: { sync: SyncState; tube?: Sample }): React
       <Badge key="condition" tone="error" label={t(`condition.${condition}`)} />
     ),
     tube?.subjectWithdrawn && <Badge key="withdrawn" tone="warning" label={t('withdrawn')} />,
+    tube?.outOfWindow && <Badge key="window" tone="warning" label={t('outOfWindow')} />,
+    tube?.extra && <Badge key="extra" tone="warning" label={t('extra')} />,
+    tube?.reportedAt && <Badge key="reported" tone="success" label={t('reported')} />,
     tube?.disposedAt && <Badge key="disposed" label={t('disposed')} />,
     tube?.replacedBySampleId && <Badge key="replaced" label={t('replaced')} />,
     sync !== 'synced' && <SyncBadge key="sync" sync={sync} />,

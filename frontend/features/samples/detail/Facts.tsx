@@ -1,4 +1,4 @@
-import { showTime } from '@csc/domain';
+import { showTime, showTimepoint } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,9 +13,20 @@ export function Facts({ tube: { record, recordedBy } }: { tube: TubeFacts }): Re
   const { t } = useTranslation(['samples', 'records']);
   const names = useNames();
   const { storageTempC: celsius, parentSampleId, destinationSiteId } = record;
+  const deviations = (['outOfWindow', 'extra'] as const)
+    .filter((mark) => record[mark])
+    .map((mark) => t(`records:${mark}`));
   return (
     <Card>
       <ValueRow label={t('field.type')}>{names.type(record.sampleTypeId)}</ValueRow>
+      {record.visit !== null && (
+        <ValueRow label={t('field.expectedTubeId')}>{showTimepoint(record)}</ValueRow>
+      )}
+      {deviations.length > 0 && (
+        <ValueRow label={t('detail.deviation')}>
+          {`${deviations.join(', ')}${parentSampleId ? '' : `: ${record.deviationReason ?? t('detail.noReason')}`}`}
+        </ValueRow>
+      )}
       <ValueRow label={t('field.volumeMl')}>
         {t('records:volume', { volume: record.volumeMl })}
       </ValueRow>

@@ -11,6 +11,7 @@ import { Actions } from './Actions';
 import { Facts, Relations } from './Facts';
 import { Lineage } from './Lineage';
 import { SignedActions } from './SignedActions';
+import { Timeline } from './Timeline';
 import { Waiting } from './Waiting';
 import { Warnings } from './Warnings';
 
@@ -63,6 +64,7 @@ export function SampleScreen(): ReactElement {
           among={hasLeft ? ['dispose'] : ['hold', 'lift_hold', 'dispose']}
         />
       )}
+      {sync !== 'setAside' && <Timeline tube={tube} />}
       <Relations tube={tube} />
       <Lineage tube={tube} />
       <History recordId={id} />

@@ -1,8 +1,9 @@
-import { instantOf, MINUTE_MS, type Sample, type SampleStatus } from '@csc/domain';
+import { instantOf, type Sample, type SampleStatus } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components';
+import { showDuration } from '@/shared/schedule/timeLeft';
 import { useNow } from '@/shared/useNow';
 
 const STILL_HERE: readonly SampleStatus[] = ['Collected', 'Prepared', 'InShipment'];
@@ -12,13 +13,7 @@ export function Waiting({ tube }: { tube: Sample }): ReactElement | null {
   const { t } = useTranslation('samples');
   const now = useNow();
   if (!STILL_HERE.includes(tube.status) || tube.disposedAt) return null;
-  const total = Math.max(0, Math.floor((now - instantOf(tube.collectedAt)) / MINUTE_MS));
-  const parts = {
-    days: Math.floor(total / (24 * 60)),
-    hours: Math.floor(total / 60) % 24,
-    minutes: total % 60,
-  };
-  const unit = parts.days > 0 ? 'days' : parts.hours > 0 ? 'hours' : 'minutes';
+  const duration = showDuration(now - instantOf(tube.collectedAt));
   return (
     <View
       accessible
@@ -27,7 +22,7 @@ export function Waiting({ tube }: { tube: Sample }): ReactElement | null {
       <Icon name="time-outline" color="accent" size={20} />
       <Text variant="small" className="flex-1">
         <Text bold variant="small" color="accent">
-          {t('detail.waiting', { duration: t(`detail.${unit}`, parts) })}
+          {t('detail.waiting', { duration })}
         </Text>{' '}
         {t(tube.parentSampleId ? 'detail.sincePrepared' : 'detail.sinceCollected')}
       </Text>

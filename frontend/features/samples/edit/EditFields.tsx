@@ -8,6 +8,7 @@ import { TemperatureField } from '@/shared/forms/TemperatureField';
 import { TimeField } from '@/shared/forms/TimeField';
 import { VolumeField } from '@/shared/forms/VolumeField';
 import type { EditValues } from './useEditForm';
+import { VisitField } from './VisitField';
 
 export function EditFields({
   tube,
@@ -25,6 +26,7 @@ export function EditFields({
         name="collectedAt"
         label={t(tube.parentSampleId ? 'field.preparedAt' : 'field.collectedAt')}
       />
+      <VisitField tube={tube} control={control} />
       <TemperatureField control={control} name="storageTempC" hint={t('edit.optional')} />
       <FormTextField
         multiline

@@ -9,7 +9,13 @@ import {
 } from '@csc/domain';
 import type { Payload, Sample } from '@csc/domain';
 
-export const EDITABLE = ['volumeMl', 'collectedAt', 'storageTempC', 'comments'] as const;
+export const EDITABLE = [
+  'volumeMl',
+  'collectedAt',
+  'storageTempC',
+  'comments',
+  'expectedTubeId',
+] as const;
 export type Editable = (typeof EDITABLE)[number];
 export type Typed = Record<Editable, string>;
 export type Edits = Payload<'sample.edit'>['changes'];
@@ -19,6 +25,7 @@ const parsers = {
   collectedAt: (time: string) => time,
   storageTempC: parseTemperature,
   comments: (typed: string) => parseText(typed) || null,
+  expectedTubeId: (id: string) => id || null,
 };
 
 export function typedFrom(tube: Sample): Typed {
@@ -27,6 +34,7 @@ export function typedFrom(tube: Sample): Typed {
     collectedAt: tube.collectedAt,
     storageTempC: String(tube.storageTempC ?? ''),
     comments: tube.comments,
+    expectedTubeId: tube.expectedTubeId ?? '',
   };
 }
 

@@ -38,6 +38,7 @@ export function useEditForm(current: Sample): EditForm {
           ),
         storageTempC: checkedBy(parseTemperature),
         comments: checkedBy(parseText),
+        expectedTubeId: string().defined(),
         reason: checkedBy(parseReason),
       }),
     ),

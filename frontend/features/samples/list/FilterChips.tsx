@@ -19,10 +19,11 @@ export function FilterChips({ filters, onChange }: FilterProps): ReactElement | 
   const { t } = useTranslation(['samples', 'records']);
   const names = useNames();
   if (countFilters(filters) === 0) return null;
-  const { status, typeId, subject, day, needsAttention } = filters;
+  const { status, typeId, visit, subject, day, needsAttention } = filters;
   const labels: Record<keyof Filters, string | undefined> = {
     status: status && t(`records:status.${status}`),
     typeId: typeId && names.type(typeId),
+    visit,
     subject: subject && t('records:subject', { number: subject.subjectNumber }),
     // A browser reports a half-typed year, which is no day to put in words.
     day: day && (isTime(`${day}T00:00Z`) ? showDay(day) : day),

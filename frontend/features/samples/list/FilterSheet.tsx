@@ -17,7 +17,8 @@ interface Props extends FilterProps {
 /** Each choice takes effect at once, and the button says how many tubes are left. */
 export function FilterSheet({ filters, onChange, count, onClose }: Props): ReactElement {
   const { t } = useTranslation(['samples', 'records']);
-  const { sampleTypes } = useReference();
+  const { sampleTypes, expectedTubes, formerExpectedTubes } = useReference();
+  const visits = new Set([...expectedTubes, ...formerExpectedTubes].map(({ visit }) => visit));
   const { clock } = useAccess();
   const now = clock.time();
   const days = [
@@ -69,6 +70,15 @@ export function FilterSheet({ filters, onChange, count, onClose }: Props): React
           onChange={(typeId) => set({ typeId })}
         />
       </Field>
+      {visits.size > 0 && (
+        <Field label={t('filters.visit')}>
+          <Toggles
+            options={[...visits].map((value) => ({ value, label: value }))}
+            value={filters.visit}
+            onChange={(visit) => set({ visit })}
+          />
+        </Field>
+      )}
       <SubjectFilter value={filters.subject} onChange={(subject) => set({ subject })} />
       <View className="gap-2">
         <DayPicker

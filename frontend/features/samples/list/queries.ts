@@ -8,6 +8,7 @@ export type SubjectOfTube = Pick<Sample, 'subjectId' | 'subjectNumber' | 'studyI
 export interface Filters {
   readonly status?: SampleStatus;
   readonly typeId?: string;
+  readonly visit?: string;
   readonly subject?: SubjectOfTube;
   /** The day where the tube was collected, as YYYY-MM-DD. */
   readonly day?: string;
@@ -54,11 +55,13 @@ const IN_OTHER_DIGITS = `(select upper(replace(replace(subject_number, '-', ''),
 
 /** The rowids of the matches, in order. A tube that was set aside is found only by searching. */
 export async function findTubes(sql: Sql, search: Search, limit = -1): Promise<number[]> {
-  const { status, typeId, subject, day, needsAttention } = search;
+  const { status, typeId, visit, subject, day, needsAttention } = search;
   const pattern = patternOf(search.text);
   const tests = Object.entries({
     'status = ?': status,
     'type_id = ?': typeId,
+    [`rowid in (select rowid from samples indexed by samples_by_visit where body ->> 'visit' = ?)`]:
+      visit,
     'subject_id = ?': subject?.subjectId,
     'day = ?': day,
   }).filter((test): test is [string, string] => test[1] !== undefined);
