@@ -21,6 +21,12 @@ jest.mock('react-native-safe-area-context', () => ({
   ...require('react-native-safe-area-context/jest/mock').default,
   useSafeAreaInsets: () => ({ top: 20, right: 0, bottom: 0, left: 0 }),
 }));
+// A build embeds its configuration.
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { version: require('../../package.json').version };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   isLoaded: () => true,
