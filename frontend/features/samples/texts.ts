@@ -117,6 +117,7 @@ export const samples = {
     notYet: 'Not yet',
     elsewhere: 'Its aliquots go on from {{site}}, and are not shown here.',
     takeBack: 'Take back the report',
+    takeBackNow: 'Take it back',
     takeBackTitle: 'Take Back the Report',
     takeBackWhy: '{{code}} will wait for results again. To correct the time, report it anew.',
     usual: { one: 'Wrong tube', two: 'Wrong time' },

@@ -66,7 +66,7 @@ function TakeBackButton({ tube }: { tube: Sample }): ReactElement | null {
           title={t('timeline.takeBackTitle')}
           message={t('timeline.takeBackWhy', { code: tube.tubeQr })}
           usual={Object.values(t('timeline.usual', { returnObjects: true }))}
-          confirmLabel={t('timeline.takeBack')}
+          confirmLabel={t('timeline.takeBackNow')}
           onConfirm={(reason) =>
             site.save({
               name: 'sample.report',
