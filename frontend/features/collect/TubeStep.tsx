@@ -20,7 +20,7 @@ import { OtherCard } from './OtherCard';
 import { StepIndicator } from './StepIndicator';
 import { SubjectFrame, type SubjectProps } from './SubjectFrame';
 import { TypePicker } from './TypePicker';
-import { useHasSchedule, useTubeName } from './useTubeName';
+import { unbroken, useHasSchedule, useTubeName } from './useTubeName';
 import { VisitPlan } from './VisitPlan';
 
 /** Null for any card that this subject has, or has had. */
@@ -43,7 +43,7 @@ export function TubeStep({ card, ...subjectProps }: SubjectProps): ReactElement 
   const prompt = replaces
     ? t('scanNewLabel')
     : hasSchedule && what
-      ? t('scanPlanned', { what })
+      ? t('scanPlanned', { what: unbroken(what) })
       : t(lastSaved ? 'scanNextTube' : 'scanTube');
 
   function takeTube(_: unknown, scan: Scan, codes: string[]): void {

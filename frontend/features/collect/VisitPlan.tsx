@@ -3,7 +3,7 @@ import type { ChecklistItem, Reference, Subject } from '@csc/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Choices, Field, Notice, SectionHeading, Sheet } from '@/components';
+import { Button, Choices, Field, Notice, Sheet, Text } from '@/components';
 import { useReference } from '@/shared/hooks';
 import { Checklist } from '@/shared/schedule/Checklist';
 import { DoseRow } from '@/shared/schedule/DoseRow';
@@ -65,7 +65,9 @@ export function VisitPlan({ subject }: { subject: Subject }): ReactElement | nul
   return (
     <View className="gap-2">
       <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2">
-        <SectionHeading>{visit.name}</SectionHeading>
+        <Text role="heading" aria-level={2} variant="label">
+          {visit.name}
+        </Text>
         {visits.length > 1 && (
           <Button
             compact

@@ -98,11 +98,13 @@ interface Props extends Pick<RowProps, 'onChoose'> {
   chosen: ChecklistItem | undefined;
 }
 
+/** What is open comes first, since the camera leaves room for only a few rows. */
 export function Checklist({ visit, chosen, onChoose }: Props): ReactElement {
+  const items = [...visit.items].sort((one, other) => Number(other.isOpen) - Number(one.isOpen));
   const { t } = useTranslation('schedule');
   return (
     <View role="radiogroup" aria-label={t('checklist', { visit: visit.name })} className="gap-2">
-      {visit.items.map((item) => (
+      {items.map((item) => (
         <Row key={item.row.id} item={item} isChosen={item === chosen} onChoose={onChoose} />
       ))}
     </View>
