@@ -6,7 +6,7 @@ import { useBackend, useUsers } from '../support/backend';
 
 const users = useUsers(useBackend());
 const NO_RECORDS = { subjects: [], samples: [], shipments: [], shipmentItems: [] };
-const NO_REFERENCE = { studies: [], sites: [], sampleTypes: [] };
+const NO_REFERENCE = Object.fromEntries(Object.keys(DEMO_REFERENCE).map((list) => [list, []]));
 
 test('the first page has the reference lists and no records, and the next has nothing', async () => {
   const first = await users.staff.page();
