@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseCode } from '@csc/domain';
 import fc from 'fast-check';
@@ -105,6 +105,15 @@ test('the commands refuse a running demo, and work on it once it has stopped', a
     { record: 'North' },
     { action: 'export', field: 'audit' },
   ]);
+
+  const manual = join(files, 'manual.csv');
+  writeFileSync(manual, 'Visit;Sample type\nDay 1;Urine\n');
+  expect(await run(['import', 'schedule', manual, '--study', 'demo-01', '--reason', 'v1'])).toEqual(
+    {
+      status: 0,
+      output: expect.stringContaining('Imported: 1 added.'),
+    },
+  );
 
   const digest = join(files, 'digest.json');
   expect(await run(['verify', '--output', digest])).toMatchObject({

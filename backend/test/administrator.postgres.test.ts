@@ -49,6 +49,7 @@ test('an administrator can neither read nor change any table directly', async ()
 
 test.each([
   `update console.sites set name = 'X'`,
+  `update console.sample_types set retired = true`,
   `select console_parts.audit('user', 'x', 'create', null, null, null, null)`,
   `select append_to_trail(null, array[gen_random_uuid()], '{user}', '{x}', array['{}'::json])`,
   `select console.add_administrator('postgres')`,

@@ -1,11 +1,12 @@
 // Runs the commands of docs/running-a-study.md, in order, with the packed program.
 import { execFileSync, spawn } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { afterAll, beforeAll, expect, inject, test } from 'vitest';
 import { temporaryDirectory } from './support/backend';
 import { post, signIn } from './support/client';
 import { readCsv, ROOT, scanPdf, watch } from './support/program';
+import { workbookOf } from './support/workbook';
 
 const PAGE = readFileSync(join(ROOT, 'docs/running-a-study.md'), 'utf8');
 const directory = temporaryDirectory();
@@ -19,6 +20,7 @@ const study = { url: '', password: '' };
 const servers = [];
 
 const under = (heading) => /```sh\n([^]*?)```/.exec(PAGE.split(`# ${heading}\n`)[1])[1];
+const exampleUnder = (heading) => /```csv\n([^]*?)```/.exec(PAGE.split(`# ${heading}\n`)[1])[1];
 const read = (name) => readFileSync(join(directory, name));
 
 function start(script, env, input?) {
@@ -78,12 +80,18 @@ test('the package has the whole web app, and none of its build tools', async () 
   expect((await fetch(study.url + script)).status).toBe(200);
 });
 
-test.each(['demo', 'serve', 'console', 'labels', 'export', 'verify'])(
-  '%s has help',
-  async (name) => {
-    expect(await run(`clinical-sample-collection ${name} --help`)).toContain('DATABASE_URL');
-  },
-);
+test.each([
+  'demo',
+  'serve',
+  'console',
+  'import schedule',
+  'import accounts',
+  'labels',
+  'export',
+  'verify',
+])('%s has help', async (name) => {
+  expect(await run(`clinical-sample-collection ${name} --help`)).toContain('DATABASE_URL');
+});
 
 test('a study has no demo accounts and no page of labels', async () => {
   const credentials = { email: 'staff@example.org', password: study.password };
@@ -119,6 +127,21 @@ test('a sample is collected with printed labels, and exported with its trail', a
       `North Nurse: ${tubeQr}`,
     ]),
   );
+});
+
+test('an administrator imports the example schedule, also from a workbook, and the example accounts', async () => {
+  const example = exampleUnder('Import a schedule');
+  writeFileSync(join(directory, 'schedule.csv'), example);
+  expect(await run(under('Import a schedule'), ADMINISTRATOR)).toContain('Imported: 5 added.');
+  const rows = example.split('\n').map((line) => line.split(','));
+  writeFileSync(join(directory, 'schedule.xlsx'), await workbookOf({ rows }));
+  const again = under('Import a schedule').replaceAll('.csv', '.xlsx');
+  expect(await run(again, ADMINISTRATOR)).toContain('Nothing to change');
+
+  writeFileSync(join(directory, 'accounts.csv'), exampleUnder('Import accounts'));
+  const [name] = /passwords-\w+\.csv/.exec(await run(under('Import accounts'), ADMINISTRATOR));
+  const [email, password] = String(read(name)).split('\n')[1].split(',');
+  expect((await post(study, '/auth/sign-in', { email, password })).status).toBe(200);
 });
 
 test('a restored backup has the same trail, accounts, administrators and protection', async () => {

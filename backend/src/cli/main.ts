@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { consoleCommand } from './console';
 import { demoCommand } from './demo';
 import { exportCommand } from './export';
+import { importCommand } from './import';
 import { labelsCommand } from './labels';
 import { serveCommand } from './serve';
 import { verifyCommand } from './verify';
@@ -11,6 +12,7 @@ const program = new Command('clinical-sample-collection')
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(consoleCommand)
+  .addCommand(importCommand)
   .addCommand(labelsCommand)
   .addCommand(exportCommand)
   .addCommand(verifyCommand);

@@ -20,6 +20,11 @@ begin
   raise exception 'The e-mail address must look like name@example.org, in plain ASCII.';
 end $$;
 
+create function console_parts.as_role(typed text) returns text language plpgsql as $$
+begin
+  return one_of('role', typed, 'site_staff', 'lab_tech', 'admin');
+end $$;
+
 create function console_parts.account_named(typed text) returns users language plpgsql as $$
 declare account users;
 begin
@@ -45,13 +50,14 @@ begin
 end $$;
 
 create function console_parts.save_account(
-  was users, new_email text, new_name text, new_role text, site text, hash text, reason text
+  was users, new_email text, new_name text, new_role text, site text, hash text, reason text,
+  note text default null
 ) returns text language plpgsql as $$
 declare saved users := row(
   coalesce(was.id, gen_random_uuid()::text),
   as_email(coalesce(new_email, was.email)),
   required('name', coalesce(new_name, was.display_name)),
-  one_of('role', coalesce(new_role, was.role), 'site_staff', 'lab_tech', 'admin'),
+  as_role(coalesce(new_role, was.role)),
   case when site is null and was.id is not null then was.site_id
     else (site_named(required('site', site))).id end,
   coalesce(was.active, true),
@@ -63,7 +69,7 @@ begin
   end if;
   insert into users select saved.* on conflict (id) do update set email = saved.email,
     display_name = saved.display_name, role = saved.role, site_id = saved.site_id;
-  perform audit_row('user', was, saved, reason);
+  perform audit_row('user', was, saved, reason, note);
   return saved.email;
 end $$;
 

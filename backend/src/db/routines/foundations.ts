@@ -47,39 +47,53 @@ begin
   raise exception 'The % must be one of: %.', what, array_to_string(choices, ', ');
 end $$;
 
--- No site is named, so no phone receives these entries.
-create function console_parts.audit(
+create function console_parts.new_entry(
   entity text, record_id text, action text, field text, old_value text, new_value text,
-  reason text, operation_id uuid default gen_random_uuid()
-) returns void language plpgsql as $$
-declare
-  moment text := to_char(clock_timestamp() at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
-  id uuid := gen_random_uuid();
+  reason text, note text, operation_id uuid
+) returns json language plpgsql as $$
+declare moment text := to_char(clock_timestamp() at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 begin
-  perform limit_idling();
-  if action = 'update' then reason := required('reason', reason, 500); end if;
-  perform append_to_trail(null, array[id], array[entity], array[record_id], array[json_build_object(
-    'id', id, 'operationId', operation_id, 'entity', entity, 'recordId', record_id,
+  return json_build_object(
+    'id', gen_random_uuid(), 'operationId', operation_id, 'entity', entity, 'recordId', record_id,
     'recordVersion', null, 'action', action,
     'userId', 'console:' || session_user, 'userName', session_user, 'deviceId', 'console',
     'deviceTime', moment, 'correctedTime', moment, 'serverTime', moment,
     'field', field, 'oldValue', old_value, 'newValue', new_value, 'alsoSet', null,
-    'reason', reason, 'note', null)]);
+    'reason', reason, 'note', note);
+end $$;
+
+-- No site is named, so no phone receives these entries.
+create function console_parts.audit_all(entries json[]) returns void language plpgsql as $$
+begin
+  perform limit_idling();
+  perform append_to_trail(null, array_agg((entry->>'id')::uuid), array_agg(entry->>'entity'),
+    array_agg(entry->>'recordId'), array_agg(entry)) from unnest(entries) entry;
+end $$;
+
+create function console_parts.audit(
+  entity text, record_id text, action text, field text, old_value text, new_value text,
+  reason text, operation_id uuid default gen_random_uuid(), note text default null
+) returns void language plpgsql as $$
+begin
+  if action = 'update' then reason := required('reason', reason, 500); end if;
+  perform audit_all(array[
+    new_entry(entity, record_id, action, field, old_value, new_value, reason, note, operation_id)]);
 end $$;
 
 -- One entry for a new row, or one for each field that differs.
-create function console_parts.audit_row(entity text, was anyelement, saved anyelement, reason text)
-returns void language plpgsql as $$
+create function console_parts.audit_row(
+  entity text, was anyelement, saved anyelement, reason text, note text default null
+) returns void language plpgsql as $$
 declare
   old_values jsonb := to_jsonb(was);
   new_values jsonb := to_jsonb(saved) - '{id,password_hash,must_change_password,list_order}'::text[];
   operation_id uuid := gen_random_uuid();
 begin
   if was.id is null then
-    perform audit(entity, saved.id, 'create', null, null, new_values::text, null);
+    perform audit(entity, saved.id, 'create', null, null, new_values::text, reason, operation_id, note);
     return;
   end if;
-  perform audit(entity, saved.id, 'update', key, old_values->>key, value, reason, operation_id)
+  perform audit(entity, saved.id, 'update', key, old_values->>key, value, reason, operation_id, note)
   from jsonb_each_text(new_values) where value <> old_values->>key;
   if not found then raise exception 'Nothing would change.'; end if;
 end $$;

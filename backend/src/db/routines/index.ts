@@ -4,11 +4,15 @@ import { accountFunctions } from './accounts';
 import { appending } from './appending';
 import { evidence } from './evidence';
 import { foundations } from './foundations';
+import { importAccounts } from './import-accounts';
+import { importCells } from './import-cells';
+import { importSchedule } from './import-schedule';
 import { labelFunctions } from './labels';
 import { referenceFunctions } from './reference';
 import { setupViews } from './setup-views';
 import { studyFunctions } from './studies';
 import { studyViews } from './study-views';
+import { visitViews } from './visit-views';
 
 export const ROUTINES = [
   appending,
@@ -17,7 +21,11 @@ export const ROUTINES = [
   labelFunctions,
   referenceFunctions,
   accountFunctions,
+  importCells,
+  importSchedule,
+  importAccounts,
   setupViews,
+  visitViews,
   studyViews,
   evidence,
   'grant select on all tables in schema console to public;',

@@ -70,6 +70,15 @@ begin
   return saved.name;
 end $$;
 
+create function console_parts.sample_type_named(typed text) returns sample_types language plpgsql as $$
+declare kind sample_types;
+begin
+  select * into kind from sample_types where lower(name) = lower(tidy(typed));
+  if not found then select * into kind from sample_types where lower(id) = lower(tidy(typed)); end if;
+  if found then return kind; end if;
+  raise exception 'There is no sample type "%". The view "sample_types" lists them.', typed;
+end $$;
+
 -- Makes a new one if none is named.
 create function console.put_sample_type(
   sample_type text, name text, category text, default_volume_ml text, reason text
@@ -77,10 +86,7 @@ create function console.put_sample_type(
 declare was sample_types;
 begin
   perform take_turn();
-  select * into was from sample_types t where lower(t.name) = lower(tidy(sample_type));
-  if sample_type is not null and not found then
-    raise exception 'There is no sample type "%". The view "sample_types" lists them.', sample_type;
-  end if;
+  if sample_type is not null then was := sample_type_named(sample_type); end if;
   return save_sample_type(was, name, category, default_volume_ml, reason);
 end $$;
 
@@ -96,4 +102,33 @@ create function console.change_sample_type(
 ) returns text language sql as $$
   select console.put_sample_type(coalesce(sample_type, ''), name, null, default_volume_ml::text, reason)
 $$;
+
+create function console_parts.set_retired(sample_type text, wanted boolean, reason text) returns text
+language plpgsql as $$
+declare was sample_types; saved sample_types; scheduled_in text;
+begin
+  perform take_turn();
+  was := sample_type_named(sample_type);
+  select string_agg(distinct code, ', ') into scheduled_in
+  from expected_tubes join studies on studies.id = study_id
+  where sample_type_id = was.id and list_order is not null;
+  if wanted and scheduled_in is not null then
+    raise exception '"%" is in the schedule of %. First import a schedule without it.',
+      was.name, scheduled_in;
+  end if;
+  update sample_types set retired = wanted where id = was.id returning * into saved;
+  perform audit_row('sample_type', was, saved, reason);
+  return saved.name;
+end $$;
+
+create function console.retire_sample_type(sample_type text, reason text) returns text ${AS_OWNER} as $$
+begin
+  return set_retired(sample_type, true, reason);
+end $$;
+
+create function console.reinstate_sample_type(sample_type text, reason text) returns text
+${AS_OWNER} as $$
+begin
+  return set_retired(sample_type, false, reason);
+end $$;
 `;

@@ -7,7 +7,14 @@ from public.studies order by code;
 create view console.sites as select name, kind, id from public.sites order by name;
 
 create view console.sample_types as
-select name, category, default_volume_ml, id from public.sample_types order by list_order;
+select name, category, default_volume_ml, id, retired from public.sample_types order by list_order;
+
+create view console.schedule as
+select study.code as study, visit, timepoint, kind.name as sample_type, count, minutes_after_dose,
+  window_minutes, prepare_within_minutes, ship_within_hours, e.id, sample_type_id
+from expected_tubes e join public.studies study on study.id = e.study_id
+join public.sample_types kind on kind.id = e.sample_type_id
+where e.list_order is not null order by study.code, e.list_order;
 
 create view console.accounts as
 select u.email, u.display_name as name, u.role, site.name as site, u.active,

@@ -108,6 +108,7 @@ left join (
   union all select 'shipment', id::text, body->>'qrCode', null from public.shipments
   union all select 'user', id, email, null from users
   union all select 'study', id, code, id from public.studies
+  union all select 'schedule', id, code, id from public.studies
   union all select 'site', id, name, null from public.sites
   union all select 'sample_type', id, name, null from public.sample_types
   union all select distinct 'labels', run::text, kind || ' labels', study_id from labels
