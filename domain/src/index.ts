@@ -4,7 +4,7 @@ export * from './commands';
 export type { Fix } from './commands/define';
 export { isSameValue, type EditableField } from './commands/edits';
 export { whyNotSign } from './commands/holds';
-export { RECEIPT_DETAILS, whyNotReceiveLate } from './commands/receipt';
+export { checkArrival, RECEIPT_DETAILS, whyNotReceiveLate } from './commands/receipt';
 export { awaitsNewLabel } from './commands/record-again';
 export { destinationsFor } from './commands/shipments';
 export { checkCorrection } from './corrections';

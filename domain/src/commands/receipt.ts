@@ -73,13 +73,20 @@ export function whyNotReceiveLate(tube: Sample, { role, siteId }: Actor): Refusa
     : new Refusal('tube_not_missing', { code: tube.tubeQr });
 }
 
-function arrivalOf(ledger: Ledger, { sentAt }: Shipment, given: Time | null | undefined): Time {
-  if (!given) return ledger.context.correctedTime;
-  const time = inField('arrivedAt', () => checkCollectionTime(given, ledger.now));
+/** A time just before the sending is put down to the clocks, and becomes that of the sending. */
+export function checkArrival({ sentAt }: Shipment, time: Time): Time {
   const earlyMs = instantOf(sentAt ?? time) - instantOf(time);
   if (earlyMs > CLOCK_TOLERANCE_MINUTES * MINUTE_MS)
     throw new Refusal('before_sending', { time: showTime(sentAt ?? time) }, 'arrivedAt');
   return earlyMs > 0 ? (sentAt ?? time) : time;
+}
+
+function arrivalOf(ledger: Ledger, shipment: Shipment, given: Time | null | undefined): Time {
+  if (!given) return ledger.context.correctedTime;
+  return checkArrival(
+    shipment,
+    inField('arrivedAt', () => checkCollectionTime(given, ledger.now)),
+  );
 }
 
 /** Gives those that are no missing tube. The lab is told nothing of whose they are. */
