@@ -3,4 +3,5 @@ import './test/list';
 import './test/detail';
 import './test/edit';
 import './test/invalidate';
+import './test/holds';
 import './test/history';

@@ -94,6 +94,7 @@ export const samples = {
     doNotTest: 'Do not test this tube',
     disposed: 'Disposed of on {{time}}.',
     missing: 'It was not in its box. The lab receives it by scanning it, if it turns up.',
+    receive: 'Scan it to receive it',
     damaged: 'The lab received it in this state.',
     foundAt: '{{site}} found it in a box that did not list it.',
     withdrawnWhy: 'Samples that were already taken may still be used.',

@@ -9,11 +9,18 @@ import { useAccess, useSite } from '@/shared/hooks';
 import { PasswordField } from './PasswordField';
 import { usePasswordError } from './usePasswordError';
 
+const SIGNED = {
+  'sample.invalidate': 'invalidate',
+  'sample.hold': 'hold',
+  'sample.lift_hold': 'lift_hold',
+  'sample.dispose': 'dispose',
+} as const;
+
 interface Props {
   label: string;
   icon: IconName;
   /** All that is signed is on screen above these fields. */
-  command: LocalCommand;
+  command: Extract<LocalCommand, { name: keyof typeof SIGNED }>;
   onBusy: (isBusy: boolean) => void;
   onSigned: () => void;
 }
@@ -56,7 +63,10 @@ export function SignatureFields({ label, icon, command, onBusy, onSigned }: Prop
       <PasswordField
         ref={passwordField}
         value={password}
-        hint={t('signing', { name: actor.displayName })}
+        hint={t('signing', {
+          name: actor.displayName,
+          meaning: t(`meaning.${SIGNED[command.name]}`),
+        })}
         error={isMissing ? t('passwordToSign') : isAboutEmail ? undefined : error}
         onChangeText={(typed) => {
           setPassword(typed);

@@ -1,7 +1,13 @@
 export const account = {
   email: 'E-mail',
   password: 'Password',
-  signing: 'You sign as {{name}}. Meaning: invalidation.',
+  signing: 'You sign as {{name}}. Meaning: {{meaning}}.',
+  meaning: {
+    invalidate: 'invalidation',
+    hold: 'not to be tested',
+    lift_hold: 'the hold is lifted',
+    dispose: 'disposal',
+  },
   passwordToSign: 'Enter your password.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

@@ -1,24 +1,42 @@
-import { attempt, parseReason, Refusal, whyNotSign, type Sample } from '@csc/domain';
+import { parseReason, whyNotSign, type Sample } from '@csc/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Sheet, Text } from '@/components';
+import { object } from 'yup';
+import { Button, Sheet, Text, ValueRow } from '@/components';
 import { SignatureFields } from '@/shared/account/SignatureFields';
 import { ReasonField } from '@/shared/forms/ReasonField';
+import { checkedBy } from '@/shared/forms/rules';
 import { useSite } from '@/shared/hooks';
 import { useTubeRoute } from '@/shared/records/tubeRoute';
 
 const ICONS = { hold: 'hand-left', lift_hold: 'checkmark', dispose: 'trash-outline' } as const;
 type Signed = keyof typeof ICONS;
 
+const resolver = yupResolver(object({ reason: checkedBy(parseReason) }));
+
+/** Asks for the reason, and then for the password under all that it signs. */
 function SignedAction({ what, tube }: { what: Signed; tube: Sample }): ReactElement {
   const { t } = useTranslation('samples');
+  const { siteId } = useSite().actor;
   const { wasTyped } = useTubeRoute();
-  const [state, setState] = useState<'closed' | 'open' | 'signing'>('closed');
-  const { control, reset } = useForm({ defaultValues: { reason: '' } });
-  const reason = useWatch({ control, name: 'reason' });
+  const [step, setStep] = useState<'closed' | 'reason' | 'password' | 'signing'>('closed');
+  /** The hold that the user saw, which a sync may replace while the sheet is open. */
+  const [heldFor, setHeldFor] = useState<string | null>();
+  const form = useForm({ defaultValues: { reason: '' }, resolver });
+  const reason = form.getValues('reason');
   const payload = { sampleId: tube.id, reason, manualEntry: wasTyped ? [tube.tubeQr] : undefined };
+
+  function open(): void {
+    const own = tube.causes.find(
+      (cause) => cause.kind === 'hold' && cause.siteId === siteId && cause.sampleId === tube.id,
+    );
+    setHeldFor(own?.reason);
+    setStep('reason');
+  }
+  const next = form.handleSubmit(() => setStep('password'));
   return (
     <>
       <Button
@@ -27,30 +45,42 @@ function SignedAction({ what, tube }: { what: Signed; tube: Sample }): ReactElem
         variant="secondary"
         icon={ICONS[what]}
         label={t(`signed.${what}.button`)}
-        onPress={() => setState('open')}
+        onPress={open}
       />
       <Sheet
-        visible={state !== 'closed'}
+        visible={step !== 'closed'}
         title={t(`signed.${what}.title`)}
-        onClose={() => state === 'open' && setState('closed')}
+        // Closing would look like cancelling, once the signature is on its way.
+        onClose={() => step !== 'signing' && setStep('closed')}
+        footer={
+          step === 'reason' && <Button label={t('invalidate.next')} onPress={() => void next()} />
+        }
       >
         <Text>{t(`signed.${what}.what`, { code: tube.tubeQr })}</Text>
-        <ReasonField
-          control={control}
-          name="reason"
-          usual={Object.values(t(`signed.${what}.usual`, { returnObjects: true }))}
-        />
-        {!(attempt(() => parseReason(reason)) instanceof Refusal) && (
-          <SignatureFields
-            icon={ICONS[what]}
-            label={t(`signed.${what}.sign`)}
-            command={{ name: `sample.${what}`, payload }}
-            onBusy={(isBusy) => setState(isBusy ? 'signing' : 'open')}
-            onSigned={() => {
-              setState('closed');
-              reset();
-            }}
+        {step === 'reason' ? (
+          <ReasonField
+            control={form.control}
+            name="reason"
+            usual={Object.values(t(`signed.${what}.usual`, { returnObjects: true }))}
           />
+        ) : (
+          <>
+            <ValueRow label={t('invalidate.because')}>{reason}</ValueRow>
+            <SignatureFields
+              icon={ICONS[what]}
+              label={t(`signed.${what}.sign`)}
+              command={
+                what === 'lift_hold'
+                  ? { name: 'sample.lift_hold', payload: { ...payload, heldFor } }
+                  : { name: `sample.${what}`, payload }
+              }
+              onBusy={(isBusy) => setStep(isBusy ? 'signing' : 'password')}
+              onSigned={() => {
+                setStep('closed');
+                form.reset();
+              }}
+            />
+          </>
         )}
       </Sheet>
     </>

@@ -1,4 +1,4 @@
-import { showTime, type Sample } from '@csc/domain';
+import { showTime, whyNotReceiveLate, type Sample } from '@csc/domain';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ListRow, Notice, Text } from '@/components';
 import { SignatureBlock } from '@/shared/audit/SignatureBlock';
 import { showCause, showInvalidReason } from '@/shared/audit/values';
+import { useSite } from '@/shared/hooks';
 import { openRecord } from '@/shared/records/links';
 import { useNames } from '@/shared/records/names';
 import { AliquotsNotice } from '@/shared/records/AliquotsNotice';
@@ -24,6 +25,11 @@ export function Warnings({ tube }: { tube: TubeFacts }): ReactElement {
   const { record, sync, replaces, replacedBy } = tube;
   const { t } = useTranslation(['samples', 'records']);
   const names = useNames();
+  const receive = {
+    label: t('detail.receive'),
+    onPress: () => router.push('/shipment/receive' as Href),
+  };
+  const canReceive = whyNotReceiveLate(record, useSite().actor) === null;
   const { invalidReason, invalidText, parentInvalid, signature, receiptCondition, foundAtSiteId } =
     record;
   return (
@@ -60,7 +66,8 @@ export function Warnings({ tube }: { tube: TubeFacts }): ReactElement {
             record.receiptNote,
           ]
             .filter(Boolean)
-            .join(' ')}
+            .join('\n')}
+          action={canReceive ? receive : undefined}
         />
       )}
       {foundAtSiteId && !record.receivedAt && (
