@@ -10,13 +10,16 @@ const SHOWN_FOR_MS = 15_000;
 /** Names what was just taken off a list, and puts it back. */
 export function UndoNotice({
   label,
+  message: ownMessage,
   onUndo,
 }: {
   label: string;
+  /** For what was not a removal. */
+  message?: string;
   onUndo: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const message = t('removed', { label });
+  const message = ownMessage ?? t('removed', { label });
   const [expired, setExpired] = useState<string>();
   useLiveText(message);
   useEffect(() => {

@@ -48,7 +48,7 @@ export function CourierField<Values extends FieldValues, Output>({
         <Scanner<string>
           tall
           readsBarcodes
-          prompt={t('scanCourier')}
+          prompt={t('scanBarcode')}
           rule={() => {
             throw new Refusal('code_not_courier');
           }}

@@ -5,7 +5,7 @@ import { toString as drawQrCode } from 'qrcode';
 import { i18n } from '@/i18n';
 import type { Names } from '@/shared/records/names';
 
-const STYLE = `body { font: 11pt sans-serif; color: #000 } svg { width: 40mm; float: right }
+const STYLE = `@page { margin: 15mm } body { font: 11pt sans-serif; color: #000 } svg { width: 40mm; float: right }
   table { border-collapse: collapse; width: 100%; clear: both } dt { font-weight: bold } dd { margin: 0 0 2mm }
   th, td { border-bottom: 1px solid #888; padding: 1.5mm; text-align: left } tr { break-inside: avoid }`;
 

@@ -49,6 +49,8 @@ export interface ScannerRules<T> {
   job?: string;
   /** True for what the camera only ever offers, such as a tube that was taken off the list. */
   needsTap?: (value: T, code: string) => boolean | Promise<boolean>;
+  /** True for what may be taken along with others in view, with no question which was meant. */
+  isTakenWithOthers?: (value: T) => boolean;
   /** The draft or refused item that the code is for. */
   workId?: string;
   /** Syncs and looks again before calling a code unknown. */
@@ -243,7 +245,11 @@ export class Scanning<T> {
         : { kind: 'asking', scan: refused.scan };
     }
     const rivals = [...good, ...bad.filter(({ error }) => !BYSTANDERS.includes(error.code))];
-    if (rivals.length > 1) return { kind: 'several', codes: rivals.map(({ scan }) => scan.code) };
+    const areAllMeant =
+      rivals.length === good.length &&
+      good.every(({ value }) => this.rules?.isTakenWithOthers?.(value));
+    if (rivals.length > 1 && !areAllMeant)
+      return { kind: 'several', codes: rivals.map(({ scan }) => scan.code) };
     if (!this.rules) return undefined;
     try {
       const { outcome } = this.state.getState();
@@ -251,9 +257,12 @@ export class Scanning<T> {
         ...this.sightings.seenSince(readings[0]?.since ?? Infinity),
         ...(outcome?.kind === 'several' ? outcome.codes : []),
       ];
-      const beside = seen.filter((code) => keyOf(code) !== keyOf(first.scan.code));
-      usedCodesOf(site, this.rules.job).add(first.scan.code);
-      await this.rules.onAccept(first.value, first.scan, beside);
+      const { job, onAccept } = this.rules;
+      for (const { value, scan } of good) {
+        const beside = seen.filter((code) => keyOf(code) !== keyOf(scan.code));
+        usedCodesOf(site, job).add(scan.code);
+        await onAccept(value, scan, beside);
+      }
       return { kind: 'accepted', scan: first.scan };
     } catch (error) {
       return { kind: 'refused', scan: first.scan, error };

@@ -1,4 +1,4 @@
-import { LONGEST_TEXT, parseText } from '@csc/domain';
+import { checkArrival, isTime, LONGEST_TEXT, parseText, type Shipment } from '@csc/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,19 +12,25 @@ import type { Check } from './check';
 
 type Arrival = Pick<Check, 'arrivedAt' | 'note'>;
 
-export function ArrivalSheet({
-  arrivedAt,
-  note,
-  onDone,
-}: Arrival & { onDone: (arrival: Arrival) => void }): ReactElement {
+interface Props {
+  shipment: Shipment;
+  arrival: Arrival;
+  onDone: (arrival: Arrival) => void;
+}
+
+export function ArrivalSheet({ shipment, arrival, onDone }: Props): ReactElement {
   const { t } = useTranslation(['shipments', 'common']);
-  const rules = object({ arrivedAt: checkedTime(useAccess().clock), note: checkedBy(parseText) });
+  const afterSending = checkedBy((time) => isTime(time) && checkArrival(shipment, time));
+  const rules = object({
+    arrivedAt: checkedTime(useAccess().clock).concat(afterSending),
+    note: checkedBy(parseText),
+  });
   const { control, handleSubmit } = useForm({
-    defaultValues: { arrivedAt, note },
+    defaultValues: { arrivedAt: arrival.arrivedAt, note: arrival.note },
     resolver: yupResolver(rules),
   });
   // Closing keeps what was typed too.
-  const done = (): void => void handleSubmit((arrival) => onDone(arrival))();
+  const done = (): void => void handleSubmit((values) => onDone(values))();
   return (
     <Sheet
       visible

@@ -1,7 +1,8 @@
-import type { Sample } from '@csc/domain';
+import { whyNotSign, type Sample } from '@csc/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '@/components';
+import { useSite } from '@/shared/hooks';
 import { Flags } from '@/shared/records/badges';
 import { useNames } from '@/shared/records/names';
 import type { Mark } from './check';
@@ -14,6 +15,8 @@ interface Props {
 
 export const CheckRow = memo(function CheckRow({ tube, mark, onPress }: Props): ReactElement {
   const { t } = useTranslation(['shipments', 'records']);
+  const { siteId } = useSite().actor;
+  const awaitsHold = mark?.isToHold && !whyNotSign('hold', tube, siteId);
   const facts = [
     t('records:subject', { number: tube.subjectNumber }),
     useNames().type(tube.sampleTypeId),
@@ -31,7 +34,7 @@ export const CheckRow = memo(function CheckRow({ tube, mark, onPress }: Props): 
       badge={state && <Badge label={state} tone={mark.condition === 'ok' ? 'success' : 'error'} />}
       onPress={() => onPress(tube)}
     >
-      {mark?.isToHold && <Badge tone="warning" label={t('check.toHold')} />}
+      {awaitsHold && <Badge tone="warning" label={t('check.toHold')} />}
       <Flags sync="synced" tube={tube} />
     </ListRow>
   );

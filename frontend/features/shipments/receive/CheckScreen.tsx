@@ -1,21 +1,20 @@
 import { showTime, type Sample } from '@csc/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, goBack, IconButton, ListRow, Notice, PagedList, SubScreen } from '@/components';
+import { IconButton, ListRow, PagedList, SubScreen, Text } from '@/components';
 import { useSite, useSiteQuery } from '@/shared/hooks';
 import { MissingRecord } from '@/shared/records/DetailScreen';
 import { useNames } from '@/shared/records/names';
 import { useCodeField } from '@/shared/scanner/useCodeField';
 import { RefusedNotice, WarningsNotice } from '../notices';
 import { manifestOf, viewShipment } from '../queries';
-import { ShipmentFacts } from '../ShipmentFacts';
-import { TubeList } from '../TubeList';
 import { ArrivalSheet } from './ArrivalSheet';
-import { checkKeyOf, isLeftOutOf, withMarks, type Check } from './check';
+import { checkKeyOf, inOrderOfNeed, withMarks, type Check } from './check';
 import { CheckRow } from './CheckRow';
 import { CheckScanner } from './CheckScanner';
 import { ConfirmReceipt } from './ConfirmReceipt';
 import { MarkSheet } from './MarkSheet';
+import { Received } from './Received';
 
 /** The scanned box's tubes, for the technician to check and confirm. */
 export function CheckScreen({
@@ -30,15 +29,17 @@ export function CheckScreen({
   const names = useNames();
   const codeField = useCodeField();
   const [check, setCheck] = useState(first);
+  const [inHandId, setInHandId] = useState<string>();
   const [open, setOpen] = useState<Sample | 'arrival' | null>(null);
   const query = useSiteQuery(['receipt', shipmentId], async (sql) => {
     const view = await viewShipment(sql, shipmentId);
     return view && { view, manifest: await manifestOf(sql, shipmentId) };
   });
+  const isReceived = query.data?.view.record.status === 'Received';
   useEffect(() => {
     // If the storage has failed, confirming says so.
-    site.remember(checkKeyOf(shipmentId), check).catch(() => undefined);
-  }, [site, shipmentId, check]);
+    site.remember(checkKeyOf(shipmentId), isReceived ? null : check).catch(() => undefined);
+  }, [site, shipmentId, check, isReceived]);
 
   if (!query.data) {
     return (
@@ -50,58 +51,28 @@ export function CheckScreen({
   const { view, manifest } = query.data;
   const { record } = view;
   const { tubes } = manifest;
-  if (record.status === 'Received') {
-    const isLeftOut = isLeftOutOf(check, record, tubes);
-    const footer = (
-      <>
-        <Notice
-          tone={isLeftOut ? 'warning' : 'success'}
-          title={t('received')}
-          message={t(isLeftOut ? 'checkUnsaved' : 'receivedWhy')}
-        />
-        <Button label={t('common:done')} onPress={goBack} />
-      </>
-    );
-    return (
-      <SubScreen
-        key="received"
-        title={t('receiveTitle')}
-        subtitle={record.qrCode}
-        scroll={false}
-        footer={footer}
-      >
-        <TubeList view={view}>
-          <RefusedNotice view={view} />
-          {isLeftOut && check.note ? <Notice title={t('note')} message={check.note} /> : null}
-          <ShipmentFacts shipment={record} />
-        </TubeList>
-      </SubScreen>
-    );
-  }
+  if (isReceived) return <Received view={view} tubes={tubes} check={check} />;
 
   const shared = { tubes, check, codeField, onChange: setCheck };
+  const rowOf = (tube: Sample): ReactElement => (
+    <CheckRow tube={tube} mark={check.marks[tube.id]} onPress={setOpen} />
+  );
+  const inHand = tubes.find(({ id }) => id === inHandId);
+  const facts = [
+    t('fromSite', { site: names.site(record.fromSiteId) }),
+    record.transport && t(`transports.${record.transport}`),
+    t('check.arrived', { time: showTime(check.arrivedAt) }),
+    check.note,
+  ];
   const header = (
     <>
+      {/* Under the camera, so that the tube in hand can be marked however long the list is. */}
+      {inHand && rowOf(inHand)}
       <RefusedNotice view={view} />
       <WarningsNotice manifest={manifest} />
-      <ListRow
-        title={t('fromSite', { site: names.site(record.fromSiteId) })}
-        subtitle={[
-          t('check.arrived', { time: showTime(check.arrivedAt) }),
-          record.transport && t(`transports.${record.transport}`),
-          check.note,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-        action={
-          <IconButton
-            icon="create-outline"
-            color="accent"
-            label={t('check.arrival')}
-            onPress={() => setOpen('arrival')}
-          />
-        }
-      />
+      <Text variant="small" color="quiet">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
       {check.unlisted.map((scan) => (
         <ListRow
           key={scan.code}
@@ -121,14 +92,23 @@ export function CheckScreen({
       ))}
     </>
   );
-  const isTicked = ({ id }: Sample): boolean => check.marks[id]?.condition === 'ok';
   return (
     <SubScreen
       title={t('receiveTitle')}
       subtitle={record.qrCode}
       scroll={false}
+      action={
+        <IconButton
+          icon="create-outline"
+          color="inverse"
+          label={t('check.arrival')}
+          onPress={() => setOpen('arrival')}
+        />
+      }
       pinned={
-        view.lostCall !== 'unanswered' && <CheckScanner shipmentId={shipmentId} {...shared} />
+        view.lostCall !== 'unanswered' && (
+          <CheckScanner shipment={record} onInHand={setInHandId} {...shared} />
+        )
       }
       footer={
         <>
@@ -138,17 +118,15 @@ export function CheckScreen({
       }
     >
       <PagedList
-        // What still needs a look stands first.
-        items={[...tubes.filter((tube) => !isTicked(tube)), ...tubes.filter(isTicked)]}
+        items={inOrderOfNeed(check, tubes).filter((tube) => tube !== inHand)}
         keyOf={({ id }) => id}
         header={header}
-        renderItem={(tube) => (
-          <CheckRow tube={tube} mark={check.marks[tube.id]} onPress={setOpen} />
-        )}
+        renderItem={rowOf}
       />
       {open === 'arrival' && (
         <ArrivalSheet
-          {...check}
+          shipment={record}
+          arrival={check}
           onDone={(arrival) => {
             setCheck({ ...check, ...arrival });
             setOpen(null);

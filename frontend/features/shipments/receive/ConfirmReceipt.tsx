@@ -1,16 +1,16 @@
-import { whyNotSign, type Sample } from '@csc/domain';
+import type { Sample } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Notice, Sheet, Text } from '@/components';
-import { SignatureFields } from '@/shared/account/SignatureFields';
+import { Button, Notice, UndoNotice } from '@/components';
 import { explain } from '@/shared/forms/explain';
 import { useAction } from '@/shared/forms/useAction';
 import { useSite } from '@/shared/hooks';
 import type { CodeFieldGuard } from '@/shared/scanner/useCodeField';
 import { LostCallNotice } from '../notices';
 import type { ShipmentView } from '../queries';
-import { receiptOf, uncheckedIn, withMarks, type Check } from './check';
+import { receiptOf, toHoldIn, uncheckedIn, withMarks, without, type Check } from './check';
+import { HoldSheet } from './HoldSheet';
+import { UncheckedButtons, type Presence } from './UncheckedButtons';
 
 interface Props {
   view: ShipmentView;
@@ -25,45 +25,46 @@ export function ConfirmReceipt({ view, tubes, check, codeField, onChange }: Prop
   const { t } = useTranslation('shipments');
   const site = useSite();
   const [toSign, setToSign] = useState<Sample[]>([]);
-  const [isSigning, setSigning] = useState(false);
+  const [givenToRest, setGivenToRest] = useState<{ condition: Presence } | null>(null);
   const confirm = useAction(() =>
     site.call({ name: 'shipment.receive', payload: receiptOf(check, view.record.id, tubes) }),
   );
   const unchecked = uncheckedIn(check, tubes).map(({ id }) => id);
-  const missing = tubes.filter(({ id }) => check.marks[id]?.condition === 'missing').length;
+  const marks = Object.values(check.marks);
+  const missing = marks.filter(({ condition }) => condition === 'missing').length;
+  const rest = marks.filter((mark) => mark === givenToRest).length;
 
+  function markRest(condition: Presence): void {
+    const mark = { condition };
+    setGivenToRest(mark);
+    onChange((last) => withMarks(last, unchecked, mark));
+  }
   if (unchecked.length > 0) {
     return (
-      <View className="flex-row flex-wrap gap-3">
-        {(['ok', 'missing'] as const).map((condition) => (
-          <Button
-            compact
-            key={condition}
-            className="grow"
-            variant="secondary"
-            label={t(`check.rest.${condition}`, { count: unchecked.length })}
-            onPress={codeField.before(() =>
-              onChange((last) => withMarks(last, unchecked, { condition })),
-            )}
-          />
-        ))}
-      </View>
+      <UncheckedButtons
+        count={unchecked.length}
+        onChoose={(presence) => codeField.before(() => markRest(presence))()}
+      />
     );
   }
 
   function begin(): void {
-    const toHold = tubes.filter(
-      (tube) => check.marks[tube.id]?.isToHold && !whyNotSign('hold', tube, site.actor.siteId),
-    );
+    setGivenToRest(null);
+    const toHold = toHoldIn(check.marks, tubes, site.actor.siteId);
     if (toHold.length > 0) setToSign(toHold);
     else confirm.run();
   }
-  const [sampleId, ...alsoIds] = toSign.map(({ id }) => id);
-  const reason = t('check.holdReason', { code: view.record.qrCode });
   return (
     <>
       {!confirm.busy && <LostCallNotice view={view} />}
       {confirm.error ? <Notice small tone="error" message={explain(confirm.error)} /> : null}
+      {givenToRest && rest > 0 && (
+        <UndoNotice
+          label={givenToRest.condition}
+          message={t(`check.marked.${givenToRest.condition}`, { count: rest })}
+          onUndo={() => onChange((last) => without(last, givenToRest))}
+        />
+      )}
       <Button
         label={t(missing > 0 ? 'confirmShort' : 'confirm', {
           count: tubes.length - missing,
@@ -73,23 +74,14 @@ export function ConfirmReceipt({ view, tubes, check, codeField, onChange }: Prop
         disabled={view.lostCall === 'unanswered' && !confirm.busy}
         onPress={codeField.before(begin)}
       />
-      {sampleId && (
-        <Sheet visible title={t('check.signTitle')} onClose={() => !isSigning && setToSign([])}>
-          <Text>
-            {t('check.signWhat', { codes: toSign.map(({ tubeQr }) => tubeQr).join(', '), reason })}
-          </Text>
-          <SignatureFields
-            icon="hand-left"
-            label={t('check.sign')}
-            command={{ name: 'sample.hold', payload: { sampleId, alsoIds, reason } }}
-            onBusy={setSigning}
-            onSigned={() => {
-              setToSign([]);
-              confirm.run();
-            }}
-          />
-        </Sheet>
-      )}
+      <HoldSheet
+        tubes={toSign}
+        onClose={() => setToSign([])}
+        onSigned={() => {
+          setToSign([]);
+          confirm.run();
+        }}
+      />
     </>
   );
 }

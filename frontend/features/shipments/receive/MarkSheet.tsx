@@ -8,6 +8,7 @@ import { Button, Checkbox, Choices, FormTextField, Notice, Sheet, Text } from '@
 import { explain } from '@/shared/forms/explain';
 import { checkedBy } from '@/shared/forms/rules';
 import { useAction } from '@/shared/forms/useAction';
+import { useQuestion } from '@/shared/forms/useQuestion';
 import { Flags } from '@/shared/records/badges';
 import type { Mark } from './check';
 
@@ -29,22 +30,35 @@ interface Props {
 }
 
 export function MarkSheet({ tube, mark, isLate, onDone, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['shipments', 'records']);
+  const { t } = useTranslation(['shipments', 'records', 'common']);
   const defaultValues = {
     condition: mark?.condition ?? 'ok',
     note: mark?.note ?? '',
     isToHold: mark?.isToHold ?? false,
   };
-  const { control, handleSubmit } = useForm({ defaultValues, resolver });
+  const { control, handleSubmit, getValues } = useForm({ defaultValues, resolver });
   const { field: condition } = useController({ control, name: 'condition' });
   const { field: hold } = useController({ control, name: 'isToHold' });
   const done = useAction(handleSubmit(async (values) => onDone({ ...mark, ...values })));
   const conditions: Condition[] = isLate ? ['ok', ...DAMAGES] : ['ok', 'missing', ...DAMAGES];
+  const question = useQuestion();
+  async function close(): Promise<void> {
+    const mayClose =
+      getValues('note') === defaultValues.note ||
+      (await question.ask({
+        destructive: true,
+        title: t('common:unsaved.title'),
+        message: t('common:unsaved.message'),
+        confirmLabel: t('common:unsaved.discard'),
+        cancelLabel: t('common:unsaved.keep'),
+      }));
+    if (mayClose) onClose();
+  }
   return (
     <Sheet
       visible
       title={tube.tubeQr}
-      onClose={onClose}
+      onClose={() => void close()}
       footer={
         <>
           {done.error ? <Notice tone="error" message={explain(done.error)} /> : null}
@@ -67,9 +81,7 @@ export function MarkSheet({ tube, mark, isLate, onDone, onClose }: Props): React
         value={condition.value}
         onChange={condition.onChange}
       />
-      {!isLate && (
-        <Checkbox label={t('check.hold')} checked={hold.value} onChange={hold.onChange} />
-      )}
+      <Checkbox label={t('check.hold')} checked={hold.value} onChange={hold.onChange} />
       <FormTextField
         multiline
         control={control}
@@ -77,6 +89,7 @@ export function MarkSheet({ tube, mark, isLate, onDone, onClose }: Props): React
         label={t('check.tubeNote')}
         limit={LONGEST_TEXT}
       />
+      {question.dialog}
     </Sheet>
   );
 }

@@ -14,16 +14,17 @@ import { openRecord } from '@/shared/records/links';
 import { useNames } from '@/shared/records/names';
 import { Scanner } from '@/shared/scanner/Scanner';
 import type { Scan } from '@/shared/scanner/scanning';
-import { typedCodes } from '@/shared/scanner/typedCodes';
 import { halfChecked, shipmentsTo } from '../queries';
 import { checkKeyOf, type Check } from './check';
 import { CheckScreen } from './CheckScreen';
-import { MarkSheet } from './MarkSheet';
+import { LateReceipt } from './LateReceipt';
 
 function asArrival(actor: Actor): ScanRule<Shipment | Sample> {
   return (view, raw) => {
     const { entity, record } = asAnyRecord(view, raw);
     if (entity !== 'sample') return asIncomingShipment(actor)(view, raw);
+    if (record.receivedAt && record.destinationSiteId === actor.siteId)
+      throw new Refusal('code_checked', { code: record.tubeQr });
     const refusal = whyNotReceiveLate(record, actor);
     if (refusal) throw refusal;
     return record;
@@ -86,29 +87,16 @@ export function ReceiveScreen(): ReactElement {
       {kept.map(({ id, qrCode, fromSiteId }) => (
         <ListRow
           key={id}
-          title={t('check.goOn', { code: qrCode })}
-          subtitle={t('fromSite', { site: names.site(fromSiteId) })}
+          title={t('check.goOn')}
+          subtitle={`${qrCode} · ${t('fromSite', { site: names.site(fromSiteId) })}`}
           onPress={() => void begin(id, { code: qrCode, typed: false }).catch(() => undefined)}
         />
       ))}
       {late && (
-        <MarkSheet
-          isLate
-          tube={late.tube}
-          mark={undefined}
+        <LateReceipt
+          {...late}
+          onReceived={() => setFound(late.tube)}
           onClose={() => setLate(null)}
-          onDone={async ({ condition, note }) => {
-            if (condition === 'missing') return;
-            const payload = {
-              sampleId: late.tube.id,
-              condition,
-              note,
-              manualEntry: typedCodes(late.scan),
-            };
-            await site.save({ name: 'sample.receive_late', payload });
-            setFound(late.tube);
-            setLate(null);
-          }}
         />
       )}
     </SubScreen>

@@ -1,4 +1,5 @@
 // A box as far as it has been checked, and the receipt that it makes.
+import { whyNotSign } from '@csc/domain';
 import type { Condition, Payload, Sample, Shipment, Time } from '@csc/domain';
 import type { Scan } from '@/shared/scanner/scanning';
 import { typedCodes } from '@/shared/scanner/typedCodes';
@@ -30,16 +31,41 @@ export function withScan(check: Check, id: string, scan: Scan): Check {
 }
 
 export function withMarks(check: Check, ids: readonly string[], mark: Mark): Check {
-  const given = mark.condition === 'missing' ? { ...mark, scan: undefined } : mark;
+  const given = mark.condition === 'missing' && mark.scan ? { ...mark, scan: undefined } : mark;
   return {
     ...check,
     marks: { ...check.marks, ...Object.fromEntries(ids.map((id) => [id, given])) },
   };
 }
 
+/** Takes back a mark that was given to many tubes at once, from those that still have it. */
+export function without(check: Check, given: Mark): Check {
+  const marks = Object.entries(check.marks).filter(([, mark]) => mark !== given);
+  return { ...check, marks: Object.fromEntries(marks) };
+}
+
 /** Once any tube is scanned, the rest cannot be taken for granted. */
 export function uncheckedIn({ marks }: Check, tubes: readonly Sample[]): Sample[] {
   return Object.values(marks).some(({ scan }) => scan) ? tubes.filter(({ id }) => !marks[id]) : [];
+}
+
+/** What is amiss comes first, then what has yet to be checked, and last what is sound. */
+export function inOrderOfNeed({ marks }: Check, tubes: readonly Sample[]): Sample[] {
+  const rankOf = ({ id, doNotTest, parentInvalid }: Sample): number => {
+    const mark = marks[id];
+    if (doNotTest || parentInvalid || (mark && mark.condition !== 'ok')) return 0;
+    return mark ? 2 : 1;
+  };
+  return [0, 1, 2].flatMap((rank) => tubes.filter((tube) => rankOf(tube) === rank));
+}
+
+/** Those that are marked for a hold which this site has yet to sign. */
+export function toHoldIn(
+  marks: Check['marks'],
+  tubes: readonly Sample[],
+  siteId: string,
+): Sample[] {
+  return tubes.filter((tube) => marks[tube.id]?.isToHold && !whyNotSign('hold', tube, siteId));
 }
 
 export function receiptOf(
