@@ -1,7 +1,17 @@
 import { createStandIn } from '@csc/stand-in';
 import { DAY_MS, HOUR_MS, SERVER_TIME_HEADER } from '@csc/domain';
-import { act, screen } from '@testing-library/react-native';
-import { newCode, pass, press, server, setOnline, signIn, startAs, type } from '@/test/app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  colleague,
+  newCode,
+  pass,
+  press,
+  server,
+  setOnline,
+  signIn,
+  startAs,
+  type,
+} from '@/test/app';
 import { camera, setAppState } from '@/test/device';
 
 async function addSubject() {
@@ -103,4 +113,58 @@ test('signing out with nothing unsent asks no question', async () => {
   await startAs();
   await press('Sign out');
   expect(await screen.findByLabelText('E-mail')).toBeVisible();
+});
+
+test('the sender sees each problem with a box until someone there acknowledges it', async () => {
+  const clinic = await colleague();
+  const [missing, leaked, extra] = [
+    await clinic.collect(),
+    await clinic.collect(),
+    await clinic.collect(),
+  ];
+  const shipmentId = await clinic.ship('central-lab', missing.sampleId, leaked.sampleId);
+  await (
+    await colleague('lab')
+  ).receive(shipmentId, {
+    exceptions: [
+      { sampleId: missing.sampleId, condition: 'missing' },
+      { sampleId: leaked.sampleId, condition: 'leaked', note: 'Cap was loose' },
+    ],
+    unexpectedCodes: [extra.tubeQr],
+  });
+  await startAs();
+  await screen.findByText(/^Central Lab found more in SHP-/);
+  await press('Show all 4 problems');
+  await screen.findByText('Reported Problems');
+  await screen.findByText(`${missing.tubeQr} did not arrive at Central Lab`);
+  await screen.findByText(`${leaked.tubeQr} arrived leaked at Central Lab`);
+  await screen.findByText(/Cap was loose$/);
+  await screen.findByText(`Central Lab found ${extra.tubeQr} in a box that did not list it`);
+
+  for (let left = 4; left > 0; left--) {
+    expect(screen.getAllByText('Acknowledge')).toHaveLength(left);
+    await act(async () => fireEvent.press(screen.getAllByText('Acknowledge')[0]));
+    await pass(1000);
+  }
+  await screen.findByText('No problem is open');
+  expect(server.tables.auditEntries.filter(({ action }) => action === 'acknowledge')).toMatchObject(
+    Array(4).fill({ userId: 'riverside-staff' }),
+  );
+});
+
+test('a lab sees a box on its way, and later a tube that it holds and must not test', async () => {
+  const clinic = await colleague();
+  const { sampleId, subjectId, tubeQr } = await clinic.collect();
+  const shipmentId = await clinic.ship('central-lab', sampleId);
+  await startAs('lab');
+  await screen.findByText('1 box is on its way');
+  await (await colleague('lab')).receive(shipmentId);
+  await clinic.save(clinic.operation('subject.revoke_use', { subjectId, reason: 'Private' }));
+  await press('Sync now');
+  await screen.findByText('1 tube here must not be tested');
+  expect(screen.queryByText('1 box is on its way')).toBeNull();
+  await press('Show the tubes');
+  await press(new RegExp(tubeQr));
+  await screen.findByText('Do not test this tube');
+  expect(screen.queryByText(/Private/)).toBeNull();
 });

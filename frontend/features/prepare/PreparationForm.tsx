@@ -136,7 +136,9 @@ export function PreparationForm({
         </>
       }
     >
-      {shown && <Flags sync="synced" tube={shown.record} />}
+      {/* With a type that was carried over, this is the first sight of the parent. */}
+      {shown && rows.length === 0 && <TubeRow tube={shown} />}
+      {shown && rows.length > 0 && <Flags sync="synced" tube={shown.record} />}
       <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2">
         <SectionHeading>{t('children', { count: rows.length })}</SectionHeading>
         <Button

@@ -230,3 +230,29 @@ test('another subject’s tube stops the list, and switching keeps it for its ow
   expect(children()).toMatchObject([{ tubeQr: child, parentSampleId: sampleId }]);
   expect(Date.parse(children()[0].collectedAt)).toBeLessThanOrEqual(scannedAt);
 });
+
+test('a preparation takes an earlier time and comments, and only its type and storage carry over', async () => {
+  jest.setSystemTime(new Date('2027-03-01T09:30:00Z'));
+  const { other } = await startWithParent({ collectedAt: '2027-03-01T09:00:00.000Z' });
+  const next = await other.collect();
+  await pass(31_000);
+  await fill(await scanChild(), 'Storage', '-80');
+  await press(/^Time and comments/);
+  await type('Preparation time', '09:10');
+  await type('Comments', 'Spun twice');
+  await press('Done');
+  await press('Save preparation');
+  await press('Prepare another');
+
+  await camera.show(next.tubeQr);
+  await screen.findByText(`Serum separation from ${next.tubeQr}`);
+  await screen.findByText(/^Subject .* · Blood draw · 5 mL$/);
+  await scanChild();
+  await press('Save preparation');
+  await pass(1000);
+  const carried = { sampleTypeId: 'serum-separation', storageTempC: -80 };
+  expect(children()).toMatchObject([
+    { ...carried, comments: 'Spun twice', collectedAt: expect.stringContaining('T09:10') },
+    { ...carried, comments: '', collectedAt: expect.stringContaining('T09:3') },
+  ]);
+});

@@ -54,6 +54,10 @@ export function WithdrawButton({ subject }: { subject: Subject }): ReactElement 
         onClose={() => setOpen(false)}
         footer={
           <>
+            {/* The question itself may have scrolled out of view. */}
+            {isActive && isUseAsked && !use && (
+              <Notice small tone="error" message={t('use.required')} />
+            )}
             {withdraw.error ? <Notice tone="error" message={explain(withdraw.error)} /> : null}
             <Button
               variant="destructive"
@@ -67,13 +71,13 @@ export function WithdrawButton({ subject }: { subject: Subject }): ReactElement 
         <Text>{t(`${what}.why`)}</Text>
         {isActive && (
           <Choices
+            compact
             label={t('use.question')}
             options={(['kept', 'revoked'] as const).map((value) => ({
               value,
               label: t(`use.${value}`),
             }))}
             value={use}
-            error={isUseAsked && !use ? t('use.required') : undefined}
             onChange={setUse}
           />
         )}

@@ -226,6 +226,28 @@ test('withdrawing needs a reason, and is audited', async () => {
   expect(screen).toHavePathname('/subjects');
 });
 
+test('Withdraw asks about the samples already taken, and their use can be revoked later', async () => {
+  const { other, subjectId } = await register();
+  await other.save(other.collection(subjectId));
+  await openSubject();
+  await press('Withdraw');
+  await press('Lost to follow-up', 'radio');
+  await press('Withdraw subject');
+  await screen.findByText('Choose whether samples already taken may still be used.');
+  await press('Yes, they may be used', 'radio');
+  await press('Withdraw subject');
+  await screen.findByText('Subject withdrawn');
+  expect(screen.queryByText('Do not test')).toBeNull();
+
+  await press('Revoke use');
+  await press('Consent withdrawn', 'radio');
+  await press('Revoke the use of all samples');
+  await screen.findByText('Use revoked on');
+  await pass(1000);
+  expect(server.tables.samples).toMatchObject([{ doNotTest: true }]);
+  expect(screen.queryByText('Revoke use')).toBeNull();
+});
+
 test('subjects sort by number, and are found whatever the dashes and digits', async () => {
   for (const subjectNumber of ['10', '2', '1', 'R-100']) await register({ subjectNumber });
   await startAs();

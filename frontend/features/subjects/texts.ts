@@ -58,7 +58,7 @@ export const subjects = {
     question: 'May samples already taken still be used?',
     kept: 'Yes, they may be used',
     revoked: 'No: mark them “Do not test”',
-    required: 'Ask the subject, and choose one.',
+    required: 'Choose whether samples already taken may still be used.',
   },
   withdrawReasons: {
     consent: 'Consent withdrawn',
