@@ -61,8 +61,11 @@ test('Acceptance check 12: three tubes go from Shipped to Received, with entries
   const lab = await newPhone();
   await startAs(lab, server, 'lab');
   await scanShipment(lab, box);
-  await lab.getByLabel('Note').fill('Arrived frozen');
   await expectAccessible(lab);
+  await press(lab, 'Arrival and note');
+  await lab.getByRole('textbox', { name: 'Note' }).fill('Arrived frozen');
+  await expectAccessible(lab);
+  await press(lab, 'Done');
   await confirmReceipt(lab);
   expect(await statuses()).toEqual(['Received', 'Received', 'Received']);
   for (const id of ids) {
@@ -142,9 +145,9 @@ test('a tube goes from a clinic through the preparation lab to the central lab, 
   await expectAccessible(prep);
 
   await scanShipment(central, secondBox);
+  await confirmReceipt(central);
   await expect(seen(central, 'Subject R-001 · Serum separation · 2 mL')).toBeVisible();
   await expect(seen(central, /Drawn /)).toBeVisible();
-  await confirmReceipt(central);
 
   for (const [phone, tubes, boxes] of [
     [clinic, codes, [firstBox]],

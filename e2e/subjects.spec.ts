@@ -101,6 +101,7 @@ test('a subject is found, given a new card and withdrawn, each with a reason', a
   await expect(seen(page, 'Replaced cards')).toBeVisible();
 
   await press(page, 'Withdraw');
+  await page.getByRole('radio', { name: 'Yes, they may be used' }).click();
   await page.getByRole('radio', { name: 'Consent withdrawn' }).click();
   await expectAccessible(page);
   await press(page, 'Withdraw subject');
