@@ -1,7 +1,7 @@
 // How far a subject has come through the schedule, and what comes next.
 import type { ExpectedTube, Sample, Subject, Time } from './records';
-import { doseOf, drawsFor, dueAtOf, isSameSlot } from './schedule';
-import { HOUR_MS, instantOf, MINUTE_MS } from './times';
+import { doseOf, drawsFor, dueAtOf, isPreDose, isSameSlot, minutesBetween } from './schedule';
+import { HOUR_MS, instantOf } from './times';
 
 /** For so long after its last draw, or last due time, a visit is the one that the subject is at. */
 const VISIT_LASTS_MS = 12 * HOUR_MS;
@@ -65,41 +65,56 @@ export function visitsOf(
 }
 
 /** -Infinity for one at which nothing was given or drawn. */
-function lastMomentOf({ items, dosedAt }: Visit): number {
-  const times = [
-    dosedAt ?? [],
-    ...items.map(({ draws }) => draws.map(({ drawnAt }) => drawnAt)),
-  ].flat();
-  return Math.max(
-    ...times.map(instantOf),
-    ...items.flatMap(({ isOpen, dueAt }) => (isOpen && dueAt) || []),
+function lastActedAt({ items, dosedAt }: Visit): number {
+  const times = items.flatMap(({ draws }) => draws.map(({ drawnAt }) => drawnAt));
+  return Math.max(...times.concat(dosedAt ?? []).map(instantOf));
+}
+
+function hasComeDue({ dueAt, row }: ChecklistItem, now: number): boolean {
+  return dueAt !== null && minutesBetween(now, dueAt) <= (row.windowMinutes ?? 0);
+}
+
+/** Not one that the dose, or a later timed draw, has left behind: a tube drawn now is hardly that. */
+function itemsAhead({ items, dosedAt }: Visit): ChecklistItem[] {
+  const open = items.filter(({ isOpen }) => isOpen);
+  if (dosedAt === null) return open;
+  const reached = Math.max(
+    0,
+    ...items.flatMap(({ row, draws }) => (draws.length > 0 && row.minutesAfterDose) || []),
+  );
+  const firstAfterDose = items.findIndex(({ row }) => (row.minutesAfterDose ?? -1) >= 0);
+  return open.filter((item) =>
+    item.row.minutesAfterDose === null
+      ? !isPreDose(item.row) && items.indexOf(item) > firstAfterDose
+      : item.row.minutesAfterDose >= reached,
   );
 }
 
 /** One that has just been finished stays, so that a tube too many is not taken for the next visit's. */
 export function currentVisit(visits: readonly Visit[], now: number): Visit | undefined {
-  const begun = visits.filter(({ progress }) => progress !== 'toCome');
-  const last = begun.at(-1);
-  if (!last) return visits[0];
+  const begun = visits
+    .filter((visit) => lastActedAt(visit) > -Infinity)
+    .reverse()
+    .sort((one, other) => lastActedAt(other) - lastActedAt(one));
+  const isAwaited = (item: ChecklistItem): boolean =>
+    item.dueAt !== null && now < item.dueAt + VISIT_LASTS_MS;
   // Such as a draw 24 hours after an earlier visit's dose.
-  const timed = begun.find(({ items }) =>
-    items.some((item) => item.isOpen && isWithinWindow(item, now)),
+  const due = begun.find((visit) =>
+    itemsAhead(visit).some((item) => isAwaited(item) && hasComeDue(item, now)),
   );
-  const moment = lastMomentOf(last);
-  const goesOn = moment === -Infinity ? last.progress === 'partly' : now < moment + VISIT_LASTS_MS;
-  return timed ?? (goesOn ? last : (visits[visits.indexOf(last) + 1] ?? last));
+  const [last] = begun;
+  const goesOn =
+    last && (now < lastActedAt(last) + VISIT_LASTS_MS || itemsAhead(last).some(isAwaited));
+  const later = visits.slice(Math.max(-1, ...begun.map((visit) => visits.indexOf(visit))) + 1);
+  return (
+    due ?? (goesOn ? last : (later.find(({ progress }) => progress !== 'done') ?? visits.at(-1)))
+  );
 }
 
-const windowMsOf = ({ row }: ChecklistItem): number => (row.windowMinutes ?? 0) * MINUTE_MS;
-
-function isWithinWindow(item: ChecklistItem, now: number): boolean {
-  return item.dueAt !== null && Math.abs(now - item.dueAt) <= windowMsOf(item);
-}
-
-/** The timed draw that came due last, or else the first that is open. */
-export function nextItem({ items }: Visit, now: number): ChecklistItem | undefined {
-  const open = items.filter(({ isOpen }) => isOpen);
+/** The timed draw that came due last, or else the first that is still ahead. */
+export function nextItem(visit: Visit, now: number): ChecklistItem | undefined {
+  const ahead = itemsAhead(visit);
   const offBy = ({ dueAt }: ChecklistItem): number => Math.abs(now - (dueAt ?? 0));
-  const due = open.filter((item) => item.dueAt !== null && now >= item.dueAt - windowMsOf(item));
-  return due.sort((one, other) => offBy(one) - offBy(other))[0] ?? open[0];
+  const due = ahead.filter((item) => hasComeDue(item, now));
+  return due.sort((one, other) => offBy(one) - offBy(other))[0] ?? ahead[0];
 }

@@ -31,7 +31,7 @@ export interface Changes {
   readonly entries: readonly AuditEntry[];
 }
 
-type Remarks = Partial<Pick<AuditEntry, 'reason' | 'note' | 'signature'>>;
+export type Remarks = Partial<Pick<AuditEntry, 'reason' | 'note' | 'signature'>>;
 type Facts = Pick<AuditEntry, 'entity' | 'recordId' | 'action'> &
   Partial<Pick<AuditEntry, 'recordVersion' | 'field' | 'oldValue' | 'newValue' | 'alsoSet'>> &
   Partial<Pick<AuditEntry, 'userId' | 'userName'>> &

@@ -164,6 +164,7 @@ export const REFUSAL_TEXTS = { ...REJECTIONS, ...CONFLICTS, ...REQUEST_ERRORS } 
 export const REFUSAL_WORDINGS: Readonly<Record<string, string>> = {
   out_of_window_early:
     '{{timepoint}} is {{minutes}} min early, and its window is {{window}} min. Give a reason.',
+  out_of_window_dosed: '{{timepoint}} is {{minutes}} min after the dose. Give a reason.',
   do_not_test_report: '{{code}} is marked “Do not test”, so no results can be reported for it.',
   tube_shipped_arriving: '{{code}} is on its way to this site. Receive its shipment first.',
   tube_shipped_received: '{{code}} was received here. It can be neither changed nor shipped on.',

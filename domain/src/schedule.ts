@@ -48,14 +48,26 @@ export function dueAtOf(row: ExpectedTube, subject: Pick<Subject, 'doses'>): num
   return instantOf(dosedAt) + row.minutesAfterDose * MINUTE_MS;
 }
 
-/** In whole minutes, as staff read a clock. Negative if it is early, and 0 within its window. */
+/** As staff read a clock, with no seconds. */
+export function minutesBetween(from: number, to: number): number {
+  return Math.floor(to / MINUTE_MS) - Math.floor(from / MINUTE_MS);
+}
+
+/** Protocols name such a draw, and seldom give it a time. */
+export function isPreDose({ timepoint, minutesAfterDose }: ExpectedTube): boolean {
+  return minutesAfterDose === null && /\bpre\W?dos/i.test(timepoint ?? '');
+}
+
+/** Negative if it is early, and 0 within its window. A pre-dose draw's window ends with the dose. */
 export function minutesOffWindow(
   row: ExpectedTube,
   subject: Pick<Subject, 'doses'>,
   instant: number,
 ): number {
-  const dueAt = dueAtOf(row, subject);
+  const [dosedAt, dueAt] = [doseOf(subject, row.visit), dueAtOf(row, subject)];
+  if (dosedAt !== null && isPreDose(row))
+    return Math.max(0, minutesBetween(instantOf(dosedAt), instant));
   if (dueAt === null || row.windowMinutes === null) return 0;
-  const minutes = Math.floor(instant / MINUTE_MS) - Math.floor(dueAt / MINUTE_MS);
+  const minutes = minutesBetween(dueAt, instant);
   return Math.abs(minutes) > row.windowMinutes ? minutes : 0;
 }

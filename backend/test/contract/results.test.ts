@@ -77,3 +77,23 @@ test('a tube on hold takes no report, unless a phone had saved that already', as
     'ok',
   ]);
 });
+
+test('what a preparation lab reported, before or as a tube left, does not stand for the next lab', async () => {
+  const { tech, prep, lab } = users;
+  const { sampleId } = await tech.collect();
+  await prep.receive(await tech.ship('prep-lab', sampleId));
+  const { children } = await prep.save(prep.preparation(sampleId, [1, 1, 1]));
+  const [before, late, kept] = children.map((child) => child.sampleId);
+  await prep.save(report(prep, children[0]));
+  const offline = prep.signed(
+    prep.operation('sample.report_all', { sampleIds: [late, kept], reportedAt: prep.time() }),
+  );
+  await lab.receive(await prep.ship('central-lab', before, late));
+  await prep.save(offline);
+  expect((await prep.sample(kept)).reportedAt).not.toBeNull();
+  expect((await lab.history(late)).at(-1).note).toMatch(/^reported at .*, before it was sent on$/);
+  expect(await lab.verdicts(report(lab, children[0]), report(lab, children[1]))).toEqual([
+    'ok',
+    'ok',
+  ]);
+});

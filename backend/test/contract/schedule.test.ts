@@ -136,10 +136,13 @@ test('a dose is changed only with a reason, and its tubes and their aliquots are
   expect(await marks()).toEqual([false, false]);
   expect((await tech.history(aliquot.sampleId)).at(-1)).toMatchObject({
     field: 'outOfWindow',
-    reason,
+    reason: null,
   });
   await tech.save(dose(null, { reason }));
   expect((await subject()).doses).toEqual([]);
+  expect(await tech.verdicts(dose(58, { reason, formerDosedAt: dosedAt }))).toEqual([
+    'dose_recorded',
+  ]);
 });
 
 test('a draw that was not made is recorded with its reason, until it is made after all', async () => {
@@ -214,4 +217,43 @@ test('a tube that is recorded again keeps its row and its reason, and is no extr
     extra: false,
     deviationReason: 'Late',
   });
+});
+
+test('a pre-dose tube that is drawn after the dose takes a reason, and is marked', async () => {
+  const { tech, draw } = await dosedSubject(20);
+  const unaware = tech.signed(draw('demo-02-pre-dose'));
+  expect(await tech.verdicts(draw('demo-02-pre-dose'), unaware)).toEqual(['out_of_window', 'ok']);
+  expect((await tech.sample(unaware.payload.sampleId)).outOfWindow).toBe(true);
+});
+
+test('moving one of two tubes away leaves neither an extra, and no reason that no longer applies', async () => {
+  const { tech, draw } = await dosedSubject(60);
+  const wrong = await tech.save(draw(PK_30, { deviationReason: 'Late' }));
+  const right = await tech.save(
+    draw(PK_30, { deviationReason: 'Repeat', collectedAt: tech.time(-30 * MINUTE_MS) }),
+  );
+  await tech.save(tech.edit(wrong.sampleId, { expectedTubeId: { from: PK_30, to: PK_60 } }));
+  expect(await tech.sample(wrong.sampleId)).toMatchObject({
+    outOfWindow: false,
+    deviationReason: null,
+  });
+  expect((await tech.sample(right.sampleId)).extra).toBe(false);
+});
+
+test('a shipped aliquot follows its draw when that is recorded again, and when the new record is edited', async () => {
+  const { tech, draw, aliquotOf } = await dosedSubject(60);
+  const old = await tech.save(draw(PK_30, { deviationReason: 'Late' }));
+  const { sampleId } = await aliquotOf(old);
+  await tech.ship('central-lab', sampleId);
+  await tech.save(tech.invalidation(old.sampleId, { invalidReason: 'other', text: 'Label torn' }));
+  const again = await tech.save(
+    draw(PK_60, { replacesSampleId: old.sampleId, collectedAt: old.collectedAt }),
+  );
+  expect(await users.lab.sample(sampleId)).toMatchObject({
+    timepoint: 'PK 1 h',
+    outOfWindow: false,
+  });
+  const to = tech.time(-15 * MINUTE_MS);
+  await tech.save(tech.edit(again.sampleId, { collectedAt: { from: again.collectedAt, to } }));
+  expect(await users.lab.sample(sampleId)).toMatchObject({ drawnAt: to, outOfWindow: true });
 });

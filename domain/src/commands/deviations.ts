@@ -1,9 +1,17 @@
 // Marks the draws that departed from the schedule, and keeps those marks true.
 import { parseReason } from '../fields';
-import type { Ledger } from '../ledger';
+import type { Ledger, Remarks } from '../ledger';
+import { derivedFrom } from '../lineage';
 import type { ExpectedTube, Sample, Subject, Time } from '../records';
 import { inField, Refusal } from '../refusals';
-import { drawsFor, expectedTube, isSameSlot, minutesOffWindow, showTimepoint } from '../schedule';
+import {
+  drawsFor,
+  expectedTube,
+  isPreDose,
+  isSameSlot,
+  minutesOffWindow,
+  showTimepoint,
+} from '../schedule';
 import { instantOf } from '../times';
 
 export function rowFor(
@@ -51,7 +59,7 @@ export function placeDraw(
   if (!reason?.trim() && !ledger.context.afterTheFact) {
     if (extra)
       throw new Refusal('extra_tube', { timepoint, expected: row.count }, 'deviationReason');
-    const context = minutes < 0 ? 'early' : 'late';
+    const context = isPreDose(row) ? 'dosed' : minutes < 0 ? 'early' : 'late';
     if (minutes !== 0)
       throw new Refusal(
         'out_of_window',
@@ -92,7 +100,7 @@ export function judgeWindowsAgain(
   ledger: Ledger,
   subject: Subject,
   tubes: readonly Sample[],
-  reason: string | null,
+  remarks: Remarks,
 ): void {
   for (const { id, expectedTubeId, drawnAt, outOfWindow } of tubes.map((tube) =>
     ledger.latest(tube),
@@ -101,30 +109,76 @@ export function judgeWindowsAgain(
     const to =
       row !== undefined && minutesOffWindow(row, ledger.latest(subject), instantOf(drawnAt)) !== 0;
     if (to !== outOfWindow)
-      ledger.change('sample', id, { action: 'update', field: 'outOfWindow', to, reason });
+      ledger.change('sample', id, { action: 'update', field: 'outOfWindow', to, ...remarks });
   }
 }
 
-/** Takes a draw and its aliquots to another row, or off the schedule. */
+type OfDraw = Pick<Sample, 'expectedTubeId' | 'visit' | 'timepoint'>;
+
+function place(
+  ledger: Ledger,
+  tube: Sample,
+  { expectedTubeId, visit, timepoint }: OfDraw,
+  remarks: Remarks,
+): void {
+  if (tube.expectedTubeId === expectedTubeId) return;
+  const step = { action: 'update', alsoSet: { expectedTubeId }, ...remarks } as const;
+  if (visit !== tube.visit || timepoint === tube.timepoint)
+    ledger.change('sample', tube.id, { ...step, field: 'visit', to: visit });
+  if (timepoint !== tube.timepoint)
+    ledger.change('sample', tube.id, { ...step, field: 'timepoint', to: timepoint });
+}
+
+/** Gives a draw's time, row and mark to what was prepared from its specimen, under any of its labels. */
+export function passToAliquots(
+  ledger: Ledger,
+  specimen: Sample,
+  draw: Sample,
+  remarks: Remarks,
+): void {
+  for (const tube of derivedFrom(ledger.world, specimen)) {
+    if (tube.subjectId !== draw.subjectId) continue;
+    for (const field of ['drawnAt', 'outOfWindow'] as const)
+      if (tube[field] !== draw[field])
+        ledger.change('sample', tube.id, { action: 'update', field, to: draw[field], ...remarks });
+    place(ledger, tube, draw, remarks);
+  }
+}
+
+/** Takes a draw to another row, or off the schedule. */
 export function moveDraw(
   ledger: Ledger,
   subject: Subject,
   draw: Sample,
-  id: string | null,
+  expectedTubeId: string | null,
   reason: string,
 ): void {
-  const row = id === null ? null : rowFor(ledger, subject, id, draw.sampleTypeId);
+  const row =
+    expectedTubeId === null ? null : rowFor(ledger, subject, expectedTubeId, draw.sampleTypeId);
+  place(
+    ledger,
+    draw,
+    { expectedTubeId, visit: row?.visit ?? null, timepoint: row?.timepoint ?? null },
+    { reason },
+  );
   const edit = { action: 'update', reason } as const;
-  const [visit, timepoint] = [row?.visit ?? null, row?.timepoint ?? null];
-  for (const tube of [draw, ...ledger.world.descendantsOf(draw.id)]) {
-    const alsoSet = { expectedTubeId: id };
-    if (visit !== tube.visit || timepoint === tube.timepoint)
-      ledger.change('sample', tube.id, { ...edit, field: 'visit', to: visit, alsoSet });
-    if (timepoint !== tube.timepoint)
-      ledger.change('sample', tube.id, { ...edit, field: 'timepoint', to: timepoint, alsoSet });
-  }
   const extra = row !== null && openCount(ledger, subject, row, draw.id) <= 0;
   if (extra !== draw.extra)
     ledger.change('sample', draw.id, { ...edit, field: 'extra', to: extra });
+  const deviates =
+    extra ||
+    (row !== null && minutesOffWindow(row, subject, instantOf(ledger.latest(draw).drawnAt)) !== 0);
+  const why = deviates ? reason : null;
+  if (why !== draw.deviationReason)
+    ledger.change('sample', draw.id, { ...edit, field: 'deviationReason', to: why });
   if (row) dropMissedMark(ledger, subject, row, draw.id);
+
+  const left = expectedTube(ledger.world.reference, draw.expectedTubeId);
+  if (!left || openCount(ledger, subject, left, draw.id) < 0) return;
+  for (const { id, extra: wasExtra } of drawsFor(
+    left,
+    ledger.world.samplesWith('subjectId', subject.id),
+  ))
+    if (wasExtra && id !== draw.id)
+      ledger.change('sample', id, { ...edit, field: 'extra', to: false });
 }

@@ -11,7 +11,7 @@ import { checkSomethingChanged, editedValue } from './edits';
 import { change, manualEntry, number, text, uuid } from '../shapes';
 import { showTimepoint } from '../schedule';
 import { defineCommand } from './define';
-import { judgeWindowsAgain, moveDraw } from './deviations';
+import { judgeWindowsAgain, moveDraw, passToAliquots } from './deviations';
 
 function parentOf(ledger: Ledger, sample: Sample): Sample | null {
   return sample.parentSampleId === null ? null : ledger.get('sample', sample.parentSampleId);
@@ -101,9 +101,6 @@ export const editSample = defineCommand({
       checkTimeInLineage(ledger, sample, time);
       const alsoSet = isDraw ? { drawnAt: time } : undefined;
       ledger.change('sample', sample.id, { ...edit, field: 'collectedAt', to: time, alsoSet });
-      for (const tube of isDraw ? ledger.world.descendantsOf(sample.id) : []) {
-        ledger.change('sample', tube.id, { ...edit, field: 'drawnAt', to: time });
-      }
     }
     if (celsius !== undefined) {
       ledger.change('sample', sample.id, { ...edit, field: 'storageTempC', to: celsius });
@@ -114,13 +111,10 @@ export const editSample = defineCommand({
     if (rowId !== undefined || (time !== undefined && isDraw && sample.expectedTubeId !== null)) {
       const subject = ledger.get('subject', sample.subjectId);
       if (rowId !== undefined) moveDraw(ledger, subject, sample, rowId, reason);
-      judgeWindowsAgain(
-        ledger,
-        subject,
-        [sample, ...ledger.world.descendantsOf(sample.id)],
-        reason,
-      );
+      judgeWindowsAgain(ledger, subject, [sample], { reason });
     }
+    if (isDraw && (time !== undefined || rowId !== undefined))
+      passToAliquots(ledger, sample, ledger.latest(sample), { reason });
   },
 });
 

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { codeKey, parseCode } from '../codes';
 import { flagsFor, revocationBy } from '../do-not-test';
+import { completed } from '../entities';
 import { checkTemperature, parseText } from '../fields';
 import type { Ledger } from '../ledger';
 import { inheritedFrom } from '../lineage';
@@ -20,7 +21,7 @@ import { checkChildrenFit, checkVolume } from '../volumes';
 import { createInPlaceOf } from './record-again';
 import { manualEntry, MOST_CHILDREN, number, text, uuid } from '../shapes';
 import { defineCommand } from './define';
-import { dropMissedMark, placeDraw, rowFor } from './deviations';
+import { dropMissedMark, passToAliquots, placeDraw, rowFor } from './deviations';
 
 type Contents = Pick<Sample, 'tubeQr' | 'volumeMl' | 'storageTempC'>;
 
@@ -141,6 +142,10 @@ export const collectSample = defineCommand({
     } as const;
     if (old) createInPlaceOf(ledger, old, payload.sampleId, draw);
     else ledger.create('sample', payload.sampleId, draw);
+    if (old)
+      passToAliquots(ledger, old, completed('sample', draw), {
+        note: `${old.tubeQr} replaced by ${tubeQr}`,
+      });
     if (row) dropMissedMark(ledger, subject, row, payload.sampleId);
   },
 });

@@ -32,7 +32,9 @@ export function whyNotReport(
   const code = tube.tubeQr;
   if (!reportsResults(actor, reference)) return new Refusal('labs_only');
   if (tube.status === 'Invalid') return new Refusal('tube_invalid', { code });
-  if (presentSiteOf(tube) !== actor.siteId) return new Refusal('tube_elsewhere', { code });
+  const wasHere = hasHappened && tube.siteId === actor.siteId;
+  if (presentSiteOf(tube) !== actor.siteId && !wasHere)
+    return new Refusal('tube_elsewhere', { code });
   return tube.doNotTest && !hasHappened
     ? new Refusal('do_not_test', { code, context: 'report' })
     : null;
@@ -58,11 +60,11 @@ export function asToReport(actor: Actor): ScanRule<Tagged> {
 
 function timeOfReport(
   ledger: Ledger,
-  { receivedAt, collectedAt, tubeQr: code }: Sample,
+  { receivedAt, collectedAt, destinationSiteId, tubeQr: code }: Sample,
   given: Time,
 ): Time {
   const time = inField('reportedAt', () => checkCollectionTime(given, ledger.now));
-  const earliest = receivedAt ?? collectedAt;
+  const earliest = (destinationSiteId === ledger.siteId && receivedAt) || collectedAt;
   const earlyMs = instantOf(earliest) - instantOf(time);
   if (earlyMs > CLOCK_TOLERANCE_MINUTES * MINUTE_MS)
     throw new Refusal('before_arrival', { code, time: showTime(earliest) }, 'reportedAt');
@@ -76,7 +78,14 @@ function reportable(ledger: Ledger, id: string, hasHappened: boolean): Sample {
   return tube;
 }
 
-const REPORT = { action: 'report_results', field: 'reportedAt' } as const;
+/** One that arrives after its tube was sent on stays in the trail, and leaves the field to the next lab. */
+function report(ledger: Ledger, tube: Sample, to: Time | null, reason?: string | null): void {
+  const step = { action: 'report_results', field: 'reportedAt', reason } as const;
+  if (presentSiteOf(tube) === ledger.siteId)
+    return ledger.change('sample', tube.id, { ...step, to });
+  const note = `${to ? `reported at ${showTime(to)}` : 'taken back'}, before it was sent on`;
+  ledger.change('sample', tube.id, { ...step, to: tube.reportedAt, note });
+}
 
 /** With a reason it corrects the time, or takes the report back. */
 export const reportResults = defineCommand({
@@ -93,7 +102,7 @@ export const reportResults = defineCommand({
     if (tube.reportedAt !== null && !isSameTime(tube.reportedAt, to) && !typed)
       throw alreadyReported(tube, tube.reportedAt);
     const reason = typed ? inField('reason', () => parseReason(typed)) : null;
-    ledger.change('sample', tube.id, { ...REPORT, to, reason });
+    report(ledger, tube, to, reason);
   },
 });
 
@@ -110,10 +119,12 @@ export const reportAllResults = defineCommand({
   rule(ledger, { sampleIds, reportedAt }) {
     for (const id of new Set(sampleIds)) {
       const tube = reportable(ledger, id, ledger.context.afterTheFact);
-      ledger.change('sample', id, {
-        ...REPORT,
-        to: tube.reportedAt ?? timeOfReport(ledger, tube, reportedAt),
-      });
+      const isReportedHere = tube.reportedAt && presentSiteOf(tube) === ledger.siteId;
+      report(
+        ledger,
+        tube,
+        isReportedHere ? tube.reportedAt : timeOfReport(ledger, tube, reportedAt),
+      );
     }
   },
 });

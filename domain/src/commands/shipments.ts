@@ -169,14 +169,15 @@ export const sendShipment = defineCommand({
     const transport = payload.transport ?? null;
     const alsoSet = { courierRef, transport, sentAt: ledger.context.correctedTime };
     ledger.change('shipment', shipment.id, { ...move, to: 'Sent', alsoSet, note });
-    for (const { id, storageTempC } of tubes) {
+    for (const { id, storageTempC, reportedAt } of tubes) {
       const isMisfit =
         transport && storageTempC !== null && transportFor(storageTempC) !== transport;
       ledger.change('sample', id, {
         ...move,
         note: isMisfit ? `stored at ${storageTempC} °C, and sent ${transport}` : undefined,
         to: 'Shipped',
-        alsoSet: { destinationSiteId: shipment.toSiteId },
+        // Results are now awaited from the next lab.
+        alsoSet: { destinationSiteId: shipment.toSiteId, ...(reportedAt && { reportedAt: null }) },
       });
     }
   },

@@ -46,10 +46,13 @@ export const recordDose = defineCommand({
     if (current === null && dosedAt === null && !formerDosedAt)
       throw new Refusal('nothing_changed');
 
-    const isCorrection = current !== null && !isSameTime(current, dosedAt);
+    const isCorrection = !isSameTime(current, dosedAt) && Boolean(current ?? formerDosedAt);
     const isUnaware = formerDosedAt ? !isSameTime(formerDosedAt, current) : !payload.reason;
     if (isCorrection && isUnaware)
-      throw new Refusal('dose_recorded', { visit, time: showTime(current) });
+      throw new Refusal('dose_recorded', {
+        visit,
+        time: current ? showTime(current) : 'not given',
+      });
     const reason =
       isCorrection || payload.reason
         ? inField('reason', () => parseReason(payload.reason ?? ''))
@@ -71,13 +74,19 @@ export const recordDose = defineCommand({
       ledger,
       subject,
       tubes.filter((tube) => tube.visit === visit),
-      reason,
+      // A lab sees these entries, and the reason is about the subject.
+      { note: 'by the time of the dose' },
     );
   },
 });
 
 export const missDraw = defineCommand({
-  shape: v.object({ subjectId: uuid, expectedTubeId: text, reason: text }),
+  shape: v.object({
+    subjectId: uuid,
+    expectedTubeId: text,
+    reason: text,
+    takeBack: v.nullish(v.boolean()),
+  }),
   channel: 'outbox',
   signing: null,
   fixes: { unknown_record: ['subject'] },
@@ -89,13 +98,13 @@ export const missDraw = defineCommand({
     const subject = ledger.get('subject', payload.subjectId);
     const row = rowFor(ledger, subject, payload.expectedTubeId);
     const note = showTimepoint(row);
-    if (openCount(ledger, subject, row) <= 0)
+    if (!payload.takeBack && openCount(ledger, subject, row) <= 0)
       throw new Refusal('already_drawn', { timepoint: note });
     const { visit, timepoint, sampleTypeId } = row;
     const others = subject.missedDraws.filter((missed) => !isSameSlot(missed, row));
-    const to = [...others, { visit, timepoint, sampleTypeId, reason }];
+    const to = payload.takeBack ? others : [...others, { visit, timepoint, sampleTypeId, reason }];
     ledger.change('subject', subject.id, {
-      action: 'miss_draw',
+      action: payload.takeBack ? 'update' : 'miss_draw',
       field: 'missedDraws',
       to,
       reason,

@@ -187,9 +187,10 @@ const SECOND = `
     union all
     select record_id, 'missing' from missing_entries;
 
-  -- Tubes that were dated after the clock had jumped, until the server shows whether it was right.
+  -- What was dated after the clock had jumped, until the server shows whether it was right. The key is a
+  -- tube's id, or for a dose its subject's id and its visit.
   create table unsure_times (
-    sample_id text primary key, time text not null, saved_at real not null,
+    key text primary key, time text not null, saved_at real not null,
     contact_at real not null, ahead_ms real not null, set_back_ms real not null, error_ms real
   ) without rowid;
   create index unsure_times_by_contact on unsure_times (contact_at);

@@ -1,8 +1,8 @@
 import { HOUR_MS, instantOf, MINUTE_MS } from '@csc/domain';
 import { expect, test } from 'vitest';
-import { wrongTimes } from '../unsure-times';
+import { wrongDoses, wrongTimes } from '../unsure-times';
 import { networks } from './networks';
-import { collect, edit, pack, register, save, send, useClinic } from './stories';
+import { collect, edit, newCode, pack, register, save, send, useClinic } from './stories';
 
 const { server, clinic, phoneOf } = useClinic();
 
@@ -106,3 +106,26 @@ test('a tube that is recorded again takes its doubtful time along', async () => 
   await phone.reconnect();
   expect(await listed()).toEqual([[again.sampleId, tube.trueAt]]);
 });
+
+test.each(['corrected', 'confirmed'])(
+  'a dose under a wrong clock is listed until it is %s',
+  async (answer) => {
+    const { phone } = await setBackInSleep();
+    const { subjectId } = await register(phone, { studyId: 'demo-02', qrCode: newCode('PT-') });
+    const { dosedAt, ...dose } = await save(phone, 'visit.dose', {
+      subjectId,
+      visit: 'Day 1',
+      dosedAt: phone.access.clock.time(),
+    });
+    await phone.reconnect();
+    const [{ likely }] = await phone.site.read(wrongDoses);
+    expect(instantOf(likely)).toBe(server.now());
+    await save(phone, 'visit.dose', {
+      ...dose,
+      formerDosedAt: dosedAt,
+      dosedAt: answer === 'corrected' ? likely : dosedAt,
+      reason: 'Checked',
+    });
+    expect(await phone.site.read(wrongDoses)).toEqual([]);
+  },
+);

@@ -78,8 +78,9 @@ export const attention = {
   times: {
     title: 'Check Times',
     intro:
-      'This phone’s clock was wrong when these tubes were saved. Check each against your notes. Either answer goes into its history.',
+      'This phone’s clock was wrong when these were saved. Check each against your notes. Either answer goes into its history.',
     tube: '{{code}} · subject {{number}}',
+    dose: '{{visit}} dose · subject {{number}}',
     recorded: 'Recorded',
     likely: 'Likely',
     correct: 'Use the likely time',
@@ -88,6 +89,6 @@ export const attention = {
     corrected: 'The phone’s clock was wrong',
     confirmed: 'Checked after the phone’s clock was found wrong',
     none: 'No time is in doubt',
-    noneWhy: 'Tubes that were dated by a wrong clock are listed here.',
+    noneWhy: 'Tubes and doses that were dated by a wrong clock are listed here.',
   },
 } as const;

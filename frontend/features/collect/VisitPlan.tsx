@@ -77,7 +77,7 @@ export function VisitPlan({ subject }: { subject: Subject }): ReactElement | nul
           />
         )}
       </View>
-      {!next && (
+      {visit.progress === 'done' && (
         <Notice
           small
           tone="success"
@@ -100,7 +100,7 @@ export function VisitPlan({ subject }: { subject: Subject }): ReactElement | nul
       />
       <NotDrawnButton
         subject={subject}
-        row={chosen?.isOpen && !flow.tube ? chosen.row : undefined}
+        item={flow.tube ? undefined : chosen}
         onSaved={() => turnTo(visit.name)}
       />
       <Button

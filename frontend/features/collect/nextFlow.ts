@@ -63,7 +63,7 @@ function resumed(flow: Flow, { id, recordId, codes, form }: Draft<TubeForm>): Fl
     ...flow,
     ...form,
     expectedTubeId: form.expectedTubeId ?? null,
-    isChosen: form.typeId !== null,
+    isChosen: true,
     lastLabels,
     draftId: id,
     isResumed: true,

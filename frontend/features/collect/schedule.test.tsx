@@ -169,3 +169,33 @@ test('no dose is recorded under a card that was scanned too long ago', async () 
   await nextSync();
   expect(subjectOnServer().doses).toEqual([]);
 });
+
+test('a mark of not drawn is taken back with a reason', async () => {
+  const { tech, subject } = await seat(30);
+  await tech.save(
+    tech.operation('visit.miss', {
+      subjectId: subject.subjectId,
+      expectedTubeId: 'demo-02-pk-60',
+      reason: 'Declined',
+    }),
+  );
+  await nextSync();
+  await pick(/PK 1 h/);
+  await press('Expect PK 1 h again');
+  await pick('Wrong row');
+  await press('Remove the mark');
+  await see('Scan Day 1 · PK 30 min · Blood draw');
+  await nextSync();
+  expect(subjectOnServer().missedDraws).toEqual([]);
+});
+
+test('a kept tube that had no row is given none by itself', async () => {
+  const { subject } = await seat(30);
+  await press('Unscheduled draw');
+  await scan(newCode('VL-'));
+  relaunch();
+  await press('Collect sample');
+  await confirmCard(subject.qrCode);
+  await see('Type of the unscheduled draw');
+  expect(screen.queryByRole('button', { name: /^Save/ })).toBeNull();
+});

@@ -26,8 +26,8 @@ export const home = {
   pastChangedWhy:
     'It was restored, or its trail was altered. This phone sends again what it saved. Tell your administrator.',
   noted: 'I have told them',
-  misdated_one: '{{count}} tube may have the wrong time',
-  misdated_other: '{{count}} tubes may have the wrong time',
+  misdated_one: '{{count}} recorded time may be wrong',
+  misdated_other: '{{count}} recorded times may be wrong',
   misdatedWhy: 'This phone’s clock was wrong while it had no signal.',
   checkTimes: 'Check the times',
   incoming_one: '{{count}} box is on its way',

@@ -1,6 +1,6 @@
 import { asToReport } from '@csc/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
@@ -32,21 +32,22 @@ export function ResultsScreen(): ReactElement {
   const list = useReportList();
   const count = list.tubes.length;
   const [savedCount, setSavedCount] = useState(0);
-  const [removed, setRemoved] = useState<string[]>([]);
   const guard = useLeaveGuard(count > 0 && list.scans.length > 0);
   const codeField = useCodeField();
   const [defaultValues] = useState(() => ({ reportedAt: clock.time() }));
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({ defaultValues, resolver: yupResolver(object({ reportedAt: checkedTime(clock) })) });
+  const { control, handleSubmit, reset } = useForm({
+    defaultValues,
+    resolver: yupResolver(object({ reportedAt: checkedTime(clock) })),
+  });
+
+  const hasTubes = count > 0;
+  useLayoutEffect(() => reset({ reportedAt: clock.time() }), [hasTubes, reset, clock]);
 
   const save = useAction(
     handleSubmit(async ({ reportedAt }) => {
       const payload = {
         sampleIds: list.tubes.map(({ id }) => id),
-        reportedAt: isDirty ? reportedAt : clock.time(),
+        reportedAt,
         manualEntry: typedCodes(...list.scans),
       };
       await site.save({ name: 'sample.report_all', payload });
@@ -65,7 +66,7 @@ export function ResultsScreen(): ReactElement {
           prompt={t('scan')}
           rule={asToReport(site.actor)}
           codeField={codeField}
-          needsTap={({ record }) => removed.includes(record.id)}
+          needsTap={({ record }) => list.removedIds.includes(record.id)}
           onAccept={list.add}
         />
       }
@@ -108,10 +109,7 @@ export function ResultsScreen(): ReactElement {
               <IconButton
                 icon="close"
                 label={t('remove', { code: record.tubeQr })}
-                onPress={() => {
-                  list.remove(record.id);
-                  setRemoved([...removed, record.id]);
-                }}
+                onPress={() => list.remove(record.id)}
               />
             }
           />

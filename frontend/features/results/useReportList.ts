@@ -9,11 +9,13 @@ export interface ReportList {
   /** The latest first. */
   readonly tubes: readonly Sample[];
   readonly scans: readonly Scan[];
+  /** Only their own scan brings these back. */
+  readonly removedIds: readonly string[];
   /** Of the last box. */
   readonly leftOut: { readonly code: string; readonly count: number } | null;
 }
 
-const EMPTY: ReportList = { tubes: [], scans: [], leftOut: null };
+const EMPTY: ReportList = { tubes: [], scans: [], removedIds: [], leftOut: null };
 
 interface Actions {
   add(found: Tagged, scan: Scan): Promise<void>;
@@ -31,7 +33,13 @@ export function useReportList(): ReportList & Actions {
     setList((last) => ({
       ...last,
       leftOut,
-      tubes: [...new Map([...tubes, ...last.tubes].map((tube) => [tube.id, tube])).values()],
+      tubes: [
+        ...new Map(
+          [...tubes.filter(({ id }) => !last.removedIds.includes(id)), ...last.tubes].map(
+            (tube) => [tube.id, tube],
+          ),
+        ).values(),
+      ],
     }));
 
   const addBox = useCallback(
@@ -55,12 +63,20 @@ export function useReportList(): ReportList & Actions {
     async add({ entity, record }, scan) {
       if (entity === 'sample' && list.tubes.some(({ id }) => id === record.id))
         throw new Refusal('code_repeated', { code: record.tubeQr });
+      setList((last) => ({
+        ...last,
+        scans: [...last.scans, scan],
+        removedIds: last.removedIds.filter((id) => id !== record.id),
+      }));
       if (entity === 'sample') addTubes([record], null);
       else await addBox(record.id);
-      setList((last) => ({ ...last, scans: [...last.scans, scan] }));
     },
     remove: (id) =>
-      setList((last) => ({ ...last, tubes: last.tubes.filter((tube) => tube.id !== id) })),
-    clear: () => setList(EMPTY),
+      setList((last) => ({
+        ...last,
+        tubes: last.tubes.filter((tube) => tube.id !== id),
+        removedIds: [...last.removedIds, id],
+      })),
+    clear: () => setList(({ removedIds }) => ({ ...EMPTY, removedIds })),
   };
 }

@@ -26,7 +26,7 @@ function VisitSheet({
 }): ReactElement {
   const { t } = useTranslation('subjects');
   const [rowId, choose] = useState<string | null>(null);
-  const chosen = visit.items.find(({ row, isOpen }) => isOpen && row.id === rowId);
+  const chosen = visit.items.find(({ row }) => row.id === rowId);
   return (
     <Sheet
       visible
@@ -35,7 +35,7 @@ function VisitSheet({
     >
       <DoseRow subject={subject} visit={visit} />
       <Checklist visit={visit} chosen={chosen} onChoose={({ row }) => choose(row.id)} />
-      <NotDrawnButton subject={subject} row={chosen?.row} onSaved={() => choose(null)} />
+      <NotDrawnButton subject={subject} item={chosen} onSaved={() => choose(null)} />
     </Sheet>
   );
 }

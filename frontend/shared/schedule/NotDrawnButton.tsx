@@ -1,4 +1,4 @@
-import { showTimepoint, type ExpectedTube, type Subject } from '@csc/domain';
+import { showTimepoint, type ChecklistItem, type Subject } from '@csc/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
@@ -8,42 +8,51 @@ import { useNames } from '@/shared/records/names';
 
 interface Props {
   subject: Subject;
-  /** The open row that is chosen, if any. */
-  row: ExpectedTube | undefined;
+  /** The row that is chosen, if any. */
+  item: ChecklistItem | undefined;
   onSaved: () => void;
 }
 
-export function NotDrawnButton({ subject, row, onSaved }: Props): ReactElement {
+const textsFor = ({ isOpen }: ChecklistItem): 'missed' | 'unmissed' =>
+  isOpen ? 'missed' : 'unmissed';
+
+/** Records an open row as not drawn, or takes that back. */
+export function NotDrawnButton({ subject, item, onSaved }: Props): ReactElement {
   const { t } = useTranslation('schedule');
   const site = useSite();
   const names = useNames();
   // Kept, since another row may come due while the reason is typed.
-  const [asked, setAsked] = useState<ExpectedTube | null>(null);
-  const save = (expectedTubeId: string, reason: string): Promise<void> =>
-    site
-      .save({ name: 'visit.miss', payload: { subjectId: subject.id, expectedTubeId, reason } })
-      .then(onSaved);
+  const [asked, setAsked] = useState<ChecklistItem | null>(null);
+  async function save({ row, isOpen }: ChecklistItem, reason: string): Promise<void> {
+    await site.save({
+      name: 'visit.miss',
+      payload: { subjectId: subject.id, expectedTubeId: row.id, reason, takeBack: !isOpen },
+    });
+    onSaved();
+  }
   return (
     <>
-      {row && (
+      {item && (item.isOpen || item.missedBecause !== null) && (
         <Button
           compact
           variant="secondary"
-          icon="remove-circle-outline"
-          label={t('missed.button', { what: row.timepoint ?? names.type(row.sampleTypeId) })}
-          onPress={() => setAsked(row)}
+          icon={item.isOpen ? 'remove-circle-outline' : 'arrow-undo'}
+          label={t(`${textsFor(item)}.button`, {
+            what: item.row.timepoint ?? names.type(item.row.sampleTypeId),
+          })}
+          onPress={() => setAsked(item)}
         />
       )}
       {asked && (
         <ReasonSheet
-          title={t('missed.title')}
-          message={t('missed.why', {
-            what: `${showTimepoint(asked)} (${names.type(asked.sampleTypeId)})`,
+          title={t(`${textsFor(asked)}.title`)}
+          message={t(`${textsFor(asked)}.why`, {
+            what: `${showTimepoint(asked.row)} (${names.type(asked.row.sampleTypeId)})`,
             number: subject.subjectNumber,
           })}
-          usual={Object.values(t('missed.usual', { returnObjects: true }))}
-          confirmLabel={t('missed.confirm')}
-          onConfirm={(reason) => save(asked.id, reason)}
+          usual={Object.values(t(`${textsFor(asked)}.usual`, { returnObjects: true }))}
+          confirmLabel={t(`${textsFor(asked)}.confirm`)}
+          onConfirm={(reason) => save(asked, reason)}
           onClose={() => setAsked(null)}
         />
       )}

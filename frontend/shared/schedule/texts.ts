@@ -27,6 +27,13 @@ export const schedule = {
       four: 'Time was missed',
     },
   },
+  unmissed: {
+    button: 'Expect {{what}} again',
+    title: 'Expect It Again',
+    why: '{{what}} of subject {{number}} is no longer marked as not drawn.',
+    confirm: 'Remove the mark',
+    usual: { one: 'Wrong row', two: 'Wrong subject' },
+  },
   dose: {
     now: 'Dosed now',
     earlier: 'Dosed earlier',

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@csc/domain';
+import { MINUTE_MS, minutesBetween } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components';
@@ -26,7 +26,7 @@ interface Props {
 
 export function TimeLeft({ dueAt, windowMinutes, now }: Props): ReactElement {
   const { t } = useTranslation('schedule');
-  const minutes = Math.floor(dueAt / MINUTE_MS) - Math.floor(now / MINUTE_MS);
+  const minutes = minutesBetween(now, dueAt);
   const duration = showDuration(Math.abs(minutes) * MINUTE_MS);
   if (Math.abs(minutes) <= (windowMinutes ?? 0))
     return <Badge tone="warning" label={t('dueNow')} />;

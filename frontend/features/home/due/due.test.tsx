@@ -1,7 +1,7 @@
-import { HOUR_MS } from '@csc/domain';
+import { HOUR_MS, instantOf, MINUTE_MS } from '@csc/domain';
 import { screen } from '@testing-library/react-native';
-import { colleague, press, server, startAs } from '@/test/app';
-import { nextSync, pick, scan, see } from '@/test/collect';
+import { colleague, pass, press, server, startAs } from '@/test/app';
+import { lookAway, nextSync, pick, scan, see } from '@/test/collect';
 import { onDayOne } from '@/test/schedule';
 
 const lines = () =>
@@ -110,4 +110,29 @@ test('a wrong timepoint is corrected through Edit, and samples are filtered by v
   await press('Save changes');
   await nextSync();
   expect(server.tables.samples.at(-1)).toMatchObject({ timepoint: 'PK 1 h', outOfWindow: false });
+});
+
+test('a tube that was taken off a report stays off, and each report starts with its own time', async () => {
+  const tech = await colleague();
+  const [kept, removed] = [await tech.collect(), await tech.collect()];
+  await (
+    await colleague('lab')
+  ).receive(await tech.ship('central-lab', kept.sampleId, removed.sampleId));
+  const box = server.tables.shipments[0].qrCode;
+  await startAs('lab');
+  await press('Shipments');
+  await press('Report results');
+  await scan(box);
+  await press(`Remove ${removed.tubeQr}`);
+  await lookAway();
+  await scan(box);
+  await press('Record results for 1 tube');
+
+  await pass(5 * MINUTE_MS);
+  await scan(removed.tubeQr);
+  await press(`Use ${removed.tubeQr}`);
+  await press('Record results for 1 tube');
+  await nextSync();
+  const [first, second] = server.tables.samples.map(({ reportedAt }) => instantOf(reportedAt));
+  expect(second - first).toBeGreaterThanOrEqual(5 * MINUTE_MS);
 });
