@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { ACCOUNTS, SCHEDULE } from '../src/import/layouts';
 import { readTable } from '../src/import/table';
@@ -170,6 +170,17 @@ describe('a workbook', () => {
         (pattern) => expect.stringMatching(pattern),
       ),
     );
+  });
+
+  test('may have comments and tables, also where its program names them by their full path', async () => {
+    const file = await workbookOf({ Draws: [] }, (sheet) => {
+      const columns = HEADER.map((name) => ({ name }));
+      sheet.addTable({ name: 'Draws', ref: 'A1', columns, rows: [['A', 'Urine', 1]] });
+      sheet.getCell('A2').note = 'Fasting';
+    });
+    const [parts, links] = [unzipSync(file), 'xl/worksheets/_rels/sheet1.xml.rels'];
+    parts[links] = strToU8(strFromU8(parts[links]).replaceAll('../', '/xl/'));
+    expect((await read(zipSync(parts))).rows).toMatchObject([{ visit: 'A', count: '1' }]);
   });
 
   test('with two schedules needs one to be chosen, unless the other is hidden', async () => {

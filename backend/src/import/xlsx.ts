@@ -1,9 +1,20 @@
 // Reads a workbook's visible sheets as their reader sees them.
 import ExcelJS from 'exceljs';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { isFilled, type Cell, type Line, type Sheet } from './sheet';
 
 const MOST_UNPACKED_MEGABYTES = 30;
+const PART_WITH_CELLS = /^\/?xl\/((worksheets\/)?[^/]+\.xml|_rels\/workbook\.xml\.rels)$/;
+/** These refer to the other parts, or would be spelt out for each cell of a whole column. */
+const NOT_CELLS = [
+  'drawing',
+  'picture',
+  'tableParts',
+  'hyperlinks',
+  'dataValidations',
+  'conditionalFormatting',
+  'extLst',
+];
 const NOT_A_WORKBOOK =
   'The file is damaged, or is no XLSX workbook. Save it again as XLSX or "CSV UTF-8".';
 
@@ -50,24 +61,28 @@ function linesOf(sheet: ExcelJS.Worksheet): Line[] {
   return lines;
 }
 
-function unpackedMegabytes(bytes: Uint8Array): number {
-  let size = 0;
-  unzipSync(bytes, { filter: ({ originalSize }) => ((size += originalSize), false) });
-  return size / 2 ** 20;
+/** Null if they are too large. ExcelJS fails on some programs' comments, tables and charts. */
+function partsWithCells(bytes: Uint8Array): Uint8Array | null {
+  let room = MOST_UNPACKED_MEGABYTES * 2 ** 20;
+  const parts = unzipSync(bytes, {
+    filter: ({ name, originalSize }) => PART_WITH_CELLS.test(name) && (room -= originalSize) >= 0,
+  });
+  return room < 0 ? null : zipSync(parts, { level: 0 });
+}
+
+async function workbookIn(bytes: Uint8Array): Promise<ExcelJS.Workbook | null> {
+  const parts = partsWithCells(bytes);
+  return (
+    parts &&
+    new ExcelJS.Workbook().xlsx.load(new Uint8Array(parts).buffer, { ignoreNodes: NOT_CELLS })
+  );
 }
 
 export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
-  const workbook = new ExcelJS.Workbook();
-  let isTooLarge: boolean;
-  try {
-    isTooLarge = unpackedMegabytes(bytes) > MOST_UNPACKED_MEGABYTES;
-    // A drop-down list for a whole column would be spelt out cell by cell.
-    const ignoreNodes = ['dataValidations', 'conditionalFormatting', 'extLst'];
-    if (!isTooLarge) await workbook.xlsx.load(new Uint8Array(bytes).buffer, { ignoreNodes });
-  } catch (cause) {
+  const workbook = await workbookIn(bytes).catch((cause) => {
     throw new Error(NOT_A_WORKBOOK, { cause });
-  }
-  if (isTooLarge)
+  });
+  if (!workbook)
     throw new Error(
       `The workbook unpacks to over ${MOST_UNPACKED_MEGABYTES} MB. Copy the table into a new one.`,
     );
