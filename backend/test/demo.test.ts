@@ -46,3 +46,27 @@ test('a taken port gives one clear line', async () => {
   await once(other, 'listening');
   await expect(start({ port: other.address().port })).rejects.toThrow(/^Port \d+ is taken.*\n$/);
 });
+
+test('--with-history gives a monitor a slow clinic, a lost tube and late draws, once', async () => {
+  const options = { dataDir: join(dataDir, '..', 'history'), args: ['--with-history'] };
+  const overviewOf = async (server) =>
+    (await (await signIn(server, 'monitor')).get('/reports/overview?study=DEMO-02')).body;
+  const first = await start(options);
+  const { clinics, byStage, byWeek, followUps } = await overviewOf(first);
+  const toResult = (id) =>
+    byStage.find(({ clinicId, stage }) => clinicId === id && stage === 'result').median;
+  expect(toResult('hillview')).toBeGreaterThan(1.5 * toResult('riverside'));
+  expect(new Set(byWeek.map(({ week }) => week)).size).toBeGreaterThanOrEqual(4);
+  expect(followUps).toMatchObject({
+    missing_tube: 1,
+    slow_box: 1,
+    late_draw: 4,
+    refused_work: 1,
+    silent_phone: 1,
+  });
+  await first.stop();
+
+  const second = await start(options);
+  expect(second.output()).toContain('no history was added');
+  expect((await overviewOf(second)).clinics).toEqual(clinics);
+}, 300_000);

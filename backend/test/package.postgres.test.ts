@@ -99,6 +99,13 @@ test('a study has no demo accounts and no page of labels', async () => {
   expect((await fetch(`${study.url}/labels`)).status).toBe(404);
 });
 
+test("the package holds the monitor's pages", async () => {
+  expect(await (await fetch(`${study.url}/monitor/trail`)).text()).toContain(
+    '/monitor/files/main.js',
+  );
+  expect((await fetch(`${study.url}/monitor/files/main.js`)).status).toBe(200);
+});
+
 test('a sample is collected with printed labels, and exported with its trail', async () => {
   await run(under('Print labels'), ADMINISTRATOR);
   const [qrCode] = await scanPdf(read('subjects.pdf'), 300);
@@ -115,7 +122,7 @@ test('a sample is collected with printed labels, and exported with its trail', a
 
   await run(under('Export'), ADMINISTRATOR);
   expect(readCsv(String(read('samples.csv')))).toMatchObject([
-    { tube_code: tubeQr, subject_number: "'007", status: 'Collected', created_by: 'North Nurse' },
+    { tube_code: tubeQr, subject_number: '007', status: 'Collected', created_by: 'North Nurse' },
   ]);
   const trail = readCsv(String(read('audit.csv'))).map((row) => `${row.user_name}: ${row.record}`);
   expect(trail).toEqual(

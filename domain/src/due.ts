@@ -1,6 +1,9 @@
 // What a tube at a site is waiting for, and for how long it may.
 import type { ExpectedTube, SampleStatus, Site } from './records';
-import { HOUR_MS, MINUTE_MS } from './times';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './times';
+
+/** After that, a timed draw that nobody recorded counts as missed. */
+export const DRAW_OVERDUE_FOR_MS = 3 * DAY_MS;
 
 /** `handle` is for a draw that may be either prepared or shipped. */
 export type TubeJob = 'prepare' | 'ship' | 'handle' | 'report';

@@ -21,7 +21,8 @@ export const USER = v.object({
   id: text,
   email: text,
   displayName: text,
-  role: v.picklist(['site_staff', 'lab_tech', 'admin']),
+  role: v.picklist(['site_staff', 'lab_tech', 'admin', 'monitor']),
+  /** Empty for a monitor. */
   siteId: text,
 });
 export type User = Shaped<typeof USER>;

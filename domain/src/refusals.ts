@@ -147,6 +147,10 @@ const REQUEST_ERRORS = {
   app_outdated: 'This version of the app is too old for the server. Update it, and sign in again.',
   password_change_required: 'Someone else set your password. Change it first.',
   locked: 'Too many wrong passwords. Sign-in is locked for 15 minutes.',
+  monitor_only:
+    'A monitor’s account only reads, and does not work in this app. Open the server’s address in a browser on a laptop.',
+  not_a_monitor: 'These pages are for monitors. Site staff and technicians work in the app.',
+  not_monitored: 'That {{what}} is not among those that you monitor.',
   too_many_failures: 'Too many sign-in attempts from this network. Try again in a minute.',
   session_ended: 'Your session has ended. Sign in again.',
   request_malformed: 'The request is malformed: {{problem}}',

@@ -14,6 +14,8 @@ export const MOST_BODY_BYTES = 8 * 1024 * 1024;
 export const MOST_WRONG_PASSWORDS = 5;
 export const LOCKOUT_MS = 15 * MINUTE_MS;
 export const IDLE_LOCK_MS = 15 * MINUTE_MS;
+/** Where a server has the monitor's pages, and the key under which a tab hands them its sign-in. */
+export const MONITOR_PAGES = { path: '/monitor', sessionKey: 'monitor session' } as const;
 export const SESSION_MS = 12 * HOUR_MS;
 
 /** On every answer, in epoch milliseconds. Its absence tells a portal's page from the server. */

@@ -60,7 +60,7 @@ export function memoryStore(tables: Tables, password: string, now: () => number)
     feedPage: async (siteId, after, mostItems) => feeds.page(tables, siteId, after, mostItems),
     async feedHead(tokenHash, now) {
       const session = await liveSession(tokenHash, now);
-      if (!session) return undefined;
+      if (!session?.actor.siteId) return undefined;
       const {
         actor: { siteId },
         mustChangePassword,

@@ -4,7 +4,10 @@ import { fileURLToPath } from 'node:url';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { FastifyInstance } from 'fastify';
 
-export const WEB_ROOT = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));
+const buildOf = (folder: string): string =>
+  fileURLToPath(new URL(`../../../${folder}/dist`, import.meta.url));
+
+export const BUILDS = { webRoot: buildOf('frontend'), monitorRoot: buildOf('monitor') };
 
 export interface ListenOptions {
   readonly host: string;

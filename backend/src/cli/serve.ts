@@ -3,7 +3,7 @@ import { postgresUrl } from '../console/connect';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { buildApp } from '../http/app';
-import { listen, WEB_ROOT, withListenOptions, type ListenOptions } from './listening';
+import { BUILDS, listen, withListenOptions, type ListenOptions } from './listening';
 
 async function claimForStudy(db: Database): Promise<void> {
   const claimed = await db
@@ -21,7 +21,7 @@ async function serve(options: ListenOptions & { trustProxy?: string }): Promise<
   const db = await openDatabase({ databaseUrl });
   try {
     await claimForStudy(db);
-    const app = await buildApp({ db, webRoot: WEB_ROOT, trustProxy: options.trustProxy });
+    const app = await buildApp({ db, ...BUILDS, trustProxy: options.trustProxy });
     app.addHook('onClose', () => db.destroy());
     console.log(`The study is served at ${await listen(app, options)}`);
   } catch (error) {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/tables';
 
 export interface StudyRow {
+  readonly id: string;
   readonly code: string;
   readonly subject_prefix: string;
   readonly tube_prefix: string;

@@ -11,7 +11,12 @@ const dateOrNull = (instant: number | null): Date | null =>
 export function sessionFrom(row: Selectable<Tables['sessions']>): Session {
   return {
     id: row.id,
-    actor: { id: row.user_id, displayName: row.display_name, role: row.role, siteId: row.site_id },
+    actor: {
+      id: row.user_id,
+      displayName: row.display_name,
+      role: row.role,
+      siteId: row.site_id ?? '',
+    },
     deviceId: row.device_id,
     proofKey: row.proof_key,
     proofRequired: row.proof_required,
@@ -26,16 +31,16 @@ export function sessionFrom(row: Selectable<Tables['sessions']>): Session {
 export async function findAccount(db: Database, email: string): Promise<Account | undefined> {
   const row = await db
     .selectFrom('users')
-    .innerJoin('sites', 'sites.id', 'users.site_id')
+    .leftJoin('sites', 'sites.id', 'users.site_id')
     .select(['users.id', 'email', 'display_name as displayName', 'role', 'site_id as siteId'])
     .select(['sites.name as siteName', 'active', 'password_hash as passwordHash'])
     .select('must_change_password as mustChangePassword')
     .where('email', '=', email)
     .$if(db.isTransaction, (query) => query.forShare('users'))
     .execute();
-  return row.map(({ siteName, active, passwordHash, mustChangePassword, ...user }) => ({
-    user,
-    siteName,
+  return row.map(({ siteId, siteName, active, passwordHash, mustChangePassword, ...user }) => ({
+    user: { ...user, siteId: siteId ?? '' },
+    siteName: siteName ?? '',
     active,
     passwordHash,
     mustChangePassword,
@@ -74,7 +79,7 @@ export function signInStepsOf(
         user_id: actor.id,
         display_name: actor.displayName,
         role: actor.role,
-        site_id: actor.siteId,
+        site_id: actor.siteId || null,
         device_id: session.deviceId,
         proof_key: session.proofKey,
         proof_required: session.proofRequired,

@@ -9,6 +9,7 @@ import { chains } from './migrations/006-chains';
 import { restores } from './migrations/007-restores';
 import { custody } from './migrations/008-custody';
 import { schedule } from './migrations/009-schedule';
+import { monitors } from './migrations/010-monitors';
 import { installRoutines } from './routines/install';
 import type { Database } from './tables';
 
@@ -23,6 +24,7 @@ const SCRIPTS = {
   '007-restores': restores,
   '008-custody': custody,
   '009-schedule': schedule,
+  '010-monitors': monitors,
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers may start together. */

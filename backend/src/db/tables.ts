@@ -37,11 +37,12 @@ export interface Tables {
     email: string;
     display_name: string;
     role: Role;
-    site_id: string;
+    site_id: string | null;
     active: Generated<boolean>;
     password_hash: string;
     must_change_password: Generated<boolean>;
   };
+  monitors: { user_id: string; study_ids: string[]; site_ids: string[] | null };
   lockouts: { email: string; failures: Generated<number>; locked_until: Date | null };
   sessions: {
     id: string;
@@ -49,7 +50,7 @@ export interface Tables {
     user_id: string;
     display_name: string;
     role: Role;
-    site_id: string;
+    site_id: string | null;
     device_id: string;
     proof_key: string;
     proof_required: boolean;
@@ -58,6 +59,7 @@ export interface Tables {
     started_at: Date;
     expires_at: Date;
     ended_at: Date | null;
+    last_contact_at: Date | null;
   };
   password_receipts: { id: string; user_id: string; issued_at: Date; spent: Generated<boolean> };
   codes: { key: string; entity: string; record_id: string };

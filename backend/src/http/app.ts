@@ -4,55 +4,54 @@ import { MINUTE_MS, SERVER_TIME_HEADER } from '@csc/domain';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { sqlStore } from '../db/sql-store';
+import { servicesOn } from '../db/services';
 import type { Database } from '../db/tables';
+import { Copies } from '../reports/copies';
+import { readerOf } from '../reports/reader';
 import { answerTo } from '../routes/answer';
+import type { Endpoint } from '../routes/endpoint';
 import { ENDPOINTS } from '../routes/endpoints';
-import { hashPassword, passwordMatches } from '../services/bcrypt';
-import { FailureLimit } from '../services/failure-limit';
-import { Seals } from '../services/seals';
+import { reportEndpoints } from '../routes/reports';
 import type { Services } from '../services/services';
-import { readBytes } from './body';
+import { callOf, type Params } from './call';
+import { addDownloads, DOWNLOAD } from './downloads';
 import { onClientError, onError, send } from './errors';
+import { addMonitorPages } from './monitor-pages';
 import { addOpenApiPage } from './openapi';
 import { SECURITY_HEADERS } from './security-headers';
 import { addWebApp } from './web-app';
-
-type Params = Record<string, unknown>;
 
 export interface AppOptions {
   readonly db: Database;
   /** The directory of the app's web build. */
   readonly webRoot: string;
+  /** The directory of the monitor's built pages. */
+  readonly monitorRoot?: string;
   readonly now?: () => number;
   /** The addresses of the proxies whose X-Forwarded-For is believed. */
   readonly trustProxy?: string;
 }
 
-function addEndpoints(app: FastifyInstance, services: Services): void {
+function addEndpoints(
+  app: FastifyInstance,
+  services: Services,
+  endpoints: readonly Endpoint[],
+): void {
   // The endpoints read their own bodies, as they do in the stand-in.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_, __, done) => done(null));
-  for (const endpoint of ENDPOINTS) {
+  for (const endpoint of endpoints) {
     app.route<{ Params: Params; Querystring: Params }>({
       method: endpoint.method,
       url: endpoint.path,
-      async handler({ query, params, headers, raw, ip }, reply) {
-        const answer = await answerTo(endpoint, {
-          services,
-          params: { ...query, ...params },
-          header: (name) => headers[name]?.toString(),
-          readBytes: (mostBytes) => readBytes(raw, mostBytes),
-          address: ip,
-        });
-        return send(reply, answer);
-      },
+      handler: async (request, reply) =>
+        send(reply, await answerTo(endpoint, callOf(request, services))),
     });
   }
 }
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { db, webRoot, now = Date.now, trustProxy } = options;
+  const { db, webRoot, monitorRoot, now = Date.now, trustProxy } = options;
   const app = Fastify({
     // A body that trickles in holds memory, and a phone gives up long before this.
     requestTimeout: 2 * MINUTE_MS,
@@ -75,16 +74,14 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     globalDecompression: false,
   });
 
-  const { secret } = await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow();
-  addEndpoints(app, {
-    store: sqlStore(db),
-    now,
-    passwordMatches,
-    hashPassword,
-    seals: new Seals(secret),
-    failureLimit: new FailureLimit(),
-  });
-  await addOpenApiPage(app);
+  const services = await servicesOn(db, now);
+  const reporting = { db, read: readerOf(db, now), copies: new Copies(db) };
+  app.addHook('preClose', () => reporting.copies.stop());
+  const endpoints = [...ENDPOINTS, ...reportEndpoints(reporting)];
+  addEndpoints(app, services, endpoints);
+  addDownloads(app, services, reporting);
+  await addOpenApiPage(app, [...endpoints, DOWNLOAD]);
   await addWebApp(app, webRoot);
+  if (monitorRoot) await addMonitorPages(app, monitorRoot);
   return app;
 }

@@ -23,6 +23,7 @@ function log(error: FastifyError, { method, routeOptions }: FastifyRequest): voi
 }
 
 export function onError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  if (error instanceof Refusal) return void send(reply, refusalAnswer(error));
   const { statusCode = 500 } = error;
   if (statusCode >= 500) log(error, request);
   send(reply, refusalAnswer(statusCode >= 500 ? new Refusal('server_error') : unreadable()));

@@ -18,8 +18,10 @@ import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { statusOf } from '../routes/answer';
 import type { Endpoint } from '../routes/endpoint';
-import { ENDPOINTS } from '../routes/endpoints';
 import { ANY_OPERATION } from '../routes/sync';
+
+/** `files` are the media types of one that answers with a file. */
+type Described = Omit<Endpoint, 'handle'> & { readonly files?: readonly string[] };
 
 const QUEUED = COMMAND_NAMES.filter((name) => !isOnlineOnly(name));
 
@@ -57,7 +59,7 @@ function operationSchemaOf(name: string, payload: v.GenericSchema): object {
   );
 }
 
-function responsesOf({ answer, refusals, needsToken, request }: Endpoint): object {
+function responsesOf({ answer, refusals, needsToken, request, files }: Described): object {
   const codes: RefusalCode[] = [...refusals];
   if (needsToken) codes.push('session_ended');
   if (request) codes.push('request_malformed', 'request_too_large');
@@ -66,11 +68,16 @@ function responsesOf({ answer, refusals, needsToken, request }: Endpoint): objec
     const lines = codes.filter((code) => statusFor(code) === status).map(lineFor);
     return [status, { description: lines.join('\n'), content: json(reference('Error')) }];
   });
-  const success = { description: 'Done.', content: answer && json(schemaOf(answer)) };
-  return { [answer ? 200 : 204]: success, ...Object.fromEntries(failures) };
+  const content = files
+    ? Object.fromEntries(files.map((type) => [type, {}]))
+    : answer && json(schemaOf(answer));
+  return {
+    [content ? 200 : 204]: { description: 'Done.', content },
+    ...Object.fromEntries(failures),
+  };
 }
 
-function describe(endpoint: Endpoint): object {
+function describe(endpoint: Described): object {
   const { path, summary, description, query = {}, request, needsToken } = endpoint;
   const schema = { type: 'string' };
   return {
@@ -97,9 +104,9 @@ function describe(endpoint: Endpoint): object {
   };
 }
 
-function documentOf(): object {
+function documentOf(endpoints: readonly Described[]): object {
   const codes = Object.keys(REFUSAL_TEXTS) as RefusalCode[];
-  const paths = ENDPOINTS.map((endpoint) => [
+  const paths = endpoints.map((endpoint) => [
     endpoint.path.replace(/:(\w+)/g, '{$1}'),
     { [endpoint.method.toLowerCase()]: describe(endpoint) },
   ]);
@@ -121,8 +128,11 @@ function documentOf(): object {
   };
 }
 
-export async function addOpenApiPage(app: FastifyInstance): Promise<void> {
-  const specification = { document: documentOf() } as StaticDocumentSpec;
+export async function addOpenApiPage(
+  app: FastifyInstance,
+  endpoints: readonly Described[],
+): Promise<void> {
+  const specification = { document: documentOf(endpoints) } as StaticDocumentSpec;
   await app.register(swagger, { mode: 'static', specification });
   await app.register(swaggerUi, { routePrefix: '/docs', uiConfig: { layout: 'BaseLayout' } });
 }

@@ -7,7 +7,8 @@ import type { FastifyInstance } from 'fastify';
 import { refusalAnswer } from '../routes/answer';
 import { send } from './errors';
 
-const API_PATH = /^\/((auth|sync|health|docs|labels)(\/|$)|shipments\/[^/]*\/(send|receive)\/?$)/;
+const API_PATH =
+  /^\/((auth|sync|health|docs|labels|reports)(\/|$)|shipments\/[^/]*\/(send|receive)\/?$)/;
 const FILE_PATH = /\.\w+$/;
 const HASHED_FILE = /[-.][0-9a-f]{32}(@\dx)?\.\w+$/;
 

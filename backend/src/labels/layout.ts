@@ -6,6 +6,10 @@ export interface Label {
   readonly code: string;
   /** The study and what the code is for. */
   readonly caption: string;
+  /** A line of the study's own. */
+  readonly text?: string;
+  /** Leaves a line on which to write the subject's number. */
+  readonly hasSubjectSpace?: boolean;
 }
 
 interface Writing {
@@ -34,13 +38,16 @@ function wrap(text: string, width: number): string[] {
   return (text.match(line) ?? []).map((part) => part.trim());
 }
 
-function largestWriting({ code, caption }: Label, space: Size): Writing | undefined {
-  const words = `${code} ${caption}`.split(/(?<=-)| /);
+function largestWriting(label: Label, space: Size): Writing | undefined {
+  const { code, caption, text = '' } = label;
+  const words = `${code} ${caption} ${text}`.split(/(?<=-)| /);
   const wholeWords = Math.min(12, Math.max(...words.map(({ length }) => length)));
   for (let fontSize = LARGEST_FONT; fontSize >= SMALLEST_FONT; fontSize -= 0.05) {
     const width = Math.floor(space.width / (fontSize * CHARACTER_WIDTH));
     if (width < wholeWords) continue;
-    const lines = [...wrap(code, width), ...wrap(caption, width)];
+    const lines = [...wrap(code, width), ...wrap(caption, width), ...wrap(text, width)];
+    // The empty line gives a pen its height.
+    if (label.hasSubjectSpace) lines.push('', 'Subj.'.padEnd(width, '_'));
     if (lines.length * fontSize * LINE_HEIGHT <= space.height) return { lines, fontSize };
   }
   return undefined;

@@ -75,6 +75,7 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
       summary: "Change the caller's password",
       description: "This session goes on, and the user's others end.",
       beforePasswordChange: true,
+      forMonitorsToo: true,
       limit,
       request: v.object({ password, newPassword: password, ...DEVICE }),
       refusals: [
@@ -92,6 +93,7 @@ export const AUTH_ENDPOINTS: Endpoint[] = [
     {
       path: '/auth/sign-out',
       beforePasswordChange: true,
+      forMonitorsToo: true,
       summary: 'End the session',
       limit,
       request: v.fallback(v.object(DIRECT_CALL), {}),

@@ -3,7 +3,7 @@ import { parseShape, Refusal, type RefusalCode } from '@csc/domain';
 import type * as v from 'valibot';
 import type { Session } from '../services/batch/ports';
 import type { Services } from '../services/services';
-import { callerOf } from '../services/sessions';
+import { callerOf, checkHasSite } from '../services/sessions';
 import { parseBody, type BodyLimit } from './read-body';
 
 export interface Call {
@@ -16,7 +16,7 @@ export interface Call {
   readonly address: string;
 }
 
-interface Description {
+export interface Description {
   readonly method: 'GET' | 'POST';
   /** With `:name` for a parameter. */
   readonly path: string;
@@ -58,6 +58,8 @@ export function signedInPost<S extends v.GenericSchema>(
     request: S;
     limit: BodyLimit;
     beforePasswordChange?: true;
+    /** Monitors are refused without this. */
+    forMonitorsToo?: true;
   },
   handle: (call: Call, caller: Session, body: v.InferOutput<S>) => Promise<object | void>,
 ): Endpoint {
@@ -67,6 +69,7 @@ export function signedInPost<S extends v.GenericSchema>(
     needsToken: true,
     async handle(call) {
       const caller = await callerOf(call.services, tokenOf(call));
+      if (!description.forMonitorsToo) checkHasSite(caller);
       if (caller.mustChangePassword && !description.beforePasswordChange)
         throw new Refusal('password_change_required');
       return handle(call, caller, await bodyOf(call, description.request, description.limit));

@@ -21,7 +21,12 @@ const EITHER = {
   note: v.nullish(v.string()),
   manualEntry: v.nullish(v.union([v.boolean(), v.array(v.string())])),
 };
-const EITHER_REFUSAL = ['unknown_record', 'console_only', 'shipment_changed'] as const;
+const EITHER_REFUSAL = [
+  'unknown_record',
+  'console_only',
+  'monitor_only',
+  'shipment_changed',
+] as const;
 
 function shipmentIdOf({ params }: Call): string {
   const id = v.safeParse(uuid, params.id);

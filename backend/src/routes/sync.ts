@@ -49,7 +49,7 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
         vouchers: v.optional(v.pipe(v.array(v.string()), v.maxLength(MOST_OPERATIONS)), []),
       }),
       answer: PUSH_ANSWER,
-      refusals: ['past_changed', 'server_busy'],
+      refusals: ['past_changed', 'server_busy', 'monitor_only'],
     },
     async ({ services, params }, caller, { operations, vouchers }) => {
       if (operations.length > MOST_OPERATIONS) {
@@ -82,7 +82,7 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
       witness: "The `number` of a `chainHead` seen earlier, to learn that entry's hash now.",
     },
     answer: CHANGES_PAGE,
-    refusals: [],
+    refusals: ['monitor_only'],
     handle: (call) =>
       changesSince(call.services, tokenOf(call), {
         since: String(call.params.since ?? ''),

@@ -2,7 +2,7 @@
 import { ENTITIES, KINDS, referenceIn, Refusal, type RecordList } from '@csc/domain';
 import { noFeedItems, type FeedItems } from './batch/ports';
 import type { Services } from './services';
-import { hashOfToken } from './sessions';
+import { callerOf, checkHasSite, hashOfToken } from './sessions';
 import type { Asker, Cursor, FeedHead, FeedPage } from './store';
 
 export const SLICE_ITEMS = 1000;
@@ -60,12 +60,16 @@ function jsonOf(
 
 /** The JSON of a `ChangesPage`. With nothing new, it costs one query, the token's check included. */
 export async function changesSince(
-  { store, now }: Services,
+  services: Services,
   token: string,
   { since, limit, ...asker }: Asker & { since: string; limit: number },
 ): Promise<string> {
+  const { store, now } = services;
   const head = await store.feedHead(hashOfToken(token), now(), asker);
-  if (!head) throw new Refusal('session_ended');
+  if (!head) {
+    checkHasSite(await callerOf(services, token));
+    throw new Refusal('session_ended');
+  }
   if (head.mustChangePassword) throw new Refusal('password_change_required');
   const page =
     since === textOf(head)

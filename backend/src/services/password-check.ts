@@ -82,9 +82,9 @@ function audit(
   const writes = {
     ...NO_WRITES,
     entries: [entry],
-    feeds: new Map(account ? [[actor.siteId, items]] : []),
+    feeds: new Map(actor.siteId ? [[actor.siteId, items]] : []),
   };
-  return tx.write(writes, account ? actor.siteId : null);
+  return tx.write(writes, actor.siteId || null);
 }
 
 /** Runs `grant` in the transaction that accepts the password, or throws the refusal. */
@@ -104,7 +104,8 @@ export async function checkPassword<T>(
   );
   const lockoutKey = compared || ADDRESS.test(email) ? email : hash('sha256', email);
 
-  const outcome = await store.transaction(compared ? [compared.user.siteId] : [], async (tx) => {
+  const siteId = compared?.user.siteId;
+  const outcome = await store.transaction(siteId ? [siteId] : [], async (tx) => {
     const ofSignIn = await tx.lockout(lockoutKey);
     const sessionKey = attempt.sessionId && `${lockoutKey} ${attempt.sessionId}`;
     const before = sessionKey ? await tx.lockout(sessionKey) : ofSignIn;

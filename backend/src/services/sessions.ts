@@ -10,6 +10,7 @@ import {
 } from '@csc/domain';
 import type { Session } from './batch/ports';
 import { deviceFieldsOf, type Device } from './device';
+import { auditMonitor } from './monitor-audit';
 import { runDirectly, type DirectCall } from './operations';
 import { checkPassword, type PasswordAttempt } from './password-check';
 import { checkNewPassword } from './password-rule';
@@ -23,6 +24,10 @@ export async function callerOf({ store, now }: Services, token: string): Promise
   const session = await store.liveSession(hashOfToken(token), now());
   if (!session) throw new Refusal('session_ended');
   return session;
+}
+
+export function checkHasSite({ actor }: Session): void {
+  if (actor.role === 'monitor') throw new Refusal('monitor_only');
 }
 
 export async function signIn(
@@ -126,8 +131,15 @@ export async function signOut(
   call: DirectCall,
 ): Promise<void> {
   const command = { entity: 'session', op: 'sign_out', payload: {} };
+  if (caller.actor.role === 'monitor') {
+    await auditMonitor(services, caller, {
+      entity: 'user',
+      recordId: caller.actor.id,
+      action: 'sign_out',
+    });
+  }
   // Whatever is wrong with what the phone said, the session ends and the trail shows it.
-  if (await runDirectly(services, caller, command, call)) {
+  else if (await runDirectly(services, caller, command, call)) {
     await runDirectly(services, caller, command, {});
   }
   await services.store.endSession(caller.id, services.now());

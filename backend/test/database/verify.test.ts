@@ -4,7 +4,7 @@ import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { afterEach, beforeAll, expect, test } from 'vitest';
-import { exportCsv } from '../../src/export/csv';
+import { writeExport } from '../../src/export/export';
 import { verify } from '../../src/verify/verify';
 import { useBackend, useUsers } from '../support/backend';
 import { readCsv } from '../support/program';
@@ -152,7 +152,11 @@ test('an auditor gets the digest from an export alone', async () => {
   const file = new PassThrough();
   const [csv] = await Promise.all([
     text(file),
-    exportCsv(server.db, { kind: 'chains' }, file, () => {}),
+    writeExport(
+      server.db,
+      { kind: 'chains', format: 'csv', scope: { studyId: null, siteIds: null } },
+      file,
+    ),
   ]);
   const hashes = {};
   for (const { chain, number, id, entity, record_id, entry } of readCsv(` ${csv}`)) {

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+import { parse } from 'csv-parse/sync';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { PROGRAM } from './server';
 
@@ -43,15 +44,7 @@ export async function scanPdf(pdf: Uint8Array, dotsPerInch: number) {
   return (await readBarcodes(picture, { formats: ['QRCode'] })).map(({ text }) => text);
 }
 
-/** Rows by column name, with quotes removed. */
+/** Rows by column name. */
 export function readCsv(text: string): Record<string, string>[] {
-  const lines = [[]];
-  for (const [, quoted, bare, end] of text
-    .slice(1)
-    .matchAll(/(?:"((?:[^"]|"")*)"|([^",\r]*))(,|\r\n)/gy)) {
-    lines.at(-1).push(quoted?.replaceAll('""', '"') ?? bare);
-    if (end !== ',') lines.push([]);
-  }
-  const [names, ...rows] = lines.slice(0, -1);
-  return rows.map((cells) => Object.fromEntries(names.map((name, i) => [name, cells[i]])));
+  return parse(text.slice(1), { columns: true });
 }

@@ -23,23 +23,28 @@ interface Options {
   password?: string;
   port?: number;
   nodeOptions?: string[];
+  args?: string[];
 }
 
 /** Rejects with what the program printed, if it ends instead of serving. */
 export async function startServer(options: Options = {}) {
   const { databaseUrl = '', password = TEST_PASSWORD, port = 0 } = options;
   const dataDir = options.dataDir ?? mkdtempSync(join(tmpdir(), 'csc-data-'));
-  const child = spawn(process.execPath, [...(options.nodeOptions ?? []), ...PROGRAM, 'demo'], {
-    cwd: ROOT,
-    env: {
-      ...process.env,
-      HOST: '127.0.0.1',
-      PORT: String(port),
-      DATA_DIR: dataDir,
-      DATABASE_URL: databaseUrl,
-      DEMO_PASSWORD: password,
+  const child = spawn(
+    process.execPath,
+    [...(options.nodeOptions ?? []), ...PROGRAM, 'demo', ...(options.args ?? [])],
+    {
+      cwd: ROOT,
+      env: {
+        ...process.env,
+        HOST: '127.0.0.1',
+        PORT: String(port),
+        DATA_DIR: dataDir,
+        DATABASE_URL: databaseUrl,
+        DEMO_PASSWORD: password,
+      },
     },
-  });
+  );
   const ended = once(child, 'close').then(([status]) => {
     if (!options.dataDir) rmSync(dataDir, { recursive: true, force: true });
     return status as number | null;

@@ -8,6 +8,7 @@ import { AppState, Platform } from 'react-native';
 import { apiUrl } from './api-url';
 import type { Device } from './ports';
 import { hashCost } from './hash-cost';
+import { openMonitorPages } from './monitor-pages';
 import { secrets } from './secrets';
 import { systemZone } from './zone';
 
@@ -25,6 +26,7 @@ export const phone: Device = {
   // A laptop can sleep with the page in view.
   isInFront: () => Platform.OS !== 'web' && AppState.currentState === 'active',
   zone: systemZone,
+  openMonitorPages,
 };
 
 /** Calls back whenever the network comes, goes or changes. Returns the way to stop. */

@@ -1,5 +1,5 @@
 // All that the data layer asks of the device. Tests and the benchmark supply their own.
-import { timeOrderedId, type Zone } from '@csc/domain';
+import { timeOrderedId, type SignInAnswer, type Zone } from '@csc/domain';
 
 export type SqlValue = string | number | null;
 
@@ -32,6 +32,8 @@ export interface Device {
   /** Whether the app is on the screen, which shows that the phone is not asleep. */
   readonly isInFront: () => boolean;
   readonly zone: Zone;
+  /** Only a browser can leave the app for the monitor's pages. */
+  readonly openMonitorPages?: (signIn: SignInAnswer) => void;
 }
 
 export function newIdOn(device: Device): string {

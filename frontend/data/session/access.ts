@@ -105,6 +105,12 @@ export class Access {
       await signOut();
       throw new Refusal('console_only');
     }
+    if (answer.user.role === 'monitor') {
+      device.openMonitorPages?.(answer);
+      if (device.openMonitorPages) return null;
+      await signOut();
+      throw new Refusal('monitor_only');
+    }
     if (!answer.mustChangePassword) return this.begin(answer, password).then(() => null);
 
     const lapsesAt = clock.read().atMostMs + FIRST_PASSWORD_MS;

@@ -1,6 +1,11 @@
 export const home = {
   welcome: 'Welcome,',
-  role: { site_staff: 'Site staff', lab_tech: 'Laboratory technician', admin: 'Administrator' },
+  role: {
+    site_staff: 'Site staff',
+    lab_tech: 'Laboratory technician',
+    admin: 'Administrator',
+    monitor: 'Monitor',
+  },
   collect: 'Collect sample',
   samples: 'Samples',
   subjects: 'Subjects',

@@ -36,6 +36,13 @@ test('Acceptance check 2: five wrong passwords lock sign-in for 15 minutes, each
   await screen.findByText('Welcome,');
 });
 
+test('a monitor is turned away, and told where to go', async () => {
+  launch();
+  await signIn('monitor');
+  await screen.findByText(/does not work in this app. Open the server’s address in a browser/);
+  expect(server.tables.auditEntries.map(({ action }) => action)).toEqual(['sign_in', 'sign_out']);
+});
+
 test('the app locks after 15 idle minutes, stays locked over a restart, and unlocks offline', async () => {
   await startAs();
   await setOnline(false);

@@ -22,6 +22,9 @@ end $$;
 
 create function console_parts.as_role(typed text) returns text language plpgsql as $$
 begin
+  if lower(tidy(typed)) = 'monitor' then
+    raise exception 'A monitor has studies and no site of their own. Use create_monitor.';
+  end if;
   return one_of('role', typed, 'site_staff', 'lab_tech', 'admin');
 end $$;
 
@@ -57,13 +60,16 @@ declare saved users := row(
   coalesce(was.id, gen_random_uuid()::text),
   as_email(coalesce(new_email, was.email)),
   required('name', coalesce(new_name, was.display_name)),
-  as_role(coalesce(new_role, was.role)),
+  case when new_role is null and was.id is not null then was.role else as_role(new_role) end,
   case when site is null and was.id is not null then was.site_id
     else (site_named(required('site', site))).id end,
   coalesce(was.active, true),
   coalesce(was.password_hash, hash),
   coalesce(was.must_change_password, true));
 begin
+  if was.role = 'monitor' and coalesce(new_role, site) is not null then
+    raise exception 'A monitor keeps that role, and has no site. Use limit_monitor for what they may read.';
+  end if;
   if exists (select from users where email = saved.email and id <> saved.id) then
     raise exception 'There is already an account %.', saved.email;
   end if;

@@ -57,7 +57,7 @@ declare asker sessions;
 begin
   select * into asker from sessions
   where token_hash = hash_of_token and ended_at is null and expires_at > moment;
-  if not found then return null; end if;
+  if not found or asker.site_id is null then return null; end if;
   if (asker.last_contact_at > moment - interval '1 minute') is not true then
     update sessions set last_contact_at = moment, app_version = version
     where id = (select id from sessions where id = asker.id for no key update skip locked);

@@ -40,10 +40,10 @@ begin
   end if;
 end $$;
 
-create function console.audit_export(what text, study text) returns void ${AS_OWNER} as $$
+create function console.audit_export(what text, study text, site text = null) returns void ${AS_OWNER} as $$
 begin
   perform audit('trail', 'exports', 'export', required('export', what), null,
-    required('study', coalesce(study, 'every study')), null);
+    concat_ws(', ', required('study', coalesce(study, 'every study')), left(tidy(site), 100)), null);
 end $$;
 
 create function console.audit_verification(passed boolean, finding text) returns void ${AS_OWNER} as $$

@@ -3,11 +3,16 @@
 import { accountFunctions } from './accounts';
 import { appending } from './appending';
 import { evidence } from './evidence';
+import { facts } from './facts';
+import { followUps } from './follow-ups';
 import { foundations } from './foundations';
 import { importAccounts } from './import-accounts';
 import { importCells } from './import-cells';
 import { importSchedule } from './import-schedule';
 import { labelFunctions } from './labels';
+import { monitorFunctions } from './monitors';
+import { plainValues } from './plain-values';
+import { realTimes } from './real-times';
 import { referenceFunctions } from './reference';
 import { setupViews } from './setup-views';
 import { studyFunctions } from './studies';
@@ -25,8 +30,13 @@ export const ROUTINES = [
   importSchedule,
   importAccounts,
   setupViews,
+  monitorFunctions,
+  realTimes,
+  plainValues,
   visitViews,
   studyViews,
+  facts,
+  followUps,
   evidence,
   'grant select on all tables in schema console to public;',
 ].join('\n');

@@ -23,7 +23,7 @@ select u.email, u.display_name as name, u.role, site.name as site, u.active,
   (select count(*) from sessions
     where user_id = u.id and ended_at is null and expires_at > now()) as open_sessions,
   u.must_change_password,  u.id
-from users u join public.sites site on site.id = u.site_id left join lockouts using (email)
+from users u left join public.sites site on site.id = u.site_id left join lockouts using (email)
 order by u.email;
 
 -- What a lost device saved after its last contact is not on the server.

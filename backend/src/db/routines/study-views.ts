@@ -1,6 +1,8 @@
-// The study's data with names beside ids. A time that a phone gave stays text, with its offset.
+// The study's data with names beside ids.
+import { plainFields, plainValue } from './plain-values';
+
 export const studyViews = String.raw`
-create view console.tubes as
+create view console_parts.tubes as
 select study.code as study, t."subjectNumber" as subject_number, t."tubeQr" as tube_code,
   kind.name as sample_type, t.status, parent.body->>'tubeQr' as parent_tube_code,
   t."drawnAt" as drawn_at,
@@ -25,7 +27,12 @@ select study.code as study, t."subjectNumber" as subject_number, t."tubeQr" as t
     select string_agg(concat_ws(': ', cause->>'kind', cause->>'reason'), '; ')
     from json_array_elements(t.causes) cause) end as do_not_test_causes,
   subject.body->>'useRevokedAt' as use_revoked_at, t."disposedAt" as disposed_at,
-  t.origin->>'tubeQr' as draw_tube_code, replaced.body->>'tubeQr' as replaces_tube_code
+  t.origin->>'tubeQr' as draw_tube_code, replaced.body->>'tubeQr' as replaces_tube_code,
+  clinic.name as clinic, holder.name as present_site, t.visit, t.timepoint,
+  coalesce(t."outOfWindow", false) as out_of_window, coalesce(t.extra, false) as extra,
+  t."deviationReason" as deviation_reason, t."reportedAt" as reported_at, t."studyId" as study_id,
+  place.clinic_id, place.present_site_id, manifest."toSiteId" as destination_id,
+  t."expectedTubeId" as expected_tube_id
 from samples s
 cross join json_to_record(s.body) t (
   "tubeQr" text, "studyId" text, "subjectNumber" text, "siteId" text, "sampleTypeId" text,
@@ -34,7 +41,13 @@ cross join json_to_record(s.body) t (
   "lateInvalidation" text, "createdBy" text, "createdAt" text, "updatedAt" text, version integer,
   "receiptCondition" text, "receiptNote" text, "receivedAt" text, "receivedBy" text,
   "foundAtSiteId" text, problem text, "doNotTest" boolean, causes json, "disposedAt" text,
-  origin json, "replacesSampleId" uuid)
+  origin json, "replacesSampleId" uuid, visit text, timepoint text, "outOfWindow" boolean, extra boolean,
+  "deviationReason" text, "reportedAt" text, "destinationSiteId" text, "expectedTubeId" text)
+cross join lateral (select coalesce(t.origin->>'siteId', t."siteId"),
+  case when t.status <> 'Shipped' then coalesce(t."destinationSiteId", t."siteId") end
+) place (clinic_id, present_site_id)
+left join public.sites clinic on clinic.id = place.clinic_id
+left join public.sites holder on holder.id = place.present_site_id
 left join public.studies study on study.id = t."studyId"
 left join public.sample_types kind on kind.id = t."sampleTypeId"
 left join public.sites site on site.id = t."siteId"
@@ -54,7 +67,26 @@ left join users receiver on receiver.id = receipt.received_by
 left join public.sites finder on finder.id = t."foundAtSiteId"
 left join samples replaced on replaced.id = t."replacesSampleId";
 
-create view console.shipments as
+select console_parts.publish_with_real_times('tubes');
+
+create view console_parts.subjects as
+select study.code as study, b."subjectNumber" as subject_number, b."qrCode" as subject_code,
+  site.name as site, b.status, b."yearOfBirth" as year_of_birth, b."withdrawnAt" as withdrawn_at,
+  b."useRevokedAt" as use_revoked_at, ${plainValue(`'doses'`, 'b.doses')} as doses,
+  ${plainValue(`'missedDraws'`, 'b."missedDraws"')} as missed_draws,
+  author.display_name as created_by, b."createdAt" as created_at, b."updatedAt" as updated_at,
+  s.id, b."studyId" as study_id, b."siteId" as site_id
+from public.subjects s
+cross join json_to_record(s.body) b ("studyId" text, "subjectNumber" text, "qrCode" text, "siteId" text,
+  status text, "yearOfBirth" integer, "withdrawnAt" text, "useRevokedAt" text, doses text,
+  "missedDraws" text, "createdBy" text, "createdAt" text, "updatedAt" text)
+left join public.studies study on study.id = b."studyId"
+left join public.sites site on site.id = b."siteId"
+left join users author on author.id = b."createdBy";
+
+select console_parts.publish_with_real_times('subjects');
+
+create view console_parts.shipments as
 select b."qrCode" as shipment_code, sender.name as site, destination.name as destination, b.status,
   b."courierRef" as courier_ref, b.transport, b."sentAt" as sent_at, b."receivedAt" as received_at,
   receiver.display_name as received_by, b."receiptNote" as receipt_note,
@@ -74,26 +106,19 @@ left join public.sites sender on sender.id = b."fromSiteId"
 left join public.sites destination on destination.id = b."toSiteId"
 left join users receiver on receiver.id = b."receivedBy";
 
--- A collected tube counts as prepared when its first child was.
-create view console.turnaround as
-select study, site, subject_number, tube_code, sample_type, status, destination,
-  drawn_at::timestamptz,
-  coalesce(prepared_at::timestamptz, (
-    select min((child.body->>'collectedAt')::timestamptz) from samples child
-    where child.parent_sample_id = tubes.id
-  )) - drawn_at::timestamptz as to_preparation,
-  sent_at::timestamptz - drawn_at::timestamptz as to_sending,
-  received_at::timestamptz - drawn_at::timestamptz as to_receipt
-from console.tubes;
+select console_parts.publish_with_real_times('shipments');
 
-create view console.audit_trail as
+create view console_parts.audit_trail as
 select a.chain, a.number, e."serverTime"::timestamptz as server_time, e."userName" as user_name, e.action,
-  a.entity, coalesce(known.name, a.record_id) as record, e.field, e."oldValue" as old_value,
-  e."newValue" as new_value, e.reason, e.note, study.code as study, site.name as site,
+  a.entity, coalesce(stored.name, known.name, a.record_id) as record, e.field,
+  ${plainValue('e.field', 'e."oldValue"')} as old_value,
+  case when e.action = 'create' then ${plainFields('e."newValue"::json', { withoutFalse: true })}
+    else ${plainValue('e.field', 'e."newValue"')} end as new_value,
+  e.reason, e.note, study.code as study, site.name as site,
   e."deviceTime" as device_time, e."correctedTime" as corrected_time,
   block->>'name' as signed_by, block->>'signedAt' as signed_at,
   block->>'meaning' as signature_meaning, block->>'passwordCheckedBy' as password_checked_by,
-  e."alsoSet"::text as also_set, e."recordVersion" as record_version, a.id, a.record_id,
+  ${plainFields('e."alsoSet"')} as also_set, e."recordVersion" as record_version, a.id, a.record_id,
   e."userId" as user_id, a.site_id, e."deviceId" as device_id, e."operationId" as operation_id,
   a.sequence, encode(a.hash, 'hex') as hash
 from audit_entries a
@@ -103,18 +128,22 @@ cross join json_to_record(a.body) e (
   "recordVersion" integer, "userId" text, "deviceId" text, "operationId" text, signature json)
 cross join lateral (select coalesce(e.signature, e."alsoSet"->'signature')) signed (block)
 left join (
-  select 'sample', id::text collate "C", body->>'tubeQr', body->>'studyId' from samples
-  union all select 'subject', id::text, body->>'subjectNumber', body->>'studyId' from subjects
-  union all select 'shipment', id::text, body->>'qrCode', null from public.shipments
-  union all select 'user', id, email, null from users
+  select 'sample'::text, id, body->>'tubeQr', body->>'studyId' from samples
+  union all select 'subject', id, body->>'subjectNumber', body->>'studyId' from subjects
+  union all select 'shipment', id, body->>'qrCode', null from public.shipments
+) stored (entity, id, name, study_id) on (stored.entity, stored.id) = (a.entity, console_parts.as_uuid(a.record_id))
+left join (
+  select 'user', id::text collate "C", email, null from users
   union all select 'study', id, code, id from public.studies
   union all select 'schedule', id, code, id from public.studies
   union all select 'site', id, name, null from public.sites
   union all select 'sample_type', id, name, null from public.sample_types
   union all select distinct 'labels', run::text, kind || ' labels', study_id from labels
 ) known (entity, id, name, study_id) on (known.entity, known.id) = (a.entity, a.record_id)
-left join public.studies study on study.id = known.study_id
+left join public.studies study on study.id = coalesce(stored.study_id, known.study_id)
 left join public.sites site on site.id = a.site_id;
+
+select console_parts.publish_with_real_times('audit_trail');
 
 -- A refused operation may hold a NUL or half a surrogate pair, which would fail the whole view.
 create function console_parts.readable(given text) returns jsonb language sql immutable
@@ -122,13 +151,14 @@ create function console_parts.readable(given text) returns jsonb language sql im
     '(?<!\\)((?:\\\\)*)\\u(?:0000|d[89a-f][0-9a-f]{2})', '\1\\ufffd', 'g')::jsonb;
 
 create view console.refused_operations as
-select o.received_at, site.name as site, context#>>'{actor,displayName}' as user_name,
+select coalesce((context->>'serverTime')::timestamptz, o.received_at) as received_at, site.name as site, context#>>'{actor,displayName}' as user_name,
   concat_ws(' ', operation->>'entity', operation->>'op') as operation,
   result->>'status' as verdict, result->>'code' as code, result->>'reason' as reason,
   o.resolved_by is not null as resolved,
   case when jsonb_typeof(operation->'payload') = 'object'
     then (operation->'payload') - 'passwordReceipt' end as payload,
-  operation->>'deviceId' as device_id, operation->>'deviceTime' as device_time, o.id, o.resolved_by
+  operation->>'deviceId' as device_id, operation->>'deviceTime' as device_time, o.id, o.resolved_by,
+  o.site_id
 from (
   select id, site_id, received_at, resolved_by, console_parts.readable(result::text) as result,
     console_parts.readable(operation) as operation, console_parts.readable(context::text) as context

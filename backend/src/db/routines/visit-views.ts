@@ -1,4 +1,4 @@
-// What subjects' records say of their visits. A time that a phone gave stays text, with its offset.
+// What subjects' records say of their visits.
 export const visitViews = String.raw`
 create view console_parts.subjects_named as
 select study.code as study, site.name as site, s.body->>'subjectNumber' as subject_number, s.id, s.body
@@ -6,9 +6,11 @@ from subjects s
 left join public.studies study on study.id = s.body->>'studyId'
 left join public.sites site on site.id = s.body->>'siteId';
 
-create view console.doses as
+create view console_parts.doses as
 select study, site, subject_number, dose.visit, dose."dosedAt" as dosed_at, s.id as subject_id
 from console_parts.subjects_named s, json_to_recordset(s.body->'doses') dose (visit text, "dosedAt" text);
+
+select console_parts.publish_with_real_times('doses');
 
 create view console.missed_draws as
 select study, site, subject_number, missed.visit, missed.timepoint, kind.name as sample_type,

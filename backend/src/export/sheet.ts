@@ -1,0 +1,20 @@
+// What a file format is given to write.
+import type { Writable } from 'node:stream';
+
+export type Row = Record<string, unknown>;
+
+export interface Column {
+  readonly name: string;
+  readonly isTime: boolean;
+}
+
+export interface Sheet {
+  readonly name: string;
+  readonly columns: readonly Column[];
+  readonly batches: AsyncIterable<Row[]>;
+  /** For a program that hashes the text, which must then be left exactly as it is. */
+  readonly isVerbatim: boolean;
+}
+
+/** Ends `destination` and waits for it. It reads no faster than `destination` takes. */
+export type SheetWriter = (sheet: Sheet, destination: Writable) => Promise<void>;
