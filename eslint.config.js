@@ -90,6 +90,16 @@ export default tseslint.config(
     rules: forbid('The server does not import the app.', '@csc/frontend*', '**/frontend/**'),
   },
   {
+    files: ['monitor/src/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      ...forbid('The pages do not import the server.', ...server),
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
     files: ['frontend/**/*.{ts,tsx}'],
     ignores: tests,
     plugins: { 'react-hooks': reactHooks },

@@ -58,19 +58,25 @@ function lastChangeUnder(directory) {
   return Math.max(0, ...names.map((name) => lastChangeIn(join(directory, name))));
 }
 
-export function buildWebIfStale() {
-  const stamp = join(ROOT, 'frontend/dist/.built');
-  const lastChange = String(
-    Math.max(
-      lastChangeUnder(join(ROOT, 'frontend')),
-      lastChangeIn(join(ROOT, 'domain/src')),
-      lastChangeIn(join(ROOT, 'package-lock.json')),
-    ),
+function buildIfStale(workspace, sources, build) {
+  const stamp = join(ROOT, workspace, 'dist/.built');
+  const changes = ['domain/src', 'package-lock.json', ...sources].map((path) =>
+    lastChangeIn(join(ROOT, path)),
   );
+  const lastChange = String(Math.max(lastChangeUnder(join(ROOT, workspace)), ...changes));
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === lastChange) return;
-  console.log('Building the web app. This takes about a minute the first time.');
-  npm(['run', 'build:web', '-w', 'frontend'], { EXPO_OFFLINE: '1' });
+  build();
   writeFileSync(stamp, lastChange);
+}
+
+export function buildWebIfStale() {
+  buildIfStale('frontend', [], () => {
+    console.log('Building the web app. This takes about a minute the first time.');
+    npm(['run', 'build:web', '-w', 'frontend'], { EXPO_OFFLINE: '1' });
+  });
+  buildIfStale('monitor', ['frontend/constants', 'frontend/assets'], () =>
+    npm(['run', '--silent', 'build', '-w', 'monitor']),
+  );
 }
 
 /** A signal sent to npm alone ends the shell in between, which does not pass it on. */

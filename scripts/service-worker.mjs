@@ -14,6 +14,6 @@ const { warnings } = await generateSW({
   // A first visit works offline at once. A later version waits, so that no open form is lost.
   clientsClaim: true,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/(auth|sync|health|docs|labels)([/?]|$)/],
+  navigateFallbackDenylist: [/^\/(auth|sync|health|docs|labels|monitor|reports)([/?]|$)/],
 });
 if (warnings.length > 0) throw new Error(warnings.join('\n'));

@@ -23,13 +23,17 @@ export async function setTextSize(page: Page, percent: number): Promise<void> {
   await page.evaluate((size) => (document.documentElement.style.fontSize = size), `${percent}%`);
 }
 
-/** Checks what is on screen with axe, then its layout as it is, at 320 px, and with text at 200%. */
-export async function expectAccessible(page: Page): Promise<void> {
+export async function expectNothingSerious(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
   expect(serious).toEqual([]);
+}
+
+/** Checks what is on screen with axe, then its layout as it is, at 320 px, and with text at 200%. */
+export async function expectAccessible(page: Page): Promise<void> {
+  await expectNothingSerious(page);
 
   const viewport = page.viewportSize()!;
   // The last pass puts the page back as it was.
