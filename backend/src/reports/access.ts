@@ -1,7 +1,7 @@
 // Which studies and sites a monitor may read.
 import { IDLE_LOCK_MS, Refusal } from '@csc/domain';
 import type { MonitorAccess } from '@csc/domain/reports';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/tables';
 import type { Session } from '../services/batch/ports';
 import type { Read } from './reader';
@@ -42,10 +42,10 @@ export function scopeWithin(limits: Limits, code: string, siteId?: string): Stud
   return { studyId: study.id, studyCode: study.code, siteIds: siteId ? [siteId] : limits.siteIds };
 }
 
-/** Those in the scope that have worked on its study. */
-export const sitesOf = (scope: Scope): ReturnType<typeof atSites> =>
-  sql`(select id::text, name from sites site where ${atSites(scope, 'id')} and exists (
-    select from copied_entries where study_id = ${scope.studyId} and site_id = site.id offset 0))`;
+/** Those in the scope that have worked on its study. `min` keeps the planner to the index. */
+export const sitesOf = (scope: Scope): RawBuilder<unknown> =>
+  sql`(select id::text, name from sites site where ${atSites(scope, 'id')} and site.id = (
+    select min(site_id) from copied_entries where study_id = ${scope.studyId} and site_id >= site.id))`;
 
 export async function describeAccess(
   read: Read,

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { ENTRIES_A_COPY } from '../db/routines/facts';
 import type { Database } from '../db/tables';
 
-const EVERY_MS = 20_000;
+const EVERY_MS = 10_000;
 
 export class Copies {
   private readonly oneAtATime = pLimit(1);

@@ -52,6 +52,7 @@ create index on copied_tubes (shipment_id) where shipment_id is not null;
 create index on copied_tubes (subject_id) where parent_sample_id is null and visit is not null;
 create index on copied_tubes (study_id) where receipt_condition <> 'ok';
 create index on copied_tubes (study_id) where out_of_window;
+create index on copied_tubes (status) where status = 'Shipped' or not is_finished;
 
 create table copied_entries (
   sequence bigint primary key,

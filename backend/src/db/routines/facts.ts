@@ -57,8 +57,9 @@ declare
   entries audit_entries[];
   tube_ids uuid[];
 begin
+  -- One server at a time, and none while another installs these definitions.
+  perform pg_advisory_xact_lock(hashtext('routines'));
   if not exists (select from ${entriesUpTo('head.number')}) then return 0; end if;
-  perform pg_advisory_xact_lock(hashtext('facts'));
   entries := array(select row(uncopied.*)::audit_entries
     from ${entriesUpTo(`coalesce(copied.number, 0) + ${ENTRIES_A_COPY}`)});
   tube_ids := ${tubesChangedBy('unnest(entries)')};

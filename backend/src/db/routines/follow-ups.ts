@@ -43,37 +43,37 @@ join (values ${NEXT_STEPS.join(', ')}) step (status, site_kind, must_prepare, mu
 join public.sites site on site.kind = step.site_kind;
 
 -- The places in a subject's checklist that were marked as missed, or are past their window, and are still short.
+-- It groups and does not join: the planner cannot tell how many rows come out of JSON.
 create view console_parts.undrawn as
-with subject as (
-  select s.id, b.* from subjects s, json_to_record(s.body)
-    b ("studyId" text, "siteId" text, "subjectNumber" text, status text, doses json, "missedDraws" json)
+with subject as materialized (
+  select s.id, b.* from subjects s,
+    json_to_record(s.body) b ("studyId" text, status text, doses json, "missedDraws" json)
   where s.body::text like '%"visit":%'
-), marks as (
-  select subject.id, mark.* from subject,
-    json_to_recordset("missedDraws") mark (visit text, timepoint text, "sampleTypeId" text, reason text)
-), places as (
-  select id, expected_id, max(due_at) as due_at, max(reason) as reason from (
-    select subject.id, e.id as expected_id, due_at, null as reason
-    from subject cross join json_to_recordset(doses) dose (visit text, "dosedAt" timestamptz)
-    join expected_tubes e on (e.study_id, e.visit) = ("studyId", dose.visit) and e.list_order is not null
+), dose as materialized (
+  select id, "studyId", given.* from subject, json_to_recordset(doses) given (visit text, "dosedAt" timestamptz)
+  where status = 'Active'
+), mark as materialized (
+  select id, "studyId", given.* from subject,
+    json_to_recordset("missedDraws") given (visit text, timepoint text, "sampleTypeId" text, reason text)
+), short as materialized (
+  select subject_id, visit, timepoint, type_id, max(due_at) as due_at, max(reason) as reason from (
+    select dose.id, e.visit, e.timepoint, e.sample_type_id::text, e.count, due_at, null::text, 0
+    from dose join expected_tubes e on (e.study_id, e.visit) = ("studyId", dose.visit) and e.list_order is not null
     cross join lateral (select "dosedAt" + e.minutes_after_dose * interval '1 minute') due (due_at)
-    where status = 'Active' and due_at + coalesce(e.window_minutes, 0) * interval '1 minute' < ${THIS_MINUTE}
+    where due_at + coalesce(e.window_minutes, 0) * interval '1 minute' < ${THIS_MINUTE}
     union all
-    select marks.id, e.id, null, reason from marks join subject using (id)
-    join expected_tubes e on (e.study_id, e.visit, e.sample_type_id) = ("studyId", marks.visit, "sampleTypeId")
-      and e.timepoint is not distinct from marks.timepoint and e.list_order is not null
-  ) either group by id, expected_id
-), drawn as (
-  select subject_id, visit, timepoint, sample_type_id, count(*) from console_parts.tube_facts
-  where parent_sample_id is null and visit is not null and status <> 'Invalid' group by 1, 2, 3, 4
+    select mark.id, e.visit, e.timepoint, e.sample_type_id, e.count, null, reason, 0
+    from mark join expected_tubes e on (e.study_id, e.visit, e.sample_type_id) = ("studyId", mark.visit, "sampleTypeId")
+      and e.timepoint is not distinct from mark.timepoint and e.list_order is not null
+    union all
+    select subject_id, visit, timepoint, sample_type_id, null, null, null, 1 from console_parts.tube_facts
+    where parent_sample_id is null and visit is not null and status <> 'Invalid'
+  ) trace (subject_id, visit, timepoint, type_id, expected, due_at, reason, drawn)
+  group by 1, 2, 3, 4 having sum(drawn) < max(expected)
 )
-select subject.id as subject_id, "studyId" as study_id, "siteId" as site_id, "subjectNumber" as subject_number,
-  concat_ws(' · ', e.visit, e.timepoint, kind.name) as place, due_at, reason
-from places join subject using (id) join expected_tubes e on e.id = expected_id
-join public.sample_types kind on kind.id = e.sample_type_id
-left join drawn on (drawn.subject_id, drawn.visit, coalesce(drawn.timepoint, ''), drawn.sample_type_id)
-  = (places.id, e.visit, coalesce(e.timepoint, ''), e.sample_type_id::text)
-where coalesce(drawn.count, 0) < e.count;
+select subject_id, s.study_id, s.site_id, s.subject_number, due_at, reason,
+  concat_ws(' · ', visit, timepoint, (select name from public.sample_types where id = type_id)) as place
+from short, lateral (select study_id, site_id, subject_number from console.subjects where id = subject_id offset 0) s;
 
 -- A refused operation may name a record that was never stored, so each trace of a study is tried.
 create view console_parts.refused_work as
