@@ -1,4 +1,6 @@
 // The study's data with names beside ids. A time that a phone gave stays text, with its offset.
+import { readableValue } from './visit-views';
+
 export const studyViews = String.raw`
 create view console.tubes as
 select study.code as study, t."subjectNumber" as subject_number, t."tubeQr" as tube_code,
@@ -25,7 +27,10 @@ select study.code as study, t."subjectNumber" as subject_number, t."tubeQr" as t
     select string_agg(concat_ws(': ', cause->>'kind', cause->>'reason'), '; ')
     from json_array_elements(t.causes) cause) end as do_not_test_causes,
   subject.body->>'useRevokedAt' as use_revoked_at, t."disposedAt" as disposed_at,
-  t.origin->>'tubeQr' as draw_tube_code, replaced.body->>'tubeQr' as replaces_tube_code
+  t.origin->>'tubeQr' as draw_tube_code, replaced.body->>'tubeQr' as replaces_tube_code,
+  t.visit, t.timepoint, coalesce(t."outOfWindow", false) as out_of_window,
+  coalesce(t.extra, false) as extra, t."deviationReason" as deviation_reason,
+  t."reportedAt" as reported_at
 from samples s
 cross join json_to_record(s.body) t (
   "tubeQr" text, "studyId" text, "subjectNumber" text, "siteId" text, "sampleTypeId" text,
@@ -34,7 +39,9 @@ cross join json_to_record(s.body) t (
   "lateInvalidation" text, "createdBy" text, "createdAt" text, "updatedAt" text, version integer,
   "receiptCondition" text, "receiptNote" text, "receivedAt" text, "receivedBy" text,
   "foundAtSiteId" text, problem text, "doNotTest" boolean, causes json, "disposedAt" text,
-  origin json, "replacesSampleId" uuid)
+  origin json, "replacesSampleId" uuid,
+  visit text, timepoint text, "outOfWindow" boolean, extra boolean, "deviationReason" text,
+  "reportedAt" text)
 left join public.studies study on study.id = t."studyId"
 left join public.sample_types kind on kind.id = t."sampleTypeId"
 left join public.sites site on site.id = t."siteId"
@@ -88,8 +95,10 @@ from console.tubes;
 
 create view console.audit_trail as
 select a.chain, a.number, e."serverTime"::timestamptz as server_time, e."userName" as user_name, e.action,
-  a.entity, coalesce(known.name, a.record_id) as record, e.field, e."oldValue" as old_value,
-  e."newValue" as new_value, e.reason, e.note, study.code as study, site.name as site,
+  a.entity, coalesce(known.name, a.record_id) as record, e.field,
+  ${readableValue('e."oldValue"', 'e."newValue"')} as old_value,
+  ${readableValue('e."newValue"', 'e."oldValue"')} as new_value,
+  e.reason, e.note, study.code as study, site.name as site,
   e."deviceTime" as device_time, e."correctedTime" as corrected_time,
   block->>'name' as signed_by, block->>'signedAt' as signed_at,
   block->>'meaning' as signature_meaning, block->>'passwordCheckedBy' as password_checked_by,

@@ -1,4 +1,15 @@
 // What subjects' records say of their visits. A time that a phone gave stays text, with its offset.
+
+/** The trail stores a subject's whole list of doses or missed draws. This shows the items that differ. */
+export const readableValue = (value: string, other: string): string => String.raw`
+  case when a.entity = 'subject' and e.field in ('doses', 'missedDraws') then (
+    select string_agg(concat_ws(' · ', item->>'visit', item->>'timepoint', kind.name)
+      || ': ' || coalesce(item->>'dosedAt', item->>'reason'), '; ')
+    from jsonb_array_elements(${value}::jsonb) item
+    left join public.sample_types kind on kind.id = item->>'sampleTypeId'
+    where ${value} = ${other} or (${other}::jsonb @> jsonb_build_array(item)) is not true
+  ) else ${value} end`;
+
 export const visitViews = String.raw`
 create view console_parts.subjects_named as
 select study.code as study, site.name as site, s.body->>'subjectNumber' as subject_number, s.id, s.body
