@@ -97,7 +97,7 @@ export const invalidateSample = defineCommand({
       });
     }
     for (const tube of castsDoubt(invalidReason) ? [sample, ...chosen] : []) {
-      if (tube.status !== 'Invalid')
+      if (tube.status !== 'Invalid' && !shipped.includes(tube))
         raiseDoubt(ledger, derivedFrom(ledger.world, tube), tube, reason);
     }
   },
