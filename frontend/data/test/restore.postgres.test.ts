@@ -53,7 +53,8 @@ test('all that was done after the dump comes back at both sites, under its autho
     await phone.access.closed();
     await phone.signIn(user);
   }
-  for (const phone of [early, lab, late, early]) await phone.sync();
+  // The withdrawal marks the shipped tube too, so it waits for the receipt.
+  for (const phone of [early, late, lab, early, late, lab]) await phone.sync();
 
   const after = await clinic.feed();
   const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
