@@ -1,9 +1,9 @@
 // What simulated users do with boxes. They trust the list, unless the phone tells them to check it.
-import { asIncomingShipment, asTubeToPack, shipmentCodeOf, type Sample } from '@csc/domain';
+import { asTubeToPack, TRANSPORTS, whyNotUse, type Sample } from '@csc/domain';
 import { tubesLeftIn } from '../sync/shipment-calls';
 import type { Box, Tube } from './physical';
 import { fullTubes, pickTube, scanTube } from './tube-work';
-import { unlessRefused, type User } from './user';
+import { REASON, unlessRefused, type User } from './user';
 
 /** The boxes at this site that the phone shows as open. */
 async function openBoxes(user: User) {
@@ -12,14 +12,20 @@ async function openBoxes(user: User) {
   return boxes.filter(({ shipmentId }) => open.some(({ id }) => id === shipmentId));
 }
 
-async function listOf(user: User, box: Box): Promise<Sample[]> {
+export async function listOf(user: User, box: Box): Promise<Sample[]> {
   return (await user.records('sample')).filter(({ shipmentId }) => shipmentId === box.shipmentId);
 }
 
 export async function startBox(user: User, toSiteId: string) {
-  const box = { shipmentId: user.day.random.uuid(), siteId: user.siteId, toSiteId };
+  const { random, world } = user.day;
+  const courierRef = `BOX ${world.boxes.length}`;
+  const box = {
+    ...{ shipmentId: random.uuid(), siteId: user.siteId, toSiteId, courierRef },
+    typedRef: random.pick([courierRef, `${courierRef}0`]),
+    transport: random.pick(TRANSPORTS),
+  };
   await user.save('shipment.create', { shipmentId: box.shipmentId, toSiteId });
-  user.day.world.boxes.push(box);
+  world.boxes.push(box);
   return box;
 }
 
@@ -91,25 +97,24 @@ export async function cancelBox(user: User) {
 }
 
 export async function send(user: User) {
-  if (user.day.random.below(2) === 0) await takeOutInvalid(user);
-  const box = user.day.random.pick(await openBoxes(user));
-  const sampleIds = box ? (await listOf(user, box)).map(({ id }) => id) : [];
+  const { random } = user.day;
+  if (random.below(2) === 0) await takeOutInvalid(user);
+  const box = random.pick(await openBoxes(user));
+  if (!box) return;
+  if (random.below(2) === 0)
+    for (const row of (await listOf(user, box)).filter(whyNotUse)) await takeOut(user, box, row);
+  const sampleIds = (await listOf(user, box)).map(({ id }) => id);
   if (sampleIds.length === 0) return;
-  const payload = { shipmentId: box.shipmentId, courierRef: 'BOX 1', sampleIds };
+  const { shipmentId, typedRef: courierRef, transport } = box;
+  const payload = { shipmentId, courierRef, transport, sampleIds };
   await user.site.call({ name: 'shipment.send', payload });
 }
 
-/** The tubes go to the bench once the phone shows their box as received. */
-export async function receive(user: User) {
-  const { site, siteId, phone, day } = user;
-  const box = day.world.boxArrivedAt(siteId);
-  await phone.sync();
-  await unlessRefused(async () => {
-    const { id } = await user.read(shipmentCodeOf(box.shipmentId), asIncomingShipment(site.actor));
-    const sampleIds = (await listOf(user, box)).map((row) => row.id);
-    await site.call({ name: 'shipment.receive', payload: { shipmentId: id, sampleIds } });
-  });
-  const shipment = (await user.records('shipment')).find(({ id }) => id === box.shipmentId);
-  if (shipment?.status !== 'Received') return;
-  for (const tube of day.world.tubesIn(box)) tube.place = siteId;
+export async function correctCourierRef(user: User) {
+  for (const { id: shipmentId, courierRef: from, fromSiteId } of await user.records('shipment')) {
+    const to = user.day.world.boxes.find((box) => box.shipmentId === shipmentId)?.courierRef;
+    if (!from || from === to || fromSiteId !== user.siteId) continue;
+    const changes = { courierRef: { from, to } };
+    return user.save('shipment.edit', { shipmentId, changes, reason: REASON });
+  }
 }

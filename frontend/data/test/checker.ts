@@ -78,12 +78,14 @@ async function checkPhone(phone: Phone, feed) {
 
 function fateOf(action: SavedAction, feed, { resolutionId, wasRefused }, flaggedIds: Set<string>) {
   // An invalidation that lost to a send leaves a warning, although it is refused.
+  const isWarning = ({ field }) =>
+    action.name === 'sample.invalidate' && (field === 'lateInvalidation' || field === 'causes');
   const effectOf = (id) =>
     feed.auditEntries.filter(
       (entry) =>
         entry.operationId === id &&
         entry.action !== 'resolve' &&
-        (entry.field !== 'lateInvalidation' || (id === action.id && !wasRefused)),
+        (!isWarning(entry) || (id === action.id && !wasRefused)),
     );
   const fates = {
     accepted: effectOf(action.id).length > 0,
@@ -130,20 +132,30 @@ export async function checkSite(
   return { ...outcome, attention: flaggedIds.size };
 }
 
+/** It depends on whether the tube's record or the receipt came first. `checkCustody` tests both. */
+function withoutStrayMark({ foundAtSiteId, ...record }) {
+  return { ...record, problem: record.problem === 'stray' ? null : record.problem };
+}
+
 /** One site cannot order its work against what it cannot see of another's, so versions may differ. */
 function outcomeOf(feeds) {
   const { auditEntries, ...lists } = joinFeeds(feeds);
   const actions = auditEntries
-    .filter(({ entity }) => entity !== 'user' && entity !== 'trail')
+    .filter(
+      ({ entity, field }) => entity !== 'user' && entity !== 'trail' && field !== 'foundAtSiteId',
+    )
     .map(({ operationId, userId, action, correctedTime }) => {
       // A call is first dated by its arrival, and then by the moment at which it was made.
       const isCall = action === 'send' || action === 'receive';
       return `${operationId} ${userId} ${isCall || correctedTime}`;
     });
   const records = recordsIn(lists).map(
-    ({ record: { version, updatedAt, sentAt, receivedAt, ...rest } }) => [rest.id, rest],
+    ({ record: { version, updatedAt, sentAt, receivedAt, ...rest } }) => [
+      rest.id,
+      withoutStrayMark(rest),
+    ],
   );
-  return { actions: new Set(actions), records: Object.fromEntries(records) };
+  return { actions: [...new Set(actions)].sort(), records: Object.fromEntries(records) };
 }
 
 /** Gives the number of entries that the server has stored anew. */

@@ -1,9 +1,11 @@
 // How often simulated users do each job that needs no signal. The phone may well refuse it.
-import { cancelBox, pack, startBox, takeOutInvalid, unpack } from './box-work';
+import { cancelBox, correctCourierRef, pack, startBox, takeOutInvalid, unpack } from './box-work';
+import { dispose, hold, liftHold } from './hold-work';
 import { CENTRAL_LAB } from './physical';
+import { acknowledge, receiveLate } from './receipt-work';
 import { recordAgain } from './record-again-work';
 import { resolve } from './refusal-work';
-import { editSubject, register, withdraw } from './subject-work';
+import { editSubject, register, revokeUse, withdraw } from './subject-work';
 import { collect, editTube, invalidate, prepare } from './tube-work';
 import type { User } from './user';
 
@@ -18,12 +20,18 @@ const tubeJobs = (toSiteId: string): Job[] => [
   [1, takeOutInvalid],
   [0.2, (user) => startBox(user, toSiteId)],
   [0.3, cancelBox],
+  [0.7, correctCourierRef],
+  [1.2, acknowledge],
+  [1.5, hold],
+  [1.5, liftHold],
+  [0.5, dispose],
 ];
 
 export const clinicJobs = (labId: string): Job[] => [
   [3, register],
   [1, editSubject],
   [0.2, withdraw],
+  [0.5, revokeUse],
   [7, collect],
   [1.5, recordAgain],
   ...tubeJobs(labId),
@@ -31,6 +39,7 @@ export const clinicJobs = (labId: string): Job[] => [
 
 export const labJobs: Job[] = [
   [8, prepare],
+  [4, receiveLate],
   [8, (user) => pack(user, CENTRAL_LAB)],
   ...tubeJobs(CENTRAL_LAB),
 ];

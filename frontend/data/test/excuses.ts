@@ -1,7 +1,14 @@
 // The only ways in which a record may differ from the truth: those that no phone could know of.
 import { codeKey, codeKeysOf, type Sample } from '@csc/domain';
 import type { Phone } from './phone';
-import { isTube, type Box, type Label, type PhysicalWorld, type Tube } from './physical';
+import {
+  isTube,
+  type Box,
+  type Label,
+  type PhysicalWorld,
+  type Thing,
+  type Tube,
+} from './physical';
 
 export type Excuse =
   /** The user scanned the card of someone who was not in the chair. */
@@ -20,6 +27,7 @@ const PACKINGS = `select id, record_id, resolved_by from outbox where name in ('
 export class Excuses {
   private readonly records: { id: string; excuse: Excuse }[] = [];
   private readonly packings: { box: Box; tube: Tube; excuse: Excuse }[] = [];
+  private readonly mistakenForDisposed = new Set<Thing>();
 
   constructor(private readonly world: PhysicalWorld) {}
 
@@ -39,6 +47,16 @@ export class Excuses {
 
   grantPacking(box: Box, tubes: Tube[], excuse: Excuse) {
     for (const tube of tubes) this.packings.push({ box, tube, excuse });
+  }
+
+  /** Its twin was disposed of under its record. */
+  grantDisposal(tube: Thing) {
+    this.mistakenForDisposed.add(tube);
+  }
+
+  coversDisposal({ id, replacesSampleId }: Sample, samples: Sample[]) {
+    const isOnTwin = replacesSampleId && this.ofRecord(id, samples).includes('twinTube');
+    return isOnTwin || this.mistakenForDisposed.has(this.world.thingOf(id));
   }
 
   /** `settled` are the operations that the server has accepted. */

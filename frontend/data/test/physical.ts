@@ -1,9 +1,11 @@
 // What is really there in the simulation, whatever the records say.
-import { withCheckCharacter } from '@csc/domain';
+import { withCheckCharacter, type Condition, type Transport } from '@csc/domain';
 import type { Phone } from './phone';
 import type { Random } from './random';
 
 export const CENTRAL_LAB = 'central-lab';
+/** Places from which no bench takes a tube: with the courier, kept aside by a lab, or disposed of. */
+export const [ASTRAY, APART, BIN] = ['astray', 'apart', 'bin'];
 
 export interface Person {
   readonly name: string;
@@ -15,17 +17,26 @@ export interface Tube {
   /** Whose specimen it holds. */
   readonly person: Person;
   readonly parent: Tube | null;
-  /** A box, the bench of the site with this id, or nowhere once it is thrown away. */
+  /** A box, the bench of the site with this id, one of the above, or nowhere once it has no label. */
   place: Box | string | null;
+  /** The sites that a courier brought it to. */
+  readonly reached: string[];
+  damage?: Condition;
 }
 
 export interface Box {
   readonly shipmentId: string;
   readonly siteId: string;
   readonly toSiteId: string;
-  /** What was in it when it left. */
+  readonly transport: Transport;
+  /** The reference on its waybill, and what its senders read there. */
+  readonly courierRef: string;
+  readonly typedRef: string;
   sendId?: string;
+  /** What had been packed when it left, and what was in it on arrival. */
   sentWith?: Tube[];
+  arrivedWith?: Tube[];
+  isUnpacked?: boolean;
 }
 
 export type Thing = Person | Tube;
@@ -71,7 +82,7 @@ export class PhysicalWorld {
   }
 
   fill(person: Person, parent: Tube | null, siteId: string): Tube {
-    return { name: `tube ${this.made++}`, person, parent, place: siteId };
+    return { name: `tube ${this.made++}`, person, parent, place: siteId, reached: [] };
   }
 
   get tubes() {
@@ -88,9 +99,14 @@ export class PhysicalWorld {
 
   /** One that has been sent there, and not yet unpacked. */
   boxArrivedAt(siteId: string) {
-    return this.boxes.find(
-      (box) => box.sentWith && box.toSiteId === siteId && this.tubesIn(box).length > 0,
-    );
+    return this.boxes.find((box) => box.sentWith && box.toSiteId === siteId && !box.isUnpacked);
+  }
+
+  /** Those that went astray from a box which this site has unpacked. */
+  tubesDueAt(siteId: string) {
+    return this.boxes
+      .filter(({ toSiteId, isUnpacked }) => toSiteId === siteId && isUnpacked)
+      .flatMap(({ sentWith }) => sentWith.filter(({ place }) => place === ASTRAY));
   }
 
   /** People can always be called back. */

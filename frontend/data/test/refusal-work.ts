@@ -1,8 +1,16 @@
 // A simulated user takes a way out that the screen offers, and does with their hands what it says.
-import { asRecord, asUnusedCode } from '@csc/domain';
+import { asRecord, asUnusedCode, type Entity } from '@csc/domain';
 import { currentPayload, type AttentionItem } from '../outbox/attention';
 import type { OutboxItem } from '../outbox/items';
-import { codesIn, fixesFor, overCurrent, waysOut, withCode, withValue } from '../outbox/ways-out';
+import {
+  codesIn,
+  fixesFor,
+  overCurrent,
+  timeFieldOf,
+  waysOut,
+  withCode,
+  withValue,
+} from '../outbox/ways-out';
 import { checkBoxFor } from './box-work';
 import type { Label, Tube } from './physical';
 import { REASON, unlessRefused, type User } from './user';
@@ -46,7 +54,7 @@ async function mergeIfSamePerson(user: User, { item, dependents }: AttentionItem
 
 async function correct(user: User, item: OutboxItem, labels: Label[]) {
   const { random, world, excuses, tally } = user.day;
-  const entity = item.name.startsWith('subject.') ? 'subject' : 'sample';
+  const entity = item.name.split('.')[0] as Entity;
   const taken = labels.find(({ code }) => code === item.lastError.values?.code) ?? labels[0];
   let newCode: string | undefined;
   const fixes = {
@@ -63,7 +71,7 @@ async function correct(user: User, item: OutboxItem, labels: Label[]) {
       return { subjectId: record.id };
     },
     number: (payload) => withValue(payload, 'subjectNumber', world.subjectNumber(30)),
-    time: (payload) => withValue(payload, 'collectedAt', user.phone.access.clock.time()),
+    time: (payload) => withValue(payload, timeFieldOf(payload), user.phone.access.clock.time()),
     overCurrent: async (payload) =>
       overCurrent(payload, (await user.phone.shown(entity, item.recordId)).record),
   };

@@ -1,6 +1,6 @@
 // SEEDS=1-500 or SEEDS=37 chooses the seeds.
 import { hash } from 'node:crypto';
-import { asActiveSubject } from '@csc/domain';
+import { asActiveSubject, Ledger } from '@csc/domain';
 import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { shownRecords } from '../database/read-records';
 import { SiteData } from '../site';
@@ -67,4 +67,29 @@ test('the checker catches a phone that opens one subject for every card', async 
   });
   onTestFinished(() => spy.mockRestore());
   await expect(new Simulation(server, 1_000_003).run()).rejects.toThrow('on the wrong person');
+});
+
+/** Not every day has a short box, or a hold on a tube with aliquots. */
+async function runSeveralDays(firstSeed: number) {
+  for (let seed = firstSeed; seed < firstSeed + 10; seed++)
+    await new Simulation(server, seed).run();
+}
+
+test('the checker catches a phone that receives the tubes that are missing too', async () => {
+  const { call } = SiteData.prototype;
+  const spy = vi.spyOn(SiteData.prototype, 'call').mockImplementation(function ({ name, payload }) {
+    const exceptions = payload.exceptions?.filter(({ condition }) => condition !== 'missing');
+    return call.call(this, { name, payload: { ...payload, exceptions, scannedIds: [] } });
+  });
+  onTestFinished(() => spy.mockRestore());
+  await expect(runSeveralDays(1_000_010)).rejects.toThrow('it never arrived');
+});
+
+test('the checker catches a cause that does not reach the tubes derived from its own', async () => {
+  const { change } = Ledger.prototype;
+  const spy = vi.spyOn(Ledger.prototype, 'change').mockImplementation(function (entity, id, step) {
+    if (step.field !== 'causes' || step.action !== 'update') change.call(this, entity, id, step);
+  });
+  onTestFinished(() => spy.mockRestore());
+  await expect(runSeveralDays(1_000_030)).rejects.toThrow('without its causes');
 });

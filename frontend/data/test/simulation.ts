@@ -2,22 +2,26 @@
 import { HOUR_MS, MINUTE_MS } from '@csc/domain';
 import { expect } from 'vitest';
 import { verify } from '../../../backend/src/verify/verify';
-import { receive, send } from './box-work';
+import { send } from './box-work';
+import { checkCauses, checkNoneSentWithCause } from './cause-checker';
 import { checkRestored, checkServer, checkSite, joinFeeds } from './checker';
 import { clinicJobs, doAJob, labJobs, type Job } from './commands';
 import { collectSentBoxes } from './courier';
+import { checkCustody, checkPrivacy } from './custody-checker';
 import { Excuses } from './excuses';
 import { delaying, failingServer, networks, type Network } from './networks';
 import { Phone } from './phone';
 import { PhysicalWorld } from './physical';
 import { Random } from './random';
+import { receive } from './receipt-work';
 import { setAside } from './refusal-work';
 import { PASSWORD, type TestServer, type TestSite } from './server';
 import { Tally } from './tally';
 import { checkNoTwinsLeft, checkTruth } from './truth-checker';
 import { REASON, unlessRefused, User, type Day } from './user';
 
-const STEPS = 190;
+const STEPS = 230;
+const RESTORES = 'restores during work';
 
 interface Workplace {
   readonly site: TestSite;
@@ -65,7 +69,8 @@ export class Simulation {
         await this.step(this.nextPhone());
       }
       while (this.held.length > 0) await this.deliverLate(0);
-      const { counts, feeds } = await this.settleAndCheck();
+      const { counts, feeds, records } = await this.settleAndCheck();
+      if (!day.tally.counts[RESTORES]) checkNoneSentWithCause(records);
       await this.restoreOvernight(restore, feeds);
 
       for (const phone of phones)
@@ -86,7 +91,7 @@ export class Simulation {
     await restore();
     // Requests on their way end with the server.
     this.held.length = 0;
-    this.day.tally.add('restores during work');
+    this.day.tally.add(RESTORES);
   }
 
   /** With nothing new in between, every change comes back as it was, with no tap but signing in. */
@@ -266,10 +271,13 @@ export class Simulation {
     for (const workplace of [this.clinic, this.lab]) {
       feeds.push(await workplace.site.feed());
       tally.addAll(await checkSite(server, workplace, feeds.at(-1), day.saved));
+      checkPrivacy(workplace.site.id, feeds.at(-1));
     }
     checkServer(feeds);
     const records = joinFeeds(feeds);
     tally.addAll(checkTruth(day, records));
+    tally.addAll(checkCustody(day, records));
+    tally.addAll(checkCauses(records));
     return { counts: tally.counts, records, feeds };
   }
 }

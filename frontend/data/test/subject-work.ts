@@ -1,7 +1,7 @@
 // What simulated users do with people and their cards.
 import { asUnusedCode } from '@csc/domain';
 import type { Person } from './physical';
-import { REASON, type User } from './user';
+import { PRIVATE_REASON, REASON, type User } from './user';
 
 const studyId = 'demo-01';
 const asNewCard = asUnusedCode('subject', studyId);
@@ -39,5 +39,14 @@ export async function editSubject(user: User) {
 
 export async function withdraw(user: User) {
   const subject = user.day.random.pick(await user.records('subject'));
-  if (subject) await user.save('subject.withdraw', { subjectId: subject.id, reason: REASON });
+  if (subject)
+    await user.save('subject.withdraw', { subjectId: subject.id, reason: PRIVATE_REASON });
+}
+
+/** By someone whose tubes have left. */
+export async function revokeUse(user: User) {
+  const tubes = await user.records('sample');
+  const tube = user.day.random.pick(tubes.filter(({ destinationSiteId }) => destinationSiteId));
+  if (tube)
+    await user.save('subject.revoke_use', { subjectId: tube.subjectId, reason: PRIVATE_REASON });
 }

@@ -55,9 +55,10 @@ export async function prepare(user: User) {
     const volumeMl = Math.ceil(parent.volumeMl * share * 100) / 100;
     children.push({ sampleId: random.uuid(), tubeQr, volumeMl });
   }
+  const preparedAt = random.pick([undefined, user.phone.access.clock.time()]);
   await user.save(
     'sample.prepare',
-    { parentSampleId: parent.id, sampleTypeId: 'aliquoting', children },
+    { parentSampleId: parent.id, sampleTypeId: 'aliquoting', children, preparedAt },
     children.map(({ sampleId, tubeQr }) => ({
       code: tubeQr,
       on: world.fill(tube.person, tube, user.siteId),
@@ -89,5 +90,7 @@ export async function invalidate(user: User) {
   if (!tube) return;
   const { record } = await scanTube(user, tube);
   const invalidReason = random.pick(['spilled', 'mislabelled']);
-  await user.save('sample.invalidate', { sampleId: record.id, invalidReason });
+  const aliquots = (await user.records('sample')).filter((one) => one.parentSampleId === record.id);
+  const descendantIds = aliquots.filter(() => random.below(2) === 0).map(({ id }) => id);
+  await user.save('sample.invalidate', { sampleId: record.id, invalidReason, descendantIds });
 }

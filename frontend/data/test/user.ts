@@ -10,6 +10,7 @@ import type { Random } from './random';
 import type { Tally } from './tally';
 
 export const REASON = 'Simulated';
+export const PRIVATE_REASON = 'The subject’s own reason';
 
 /** What all the users of one simulation share. */
 export interface Day {
