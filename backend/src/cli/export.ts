@@ -28,7 +28,7 @@ async function runExport(
 
 export const exportCommand = withDatabaseOption(
   new Command('export')
-    .description('write the samples or the audit trail as CSV for a spreadsheet')
+    .description('write the samples, the shipments or the audit trail as CSV for a spreadsheet')
     .addArgument(new Argument('<what>', 'what to export').choices(EXPORTS))
     .requiredOption('-o, --output <file>', 'the CSV file to create')
     .option('--study <code>', 'leave out the records of other studies'),

@@ -9,10 +9,10 @@ import { textCell } from './cells';
 
 type Row = Record<string, unknown>;
 
-export const EXPORTS = ['samples', 'audit', 'chains'] as const;
+export const EXPORTS = ['samples', 'shipments', 'audit', 'chains'] as const;
 export type ExportKind = (typeof EXPORTS)[number];
 
-const VIEWS = { samples: 'tubes', audit: 'audit_trail', chains: 'chains' };
+const VIEWS = { samples: 'tubes', shipments: 'shipments', audit: 'audit_trail', chains: 'chains' };
 const MEASURES = ['volumeMl', 'storageTempC', 'default_volume_ml'];
 
 const FORMAT: Options = {
@@ -28,6 +28,8 @@ function queryOf(kind: ExportKind, study: string | undefined): RawBuilder<unknow
     return sql`select * from console.chains order by chain, number`;
   }
   // Sign-ins, accounts and shipments belong to no one study, so they go with each.
+  if (kind === 'shipments')
+    return sql`select * from console.shipments order by sent_at::timestamptz, id`;
   const chosen = study === undefined ? sql`true` : sql`coalesce(study = ${study}, true)`;
   const order = kind === 'audit' ? sql`sequence` : sql`drawn_at::timestamptz, created_at, id`;
   return sql`select * from ${sql.id('console', VIEWS[kind])} where ${chosen} order by ${order}`;

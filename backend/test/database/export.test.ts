@@ -19,6 +19,11 @@ async function exported(kind, study?) {
   return String(bytes);
 }
 
+async function rowsOf(kind, ...ids) {
+  const rows = readCsv(await exported(kind));
+  return ids.map((id) => rows.find((row) => row.id === id));
+}
+
 test('an export with no rows has a byte order mark and its header', async () => {
   expect(await exported('samples')).toMatch(/^\ufeff"study","subject_number",[^\n]*\r\n$/);
 });
@@ -65,6 +70,90 @@ test("a study's export has its own records and the sign-ins, and no other study'
   const trail = await exported('audit', 'DEMO-02');
   for (const text of [tubeQr, subject.qrCode, 'sign_in']) expect(trail).toContain(text);
   expect(trail).not.toMatch(/TUB-|SUB-/);
+});
+
+test('what a lab found in a box is in the exports of its tubes and of the box', async () => {
+  const { staff, lab } = users;
+  const [leaked, missing, extra] = [
+    await staff.collect(),
+    await staff.collect(),
+    await staff.collect(),
+  ];
+  const shipmentId = await staff.pack('central-lab', leaked.sampleId, missing.sampleId);
+  await staff.send(shipmentId, { transport: 'frozen' });
+  await lab.receive(shipmentId, {
+    exceptions: [
+      { sampleId: leaked.sampleId, condition: 'leaked', note: 'Cap loose' },
+      { sampleId: missing.sampleId, condition: 'missing' },
+    ],
+    unexpectedCodes: [extra.tubeQr],
+  });
+  await staff.save(
+    staff.operation('problem.acknowledge', { recordId: leaked.sampleId, problem: 'leaked' }),
+  );
+
+  expect(await rowsOf('samples', leaked.sampleId, missing.sampleId, extra.sampleId)).toMatchObject([
+    {
+      status: 'Received',
+      transport: 'frozen',
+      receipt_condition: 'leaked',
+      receipt_note: 'Cap loose',
+      received_at: '2026-12-08T12:00:00.000+00:00',
+      unacknowledged_problem: '',
+    },
+    {
+      status: 'Shipped',
+      receipt_condition: 'missing',
+      received_at: '',
+      received_by: '',
+      unacknowledged_problem: 'missing',
+    },
+    { status: 'Collected', found_at_site: 'Central Lab', unacknowledged_problem: 'stray' },
+  ]);
+  expect(await rowsOf('shipments', shipmentId)).toMatchObject([
+    {
+      site: 'Riverside Clinic',
+      destination: 'Central Lab',
+      transport: 'frozen',
+      tubes: '2',
+      missing: '1',
+      damaged: '1',
+      unexpected_codes: extra.tubeQr,
+      unacknowledged_problem: 'unexpected',
+    },
+  ]);
+});
+
+test('a tube that must not be tested has its causes, its draw and its signatures in the exports', async () => {
+  const { tech } = users;
+  const { sampleId, subjectId, tubeQr } = await tech.collect();
+  const [child] = (await tech.save(tech.preparation(sampleId, [2]))).children;
+  const [grandchild] = (await tech.save(tech.preparation(child.sampleId, [1]))).children;
+  await tech.save(tech.signature('sample.hold', { sampleId, reason: 'Cloudy' }));
+  await tech.save(tech.operation('subject.revoke_use', { subjectId, reason: 'Asked by letter' }));
+  await tech.save(
+    tech.signature('sample.dispose', { sampleId: grandchild.sampleId, reason: 'Use revoked' }),
+  );
+
+  const now = '2026-12-08T12:00:00.000+00:00';
+  expect(await rowsOf('samples', grandchild.sampleId)).toMatchObject([
+    {
+      do_not_test: 'true',
+      do_not_test_causes: 'hold: Cloudy; revoked',
+      subject_status: 'Withdrawn',
+      use_revoked_at: now,
+      disposed_at: now,
+      parent_tube_code: child.tubeQr,
+      draw_tube_code: tubeQr,
+    },
+  ]);
+  const signed = readCsv(await exported('audit')).filter(
+    ({ record, signed_by }) => signed_by && [tubeQr, grandchild.tubeQr].includes(record),
+  );
+  expect(signed).toMatchObject([
+    { action: 'hold', signature_meaning: 'hold', signed_by: 'Riverside Technician' },
+    { action: 'dispose', signature_meaning: 'disposal', reason: 'Use revoked' },
+  ]);
 });
 
 // PGlite has one session, so nothing can be written there meanwhile.
