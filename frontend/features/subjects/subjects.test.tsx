@@ -317,6 +317,7 @@ test('if the first download is cut, nothing is called empty or unknown', async (
   await press('Subjects');
   await screen.findByText('This site’s data has not arrived');
   await press('Collect', 'tab');
+  await screen.findByText(/^Still downloading/);
   await camera.show(qrCode);
   await screen.findByText(/^This site’s data has not arrived on this phone yet/);
 });
