@@ -1,5 +1,6 @@
 // The study's data with names beside ids.
 import { plainFields, plainValue } from './plain-values';
+import { readableValue } from './visit-views';
 
 export const studyViews = String.raw`
 create view console_parts.tubes as
@@ -111,9 +112,9 @@ select console_parts.publish_with_real_times('shipments');
 create view console_parts.audit_trail as
 select a.chain, a.number, e."serverTime"::timestamptz as server_time, e."userName" as user_name, e.action,
   a.entity, coalesce(stored.name, known.name, a.record_id) as record, e.field,
-  ${plainValue('e.field', 'e."oldValue"')} as old_value,
+  ${readableValue('e."oldValue"', 'e."newValue"')} as old_value,
   case when e.action = 'create' then ${plainFields('e."newValue"::json', { withoutFalse: true })}
-    else ${plainValue('e.field', 'e."newValue"')} end as new_value,
+    else ${readableValue('e."newValue"', 'e."oldValue"')} end as new_value,
   e.reason, e.note, study.code as study, site.name as site,
   e."deviceTime" as device_time, e."correctedTime" as corrected_time,
   block->>'name' as signed_by, block->>'signedAt' as signed_at,
