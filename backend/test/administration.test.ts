@@ -68,7 +68,12 @@ describe('a label', () => {
   });
 
   test("carries the study's line and a space for the subject number, where they fit", () => {
-    const worded = { ...label, text: 'Serum, -80 °C', hasSubjectSpace: true };
+    const worded = {
+      code: 'TUB-7K3M-9XQ2-C',
+      caption: 'DEMO-01 tube',
+      text: 'Serum, -80 °C',
+      hasSubjectSpace: true,
+    };
     const { lines } = layOut(worded, { width: 38.1, height: 21.2 }).text;
     expect(lines.join(' ')).toMatch(/tube Serum, -80 °C {2}Subj\._{6,}$/);
     expect(() => layOut(worded, { width: 25, height: 13 })).toThrow('too small');

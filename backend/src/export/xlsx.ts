@@ -11,12 +11,14 @@ const TIME_FORMAT = 'yyyy-mm-dd hh:mm:ss "UTC"';
 // eslint-disable-next-line no-control-regex -- XML cannot hold these, so the format spells them out
 const NEEDS_ESCAPE = /[\0-\x08\x0b-\x1f\x7f\ufffe\uffff]|_(?=x[0-9a-f]{4}_)/gi;
 
+const spelledOut = (character: string): string =>
+  `_x${character.charCodeAt(0).toString(16).padStart(4, '0').toUpperCase()}_`;
+
 function cellOf(value: unknown): unknown {
   if (typeof value !== 'string') return value;
-  return value.replace(
-    NEEDS_ESCAPE,
-    (one) => `_x${one.charCodeAt(0).toString(16).padStart(4, '0').toUpperCase()}_`,
-  );
+  const text = value.replace(NEEDS_ESCAPE, spelledOut);
+  // Only in this kind of cell does LibreOffice read the escapes.
+  return text === value ? text : { richText: [{ text }] };
 }
 
 /** ExcelJS never waits for its archive, and would keep all that is not yet compressed in memory. */

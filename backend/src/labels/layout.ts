@@ -32,15 +32,15 @@ const SMALLEST_FONT = 1.55;
 const LARGEST_FONT = 4;
 const SMALLEST_MARGIN = 1;
 
-/** Breaks after hyphens and at spaces, and inside a word only where `width` forces it. */
+/** Breaks after hyphens, but no minus sign, and at spaces, and inside a word only where `width` forces it. */
 function wrap(text: string, width: number): string[] {
-  const line = new RegExp(`.{1,${width}}(?:$|(?<=-)| )|.{1,${width}}`, 'g');
+  const line = new RegExp(`.{1,${width}}(?:$|(?<=\\w-)| )|.{1,${width}}`, 'g');
   return (text.match(line) ?? []).map((part) => part.trim());
 }
 
 function largestWriting(label: Label, space: Size): Writing | undefined {
   const { code, caption, text = '' } = label;
-  const words = `${code} ${caption} ${text}`.split(/(?<=-)| /);
+  const words = `${code} ${caption} ${text}`.split(/(?<=\w-)| /);
   const wholeWords = Math.min(12, Math.max(...words.map(({ length }) => length)));
   for (let fontSize = LARGEST_FONT; fontSize >= SMALLEST_FONT; fontSize -= 0.05) {
     const width = Math.floor(space.width / (fontSize * CHARACTER_WIDTH));

@@ -24,7 +24,7 @@ test('overlapping runs that propose the same codes share none, and each is audit
   const runs = await Promise.all([issue(50, proposed), issue(50, proposed)]);
   expect(runs.flat().sort()).toEqual(proposed.sort());
   const { rows } = await sql`select from console.audit_trail
-    where entity = 'labels' and new_value::json->>'count' = '50'`.execute(backend.db);
+    where entity = 'labels' and new_value ~ 'count: 50(;|$)'`.execute(backend.db);
   expect(rows).toHaveLength(2);
 });
 

@@ -49,8 +49,14 @@ afterAll(() => app.close().then(() => db.destroy()));
 test.each([...TABLES, ...VIEWS])('every row of %s keeps what 0.1.0 left in it', (name) => {
   // A tube that the upgrade gave a warning or its origin has a new version.
   const restamped = ['version', 'updatedAt', 'updated_at'];
+  // The views now word what was JSON, and keep each time's text beside its timestamp.
+  const reworded = (row) => ['also_set', row.action === 'create' && 'new_value'];
   const kept = (row) =>
-    Object.fromEntries(Object.entries(row.body ?? row).filter(([key]) => !restamped.includes(key)));
+    Object.fromEntries(
+      Object.entries(row.body ?? row)
+        .filter(([key]) => ![...restamped, ...reworded(row)].includes(key))
+        .map(([key, value]) => [key, (name !== 'turnaround' && row[`${key}_local`]) || value]),
+    );
   expect(before[name]).not.toEqual([]);
   expect(after[name].map(kept)).toEqual(
     expect.arrayContaining(before[name].map((row) => expect.objectContaining(kept(row)))),
@@ -77,6 +83,11 @@ test('an old password has to be changed, unless it is the demo’s', async () =>
   expect((await signIn(server, 'staff')).session.mustChangePassword).toBe(true);
   await seedDemo(db, TEST_PASSWORD);
   expect((await signIn(server, 'staff')).session.mustChangePassword).toBe(false);
+});
+
+test('an old demo gains its monitor, who sees the old tubes', async () => {
+  const { body } = await (await signIn(server, 'monitor')).get('/reports/tubes?study=DEMO-01');
+  expect(body.total).toBe(before.tubes.filter(({ study }) => study === 'DEMO-01').length);
 });
 
 test('the sites pull every record, and each still equals its trail', async () => {
