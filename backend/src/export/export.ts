@@ -3,6 +3,7 @@ import type { Writable } from 'node:stream';
 import { STUDY_EXPORTS, type ExportFormat } from '@csc/domain/reports';
 import { sql, type RawBuilder } from 'kysely';
 import { batchesOf } from '../db/cursor';
+import { AS_ENTERED } from '../db/routines/real-times';
 import type { Database } from '../db/tables';
 import { allOf, atSites, boxIdsIn, subjectsIn, tubesIn } from '../reports/scope';
 import type { Condition, Scope } from '../reports/scope';
@@ -49,10 +50,9 @@ export interface Export {
   readonly only?: Condition;
 }
 
-async function columnsOf(
-  db: Database,
-  view: string,
-): Promise<(Column & { value: RawBuilder<unknown> })[]> {
+type Selected = Column & { value: RawBuilder<unknown> };
+
+async function columnsOf(db: Database, view: string): Promise<Selected[]> {
   const { rows } = await sql<{ name: string; type: string }>`
     select attname as name, atttypid::regtype::text as type from pg_attribute
     where attrelid = ${`console.${view}`}::text::regclass order by attnum`.execute(db);
@@ -68,6 +68,16 @@ async function columnsOf(
   });
 }
 
+/** As text, a time is needed once: as it was entered, it holds both the instant and the offset. */
+function withTimesAsEntered(columns: Selected[]): Selected[] {
+  return columns
+    .filter(({ name }) => !name.endsWith(AS_ENTERED))
+    .map((column) => {
+      const entered = columns.find(({ name }) => name === column.name + AS_ENTERED);
+      return entered ? { ...entered, name: column.name } : column;
+    });
+}
+
 /** Gives the number of rows. The caller audits it first, so that one which is stopped is in the trail too. */
 export async function writeExport(
   db: Database,
@@ -77,7 +87,8 @@ export async function writeExport(
 ): Promise<number> {
   const { view, order, within } = SOURCES[kind];
   const write = format === 'csv' ? writeCsv : (await import('./xlsx')).writeXlsx;
-  const columns = await columnsOf(db, view);
+  const inView = await columnsOf(db, view);
+  const columns = format === 'csv' ? withTimesAsEntered(inView) : inView;
   const query = sql`select ${sql.join(columns.map(({ name, value }) => sql`${value} as ${sql.id(name)}`))}
     from ${sql.id('console', view)} source where ${allOf(within(scope), only)}
     order by ${sql.join(order.split(', ').map((name) => sql.id('source', name)))}`;

@@ -48,14 +48,14 @@ test('the console lists doses and missed draws by name', async () => {
 
 test('a tube shows its place in the schedule, its deviation and its report', async () => {
   expect(await rows('select * from console.tubes order by study')).toMatchObject([
-    { visit: null, out_of_window: false, extra: false, reported_at: null },
+    { visit: null, out_of_window: false, extra: false, reported_at_local: null },
     {
       visit: 'Day 1',
       timepoint: 'PK 1 h',
       out_of_window: true,
       extra: false,
       deviation_reason: 'Subject was at lunch',
-      reported_at: at('12:20'),
+      reported_at_local: at('12:20'),
     },
   ]);
 });

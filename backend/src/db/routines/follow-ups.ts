@@ -121,7 +121,7 @@ select 'late_draw', concat_ws(': ', concat_ws(' · ', visit, timepoint),
     (select body->>'deviationReason' from samples where id = t.id)), drawn_at, clinic_id, ${OF_TUBE}
 from console_parts.tube_facts t where out_of_window and parent_sample_id is null and status <> 'Invalid'
 union all
-select 'refused_work', user_name || ', ' || operation || ': ' || reason, received_at, site_id, study_id,
+select 'refused_work', user_name || ', ' || operation || ': ' || reason, coalesce(server_time, received_at), site_id, study_id,
   null, tube_code, sample_id, null, null, array[site_id]
 from console_parts.refused_work
 union all

@@ -152,14 +152,14 @@ create function console_parts.readable(given text) returns jsonb language sql im
     '(?<!\\)((?:\\\\)*)\\u(?:0000|d[89a-f][0-9a-f]{2})', '\1\\ufffd', 'g')::jsonb;
 
 create view console.refused_operations as
-select coalesce((context->>'serverTime')::timestamptz, o.received_at) as received_at, site.name as site, context#>>'{actor,displayName}' as user_name,
+select o.received_at, site.name as site, context#>>'{actor,displayName}' as user_name,
   concat_ws(' ', operation->>'entity', operation->>'op') as operation,
   result->>'status' as verdict, result->>'code' as code, result->>'reason' as reason,
   o.resolved_by is not null as resolved,
   case when jsonb_typeof(operation->'payload') = 'object'
     then (operation->'payload') - 'passwordReceipt' end as payload,
   operation->>'deviceId' as device_id, operation->>'deviceTime' as device_time, o.id, o.resolved_by,
-  o.site_id
+  o.site_id, (context->>'serverTime')::timestamptz as server_time
 from (
   select id, site_id, received_at, resolved_by, console_parts.readable(result::text) as result,
     console_parts.readable(operation) as operation, console_parts.readable(context::text) as context
