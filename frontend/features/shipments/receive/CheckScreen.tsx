@@ -16,6 +16,8 @@ import { ConfirmReceipt } from './ConfirmReceipt';
 import { MarkSheet } from './MarkSheet';
 import { Received } from './Received';
 
+const ROWS_A_PAGE = 15;
+
 /** The scanned box's tubes, for the technician to check and confirm. */
 export function CheckScreen({
   shipmentId,
@@ -30,6 +32,7 @@ export function CheckScreen({
   const codeField = useCodeField();
   const [check, setCheck] = useState(first);
   const [inHandId, setInHandId] = useState<string>();
+  const [rowCount, setRowCount] = useState(ROWS_A_PAGE);
   const [open, setOpen] = useState<Sample | 'arrival' | null>(null);
   const query = useSiteQuery(['receipt', shipmentId], async (sql) => {
     const view = await viewShipment(sql, shipmentId);
@@ -58,6 +61,12 @@ export function CheckScreen({
     <CheckRow tube={tube} mark={check.marks[tube.id]} onPress={setOpen} />
   );
   const inHand = tubes.find(({ id }) => id === inHandId);
+  const others = inOrderOfNeed(check, tubes).filter((tube) => tube !== inHand);
+  function takeInHand(id: string): void {
+    setInHandId(id);
+    // A scan shifts every row, which a long list would then lay out again.
+    setRowCount(ROWS_A_PAGE);
+  }
   const facts = [
     t('fromSite', { site: names.site(record.fromSiteId) }),
     record.transport && t(`transports.${record.transport}`),
@@ -107,7 +116,7 @@ export function CheckScreen({
       }
       pinned={
         view.lostCall !== 'unanswered' && (
-          <CheckScanner shipment={record} onInHand={setInHandId} {...shared} />
+          <CheckScanner shipment={record} onInHand={takeInHand} {...shared} />
         )
       }
       footer={
@@ -118,7 +127,10 @@ export function CheckScreen({
       }
     >
       <PagedList
-        items={inOrderOfNeed(check, tubes).filter((tube) => tube !== inHand)}
+        items={others.slice(0, rowCount)}
+        onLoadMore={
+          rowCount < others.length ? () => setRowCount(rowCount + ROWS_A_PAGE) : undefined
+        }
         keyOf={({ id }) => id}
         header={header}
         renderItem={rowOf}
