@@ -121,6 +121,9 @@ test('the commands refuse a running demo, and work on it once it has stopped', a
     text: 'Serum, -80 °C',
   };
   expect(readCsv(readFileSync(list, 'utf8'))).toEqual([listed, listed]);
+  expect((await run([...labels.slice(0, -1), `${list}.csv`, '--text', '-80 °C'])).output).toContain(
+    'formula',
+  );
   expect((await run([...labels, '--text', '血清'])).output).toContain('Western European');
   expect((await run(['export', 'samples', '-o', join(files, 'a.xls')])).output).toContain(
     '.csv or .xlsx',

@@ -86,6 +86,8 @@ const TUBE = v.object({
   site: text,
   /** Null while it is in transit or missing. */
   presentSite: maybe,
+  /** The lab that found it in a box on whose list it was not. */
+  foundAt: maybe,
   destination: maybe,
   shipmentId: maybe,
   shipmentCode: maybe,

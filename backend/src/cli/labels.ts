@@ -5,6 +5,7 @@ import { findStudy } from '../console/studies';
 import { writeWholeFile } from '../console/whole-file';
 import { issueCodes, LABEL_KINDS, MOST_LABELS, randomCode, type LabelKind } from '../labels/issue';
 import { layOut } from '../labels/layout';
+import { textCell } from '../export/cells';
 import { writeLabelList } from '../labels/list';
 import { rollOf, SHEETS } from '../labels/stock';
 import { withDatabaseOption } from './database-option';
@@ -46,6 +47,10 @@ async function printLabels(kind: LabelKind, options: Options): Promise<void> {
   const stock = options.size === undefined ? SHEETS[options.sheet] : rollOf(options.size);
   const { count = stock.columns * stock.rows, output, text, subjectSpace } = options;
   const isPdf = formatOf(output, ['pdf', 'csv']) === 'pdf';
+  if (!isPdf && text && textCell(text) !== text)
+    throw new Error(
+      'A spreadsheet would take that text for a formula. Begin it with a word, as in "Keep at -80 C".',
+    );
   const { labelsPdf } = await import('../labels/pdf');
   await writeWholeFile(output, async (file) => {
     const labels = await withConsole(locate(options.dataDir), async (db) => {

@@ -11,6 +11,7 @@ function tubesWhere(read: Read, scope: Scope, condition: Condition): Promise<Tub
     select id, tube_code as code, parent_sample_id as "parentId", subject_id as "subjectId",
       subject_number as "subjectNumber", sample_type as "sampleType", status, visit, timepoint,
       volume_ml as "volumeMl", comments, clinic, site, present_site as "presentSite", destination,
+      found_at_site as "foundAt",
       shipment_id as "shipmentId", shipment_code as "shipmentCode", courier_ref as "courierRef",
       drawn_at_local as "drawnAt", prepared_at_local as "preparedAt", sent_at_local as "sentAt",
       received_at_local as "receivedAt", reported_at_local as "reportedAt", disposed_at_local as "disposedAt",

@@ -322,3 +322,86 @@ test('a draw that nobody recorded counts as missed after three days', async () =
   const { followUps } = await report('overview', '', await signIn(backend, 'monitor'));
   expect(followUps).toMatchObject({ overdue_draw: 0, missed_draw: 2 });
 });
+
+describe('what happens later', () => {
+  const detailsOf = async (kind: string) =>
+    (await report('follow-ups', `kind=${kind}`)).rows.map(({ detail }) => detail);
+  let tech;
+  const draw = (fields = {}) =>
+    tech.save(tech.collection(study.near.subjectId, { tubeQr: newCode('VL-'), ...fields }));
+  beforeAll(async () => {
+    [tech, monitor] = [await signIn(backend, 'tech'), await signIn(backend, 'monitor')];
+  });
+
+  test('refused work shows no label of another study, and is in the trail once it is set aside', async () => {
+    const refused = tech.collection(study.near.subjectId, { tubeQr: study.otherStudy.tubeQr });
+    await tech.push(refused);
+    expect(JSON.stringify(await report('follow-ups', 'kind=refused_work'))).not.toMatch(
+      /TUB-|DEMO-01/,
+    );
+    await tech.save(
+      tech.operation('operation.resolve', { refusedOperationId: refused.id, reason: 'Binned' }),
+    );
+    expect((await report('trail')).rows).toContainEqual(
+      expect.objectContaining({ note: 'set aside', reason: 'Binned' }),
+    );
+  });
+
+  test('an invalidation that came after the sending is among the invalidations, and is no edit', async () => {
+    const { sampleId } = await draw();
+    await tech.ship('central-lab', sampleId);
+    await tech.push(tech.invalidation(sampleId));
+    const countIn = async (only) =>
+      (await report('trail', `only=${only}`)).rows.filter(({ recordId }) => recordId === sampleId)
+        .length;
+    expect([await countIn('invalidations'), await countIn('edits')]).toEqual([1, 0]);
+  });
+
+  test('a missing tube says where another lab found it', async () => {
+    const box = await tech.ship('prep-lab', (await draw()).sampleId);
+    await (await signIn(backend, 'prep')).receive(box, { unexpectedCodes: [study.lost.tubeQr] });
+    expect(await detailsOf('missing_tube')).toEqual([
+      'Missing on arrival at Central Lab, and found at Preparation Lab',
+    ]);
+  });
+
+  test('a draw that is recorded again keeps its time to preparation', async () => {
+    const old = await draw({ collectedAt: tech.time(-20 * MINUTE_MS) });
+    const preparation = tech.preparation(old.sampleId, [2]);
+    preparation.payload.children[0].tubeQr = newCode('VL-');
+    await tech.save(preparation);
+    await tech.save(tech.invalidation(old.sampleId, { invalidReason: 'wrong_tube' }));
+    const { sampleId } = await draw({
+      replacesSampleId: old.sampleId,
+      collectedAt: old.collectedAt,
+    });
+    expect(
+      await rows(
+        `select round(extract(epoch from to_preparation) / 60)::int as minutes from console.turnaround where id = '${sampleId}'`,
+      ),
+    ).toEqual([{ minutes: 20 }]);
+  });
+
+  test('neither a new schedule nor a withdrawal changes what was missed before', async () => {
+    const missed = await detailsOf('missed_draw');
+    expect(missed).toHaveLength(2);
+    const timed = (timepoint, minutes) => ({
+      visit: 'Day 1',
+      timepoint,
+      sample_type: 'Blood draw',
+      minutes_after_dose: minutes,
+      window_minutes: '5',
+    });
+    const amended = JSON.stringify([timed('PK 0.5 h', '30'), timed('PK 4 h', '240')]);
+    // The database's clock is not the one that this test has moved.
+    await rows(`select console.import_schedule('DEMO-02', '${amended}', 'a.csv', 'Amendment');
+      update expected_tubes set in_force = tstzrange(
+        case when not lower_inf(in_force) then '${tech.time()}'::timestamptz end,
+        case when not upper_inf(in_force) then '${tech.time()}'::timestamptz end)`);
+    const hillview = await signIn(backend, 'hillview');
+    await hillview.save(
+      hillview.operation('subject.withdraw', { subjectId: study.far.subjectId, reason: 'Moved' }),
+    );
+    expect(await detailsOf('missed_draw')).toEqual(missed);
+  });
+});

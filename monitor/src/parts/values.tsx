@@ -60,8 +60,11 @@ export function TubeState({ tube }: { tube: Tube }): ReactElement {
   );
 }
 
-export function whereIs({ presentSite, destination, receiptCondition, disposedAt }: Tube): string {
-  if (presentSite) return disposedAt ? `Disposed of at ${presentSite}` : presentSite;
+export function whereIs(tube: Tube): string {
+  const { presentSite, destination, receiptCondition, disposedAt, foundAt, receivedAt } = tube;
+  if (disposedAt) return presentSite && !foundAt ? `Disposed of at ${presentSite}` : 'Disposed of';
+  if (foundAt && !receivedAt) return `Found at ${foundAt}, in a box that did not list it`;
+  if (presentSite) return presentSite;
   return receiptCondition === 'missing'
     ? `Unknown: not in its box at ${destination}`
     : `On its way to ${destination}`;

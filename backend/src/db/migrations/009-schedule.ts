@@ -13,8 +13,9 @@ create table expected_tubes (
   window_minutes integer check (window_minutes >= 0),
   prepare_within_minutes integer check (prepare_within_minutes > 0),
   ship_within_hours numeric check (ship_within_hours > 0),
-  -- Null once the row has left the schedule. Nothing else changes, as tubes were judged against it.
-  list_order integer
+  -- Null once the row has left the schedule. What it demands never changes, as tubes were judged against it.
+  list_order integer,
+  in_force tstzrange not null default '(,)'
 );
 create unique index on expected_tubes (study_id, visit, coalesce(timepoint, ''), sample_type_id)
   where list_order is not null;

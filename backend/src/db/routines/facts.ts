@@ -19,11 +19,16 @@ const entriesUpTo = (last: string): string => `(
 const STALE_TUBES = tubesChangedBy(entriesUpTo('head.number'));
 
 export const facts = String.raw`
--- A collected tube counts as prepared when its first child was.
+-- A collected tube counts as prepared when its first child was, under any of its labels.
 create view console_parts.recorded_tube_facts as
 select id, subject_id, parent_sample_id, shipment_id, drawn_at, received_at,
   coalesce(prepared_at, (select min((child.body->>'collectedAt')::timestamptz) from samples child
-    where child.parent_sample_id = tubes.id)) - drawn_at as to_preparation,
+    where child.parent_sample_id = tubes.id),
+    case when status = 'Processed' then (
+      with recursive former (id) as (
+        select tubes.id union select (body->>'replacesSampleId')::uuid from former join samples using (id))
+      select min((body->>'collectedAt')::timestamptz) from former join samples on samples.parent_sample_id = former.id) end
+  ) - drawn_at as to_preparation,
   sent_at - drawn_at as to_sending, received_at - drawn_at as to_receipt, reported_at - drawn_at as to_result,
   date_trunc('week', left(drawn_at_local, 10)::timestamp)::date as week,
   out_of_window, do_not_test, reported_at is not null or disposed_at is not null as is_finished,
@@ -69,11 +74,13 @@ begin
   insert into copied_entries
   select a.sequence, a.id, record.id, e."serverTime",
     a.entity in ('sample', 'subject', 'shipment') and e.reason is not null
-      and e.action in ('update', 'link_qr', 'dose', 'report_results', 'resolve'),
-    strpos(e.note, '${MANUAL_ENTRY}') > 0, a.entity, e.action, e."userId", a.site_id,
+      and e.action in ('update', 'link_qr', 'dose', 'report_results', 'resolve')
+      and coalesce(e.field, '') not in ('lateInvalidation', 'causes'),
+    strpos(e.note, '${MANUAL_ENTRY}') > 0, a.entity,
+    case e.field when 'lateInvalidation' then 'invalidate' else e.action end, e."userId", a.site_id,
     case when a.entity in ('study', 'schedule') then a.record_id else owner.study_id end, owner.clinic_id
   from unnest(entries) a
-  cross join json_to_record(a.body) e ("serverTime" timestamptz, action text, reason text, note text, "userId" text)
+  cross join json_to_record(a.body) e ("serverTime" timestamptz, action text, field text, reason text, note text, "userId" text)
   cross join console_parts.as_uuid(a.record_id) record (id)
   left join lateral (
     select study_id, clinic_id from copied_tubes where a.entity = 'sample' and id = record.id
@@ -84,6 +91,12 @@ begin
     limit 1
   ) owner on true
   on conflict do nothing;
+
+  -- Work that was set aside has no record, so it goes with its refused operation.
+  if exists (select from unnest(entries) where entity = 'operation') then
+    update copied_entries e set study_id = w.study_id, clinic_id = e.site_id from console_parts.refused_work w
+    where e.sequence in (select sequence from unnest(entries) where entity = 'operation') and w.id = e.record_id;
+  end if;
 
   insert into copied_chains select chain, max(number) from unnest(entries) group by chain
   on conflict (chain) do update set number = excluded.number;

@@ -47,33 +47,35 @@ join public.sites site on site.kind = step.site_kind;
 create view console_parts.undrawn as
 with subject as materialized (
   select s.id, b.* from subjects s,
-    json_to_record(s.body) b ("studyId" text, status text, doses json, "missedDraws" json)
+    json_to_record(s.body) b ("studyId" text, "withdrawnAt" timestamptz, doses json, "missedDraws" json)
   where s.body::text like '%"visit":%'
 ), dose as materialized (
-  select id, "studyId", given.* from subject, json_to_recordset(doses) given (visit text, "dosedAt" timestamptz)
-  where status = 'Active'
+  select id, "studyId", "withdrawnAt", given.*
+  from subject, json_to_recordset(doses) given (visit text, "dosedAt" timestamptz)
 ), mark as materialized (
   select id, "studyId", given.* from subject,
     json_to_recordset("missedDraws") given (visit text, timepoint text, "sampleTypeId" text, reason text)
 ), short as materialized (
   select subject_id, visit, timepoint, type_id, max(due_at) as due_at, max(reason) as reason from (
     select dose.id, e.visit, e.timepoint, e.sample_type_id::text, e.count, due_at, null::text, 0
-    from dose join expected_tubes e on (e.study_id, e.visit) = ("studyId", dose.visit) and e.list_order is not null
+    from dose join expected_tubes e on (e.study_id, e.visit) = ("studyId", dose.visit)
     cross join lateral (select "dosedAt" + e.minutes_after_dose * interval '1 minute') due (due_at)
-    where due_at + coalesce(e.window_minutes, 0) * interval '1 minute' < ${THIS_MINUTE}
+    -- Neither a later schedule nor a later withdrawal changes what was missed.
+    where e.in_force @> due_at
+      and due_at + coalesce(e.window_minutes, 0) * interval '1 minute' < least("withdrawnAt", ${THIS_MINUTE})
     union all
     select mark.id, e.visit, e.timepoint, e.sample_type_id, e.count, null, reason, 0
     from mark join expected_tubes e on (e.study_id, e.visit, e.sample_type_id) = ("studyId", mark.visit, "sampleTypeId")
-      and e.timepoint is not distinct from mark.timepoint and e.list_order is not null
+      and e.timepoint is not distinct from mark.timepoint
     union all
     select subject_id, visit, timepoint, sample_type_id, null, null, null, 1 from console_parts.tube_facts
     where parent_sample_id is null and visit is not null and status <> 'Invalid'
   ) trace (subject_id, visit, timepoint, type_id, expected, due_at, reason, drawn)
   group by 1, 2, 3, 4 having sum(drawn) < max(expected)
 )
-select subject_id, s.study_id, s.site_id, s.subject_number, due_at, reason,
+select subject_id, s.study_id, s.site_id, s.subject_number, s.status, due_at, reason,
   concat_ws(' · ', visit, timepoint, (select name from public.sample_types where id = type_id)) as place
-from short, lateral (select study_id, site_id, subject_number from console.subjects where id = subject_id offset 0) s;
+from short, lateral (select study_id, site_id, subject_number, status from console.subjects where id = subject_id offset 0) s;
 
 -- A refused operation may name a record that was never stored, so each trace of a study is tried.
 create view console_parts.refused_work as
@@ -86,8 +88,7 @@ select r.*, tube.id as sample_id, coalesce(tube.body->>'tubeQr', payload->>'tube
   (select body->>'studyId' from samples where shipment_id = ${idIn('shipmentId')} limit 1)) as study_id
 from console.refused_operations r
 left join samples tube on tube.id = coalesce(${idIn('sampleId')}, ${idIn('parentSampleId')})
-  and r.site_id in (tube.body->>'siteId', tube.body->>'destinationSiteId')
-where not resolved;
+  and r.site_id in (tube.body->>'siteId', tube.body->>'destinationSiteId');
 
 create view console_parts.follow_ups
   (kind, detail, since, site_id, study_id, subject_number, code, sample_id, subject_id, shipment_id, site_ids) as
@@ -106,12 +107,13 @@ from (
 where b.status = 'Sent' and b.sent_at < ${NOW} - interval '${LONG_TRANSIT_HOURS} hours'
 union all
 select case receipt_condition when 'missing' then 'missing_tube' else 'damaged_tube' end,
-  initcap(receipt_condition collate "default") || ' on arrival at ' || (select name from public.sites where id = destination_id),
+  initcap(receipt_condition collate "default") || ' on arrival at ' || (select name from public.sites where id = destination_id)
+    || coalesce((select ', and found at ' || found_at_site from console.tubes where id = t.id and receipt_condition = 'missing'), ''),
   coalesce(received_at, (select (body->>'receivedAt')::timestamptz from public.shipments where id = shipment_id)),
   site_id, ${OF_TUBE}
 from console_parts.tube_facts t where receipt_condition <> 'ok' and not is_finished and status <> 'Invalid'
 union all
-select case when reason is null and due_at > ${NOW} - interval '${DRAW_OVERDUE_FOR_MS} milliseconds'
+select case when reason is null and status = 'Active' and due_at > ${NOW} - interval '${DRAW_OVERDUE_FOR_MS} milliseconds'
     then 'overdue_draw' else 'missed_draw' end,
   place || ': ' || coalesce(reason, 'not recorded'), due_at, site_id, study_id, subject_number, null, null,
   subject_id, null, array[site_id]
@@ -121,9 +123,15 @@ select 'late_draw', concat_ws(': ', concat_ws(' · ', visit, timepoint),
     (select body->>'deviationReason' from samples where id = t.id)), drawn_at, clinic_id, ${OF_TUBE}
 from console_parts.tube_facts t where out_of_window and parent_sample_id is null and status <> 'Invalid'
 union all
-select 'refused_work', user_name || ', ' || operation || ': ' || reason, coalesce(server_time, received_at), site_id, study_id,
-  null, tube_code, sample_id, null, null, array[site_id]
-from console_parts.refused_work
+select 'refused_work',
+  user_name || ', ' || operation || ': ' || case when is_foreign then 'It names a label of another study.' else reason end,
+  coalesce(server_time, received_at), site_id, study_id, null, case when not is_foreign then tube_code end,
+  sample_id, null, null, array[site_id]
+from console_parts.refused_work w, lateral (select exists (
+  select from public.studies other, unnest(array[subject_qr_prefix, tube_qr_prefix]) prefix
+  where other.id <> w.study_id and strpos(' ' || concat_ws(' ', upper(w.tube_code), w.reason), ' ' || prefix) > 0
+)) named (is_foreign)
+where not resolved
 union all
 select 'silent_phone', 'Last used by ' || last_user, last_contact, site_id, null, null, device_id, null, null,
   null, array[site_id::text]

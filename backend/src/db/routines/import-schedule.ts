@@ -48,7 +48,8 @@ begin
   )
   select row(gen_random_uuid()::text, study.id, spelt.visit, spelt.timepoint, cells->>'sample_type',
       cells->>'count', cells->>'minutes_after_dose', cells->>'window_minutes',
-      cells->>'prepare_within_minutes', cells->>'ship_within_hours', file_row)::expected_tubes,
+      cells->>'prepare_within_minutes', cells->>'ship_within_hours', file_row,
+      tstzrange(now(), null))::expected_tubes,
     given.problems || jsonb_strip_nulls(jsonb_build_object(
       'window_minutes', case when cells->>'window_minutes' is not null and cells->'minutes_after_dose' = 'null'
         then 'A window needs minutes_after_dose.' end,
@@ -104,7 +105,8 @@ begin
   into entries, places, new_rows from compare_schedules(study, wanted);
   if entries is null then return; end if;
 
-  update expected_tubes set list_order = (places->>id)::integer
+  update expected_tubes set list_order = (places->>id)::integer,
+    in_force = case when places ? id then in_force else in_force * tstzrange(null, now()) end
   where study_id = study.id and list_order is not null;
   insert into expected_tubes select * from unnest(wanted) where list_order = any(new_rows);
   perform audit_all(entries);

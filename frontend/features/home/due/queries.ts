@@ -1,5 +1,13 @@
 // What waits at this site: timed draws, and tubes to prepare, ship or report on.
-import { DAY_MS, expectedTube, MINUTE_MS, nextStepOf, scheduleOf, visitsOf } from '@csc/domain';
+import {
+  DAY_MS,
+  DRAW_OVERDUE_FOR_MS,
+  expectedTube,
+  MINUTE_MS,
+  nextStepOf,
+  scheduleOf,
+  visitsOf,
+} from '@csc/domain';
 import type {
   ExpectedTube,
   NextStep,
@@ -12,9 +20,6 @@ import type {
 import { LIST, recordsFrom, type Sql } from '@/data/database/database';
 import { shownRecords, type Shown } from '@/data/database/read-records';
 import { scheduledDraws } from '@/shared/schedule/queries';
-
-/** After that, a draw that nobody recorded shows only on its subject. */
-const OVERDUE_FOR_MS = 3 * DAY_MS;
 
 export interface Place {
   readonly reference: Reference;
@@ -31,7 +36,7 @@ export interface DueDraw {
 export async function dueDraws(sql: Sql, reference: Reference, now: number): Promise<DueDraw[]> {
   const offsets = reference.expectedTubes.flatMap(({ minutesAfterDose }) => minutesAfterDose ?? []);
   if (offsets.length === 0) return [];
-  const dosedSince = now - OVERDUE_FOR_MS - Math.max(...offsets) * MINUTE_MS;
+  const dosedSince = now - DRAW_OVERDUE_FOR_MS - Math.max(...offsets) * MINUTE_MS;
   const subjects = await recordsFrom(
     sql,
     'subject',
@@ -59,7 +64,9 @@ export async function dueDraws(sql: Sql, reference: Reference, now: number): Pro
       )
         .flatMap(({ items }) => items)
         .flatMap(({ row, isOpen, dueAt }) =>
-          isOpen && dueAt !== null && dueAt > now - OVERDUE_FOR_MS ? { subject, row, dueAt } : [],
+          isOpen && dueAt !== null && dueAt > now - DRAW_OVERDUE_FOR_MS
+            ? { subject, row, dueAt }
+            : [],
         );
     })
     .sort((one, other) => one.dueAt - other.dueAt);
