@@ -55,6 +55,11 @@ export function SendButton({
             compact
             label={t('transport')}
             options={TRANSPORTS.map((value) => ({ value, label: t(`transports.${value}`) }))}
+            hint={
+              sending.needed
+                ? t('needed', { how: t(`transports.${sending.needed}`).toLowerCase() })
+                : undefined
+            }
             value={sending.transport}
             onChange={sending.setTransport}
           />

@@ -54,6 +54,7 @@ export const shipments = {
   scanCourier: 'Scan the courier’s barcode',
   scanBarcode: 'Scan its barcode',
   transport: 'Transport',
+  needed: 'A tube in this box is stored {{how}}.',
   transports: { ambient: 'Ambient', chilled: 'Chilled', frozen: 'Frozen' },
   misfit: {
     title: 'Check the temperature',

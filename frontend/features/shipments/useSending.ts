@@ -25,7 +25,9 @@ export interface Sending {
   readonly isTyped: boolean;
   /** The tubes as they were when the user closed the box; null while it is being packed. */
   readonly manifest: Manifest | null;
+  /** Null until it is chosen: what the box needs says nothing of how it was packed. */
   readonly transport: Transport | null;
+  readonly needed: Transport | null;
   readonly setTransport: (transport: Transport) => void;
   readonly question: ReactElement | null;
   readonly close: Action<[]>;
@@ -42,11 +44,10 @@ export function useSending(shipment: Shipment): Sending {
   const question = useQuestion();
   const isMeantAgain = useReuseQuestion(question);
   const [manifest, setManifest] = useState<Manifest | null>(null);
-  const [chosen, setTransport] = useState<Transport | null>(null);
+  const [transport, setTransport] = useState<Transport | null>(null);
   const form = useForm({ defaultValues: { courierRef: '' }, resolver });
   const tubes = manifest?.tubes ?? [];
-  // It starts at what the box needs, if any tube's storage says so.
-  const transport = chosen ?? tubes.map(needOf).find(Boolean) ?? null;
+  const needed = tubes.map(needOf).find(Boolean) ?? null;
 
   async function isMeantToTravelSo(): Promise<boolean> {
     const misfits = tubes.filter((tube) => (needOf(tube) ?? transport) !== transport);
@@ -96,7 +97,7 @@ export function useSending(shipment: Shipment): Sending {
     control: form.control,
     isTyped: form.formState.isDirty,
     question: question.dialog,
-    ...{ manifest, transport, setTransport, close, send },
+    ...{ manifest, transport, needed, setTransport, close, send },
     reopen() {
       if (!send.busy) setManifest(null);
     },

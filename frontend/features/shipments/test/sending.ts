@@ -27,7 +27,8 @@ describe('how a box travels', () => {
     await clinic.save(clinic.edit(tube.sampleId, { storageTempC: { from: null, to: -80 } }));
     await nextSync();
     await press('Close and send');
-    expect(await screen.findByRole('radio', { name: 'Frozen' })).toBeChecked();
+    await see('A tube in this box is stored frozen.');
+    expect(screen.getByRole('radio', { name: 'Frozen' })).not.toBeChecked();
     await type('Courier reference', 'DHL 42');
     await press('Ambient', 'radio');
     await press('Send shipment');
