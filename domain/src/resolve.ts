@@ -65,7 +65,8 @@ export function decideResolution(
       ...(original.context ?? context),
       operationId,
       serverTime,
-      afterTheFact: true,
+      // What an online client was refused has not happened, however often it is tried again.
+      afterTheFact: serverTime === null || (original.context ?? context).afterTheFact,
     };
     const replay = decide(world, command, author);
     if (replay.refusal) return replay;

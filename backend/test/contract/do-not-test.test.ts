@@ -137,6 +137,18 @@ test('a client that is online cannot prepare or pack a tube that is not to be te
   ).toEqual(['do_not_test', 'do_not_test']);
 });
 
+test('nor does trying again get that past the hold', async () => {
+  const { tech } = users;
+  const { sampleId } = await tech.collect();
+  await tech.save(sign(tech, 'hold', sampleId));
+  const preparation = tech.preparation(sampleId, [1]);
+  const again = { refusedOperationId: preparation.id, reason: 'Again', correction: {} };
+  expect(await tech.verdicts(preparation, tech.operation('operation.resolve', again))).toEqual([
+    'do_not_test',
+    'do_not_test',
+  ]);
+});
+
 test('only the site that holds a tube disposes of it, once', async () => {
   const { staff, prep, lab } = users;
   const { sent } = await spread();

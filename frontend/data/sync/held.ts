@@ -72,6 +72,8 @@ export async function heldSeqs(sql: Sql): Promise<number[]> {
   const lostEntries = await bodies<AuditEntry>(
     sql,
     `select body from lost_entries l where is_awaited
+       -- A lab sees an extra tube only once it is sent there, which may in turn wait for the receipt.
+       and not (body ->> 'field' is 'foundAtSiteId' and operation_id in (select id from outbox))
        and not exists (select 1 from outbox where id = l.operation_id and state <> 'pending') order by position`,
   );
   if (lostEntries.length === 0) return [];

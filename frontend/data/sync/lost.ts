@@ -38,12 +38,16 @@ export async function endRecheck(
   sql: Writer,
   { recheckedUpTo, generation }: FeedPosition,
 ): Promise<void> {
+  // An action that is back already may have been decided into other entries, so none is awaited.
   const lost = await sql.write<{ operation_id: string }>(
     `insert into lost_entries
-     select rowid - ?, record_id, id, body ->> 'operationId', body ->> 'entity' in ${LIST}, body
+     select rowid - ?, record_id, id, body ->> 'operationId',
+       body ->> 'entity' in ${LIST} and body ->> 'operationId' not in (
+         select body ->> 'operationId' from server_entries where rowid > ?), body
      from server_entries where rowid <= ? returning operation_id`,
     generation * POSITIONS_A_RESTORE,
     JSON.stringify(ENTITIES),
+    recheckedUpTo,
     recheckedUpTo,
   );
   await sql.write('delete from server_entries where rowid <= ?', recheckedUpTo);

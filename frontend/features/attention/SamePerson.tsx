@@ -99,9 +99,9 @@ export function SamePerson({ work, value, onChange }: Props): ReactElement {
           message={t('compare.takeBack', { old: entered.qrCode, kept: existing.qrCode })}
         />
       )}
-      {dependents.some(({ name }) => name === 'subject.withdraw') && (
-        <Notice tone="warning" message={t('compare.withdrawal', { number })} />
-      )}
+      {dependents.some(
+        ({ name }) => name === 'subject.withdraw' || name === 'subject.revoke_use',
+      ) && <Notice tone="warning" message={t('compare.withdrawal', { number })} />}
       <Button
         compact
         variant="secondary"

@@ -36,7 +36,8 @@ import { originalOf, receiptIn, type Batch, type Item } from './read-batch';
 
 const RECEIPT_LIFE_MS = 10 * MINUTE_MS;
 
-type SealedVerdict = Pick<Verdict, 'id' | 'datedAt'> & Pick<OperationResult, 'code' | 'values'>;
+type SealedVerdict = Pick<Verdict, 'id' | 'fingerprint' | 'datedAt'> &
+  Pick<OperationResult, 'code' | 'values'>;
 
 function resultOf(id: string | null, refusal: Refusal): OperationResult {
   const { status, code, message, values } = refusal;
@@ -75,7 +76,7 @@ export class BatchDecider {
     if (earlier && (earlier.fingerprint !== fingerprint || earlier.siteId !== siteId)) {
       return resultOf(id, new Refusal('operation_id_reused'));
     }
-    if (earlier && isFinal(earlier)) return this.answerFor(earlier);
+    if (earlier && isFinal(earlier)) return this.answerFor(earlier, item);
 
     const { decision, context } = this.decideItem(item);
     this.pending.add(decision);
@@ -103,16 +104,26 @@ export class BatchDecider {
         refusal,
       };
       this.verdicts.set(id, verdict);
-      return this.answerFor(verdict);
+      return this.answerFor(verdict, item);
     }
     return result;
   }
 
   /** A phone keeps under seal whatever a restored server might decide otherwise. */
-  private answerFor({ id, datedAt, refusal }: Verdict): OperationResult {
+  private answerFor(
+    { id, fingerprint, datedAt, refusal }: Verdict,
+    { command }: Item,
+  ): OperationResult {
     const result = refusal?.result ?? { id, status: 'ok' };
-    if (!this.upload.caller.proofRequired || !(refusal || datedAt)) return result;
-    const sealed: SealedVerdict = { id, datedAt, code: result.code, values: result.values };
+    const isResolution = command.name === 'operation.resolve';
+    if (!this.upload.caller.proofRequired || !(refusal || datedAt || isResolution)) return result;
+    const sealed: SealedVerdict = {
+      id,
+      fingerprint,
+      datedAt,
+      code: result.code,
+      values: result.values,
+    };
     return { ...result, verdict: this.seals.seal('verdict', sealed) };
   }
 
@@ -120,7 +131,7 @@ export class BatchDecider {
     return this.verdicts.get(id) ?? this.batch.verdicts.get(id);
   }
 
-  private decideItem({ operation, command, content }: Item): {
+  private decideItem({ operation, command, content, fingerprint }: Item): {
     decision: Decision;
     context: Context | null;
   } {
@@ -129,7 +140,8 @@ export class BatchDecider {
       if (operation instanceof Refusal) throw operation;
       const author = authorOf(operation, content, this.upload, this.batch.sessions);
       const sealed = this.seals.open<SealedVerdict>('verdict', operation.verdict);
-      const once = sealed?.id === operation.id ? sealed : undefined;
+      const once =
+        sealed?.id === operation.id && sealed.fingerprint === fingerprint ? sealed : undefined;
       const correctedTime = correctedTimeOf(
         operation,
         once?.datedAt ? instantOf(once.datedAt) : this.now,
@@ -151,7 +163,7 @@ export class BatchDecider {
       if (!operation.proof && definitionOf(command.name).channel === 'phone')
         throw new Refusal('proof_required');
       if (command.name === 'operation.resolve')
-        return this.resolve(command.payload, context, author);
+        return this.resolve(command.payload, context, author, once !== undefined && !once.code);
       if (command.name === 'session.sign_out') {
         this.endedSessions.push({ id: author.id, at: savedAt });
         this.batch.sessions.set(author.id, { ...author, endedAt: author.endedAt ?? savedAt });
@@ -204,6 +216,7 @@ export class BatchDecider {
     resolution: Payload<'operation.resolve'>,
     context: Context,
     author: Session,
+    wasAccepted: boolean,
   ): Decision {
     const verdict = this.verdictOf(resolution.refusedOperationId);
     if (!verdict?.refusal || verdict.siteId !== context.actor.siteId)
@@ -212,7 +225,8 @@ export class BatchDecider {
     const saved = verdict.refusal.context;
     const isAsFirstRelease =
       saved?.deviceId === author.deviceId && hasFirstReleaseRules(author, saved.correctedTime);
-    if (!isAsFirstRelease) this.checkCorrection(resolution, verdict.refusal);
+    // After a restore, what stood against the item may not be back yet.
+    if (!isAsFirstRelease && !wasAccepted) this.checkCorrection(resolution, verdict.refusal);
     const decision = decideResolution(
       this.batch.world,
       resolution,
