@@ -42,27 +42,27 @@ export const home = {
     draw: {
       title: 'Draws Due',
       line_one: '{{count, number}} timed draw',
-      line_other: '{{count, number}} timed draws',
+      line_other: '{{count, number}}{{more}} timed draws',
     },
     prepare: {
       title: 'To Prepare',
       line_one: '{{count, number}} tube to prepare',
-      line_other: '{{count, number}} tubes to prepare',
+      line_other: '{{count, number}}{{more}} tubes to prepare',
     },
     ship: {
       title: 'To Ship',
       line_one: '{{count, number}} tube to ship',
-      line_other: '{{count, number}} tubes to ship',
+      line_other: '{{count, number}}{{more}} tubes to ship',
     },
     handle: {
       title: 'Waiting Tubes',
       line_one: '{{count, number}} tube to prepare or ship',
-      line_other: '{{count, number}} tubes to prepare or ship',
+      line_other: '{{count, number}}{{more}} tubes to prepare or ship',
     },
     report: {
       title: 'Awaiting Results',
       line_one: '{{count, number}} tube awaits results',
-      line_other: '{{count, number}} tubes await results',
+      line_other: '{{count, number}}{{more}} tubes await results',
     },
     first: 'First: subject {{number}}, {{what}}',
     oldest: 'The oldest was drawn {{duration}} ago',

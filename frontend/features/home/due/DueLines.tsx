@@ -8,7 +8,7 @@ import type { Sql } from '@/data/database/database';
 import { useAccess, useSite, useSiteQuery } from '@/shared/hooks';
 import { showDuration, TimeLeft } from '@/shared/schedule/timeLeft';
 import { useNow } from '@/shared/useNow';
-import { dueDraws, waitingGroups, type DueDraw, type Place } from './queries';
+import { dueDraws, MOST_COUNTED, waitingGroups, type DueDraw, type Place } from './queries';
 
 interface Line {
   readonly job: TubeJob | 'draw';
@@ -62,7 +62,10 @@ export function DueLines(): ReactElement | null {
       {lines.map((line) => (
         <ListRow
           key={line.job}
-          title={t(`due.${line.job}.line`, { count: line.count })}
+          title={t(`due.${line.job}.line`, {
+            count: Math.min(line.count, MOST_COUNTED),
+            more: line.count < MOST_COUNTED ? '' : '+',
+          })}
           subtitle={subtitleOf(line)}
           badge={
             line.dueAt < Infinity && (

@@ -72,6 +72,9 @@ export async function dueDraws(sql: Sql, reference: Reference, now: number): Pro
     .sort((one, other) => one.dueAt - other.dueAt);
 }
 
+export const MOST_COUNTED = 1000;
+const OF_KIND = 'waiting_tubes w where w.stage = kinds.stage and expected_id is kinds.id';
+
 /** Tubes at one stage and of one row, which therefore have the same next step. */
 export interface WaitingGroup extends NextStep {
   readonly stage: string;
@@ -86,9 +89,18 @@ export async function waitingGroups(
 ): Promise<WaitingGroup[]> {
   const siteKind = reference.sites.find(({ id }) => id === siteId)?.kind ?? 'clinical';
   const groups = await sql.all<Omit<WaitingGroup, keyof NextStep>>(
-    `select stage, expected_id as expectedTubeId, count(*) as count, min(drawn_at) * 1000.0 as firstDrawnAt
-     from waiting_tubes where stage in ('Collected', 'Prepared', 'InShipment', ?) group by stage, expected_id`,
-    siteId,
+    // It steps from one row of the schedule to the next in the index, and so never reads every tube.
+    `with recursive kinds (stage, id) as (
+       select value, null from json_each(?)
+       union all
+       select stage, (select min(expected_id) from waiting_tubes w
+         where w.stage = kinds.stage and expected_id > coalesce(kinds.id, '')) as next
+       from kinds where next is not null)
+     select stage, id as expectedTubeId,
+       (select count(*) from (select 1 from ${OF_KIND} limit ${MOST_COUNTED})) as count,
+       (select min(drawn_at) from ${OF_KIND}) * 1000.0 as firstDrawnAt
+     from kinds where firstDrawnAt is not null`,
+    JSON.stringify(['Collected', 'Prepared', 'InShipment', siteId]),
   );
   return groups.map((group) => {
     const status = (group.stage === siteId ? 'Received' : group.stage) as SampleStatus;
