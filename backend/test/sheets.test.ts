@@ -13,7 +13,7 @@ test.each([
   async function* batches() {
     for (; ; read++) {
       await setImmediate();
-      yield Array.from({ length: 100 }, () => ({ text: randomBytes(500).toString('hex') }));
+      yield Array.from({ length: 100 }, () => [randomBytes(500).toString('hex')]);
     }
   }
   const file = new Writable({ write() {} });

@@ -1,7 +1,7 @@
 import { EXPORT_FORMATS } from '@csc/domain/reports';
 import { Argument, Command } from 'commander';
 import { sql } from 'kysely';
-import { locate, withConsole } from '../console/connect';
+import { locate, postgresUrl, withConsole } from '../console/connect';
 import { findSite } from '../console/sites';
 import { findStudy } from '../console/studies';
 import { writeWholeFile } from '../console/whole-file';
@@ -11,6 +11,8 @@ import type { Scope } from '../reports/scope';
 import { withDatabaseOption } from './database-option';
 import { formatOf } from './file-format';
 import { withProgress } from './progress';
+
+const CONNECTIONS = 3;
 
 interface Options {
   readonly study?: string;
@@ -40,7 +42,14 @@ async function runExport(kind: ExportKind, options: Options): Promise<void> {
       writeWholeFile(options.output, (file) =>
         withConsole(locate(options.dataDir), async (db) => {
           const scope = await auditedScope(db, kind, options);
-          await writeExport(db, { kind, format, scope }, file, (count) => (rows = count));
+          // The demo's database has only one.
+          const connections = postgresUrl() ? CONNECTIONS : 1;
+          await writeExport(
+            db,
+            { kind, format, scope, connections },
+            file,
+            (count) => (rows = count),
+          );
         }),
       ),
   );

@@ -15,7 +15,7 @@ export async function writeWholeFile<T>(
   const file = await open(draft, 'wx', 0o600).catch(({ code }) => {
     throw new Error(`${path} cannot be written: ${code === 'ENOENT' ? 'no such folder' : code}.`);
   });
-  const stream = file.createWriteStream({ flush: true });
+  const stream = file.createWriteStream({ flush: true, highWaterMark: 2 ** 22 });
   const discard = (): void => rmSync(draft, { force: true });
   const onSignal = (signal: NodeJS.Signals): void => {
     discard();

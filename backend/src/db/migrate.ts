@@ -10,6 +10,7 @@ import { restores } from './migrations/007-restores';
 import { custody } from './migrations/008-custody';
 import { schedule } from './migrations/009-schedule';
 import { monitors } from './migrations/010-monitors';
+import { trailOrder } from './migrations/011-trail-order';
 import { installRoutines } from './routines/install';
 import type { Database } from './tables';
 
@@ -25,6 +26,7 @@ const SCRIPTS = {
   '008-custody': custody,
   '009-schedule': schedule,
   '010-monitors': monitors,
+  '011-trail-order': trailOrder,
 };
 
 /** Kysely holds an advisory lock meanwhile, so servers may start together. */

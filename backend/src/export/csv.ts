@@ -1,26 +1,21 @@
 import { pipeline } from 'node:stream/promises';
-import { stringify, type Options } from 'csv-stringify/sync';
 import { textCell } from './cells';
-import type { SheetWriter } from './sheet';
+import type { Row, SheetWriter } from './sheet';
 
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Every text is quoted, which leaves a CSV library nothing to decide. */
 export const writeCsv: SheetWriter = ({ columns, batches, isVerbatim }, destination) => {
-  const format: Options = {
-    record_delimiter: 'windows',
-    quoted_string: true,
-    cast: {
-      string: isVerbatim ? String : textCell,
-      boolean: String,
-      date: (date) => date.toISOString(),
-    },
-  };
-  const names = columns.map(({ name }) => name);
+  function cellOf(value: Row[number], index: number): Row[number] {
+    if (typeof value === 'number' && columns[index]?.isTime) return new Date(value).toISOString();
+    if (typeof value !== 'string') return value;
+    const text = isVerbatim ? value : textCell(value);
+    return `"${text.includes('"') ? text.replaceAll('"', '""') : text}"`;
+  }
+  const lineOf = (row: Row): string => `${row.map(cellOf).join()}\r\n`;
   async function* chunks(): AsyncGenerator<string> {
-    yield stringify([names], { ...format, bom: true });
-    for await (const rows of batches)
-      yield stringify(
-        rows.map((row) => names.map((name) => row[name])),
-        format,
-      );
+    yield BYTE_ORDER_MARK + lineOf(columns.map(({ name }) => name));
+    for await (const rows of batches) yield rows.map(lineOf).join('');
   }
   return pipeline(chunks(), destination);
 };

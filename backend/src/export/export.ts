@@ -1,9 +1,10 @@
-// Streams a console view to a file. One cursor reads it all, and so sees one snapshot.
+// Streams a console view to a file, from one snapshot.
 import type { Writable } from 'node:stream';
 import { STUDY_EXPORTS, type ExportFormat } from '@csc/domain/reports';
 import { sql, type RawBuilder } from 'kysely';
 import { batchesOf } from '../db/cursor';
 import { AS_ENTERED } from '../db/routines/real-times';
+import { sharedBatchesOf, withReaders } from '../db/shared-read';
 import type { Database } from '../db/tables';
 import { allOf, atSites, boxIdsIn, subjectsIn, tubesIn } from '../reports/scope';
 import type { Condition, Scope } from '../reports/scope';
@@ -48,6 +49,8 @@ export interface Export {
   readonly scope: Scope;
   /** Narrows the rows further. */
   readonly only?: Condition;
+  /** How many connections may share the reading of the trail. */
+  readonly connections?: number;
 }
 
 type Selected = Column & { value: RawBuilder<unknown> };
@@ -63,8 +66,12 @@ async function columnsOf(db: Database, view: string): Promise<Selected[]> {
       const value = sql`round(extract(epoch from ${column}) / 60, 2)::float8`;
       return { name: `minutes_${name}`, isTime: false, value };
     }
-    const cast = { bigint: '::float8', date: '::text' }[type] ?? '';
-    return { name, isTime: type.startsWith('timestamp'), value: sql`${column}${sql.raw(cast)}` };
+    const isTime = type.startsWith('timestamp');
+    return {
+      name,
+      isTime,
+      value: isTime ? sql`floor(extract(epoch from ${column}) * 1000)` : column,
+    };
   });
 }
 
@@ -81,7 +88,7 @@ function withTimesAsEntered(columns: Selected[]): Selected[] {
 /** Gives the number of rows. The caller audits it first, so that one which is stopped is in the trail too. */
 export async function writeExport(
   db: Database,
-  { kind, format, scope, only }: Export,
+  { kind, format, scope, only, connections = 1 }: Export,
   destination: Writable,
   onProgress?: (rows: number) => void,
 ): Promise<number> {
@@ -89,24 +96,28 @@ export async function writeExport(
   const write = format === 'csv' ? writeCsv : (await import('./xlsx')).writeXlsx;
   const inView = await columnsOf(db, view);
   const columns = format === 'csv' ? withTimesAsEntered(inView) : inView;
-  const query = sql`select ${sql.join(columns.map(({ name, value }) => sql`${value} as ${sql.id(name)}`))}
-    from ${sql.id('console', view)} source where ${allOf(within(scope), only)}
-    order by ${sql.join(order.split(', ').map((name) => sql.id('source', name)))}`;
+  const keys = sql.join(order.split(', ').map((name) => sql.id('source', name)));
+  const queryOf = (share?: Condition): RawBuilder<unknown> => sql`
+    select json_build_array(${sql.join(columns.map(({ value }) => value))}) as row, ${keys}
+    from ${sql.id('console', view)} source where ${allOf(within(scope), only, share)}
+    order by ${keys}`;
   let count = 0;
-  async function* batches(tx: Database): AsyncGenerator<Row[]> {
-    for await (const rows of batchesOf<Row>(tx, query)) {
-      yield rows;
+  async function* batches(readers: Database[]): AsyncGenerator<Row[]> {
+    const read =
+      readers.length > 1
+        ? sharedBatchesOf<{ row: Row }>(readers, order, queryOf)
+        : batchesOf<{ row: Row }>(readers[0] as Database, queryOf());
+    for await (const rows of read) {
+      yield rows.map(({ row }) => row);
       count += rows.length;
       onProgress?.(count);
     }
   }
-  await db
-    .transaction()
-    .execute((tx) =>
-      write(
-        { name: kind, columns, batches: batches(tx), isVerbatim: kind === 'chains' },
-        destination,
-      ),
-    );
+  await withReaders(db, kind === 'audit' ? connections : 1, (readers) =>
+    write(
+      { name: kind, columns, batches: batches(readers), isVerbatim: kind === 'chains' },
+      destination,
+    ),
+  );
   return count;
 }

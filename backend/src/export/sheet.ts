@@ -1,7 +1,8 @@
 // What a file format is given to write.
 import type { Writable } from 'node:stream';
 
-export type Row = Record<string, unknown>;
+/** In the order of the columns. A time is text as it was entered, or epoch milliseconds. */
+export type Row = (string | number | boolean | null)[];
 
 export interface Column {
   readonly name: string;

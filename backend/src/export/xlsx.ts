@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { PassThrough, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import ExcelJS from 'exceljs';
-import type { Sheet, SheetWriter } from './sheet';
+import type { Column, Row, Sheet, SheetWriter } from './sheet';
 
 /** Excel's limit, less the header. Further rows go on another sheet. */
 const MOST_ROWS = 2 ** 20 - 1;
@@ -14,7 +14,8 @@ const NEEDS_ESCAPE = /[\0-\x08\x0b-\x1f\x7f\ufffe\uffff]|_(?=x[0-9a-f]{4}_)/gi;
 const spelledOut = (character: string): string =>
   `_x${character.charCodeAt(0).toString(16).padStart(4, '0').toUpperCase()}_`;
 
-function cellOf(value: unknown): unknown {
+function cellOf(value: Row[number], column?: Column): unknown {
+  if (typeof value === 'number' && column?.isTime) return new Date(value);
   if (typeof value !== 'string') return value;
   const text = value.replace(NEEDS_ESCAPE, spelledOut);
   // Only in this kind of cell does LibreOffice read the escapes.
@@ -57,7 +58,7 @@ async function fill(
         page.commit();
         page = addPage();
       }
-      page.addRow(columns.map((column) => cellOf(row[column.name]))).commit();
+      page.addRow(row.map((value, index) => cellOf(value, columns[index]))).commit();
       rowsOnPage++;
     }
     signal.throwIfAborted();

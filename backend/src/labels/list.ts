@@ -1,12 +1,14 @@
 // Codes for a supplier who prints the labels.
-import { Readable, type Writable } from 'node:stream';
+import type { Writable } from 'node:stream';
 import { writeCsv } from '../export/csv';
+import type { Row } from '../export/sheet';
 import type { Label } from './layout';
 
 export function writeLabelList(labels: readonly Label[], file: Writable): Promise<void> {
-  const columns = ['code', 'caption', 'text'].map((name) => ({ name, isTime: false }));
-  return writeCsv(
-    { name: 'labels', columns, batches: Readable.from([labels]), isVerbatim: false },
-    file,
-  );
+  const names = ['code', 'caption', 'text'] as const;
+  const columns = names.map((name) => ({ name, isTime: false }));
+  async function* batches(): AsyncGenerator<Row[]> {
+    yield labels.map((label) => names.map((name) => label[name] ?? null));
+  }
+  return writeCsv({ name: 'labels', columns, batches: batches(), isVerbatim: false }, file);
 }

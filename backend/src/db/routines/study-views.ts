@@ -119,7 +119,8 @@ select a.chain, a.number, e."serverTime"::timestamptz as server_time, e."userNam
   e."deviceTime" as device_time, e."correctedTime" as corrected_time,
   block->>'name' as signed_by, block->>'signedAt' as signed_at,
   block->>'meaning' as signature_meaning, block->>'passwordCheckedBy' as password_checked_by,
-  ${plainFields('e."alsoSet"')} as also_set, e."recordVersion" as record_version, a.id, a.record_id,
+  case when e."alsoSet" is not null then ${plainFields('e."alsoSet"')} end as also_set,
+  e."recordVersion" as record_version, a.id, a.record_id,
   e."userId" as user_id, a.site_id, e."deviceId" as device_id, e."operationId" as operation_id,
   a.sequence, encode(a.hash, 'hex') as hash
 from audit_entries a
@@ -128,11 +129,15 @@ cross join json_to_record(a.body) e (
   reason text, note text, "deviceTime" text, "correctedTime" text, "alsoSet" json,
   "recordVersion" integer, "userId" text, "deviceId" text, "operationId" text, signature json)
 cross join lateral (select coalesce(e.signature, e."alsoSet"->'signature')) signed (block)
-left join (
-  select 'sample'::text, id, body->>'tubeQr', body->>'studyId' from samples
-  union all select 'subject', id, body->>'subjectNumber', body->>'studyId' from subjects
-  union all select 'shipment', id, body->>'qrCode', null from public.shipments
-) stored (entity, id, name, study_id) on (stored.entity, stored.id) = (a.entity, console_parts.as_uuid(a.record_id))
+left join lateral (
+  select coalesce("tubeQr", "subjectNumber", "qrCode"), "studyId" from json_to_record(case a.entity
+    when 'sample' then (select body from samples where id = console_parts.as_uuid(a.record_id))
+    when 'subject' then (select body from subjects where id = console_parts.as_uuid(a.record_id))
+    when 'shipment' then (select body from public.shipments where id = console_parts.as_uuid(a.record_id))
+  end) b ("tubeQr" text, "subjectNumber" text, "qrCode" text, "studyId" text)
+  -- Kept whole, its answer is remembered for the record's next entry.
+  offset 0
+) stored (name, study_id) on true
 left join (
   select 'user', id::text collate "C", email, null from users
   union all select 'study', id, code, id from public.studies
