@@ -1,7 +1,7 @@
 // What phone and server say to each other.
 import { configure } from 'safe-stable-stringify';
 import * as v from 'valibot';
-import { KINDS, type Entity, type Records } from './entities';
+import { KINDS, type Entity, type RecordList, type Records } from './entities';
 import { REFERENCE_LISTS, TIME, USER, type Reference, type Shaped } from './records';
 import { REFUSAL_TEXTS, type RefusalCode } from './refusals';
 import { uuid } from './shapes';
@@ -153,3 +153,9 @@ export function referenceIn(lists: Partial<Reference>): Reference {
   const names = Object.keys(REFERENCE_LISTS) as (keyof Reference)[];
   return Object.fromEntries(names.map((name) => [name, lists[name] ?? []])) as unknown as Reference;
 }
+
+/** Records that a new phone is given before the feed reaches them. */
+export const EARLY_RECORDS = v.object(
+  Object.fromEntries(Object.values(KINDS).map(({ list, shape }) => [list, v.array(shape)])),
+);
+export type EarlyRecords = Pick<ChangesPage, RecordList>;

@@ -1,11 +1,17 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
 
 /** A status as a word and a colour. */
-export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+}: {
+  label: string;
+  tone?: Tone;
+}): ReactElement {
   const { background, color } = tones[tone];
   return (
     <View className={clsx('max-w-full self-start rounded-xl px-2.5 py-0.5', background)}>
@@ -14,4 +20,4 @@ export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone 
       </Text>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '@/constants/colors';
 import { usePalette } from './usePalette';
 
@@ -12,6 +12,6 @@ interface Props {
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, color = 'ink', size = 24 }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: Props): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
-}
+});

@@ -40,6 +40,8 @@ export function PagedList<Item>({
         if (!loading) onLoadMore?.();
       }}
       onEndReachedThreshold={1}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       renderScrollComponent={listScroller}

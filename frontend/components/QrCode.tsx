@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 /** Black on white in dark mode too, with the margin that scanners need. */
-export function QrCode({ code, size = 112 }: { code: string; size?: number }): ReactElement {
+export const QrCode = memo(function QrCode({
+  code,
+  size = 112,
+}: {
+  code: string;
+  size?: number;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View
@@ -16,4 +22,4 @@ export function QrCode({ code, size = 112 }: { code: string; size?: number }): R
       <QRCode value={code} size={size} quietZone={size / 6} />
     </View>
   );
-}
+});

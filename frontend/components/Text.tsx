@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { typeScale } from '@/constants/sizes';
 
@@ -33,7 +33,7 @@ interface Props extends TextProps {
   bold?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
   bold = !regularVariants.includes(variant),
@@ -53,4 +53,4 @@ export function Text({
       {...rest}
     />
   );
-}
+});

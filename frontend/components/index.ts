@@ -1,5 +1,6 @@
 export { announce } from './announce';
 export { Badge } from './Badge';
+export { BelowTheFold } from './BelowTheFold';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';

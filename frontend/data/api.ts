@@ -6,12 +6,14 @@ import {
   SERVER_TIME_HEADER,
   type ErrorBody,
 } from '@csc/domain';
-import { gzipSync, strToU8 } from 'fflate';
+import { asyncLoop, concatBytes } from '@noble/hashes/utils.js';
+import { Gzip, strToU8 } from 'fflate';
 import type { Clock } from './clock';
-import type { Device } from './device/ports';
+import { WORK_BETWEEN_PAUSES_MS, type Device } from './device/ports';
 
 const TIMEOUT_MS = 15_000;
 const WORTH_COMPRESSING = 4096;
+const SLICE_BYTES = 32_768;
 
 /** The server's own answer, other than success. */
 export class ServerRefusal extends Refusal {
@@ -46,11 +48,16 @@ export interface Packed {
   readonly body: BodyInit;
 }
 
-export function pack(json: string): Packed {
+export async function pack(json: string): Promise<Packed> {
   const headers = { 'content-type': 'application/json' };
   if (json.length < WORTH_COMPRESSING) return { headers, body: json };
-  const body = gzipSync(strToU8(json), { level: 1 }) as Uint8Array<ArrayBuffer>;
-  return { headers: { ...headers, 'content-encoding': 'gzip' }, body };
+  const [bytes, parts] = [strToU8(json), [] as Uint8Array[]];
+  const gzip = new Gzip({ level: 1 }, (part) => parts.push(part));
+  const slices = Math.ceil(bytes.length / SLICE_BYTES);
+  await asyncLoop(slices, WORK_BETWEEN_PAUSES_MS, (index) =>
+    gzip.push(bytes.subarray(index * SLICE_BYTES, (index + 1) * SLICE_BYTES), index === slices - 1),
+  );
+  return { headers: { ...headers, 'content-encoding': 'gzip' }, body: concatBytes(...parts) };
 }
 
 export class Api {
@@ -64,8 +71,8 @@ export class Api {
     this.token = token;
   }
 
-  get<Answer>(path: string): Promise<Answer> {
-    return this.call(path, 'GET', {});
+  get<Answer>(path: string, timeoutMs?: number): Promise<Answer> {
+    return this.call(path, 'GET', {}, undefined, timeoutMs);
   }
 
   /** Corrects the clock, if the server can be reached. */
@@ -73,8 +80,8 @@ export class Api {
     await this.get('/health').catch(() => undefined);
   }
 
-  post<Answer>(path: string, body: object, timeoutMs?: number): Promise<Answer> {
-    return this.postPacked(path, pack(JSON.stringify(body)), timeoutMs);
+  async post<Answer>(path: string, body: object, timeoutMs?: number): Promise<Answer> {
+    return this.postPacked(path, await pack(JSON.stringify(body)), timeoutMs);
   }
 
   postPacked<Answer>(path: string, { headers, body }: Packed, timeoutMs?: number): Promise<Answer> {

@@ -84,7 +84,7 @@ export async function historyOf(
 }
 
 const packedIn = (table: string): string => `select record_id from ${table}
-  where instr(body, '"add_to_shipment"') and body ->> '$.alsoSet.shipmentId' = ?1`;
+  where body glob '*_to_shipment"*' and body ->> '$.alsoSet.shipmentId' = ?1`;
 
 /** A shipment's own entries, and those of each tube that went into it or came out again. */
 export async function shipmentHistoryOf(

@@ -2,9 +2,7 @@
 import { completed, doseOf, instantOf, offsetOf, timeAt } from '@csc/domain';
 import type { Changes, Sample, Subject, Time } from '@csc/domain';
 import { WRONG_BY_MS, type Clock, type ClockDoubt, type ClockFinding } from './clock';
-import type { Sql, Writer } from './database/database';
-
-const ID_LENGTH = 36;
+import { ID_LENGTH, type Sql, type Writer } from './database/database';
 
 const isIn = (test: string): string =>
   `(${['server_entries', 'local_entries']

@@ -4,11 +4,12 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useInFront } from '@/components/useInFront';
+import { usePresence } from '@/components/useInFront';
 import type { Sql } from '@/data/database/database';
 import type { Access } from '@/data/session/access';
 import type { SignedIn } from '@/data/session/state';
@@ -43,6 +44,21 @@ export function useReference(): Reference {
   return useSyncStatus(({ reference }) => reference);
 }
 
+/** Has the query catch up when its screen returns. */
+function useWhileInFront(queryKey: readonly unknown[]): () => boolean {
+  const client = useQueryClient();
+  const { isInFront, watch } = usePresence();
+  useEffect(() => {
+    const catchUp = (): void =>
+      void (
+        isInFront() &&
+        client.refetchQueries({ queryKey, exact: true, stale: true }, { cancelRefetch: false })
+      );
+    return watch(catchUp);
+  });
+  return isInFront;
+}
+
 /** Reads again after every save or sync, but only while its screen is in front. */
 export function useSiteQuery<T>(
   key: readonly unknown[],
@@ -55,7 +71,7 @@ export function useSiteQuery<T>(
     queryKey: key,
     queryFn: () => site.read(query),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    enabled: useInFront(),
+    enabled: useWhileInFront(key),
   });
 }
 
@@ -81,7 +97,7 @@ export function usePagedQuery<Row>(
     initialPageParam: 0,
     getNextPageParam: (last, _, offset) => (last.length < pageSize ? null : offset + pageSize),
     placeholderData: keepPreviousData,
-    enabled: useInFront(),
+    enabled: useWhileInFront(key),
   });
   return {
     rows: useMemo(() => result.data?.pages.flat() ?? [], [result.data]),

@@ -17,16 +17,20 @@ export class Feeds {
     return { position, token, referenceVersion: token };
   }
 
+  idsOf(siteId: string): string[] {
+    return this.ids.get(siteId) ?? [];
+  }
+
   head(siteId: string): Cursor {
-    return this.cursorAt(siteId, this.ids.get(siteId)?.length ?? 0);
+    return this.cursorAt(siteId, this.idsOf(siteId).length);
   }
 
   append(siteId: string, items: FeedItems): void {
-    this.ids.set(siteId, (this.ids.get(siteId) ?? []).concat(...Object.values(items)));
+    this.ids.set(siteId, this.idsOf(siteId).concat(...Object.values(items)));
   }
 
   page(tables: Tables, siteId: string, after: Cursor, mostItems: number): FeedPage {
-    const feed = this.ids.get(siteId) ?? [];
+    const feed = this.idsOf(siteId);
     const resumed = after.token === this.head(siteId).token && after.position <= feed.length;
     const start = resumed ? after.position : 0;
     const ids = feed.slice(start, start + mostItems);

@@ -1,9 +1,10 @@
 // The server's store, over maps.
 import { DEMO_USERS, demoSiteName } from '@csc/backend/demo/data';
 import type { Session } from '@csc/backend/services/batch/ports';
+import { IN_USE } from '@csc/backend/services/store';
 import type { Account, Lockout, Store, Transaction } from '@csc/backend/services/store';
 import { Feeds } from './feeds';
-import type { Tables } from './tables';
+import { pick, type Tables } from './tables';
 
 const NO_CHAIN = { chainHead: null, witnessedHash: null };
 const emailOf = (userId: string): string => DEMO_USERS.find(({ id }) => id === userId)?.email ?? '';
@@ -53,6 +54,11 @@ export function memoryStore(tables: Tables, password: string, now: () => number)
   return {
     account,
     liveSession,
+    records: tables,
+    inUse: async (siteId, entity, { beforeId, limit }) =>
+      pick(tables.records[entity], feeds.idsOf(siteId).toSorted().reverse())
+        .filter(({ id, status }) => id < beforeId && IN_USE[entity].includes(status))
+        .slice(0, limit),
     chainAt: async () => NO_CHAIN,
     ping: async () => {},
     emailOf: async (userId) => emailOf(userId),

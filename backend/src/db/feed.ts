@@ -1,8 +1,10 @@
-// Reads a site's feed. Bodies stay text all the way.
-import { ENTITIES, KINDS } from '@csc/domain';
+// Reads a site's feed. A page's bodies stay text all the way.
+import { completed, ENTITIES, KINDS } from '@csc/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { SLICE_ITEMS } from '../services/changes';
+import { IN_USE } from '../services/store';
 import type { ChainState, Cursor, FeedHead, FeedPage, Store } from '../services/store';
+import { anyOf } from './bulk';
 import type { Database } from './tables';
 
 type PageRow = Omit<FeedPage, 'cursor'> & Cursor;
@@ -37,7 +39,7 @@ const LISTS = ENTITIES.map(
     as ${sql.id(KINDS[entity].list)}`,
 );
 
-export function feedOf(db: Database): Pick<Store, 'chainAt' | 'feedHead' | 'feedPage'> {
+export function feedOf(db: Database): Pick<Store, 'chainAt' | 'feedHead' | 'feedPage' | 'inUse'> {
   return {
     async chainAt(siteId, witness) {
       const { rows } = await sql<{
@@ -52,6 +54,24 @@ export function feedOf(db: Database): Pick<Store, 'chainAt' | 'feedHead' | 'feed
         db,
       );
       return rows[0]?.head ?? undefined;
+    },
+
+    // "offset 0" keeps the planner to the order of the ids, so that it parses no more bodies than it needs.
+    async inUse(siteId, entity, { beforeId, limit }) {
+      const isUnsent = sql`shipment_id is null or shipment_id in (
+        select id from shipments where body->>'status' = ${anyOf('text', IN_USE.shipment)})`;
+      const { rows } = await sql<{ body: object }>`
+        select body from (
+          select distinct id from feed_slices, unnest(${sql.id(`${entity}_ids`)}) id
+          where site_id = ${siteId} and id < ${beforeId}::uuid order by id desc
+        ) listed, lateral (
+          select body from ${sql.id(KINDS[entity].list)}
+          where id = listed.id and (${entity === 'sample' ? isUnsent : sql`true`}) offset 0
+        ) record
+        where body->>'status' = ${anyOf('text', IN_USE[entity])} order by listed.id desc limit ${limit}`.execute(
+        db,
+      );
+      return rows.map(({ body }) => completed(entity, body));
     },
 
     // One statement, and so one snapshot.

@@ -47,6 +47,7 @@ export function sqlStore(db: Database): Store {
   const lanes = new Lanes();
   return {
     ...feedOf(db),
+    records: batchSourceOf(db),
     ping: async () => void (await sql`select 1`.execute(db)),
     account: (email) => findAccount(db, email),
     endSession: async (id, at) => void (await endingOfSessions([{ id, at }]).execute(db)),

@@ -52,15 +52,23 @@ export async function bodyOf<S extends v.GenericSchema>(
   );
 }
 
+interface Admits {
+  readonly beforePasswordChange?: true;
+  /** Monitors are refused without this. */
+  readonly forMonitorsToo?: true;
+}
+
+export async function admitted(call: Call, admits: Admits = {}): Promise<Session> {
+  const caller = await callerOf(call.services, tokenOf(call));
+  if (!admits.forMonitorsToo) checkHasSite(caller);
+  if (caller.mustChangePassword && !admits.beforePasswordChange)
+    throw new Refusal('password_change_required');
+  return caller;
+}
+
 /** A POST by a signed-in user, whose token is checked before the body is read. */
 export function signedInPost<S extends v.GenericSchema>(
-  description: Omit<Description, 'method'> & {
-    request: S;
-    limit: BodyLimit;
-    beforePasswordChange?: true;
-    /** Monitors are refused without this. */
-    forMonitorsToo?: true;
-  },
+  description: Omit<Description, 'method'> & Admits & { request: S; limit: BodyLimit },
   handle: (call: Call, caller: Session, body: v.InferOutput<S>) => Promise<object | void>,
 ): Endpoint {
   return {
@@ -68,10 +76,7 @@ export function signedInPost<S extends v.GenericSchema>(
     method: 'POST',
     needsToken: true,
     async handle(call) {
-      const caller = await callerOf(call.services, tokenOf(call));
-      if (!description.forMonitorsToo) checkHasSite(caller);
-      if (caller.mustChangePassword && !description.beforePasswordChange)
-        throw new Refusal('password_change_required');
+      const caller = await admitted(call, description);
       return handle(call, caller, await bodyOf(call, description.request, description.limit));
     },
   };

@@ -1,17 +1,22 @@
 import {
   APP_VERSION_HEADER,
   CHANGES_PAGE,
+  EARLY_RECORDS,
+  ENTITIES,
   MOST_OPERATIONS,
   MOST_PAGE_ITEMS,
+  parseShape,
   PUSH_ANSWER,
   Refusal,
+  uuid,
 } from '@csc/domain';
 import type { OperationResult } from '@csc/domain';
 import * as v from 'valibot';
 import { changesSince } from '../services/changes';
+import { recordsAround, recordsInUse } from '../services/early-records';
 import { MOST_ENTRIES_A_REQUEST } from '../services/operations';
 import { push } from '../services/push';
-import { signedInPost, tokenOf, type Endpoint } from './endpoint';
+import { admitted, signedInPost, tokenOf, type Call, type Endpoint } from './endpoint';
 import { BODY_LIMITS } from './read-body';
 
 /** Each is parsed on its own, so that a malformed one is rejected alone. */
@@ -27,6 +32,13 @@ function withGivenId(result: OperationResult, operation: unknown): OperationResu
 
 /** Zero for anything that is not one. */
 const countIn = (given: unknown): number => (/^\d{1,15}$/.test(String(given)) ? Number(given) : 0);
+
+const limitIn = (given: unknown): number => Math.min(countIn(given) || Infinity, MOST_PAGE_ITEMS);
+
+const IN_USE_QUERY = v.object({
+  entity: v.picklist(ENTITIES),
+  before: v.optional(uuid, 'ffffffff-ffff-ffff-ffff-ffffffffffff'),
+});
 
 export const SYNC_ENDPOINTS: Endpoint[] = [
   signedInPost(
@@ -86,9 +98,48 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
     handle: (call) =>
       changesSince(call.services, tokenOf(call), {
         since: String(call.params.since ?? ''),
-        limit: Math.min(countIn(call.params.limit) || Infinity, MOST_PAGE_ITEMS),
+        limit: limitIn(call.params.limit),
         witness: countIn(call.params.witness),
         appVersion: /^[\w.+-]{1,40}$/.exec(call.header(APP_VERSION_HEADER) ?? '')?.[0] ?? null,
       }),
+  },
+  {
+    method: 'GET',
+    path: '/sync/in-use',
+    summary: "List the site's subjects, open shipments or unshipped tubes",
+    description:
+      'For a new phone, ahead of the feed. They come by falling id, without their entries.',
+    needsToken: true,
+    query: {
+      entity: `One of ${ENTITIES.join(', ')}.`,
+      before: 'The last id of the page before.',
+      limit: `Fewer records than ${MOST_PAGE_ITEMS}. A page with fewer than asked for is the last.`,
+    },
+    answer: EARLY_RECORDS,
+    refusals: ['request_malformed', 'monitor_only'],
+    async handle(call: Call): Promise<object> {
+      const { actor } = await admitted(call);
+      const { entity, before } = parseShape(IN_USE_QUERY, call.params, 'request_malformed');
+      return recordsInUse(call.services.store, actor.siteId, entity, {
+        beforeId: before,
+        limit: limitIn(call.params.limit),
+      });
+    },
+  },
+  {
+    method: 'GET',
+    path: '/sync/look-up',
+    summary: 'Look up a code',
+    description:
+      "For a new phone, ahead of the feed. A subject's or a tube's code gives the subject with all its " +
+      "tubes, and a shipment's gives it with its tubes, as far as the site may see them.",
+    needsToken: true,
+    query: { code: 'As it was scanned.' },
+    answer: EARLY_RECORDS,
+    refusals: ['monitor_only'],
+    async handle(call: Call): Promise<object> {
+      const { actor } = await admitted(call);
+      return recordsAround(call.services.store, actor.siteId, String(call.params.code ?? ''));
+    },
   },
 ];

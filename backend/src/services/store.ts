@@ -1,5 +1,13 @@
 // What the services ask of a database. PostgreSQL and the stand-in's maps both provide it.
-import type { ChangesPage, RecordList, Reference, User } from '@csc/domain';
+import type {
+  ChangesPage,
+  Entity,
+  RecordList,
+  Records,
+  RecordSource,
+  Reference,
+  User,
+} from '@csc/domain';
 import type { BatchSource, BatchWrites, Session } from './batch/ports';
 
 export interface Account {
@@ -51,6 +59,19 @@ export interface FeedPage extends Readonly<Record<RecordList, string>> {
   readonly remaining: number;
 }
 
+/** The statuses of what a site has yet to send off. Every subject counts. */
+export const IN_USE: Record<Entity, string[]> = {
+  subject: ['Active', 'Withdrawn'],
+  shipment: ['Open'],
+  sample: ['Collected', 'Prepared', 'InShipment'],
+} satisfies { [E in Entity]: Records[E]['status'][] };
+
+/** Of records by falling id, which for those that phones make is the newest first. */
+export interface Stretch {
+  readonly beforeId: string;
+  readonly limit: number;
+}
+
 export interface Transaction extends BatchSource {
   /** May go on in the background, until the transaction ends. `siteId` is where it happened. */
   write(writes: BatchWrites, siteId: string | null): Promise<void>;
@@ -65,6 +86,7 @@ export interface Transaction extends BatchSource {
 }
 
 export interface Store {
+  readonly records: RecordSource;
   ping(): Promise<void>;
   account(email: string): Promise<Account | undefined>;
   emailOf(userId: string): Promise<string>;
@@ -75,6 +97,7 @@ export interface Store {
   feedHead(tokenHash: string, now: number, asker: Asker): Promise<FeedHead | undefined>;
   /** Up to `mostItems` after the cursor, from one snapshot. */
   feedPage(siteId: string, after: Cursor, mostItems: number): Promise<FeedPage>;
+  inUse<E extends Entity>(siteId: string, entity: E, stretch: Stretch): Promise<Records[E][]>;
   /** Locks the sites in id order. Work that loses a race is undone and run again. */
   transaction<T>(siteIds: readonly string[], work: (tx: Transaction) => Promise<T>): Promise<T>;
 }

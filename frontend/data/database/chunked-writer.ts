@@ -1,9 +1,14 @@
-// A long write takes the database in short spells, so that a scan or save never waits for all of it.
-import type { Database, Writer } from './database';
+// A long write goes in short steps, so that a scan or save never waits for all of it.
+import type { Database, LongWrite, Writer } from './database';
 
-const CHUNK_MS = 25;
+const CHUNK_MS = 10;
 const FIRST_ITEMS = 250;
 const LEAST_ITEMS = 50;
+/** What interrupts is usually the first of several reads, with a screen to draw between them. */
+const GIVE_WAY_MS = 15;
+
+/** It leaves the database fit to be read. */
+export type Step = (sql: Writer) => Promise<void>;
 
 export class ChunkedWriter {
   private readonly database: Database;
@@ -14,26 +19,31 @@ export class ChunkedWriter {
     this.database = database;
   }
 
-  /** Calls `store` for each chunk of the items, in a transaction each, and at least once. */
-  async write<Item>(
+  /** A step for each chunk of the items. */
+  stepsFor<Item>(
     kind: string,
     items: readonly Item[],
-    store: (sql: Writer, chunk: Item[], isLast: boolean) => Promise<void>,
-  ): Promise<void> {
-    let from = 0;
-    do {
-      const usual = this.itemsPerChunk.get(kind) ?? FIRST_ITEMS;
-      const left = items.length - from;
-      const size = Math.ceil(left / Math.max(1, Math.round(left / usual)));
-      const chunk = items.slice(from, (from += size));
-      let startedAt = 0;
-      await this.database.transaction((sql) => {
-        startedAt = performance.now();
-        return store(sql, chunk, size === left);
-      });
-      if (size < LEAST_ITEMS) continue;
+    store: (sql: Writer, chunk: Item[]) => Promise<void>,
+  ): Step[] {
+    const usual = (): number => this.itemsPerChunk.get(kind) ?? FIRST_ITEMS;
+    const size = Math.ceil(items.length / Math.max(1, Math.round(items.length / usual()))) || 1;
+    return Array.from({ length: Math.ceil(items.length / size) }, (_, index) => async (sql) => {
+      const startedAt = performance.now();
+      await store(sql, items.slice(index * size, (index + 1) * size));
       const fitting = (size * CHUNK_MS) / Math.max(1, performance.now() - startedAt);
-      this.itemsPerChunk.set(kind, Math.max(LEAST_ITEMS, (usual + fitting) / 2));
-    } while (from < items.length);
+      if (size >= LEAST_ITEMS / 2)
+        this.itemsPerChunk.set(kind, Math.max(LEAST_ITEMS, (usual() + fitting) / 2));
+    });
+  }
+
+  async write(steps: readonly Step[], { givesWay = false } = {}): Promise<void> {
+    const { database } = this;
+    const whole: LongWrite = {};
+    for (const step of steps) {
+      const ownTurn = database.asked + 1;
+      await database.step(whole, step, step === steps.at(-1));
+      if (givesWay && database.asked > ownTurn)
+        await new Promise((resolve) => setTimeout(resolve, GIVE_WAY_MS));
+    }
   }
 }

@@ -197,4 +197,32 @@ const SECOND = `
   create index unsure_times_wrong on unsure_times (saved_at) where error_ms;
 `;
 
-export const MIGRATIONS: readonly string[] = [FIRST, SECOND];
+const STILL_WAITING = `status in ('Collected', 'Prepared', 'InShipment', 'Received') and not set_aside
+  and coalesce(body ->> 'disposedAt', body ->> 'reportedAt', nullif(body ->> 'doNotTest', 0)) is null`;
+
+const THIRD = `
+  -- Generation 0 marks a record that was fetched ahead of the feed.
+  create index subjects_early on subjects (generation) where generation = 0;
+  create index samples_early on samples (generation) where generation = 0;
+  create index shipments_early on shipments (generation) where generation = 0;
+
+  -- Without instr, which on these took half of the time that it takes to store a row.
+  drop index samples_with_problem;
+  create index samples_with_problem on samples (set_aside) where body ->> 'problem' is not null;
+  drop index samples_not_to_test;
+  create index samples_not_to_test on samples (status) where body ->> 'doNotTest';
+  drop view waiting_tubes;
+  drop index samples_waiting;
+  create index samples_waiting on samples (${Object.values(WAITING_COLUMNS)}) where ${STILL_WAITING};
+  create view waiting_tubes (place, ${Object.keys(WAITING_COLUMNS)}) as
+    select rowid, ${Object.values(WAITING_COLUMNS)} from samples indexed by samples_waiting where ${STILL_WAITING};
+  ${['server_entries', 'local_entries']
+    .map(
+      (table) => `drop index ${table}_by_shipment;
+        create index ${table}_by_shipment on ${table} (body ->> '$.alsoSet.shipmentId')
+        where body glob '*_to_shipment"*';`,
+    )
+    .join('')}
+`;
+
+export const MIGRATIONS: readonly string[] = [FIRST, SECOND, THIRD];

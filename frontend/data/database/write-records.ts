@@ -10,7 +10,7 @@ import {
   subjectNumberKey,
 } from '@csc/domain';
 import type { AuditEntry, Entity, Records, Subject, Tagged } from '@csc/domain';
-import { bodies, LIST, recordsFrom, type Writer } from './database';
+import { bodies, keyed, LIST, recordsFrom, type Writer } from './database';
 
 /** Of the local entry `e`. By its action, which the server may have decided into other entries. */
 export const HAS_COME_BACK = `exists (select 1 from server_entries s
@@ -59,14 +59,14 @@ export async function storeRecords(
   if (records.length === 0) return;
   await sql.write(
     `insert into ${KINDS[entity].list} (id, body, generation, proposed)
-     select value ->> 'id', value, ?, ? from json_each(?) where true
+     select key, value, ?, ? from json_each(?) where true
      on conflict (id) do update set
        server_body = case when not excluded.proposed then null when proposed then server_body else body end,
        generation = coalesce(excluded.generation, generation),
        body = excluded.body, proposed = excluded.proposed, set_aside = 0`,
     generation,
     Number(generation === null),
-    JSON.stringify(records),
+    keyed(records, ({ id }) => id),
   );
   if (entity === 'subject') await indexSubjects(sql, records as Subject[]);
 }

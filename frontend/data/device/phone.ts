@@ -3,20 +3,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState, Platform } from 'react-native';
 import { apiUrl } from './api-url';
 import type { Device } from './ports';
 import { hashCost } from './hash-cost';
 import { openMonitorPages } from './monitor-pages';
 import { secrets } from './secrets';
+import { connect } from './sqlite';
 import { systemZone } from './zone';
 
 export const phone: Device = {
   apiUrl,
   appVersion: Constants.expoConfig?.version ?? '',
   fetch: (url, init) => fetch(url, init),
-  openDatabase: (name) => openDatabaseAsync(name),
+  openDatabase: connect,
   secrets,
   hashCost,
   settings: AsyncStorage,

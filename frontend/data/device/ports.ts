@@ -1,6 +1,9 @@
 // All that the data layer asks of the device. Tests and the benchmark supply their own.
 import { timeOrderedId, type SignInAnswer, type Zone } from '@csc/domain';
 
+/** For long work on the thread that draws. On a phone, each pause waits for a frame. */
+export const WORK_BETWEEN_PAUSES_MS = 20;
+
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {

@@ -3,9 +3,7 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-
-/** On a phone, each pause waits for a frame. */
-const WORK_BETWEEN_PAUSES_MS = 40;
+import { WORK_BETWEEN_PAUSES_MS } from '../device/ports';
 
 /** 64 bytes. `secret` stays in secure storage, so a copy of the database alone allows no guessing. */
 export function hashPassword(

@@ -2,10 +2,11 @@
 import { ENTITIES, KINDS, LIST_NAMES, MOST_PAGE_ITEMS, referenceIn, Refusal } from '@csc/domain';
 import type { AuditEntry, ChangesPage, Entity, Records } from '@csc/domain';
 import type { Api } from '../api';
-import { ChunkedWriter } from '../database/chunked-writer';
-import type { Database, Writer } from '../database/database';
+import { ChunkedWriter, type Step } from '../database/chunked-writer';
+import { ID_LENGTH, keyed, type Database, type Writer } from '../database/database';
 import { overlayPending, storeBehind, storeRecords } from '../database/write-records';
 import { confirmAccepted } from '../outbox/transitions';
+import { setAsideStrays } from './head-start';
 import { endRecheck, noteReturned, settle } from './lost';
 import { Portion } from './portion';
 import { movePosition, type FeedPosition } from './position';
@@ -31,44 +32,47 @@ async function storeEntries(
 ): Promise<void> {
   await sql.write(
     `insert or ${isRecheck ? 'replace' : 'ignore'} into server_entries
-     select value ->> 'recordId', value ->> 'id', value from json_each(?)`,
-    JSON.stringify(entries),
+     select substr(key, ${ID_LENGTH + 1}), substr(key, 1, ${ID_LENGTH}), value from json_each(?)`,
+    keyed(entries, ({ id, recordId }) => id + recordId),
   );
   await noteReturned(sql, entries);
 }
 
-/** The cursor commits with the page's last entries. Storing the rest twice does no harm. */
+/** The cursor commits last. Storing the rest twice does no harm. */
 async function storePage(
   writer: ChunkedWriter,
   page: ChangesPage,
   last: FeedPosition,
 ): Promise<FeedPosition> {
   const isRecheck = last.recheckedUpTo !== null;
-  for (const entity of ENTITIES) {
-    const all = recordsOn(page, entity);
-    if (all.length === 0) continue;
-    await writer.write(entity, all, async (sql, records) => {
-      await (isRecheck ? storeBehind : storeRecords)(sql, entity, records, last.generation);
-      await overlayPending(sql);
-    });
-  }
   let position = last;
-  await writer.write('entry', page.auditEntries, async (sql, entries, isLast) => {
-    await storeEntries(sql, entries, isRecheck);
-    if (!isLast) return;
-    if (!page.hasMore) {
-      if (isRecheck) await endRecheck(sql, last);
-      await confirmAccepted(sql);
-      await settle(sql);
-    }
-    position = await movePosition(sql, {
-      cursor: page.cursor,
-      witness: page.chainHead,
-      recheckedUpTo: page.hasMore ? last.recheckedUpTo : null,
-      reference: page.sites.length > 0 ? referenceIn(page) : last.reference,
-      lists: listsOn(page),
-    });
-  });
+  const steps: Step[] = [
+    ...ENTITIES.flatMap((entity) =>
+      writer.stepsFor(entity, recordsOn(page, entity), async (sql, records) => {
+        await (isRecheck ? storeBehind : storeRecords)(sql, entity, records, last.generation);
+        await overlayPending(sql);
+      }),
+    ),
+    ...writer.stepsFor('entry', page.auditEntries, (sql, entries) =>
+      storeEntries(sql, entries, isRecheck),
+    ),
+    async (sql) => {
+      if (!page.hasMore) {
+        await setAsideStrays(sql);
+        if (isRecheck) await endRecheck(sql, last);
+        await confirmAccepted(sql);
+        await settle(sql);
+      }
+      position = await movePosition(sql, {
+        cursor: page.cursor,
+        witness: page.chainHead,
+        recheckedUpTo: page.hasMore ? last.recheckedUpTo : null,
+        reference: page.sites.length > 0 ? referenceIn(page) : last.reference,
+        lists: listsOn(page),
+      });
+    },
+  ];
+  await writer.write(steps, { givesWay: page.remaining > MOST_PAGE_ITEMS });
   return position;
 }
 

@@ -79,11 +79,11 @@ export class Pusher {
   /** Throws `past_changed` if the server no longer has what this phone last saw. */
   async checkPast(): Promise<void> {
     const { witness } = await readPosition(this.database);
-    await this.send({ seqs: [], packed: pack('{"operations":[]}'), isFull: false }, witness);
+    await this.send({ seqs: [], packed: await pack('{"operations":[]}'), isFull: false }, witness);
   }
 
-  private batchAfter(afterSeq: number): Promise<Batch | null> {
-    return this.database.snapshot(async (sql) => {
+  private async batchAfter(afterSeq: number): Promise<Batch | null> {
+    const read = await this.database.snapshot(async (sql) => {
       const held = JSON.stringify(await heldSeqs(sql));
       type Row = { seq: number; operation: string; refused: string | null };
       const waiting = await sql.all<Row>(WAITING, afterSeq, held, this.portion.size);
@@ -107,9 +107,10 @@ export class Pusher {
         `select json_group_array(voucher) as vouchers from vouchers where session_id in ${LIST}`,
         JSON.stringify([...sessionIds]),
       );
-      const packed = pack(`{"vouchers":${vouchers},"operations":[${operations.join(',')}]}`);
-      return { seqs, packed, isFull: waiting.length === MOST_OPERATIONS };
+      const json = `{"vouchers":${vouchers},"operations":[${operations.join(',')}]}`;
+      return { seqs, json, isFull: waiting.length === MOST_OPERATIONS };
     });
+    return read && { seqs: read.seqs, packed: await pack(read.json), isFull: read.isFull };
   }
 
   private async send({ seqs, packed }: Batch, witness: ChainHead | null): Promise<PushAnswer> {

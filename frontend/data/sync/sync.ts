@@ -10,6 +10,7 @@ import type { Author } from '../outbox/author';
 import { save } from '../outbox/save';
 import { Queue } from '../queue';
 import { applyFindings } from '../unsure-times';
+import { HeadStart } from './head-start';
 import { heldSeqs } from './held';
 import { beginRecheck } from './lost';
 import { movePosition, readPosition, type FeedPosition } from './position';
@@ -18,6 +19,10 @@ import { Pusher } from './push';
 
 /** A server whose past keeps changing must not hold the phone in one sync for ever. */
 const MOST_ROUNDS = 6;
+/** A feed with fewer items to come is read as soon as a head start would be. */
+const WORTH_A_HEAD_START = 4000;
+/** During a long pull, screens read again only this often. */
+const SHOW_EVERY_MS = 1000;
 
 export interface SyncStatus extends OutboxCounts, Pick<FeedPosition, 'hasPastChanged'> {
   /** Whether the server answered the last call. */
@@ -47,6 +52,7 @@ interface Parts {
 
 export class Sync {
   readonly status: StoreApi<SyncStatus>;
+  readonly headStart: HeadStart;
   private readonly parts: Parts;
   private readonly pusher: Pusher;
   private readonly puller: Puller;
@@ -62,6 +68,7 @@ export class Sync {
     this.parts = parts;
     this.pusher = new Pusher(database, api, author.actor.siteId);
     this.puller = new Puller(database, api);
+    this.headStart = new HeadStart(database, api, () => this.announceChange({}));
     this.status = createStore<SyncStatus>(() => ({
       ...known,
       online: true,
@@ -94,7 +101,7 @@ export class Sync {
     });
   }
 
-  announceChange(news: OutboxCounts & Partial<SyncStatus>): void {
+  announceChange(news: Partial<SyncStatus>): void {
     this.status.setState(({ revision }) => ({ ...news, revision: revision + 1 }));
   }
 
@@ -165,16 +172,28 @@ export class Sync {
   }
 
   private async pull(): Promise<void> {
-    let stored = 0;
-    const from = await readPosition(this.parts.database);
-    await this.puller.pullAll(from, this.mustSettle, ({ reference }, page) => {
-      this.mustSettle = page.hasMore;
-      stored += sizeOf(page);
+    let [stored, shown, shownAt] = [0, 0, -Infinity];
+    const checkOpen = (): void => {
       if (this.isClosed) throw new Refusal('session_ended');
-      const progress = page.hasMore ? stored / (stored + page.remaining) : null;
-      // The same lists, so that no screen redraws for them.
-      return this.announceAnswer(page.sites.length > 0 ? { reference, progress } : { progress });
-    });
+    };
+    const from = await readPosition(this.parts.database);
+    try {
+      await this.puller.pullAll(from, this.mustSettle, async ({ reference }, page) => {
+        this.mustSettle = page.hasMore;
+        stored += sizeOf(page);
+        checkOpen();
+        const hasLists = page.sites.length > 0;
+        if (page.hasMore && !hasLists && performance.now() - shownAt < SHOW_EVERY_MS) return;
+        [shown, shownAt] = [stored, performance.now()];
+        const progress = page.hasMore ? stored / (stored + page.remaining) : null;
+        // The same lists, so that no screen redraws for them.
+        await this.announceAnswer(hasLists ? { reference, progress } : { progress });
+        if (this.status.getState().lastSyncAt === null && page.remaining > WORTH_A_HEAD_START)
+          await this.headStart.fetchInUse(checkOpen);
+      });
+    } finally {
+      if (stored > shown) this.announceChange({});
+    }
   }
 
   private async noteWrongTimes(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Steps } from '@/components';
 import { useSignedIn } from '@/shared/hooks';
@@ -6,7 +6,11 @@ import { useCollection } from './collection';
 
 const STEPS = ['subject', 'tube', 'details'] as const;
 
-export function StepIndicator({ step }: { step: (typeof STEPS)[number] }): ReactElement {
+export const StepIndicator = memo(function StepIndicator({
+  step,
+}: {
+  step: (typeof STEPS)[number];
+}): ReactElement {
   const { t } = useTranslation('collect');
   // Phones are shared, and the tube will carry this name. The tube step needs the room.
   const recorder = t('recordingAs', { name: useSignedIn().user.displayName });
@@ -27,4 +31,4 @@ export function StepIndicator({ step }: { step: (typeof STEPS)[number] }): React
       )}
     </>
   );
-}
+});

@@ -9,6 +9,7 @@ import { Checklist } from '@/shared/schedule/Checklist';
 import { DoseRow } from '@/shared/schedule/DoseRow';
 import { NotDrawnButton } from '@/shared/schedule/NotDrawnButton';
 import { useVisits } from '@/shared/schedule/queries';
+import { StillDownloading } from '@/shared/sync/StillDownloading';
 import { useNow } from '@/shared/useNow';
 import { useCollection } from './collection';
 import type { Planned } from './flow';
@@ -77,6 +78,7 @@ export function VisitPlan({ subject }: { subject: Subject }): ReactElement | nul
           />
         )}
       </View>
+      <StillDownloading affects="list" />
       {visit.progress === 'done' && (
         <Notice
           small

@@ -154,7 +154,8 @@ export function nextFlow(flow: Flow, event: FlowEvent): Flow {
       return resumed(flow, event.draft);
     case 'detailsEdited': {
       const { details } = event;
-      if (flow.step !== 'details') return flow;
+      if (flow.step !== 'details' || JSON.stringify(details) === JSON.stringify(flow.details))
+        return flow;
       const isSameTime = details.collectedAt === flow.details.collectedAt;
       return { ...flow, details, mustConfirmTime: flow.mustConfirmTime && isSameTime };
     }

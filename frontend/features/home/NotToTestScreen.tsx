@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, SubScreen } from '@/components';
+import { SubScreen } from '@/components';
 import { usePagedQuery, useSite } from '@/shared/hooks';
+import { NothingHere } from '@/shared/records/NothingHere';
 import { RecordList } from '@/shared/records/RecordList';
 import { TubeRow } from '@/shared/records/TubeRow';
 import { tubesNotToTest } from './queries';
@@ -18,7 +19,7 @@ export function NotToTestScreen(): ReactElement {
         paged={tubes}
         renderItem={(tube) => <TubeRow tube={tube} />}
         empty={
-          <EmptyState
+          <NothingHere
             icon="checkmark-done-outline"
             title={t('notToTest.none')}
             message={t('notToTest.noneWhy')}

@@ -1,10 +1,11 @@
 import type { Sample, Shipment } from '@csc/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Notice, PagedList, SubScreen } from '@/components';
+import { Notice, PagedList, SubScreen } from '@/components';
 import { explain } from '@/shared/forms/explain';
 import { useAction } from '@/shared/forms/useAction';
 import { useSite, useSiteQuery } from '@/shared/hooks';
+import { NothingHere } from '@/shared/records/NothingHere';
 import { useNames } from '@/shared/records/names';
 import { problemsAt } from './queries';
 
@@ -60,7 +61,7 @@ export function ProblemsScreen(): ReactElement {
         keyOf={({ id }) => id}
         renderItem={(record) => <ProblemNotice record={record} />}
         empty={
-          <EmptyState
+          <NothingHere
             icon="checkmark-done-outline"
             title={t('problem.none')}
             message={t('problem.noneWhy')}

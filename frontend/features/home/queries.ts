@@ -3,10 +3,10 @@ import { recordsFrom, type Sql } from '@/data/database/database';
 import { shownRecords, type Shown } from '@/data/database/read-records';
 
 /** Spelled as in the indexes. Each takes the site's id. */
-const NOT_TO_TEST = `indexed by samples_not_to_test where instr(body, '"doNotTest":true')
+const NOT_TO_TEST = `indexed by samples_not_to_test where body ->> 'doNotTest'
   and status in ('Collected', 'Prepared', 'InShipment', 'Received') and not set_aside
   and coalesce(body ->> 'destinationSiteId', body ->> 'siteId') = ?1 and body ->> 'disposedAt' is null`;
-const WITH_PROBLEM = `indexed by samples_with_problem where instr(body, '"problem":"') and body ->> 'siteId' = ?1`;
+const WITH_PROBLEM = `indexed by samples_with_problem where body ->> 'problem' is not null and body ->> 'siteId' = ?1`;
 
 /** Those that are at this site, and still exist. */
 export function tubesNotToTest(
@@ -27,7 +27,7 @@ export function tubesNotToTest(
 
 /** What a lab has reported of this site's boxes and tubes, and nobody here has acknowledged. */
 export async function problemsAt(sql: Sql, siteId: string): Promise<(Sample | Shipment)[]> {
-  const ofBoxes = `select body from shipments where instr(body, '"problem":"') and body ->> 'fromSiteId' = ?`;
+  const ofBoxes = `select body from shipments where body ->> 'problem' is not null and body ->> 'fromSiteId' = ?`;
   return [
     ...(await recordsFrom(sql, 'shipment', ofBoxes, siteId)),
     ...(await recordsFrom(sql, 'sample', `select body from samples ${WITH_PROBLEM}`, siteId)),

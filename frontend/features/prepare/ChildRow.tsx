@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,11 +11,17 @@ interface Props {
   control: Control<Preparation>;
   index: number;
   code: string;
-  onRemove: () => void;
+  onRemove: (index: number) => void;
   onVolumeChange: () => void;
 }
 
-export function ChildRow({ control, index, code, onRemove, onVolumeChange }: Props): ReactElement {
+export const ChildRow = memo(function ChildRow({
+  control,
+  index,
+  code,
+  onRemove,
+  onVolumeChange,
+}: Props): ReactElement {
   const { t } = useTranslation(['prepare', 'common']);
   return (
     <Card role="group" aria-label={code}>
@@ -27,7 +33,7 @@ export function ChildRow({ control, index, code, onRemove, onVolumeChange }: Pro
           icon="trash-outline"
           color="error"
           label={t('common:remove', { label: code })}
-          onPress={onRemove}
+          onPress={() => onRemove(index)}
         />
       </View>
       <View className="flex-row flex-wrap gap-3">
@@ -46,4 +52,4 @@ export function ChildRow({ control, index, code, onRemove, onVolumeChange }: Pro
       </View>
     </Card>
   );
-}
+});

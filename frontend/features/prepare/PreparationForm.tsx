@@ -156,7 +156,7 @@ export function PreparationForm({
           control={control}
           index={index}
           code={code}
-          onRemove={() => preparation.remove(index)}
+          onRemove={preparation.remove}
           onVolumeChange={save.reset}
         />
       ))}

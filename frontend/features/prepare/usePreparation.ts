@@ -1,6 +1,6 @@
 import { parseTemperature, parseVolume, Refusal, type Sample, type SampleType } from '@csc/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useFieldArray, useForm, useWatch, type Control } from 'react-hook-form';
 import { array, boolean, object, string, type InferType } from 'yup';
 import type { Draft } from '@/data/drafts';
@@ -107,6 +107,17 @@ export function usePreparation(
     });
   }, [subscribe, site, id, parent.id, save.busy]);
 
+  const { reset } = save;
+  const takeOff = useCallback(
+    (index: number) => {
+      const tube = { ...getValues(`children.${index}`) };
+      setRemoved((earlier) => [tube, ...earlier]);
+      remove(index);
+      reset();
+    },
+    [getValues, remove, reset],
+  );
+
   function put(tube: Child): void {
     prepend(tube, { shouldFocus: false });
     setRemoved(removed.filter(({ code }) => code !== tube.code));
@@ -133,11 +144,7 @@ export function usePreparation(
       const volume = before?.volume ?? String(type?.defaultVolumeMl);
       put({ ...scan, volume, temperature: before?.temperature ?? getValues('temperature') ?? '' });
     },
-    remove(index) {
-      setRemoved([{ ...getValues(`children.${index}`) }, ...removed]);
-      remove(index);
-      save.reset();
-    },
+    remove: takeOff,
     setDetails({ preparedAt, comments }) {
       setValue('preparedAt', preparedAt);
       setValue('comments', comments);

@@ -1,6 +1,6 @@
 // What Edit and Invalidate share: they load their tube, and name it above the form.
 import type { Sample } from '@csc/domain';
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, SubScreen, Text } from '@/components';
@@ -37,7 +37,7 @@ export function TubeFormScreen({
   );
 }
 
-export function TubeCard({ tube }: { tube: Sample }): ReactElement {
+export const TubeCard = memo(function TubeCard({ tube }: { tube: Sample }): ReactElement {
   const { t } = useTranslation('records');
   const names = useNames();
   return (
@@ -51,4 +51,4 @@ export function TubeCard({ tube }: { tube: Sample }): ReactElement {
       <Text>{`${t('subject', { number: tube.subjectNumber })} · ${names.type(tube.sampleTypeId)}`}</Text>
     </Card>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Shipment } from '@csc/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/components';
@@ -8,7 +8,11 @@ import { History } from '@/shared/audit/History';
 import { ShowQrButton } from '@/shared/records/ShowQrButton';
 
 /** The code and the history open as sheets, since hundreds of tubes may fill the screen. */
-export function ShipmentLinks({ shipment }: { shipment: Shipment }): ReactElement {
+export const ShipmentLinks = memo(function ShipmentLinks({
+  shipment,
+}: {
+  shipment: Shipment;
+}): ReactElement {
   const { t } = useTranslation('shipments');
   const [isHistoryOpen, setHistoryOpen] = useState(false);
   return (
@@ -33,4 +37,4 @@ export function ShipmentLinks({ shipment }: { shipment: Shipment }): ReactElemen
       </Sheet>
     </View>
   );
-}
+});

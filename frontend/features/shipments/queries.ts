@@ -11,7 +11,7 @@ const IN_SHIPMENT = 'shipment_id = ? and set_aside = 0';
 const LAST_PACKED_FIRST = `order by unixepoch(body ->> 'scannedAt', 'subsec') desc, rowid desc`;
 
 const NOT_TO_SHIP = `select body from samples indexed by samples_not_to_test
-  where instr(body, '"doNotTest":true') and status = 'InShipment' and ${IN_SHIPMENT} limit 1`;
+  where body ->> 'doNotTest' and status = 'InShipment' and ${IN_SHIPMENT} limit 1`;
 
 export interface ListedShipment extends Shown<Shipment> {
   readonly group: (typeof GROUPS)[number];

@@ -1,10 +1,20 @@
-import { showTime, type Subject } from '@csc/domain';
-import { router, type Href } from 'expo-router';
+import { showTime, type Sample, type Subject } from '@csc/domain';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, ErrorState, SectionHeading, Text, ValueRow } from '@/components';
-import { usePagedQuery } from '@/shared/hooks';
+import {
+  BelowTheFold,
+  Button,
+  Card,
+  ErrorState,
+  LoadingState,
+  SectionHeading,
+  Text,
+  ValueRow,
+} from '@/components';
+import type { Shown } from '@/data/database/read-records';
+import { usePagedQuery, type Paged } from '@/shared/hooks';
 import { History } from '@/shared/audit/History';
 import { explain } from '@/shared/forms/explain';
 import { AttentionNotice } from '@/shared/records/AttentionNotice';
@@ -13,12 +23,14 @@ import { DetailHead, DetailScreen, MissingRecord } from '@/shared/records/Detail
 import { useNames } from '@/shared/records/names';
 import { ShowQrButton } from '@/shared/records/ShowQrButton';
 import { TubeRow } from '@/shared/records/TubeRow';
+import { StillDownloading } from '@/shared/sync/StillDownloading';
 import { tubesOfSubject } from './queries';
 import { useSubject } from './useSubject';
 import { Visits } from './Visits';
 import { WithdrawButton } from './WithdrawButton';
 
 const TUBES_A_PAGE = 10;
+const TUBES_IN_VIEW = 2;
 
 function Facts({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation('subjects');
@@ -42,19 +54,22 @@ function Facts({ subject }: { subject: Subject }): ReactElement {
   );
 }
 
-function Tubes({ subjectId }: { subjectId: string }): ReactElement {
-  const { t } = useTranslation('subjects');
-  const { rows, loading, error, retry, loadMore } = usePagedQuery(
+function useTubes(subjectId: string): Paged<Shown<Sample>> {
+  return usePagedQuery(
     ['tubes of subject', subjectId],
     (sql, limit, offset) => tubesOfSubject(sql, subjectId, limit, offset),
     TUBES_A_PAGE,
   );
+}
+
+function Tubes({ rows, loading, error, retry, loadMore }: Paged<Shown<Sample>>): ReactElement {
+  const { t } = useTranslation('subjects');
+  const drawn = rows.map((tube) => <TubeRow key={tube.record.id} tube={tube} />);
   return (
     <View className="gap-2.5">
       <SectionHeading>{t('samples')}</SectionHeading>
-      {rows.map((tube) => (
-        <TubeRow key={tube.record.id} tube={tube} />
-      ))}
+      {drawn.slice(0, TUBES_IN_VIEW)}
+      {drawn.length > TUBES_IN_VIEW && <BelowTheFold>{drawn.slice(TUBES_IN_VIEW)}</BelowTheFold>}
       {error && <ErrorState message={explain(error)} onRetry={retry} />}
       {rows.length === 0 && !loading && !error && <Text color="quiet">{t('noSamples')}</Text>}
       {loadMore && (
@@ -73,10 +88,12 @@ function Tubes({ subjectId }: { subjectId: string }): ReactElement {
 export function SubjectScreen(): ReactElement {
   const { t } = useTranslation('subjects');
   const query = useSubject();
-  if (!query.data) {
+  const tubes = useTubes(useLocalSearchParams<{ id: string }>().id);
+  // Both are read before either is drawn, since drawing holds up a read.
+  if (!query.data || (tubes.loading && tubes.rows.length === 0)) {
     return (
       <DetailScreen kind={t('detailTitle')}>
-        <MissingRecord query={query} />
+        {query.data ? <LoadingState /> : <MissingRecord query={query} />}
       </DetailScreen>
     );
   }
@@ -102,9 +119,12 @@ export function SubjectScreen(): ReactElement {
       </DetailHead>
       <ShowQrButton code={subject.qrCode} title={subject.subjectNumber} />
       <Facts subject={subject} />
+      <StillDownloading affects="list" />
       {sync !== 'setAside' && <Visits subject={subject} />}
-      <Tubes subjectId={subject.id} />
-      <History recordId={subject.id} />
+      <Tubes {...tubes} />
+      <BelowTheFold>
+        <History recordId={subject.id} />
+      </BelowTheFold>
     </DetailScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorState, SectionHeading } from '@/components';
@@ -6,6 +6,7 @@ import { historyOf, type HistoryEntry } from '@/data/history';
 import { usePagedQuery, type Paged } from '@/shared/hooks';
 import { explain } from '@/shared/forms/explain';
 import { useNames } from '@/shared/records/names';
+import { StillDownloading } from '@/shared/sync/StillDownloading';
 import { EventCard } from './EventCard';
 import { eventsOf } from './events';
 
@@ -24,7 +25,7 @@ export function useHistory(
 }
 
 /** Any record's audit history, with its heading: read-only, and newest first. */
-export function History({
+export const History = memo(function History({
   recordId,
   read,
 }: {
@@ -39,6 +40,7 @@ export function History({
   return (
     <View className="gap-2.5">
       <SectionHeading>{t('title')}</SectionHeading>
+      <StillDownloading affects="history" />
       {whole.length > 0 && (
         <View role="list" aria-label={t('title')} className="gap-2.5">
           {whole.map((event) => (
@@ -52,4 +54,4 @@ export function History({
       )}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 export interface Action<Args extends unknown[]> {
   /** Ignored while it is already running, so a double tap acts once. */
@@ -23,7 +23,10 @@ export function useAction<Args extends unknown[] = []>(
   };
   return {
     ...state,
-    reset: () => setState((last) => (last.error ? { ...last, error: null } : last)),
+    reset: useCallback(
+      () => setState((last) => (last.error ? { ...last, error: null } : last)),
+      [],
+    ),
     run(...args) {
       if (isRunning.current) return;
       isRunning.current = true;

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -51,7 +51,7 @@ interface Props {
 }
 
 /** The framed live view. It holds the camera only while the user can see it. */
-export function CameraPane({
+export const CameraPane = memo(function CameraPane({
   onCode,
   onStart,
   tone = 'neutral',
@@ -154,4 +154,4 @@ export function CameraPane({
       )}
     </View>
   );
-}
+});

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { announce, Button, Notice, Text } from '@/components';
-import { useAccess, useSite, useSyncStatus } from '@/shared/hooks';
+import { useAccess, useSite } from '@/shared/hooks';
+import { StillDownloading } from '@/shared/sync/StillDownloading';
 import { CameraPane } from './CameraPane';
 import { CodeField, sitesWithReader } from './CodeField';
 import { Scanning, type ScannerRules } from './scanning';
@@ -44,7 +45,6 @@ export function Scanner<T>({
   const [access, site] = [useAccess(), useSite()];
   const [scanning] = useState(() => new Scanning<T>(access, site));
   const { outcome, inView } = useStore(scanning.state);
-  const isDownloading = useSyncStatus(({ lastSyncAt }) => lastSyncAt === null);
   const [isTyping, setTyping] = useState(sitesWithReader.has(site));
 
   useLayoutEffect(() => scanning.follow({ ...rules, isPaused: Boolean(question) }));
@@ -114,9 +114,7 @@ export function Scanner<T>({
               onScanAgain={() => scanning.scanAgain()}
             />
           )}
-          {isDownloading && !hasVerdict && (
-            <Notice small tone="warning" message={t('downloading')} />
-          )}
+          {!hasVerdict && <StillDownloading affects="labels" />}
           {inView && <InViewNotice {...inView} offer={offer} onChoose={choose} />}
         </>
       )}

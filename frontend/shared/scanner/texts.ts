@@ -15,7 +15,6 @@ export const scanner = {
   offer: 'The last label is in view. Use it only if you mean it.',
   passedOver: 'Still in view. {{why}}',
   asking: 'This phone does not have {{code}} yet. Asking the server…',
-  downloading: 'Still downloading this site’s records, so a used label may pass as new.',
   notAsked: 'Connection required to ask the server.',
   resolve: 'Resolve it',
   leftoverTaken:

@@ -3,6 +3,11 @@ import type { DirectCommand } from '@csc/domain';
 export const sync = {
   lastSync: 'Last synced {{time}}',
   neverSynced: 'Not synced yet',
+  downloading: {
+    labels: 'Still downloading this site’s records, so a used label may pass as new.',
+    history: 'Still downloading this site’s records, so this history may not be whole yet.',
+    list: 'Still downloading this site’s records, so some may be missing here.',
+  },
   clock: 'This phone’s clock is wrong',
   clockAhead: 'It is {{error}} ahead. The app corrects for that; set the clock to automatic.',
   clockBehind: 'It is {{error}} behind. The app corrects for that; set the clock to automatic.',

@@ -42,6 +42,17 @@ export async function openDatabaseAsync(name) {
       const { changes, lastInsertRowid } = await call('run')(...statement);
       return { changes, lastInsertRowId: lastInsertRowid };
     },
+    async prepareAsync(sql) {
+      let isFinalized = false;
+      return {
+        async executeAsync(...params) {
+          if (isFinalized) throw new Error('Access to closed resource');
+          const rows = await call('all')(sql, ...params);
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => void (isFinalized = true),
+      };
+    },
     closeAsync: async () => close(),
   };
 }

@@ -2,18 +2,10 @@ import { instantOf, reportsResults, showTimeOfDay, showTimepoint, type TubeJob }
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Button,
-  EmptyState,
-  ErrorState,
-  ListRow,
-  PagedList,
-  SubScreen,
-  Text,
-} from '@/components';
+import { Badge, Button, ErrorState, ListRow, PagedList, SubScreen, Text } from '@/components';
 import { explain } from '@/shared/forms/explain';
 import { useAccess, usePagedQuery, useSite, useSiteQuery } from '@/shared/hooks';
+import { NothingHere } from '@/shared/records/NothingHere';
 import { openRecord } from '@/shared/records/links';
 import { useNames } from '@/shared/records/names';
 import { RecordList } from '@/shared/records/RecordList';
@@ -26,7 +18,7 @@ const TUBE_JOBS: readonly TubeJob[] = ['prepare', 'ship', 'handle', 'report'];
 
 function NothingDue(): ReactElement {
   const { t } = useTranslation('home');
-  return <EmptyState icon="checkmark-done-outline" title={t('due.none')} />;
+  return <NothingHere icon="checkmark-done-outline" title={t('due.none')} />;
 }
 
 function Draws(): ReactElement {

@@ -1,6 +1,6 @@
 import { awaitsNewLabel } from '@csc/domain';
 import { router, type Href } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text } from '@/components';
@@ -9,7 +9,7 @@ import type { TubeFacts } from '@/shared/records/tube';
 import { useObstacle } from '../useObstacle';
 
 /** Edit and Invalidate are allowed in the same statuses, so one sentence says why neither is. */
-export function Actions({ tube }: { tube: TubeFacts }): ReactElement {
+export const Actions = memo(function Actions({ tube }: { tube: TubeFacts }): ReactElement {
   const { t } = useTranslation('samples');
   const route = useTubeRoute();
   const obstacle = useObstacle('edit', tube);
@@ -70,4 +70,4 @@ export function Actions({ tube }: { tube: TubeFacts }): ReactElement {
       {again}
     </>
   );
-}
+});

@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import type { Sample } from '@csc/domain';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components';
+import { BelowTheFold, Notice } from '@/components';
 import { History, useHistory } from '@/shared/audit/History';
 import { StatusBadge, SyncBadge } from '@/shared/records/badges';
 import { DetailHead, DetailScreen, MissingRecord } from '@/shared/records/DetailScreen';
 import { useTubeRoute } from '@/shared/records/tubeRoute';
 import { useWasJustEdited } from '../savedEdit';
-import { useTube } from '@/shared/records/tube';
+import { useTube, type TubeFacts } from '@/shared/records/tube';
 import { Actions } from './Actions';
 import { Facts, Relations } from './Facts';
 import { Lineage } from './Lineage';
@@ -15,8 +16,43 @@ import { Timeline } from './Timeline';
 import { Waiting } from './Waiting';
 import { Warnings } from './Warnings';
 
+/** Once it has, a hold is all that can still reach it, so that takes the place of Edit. */
+const hasLeft = (tube: Sample): boolean => tube.destinationSiteId !== null;
+
+const Details = memo(function Details({ tube }: { tube: TubeFacts }): ReactElement {
+  const { t } = useTranslation('records');
+  const { record, sync } = tube;
+  return (
+    <>
+      <DetailHead
+        code={record.tubeQr}
+        title={record.tubeQr}
+        subtitle={t('subject', { number: record.subjectNumber })}
+      >
+        <StatusBadge status={record.status} />
+        <SyncBadge sync={sync} />
+      </DetailHead>
+      <Warnings tube={tube} />
+      <Waiting tube={record} />
+      <Facts tube={tube} />
+      <BelowTheFold>
+        {sync !== 'setAside' && (
+          <SignedActions
+            tube={record}
+            among={hasLeft(record) ? ['dispose'] : ['hold', 'lift_hold', 'dispose']}
+          />
+        )}
+        {sync !== 'setAside' && <Timeline tube={tube} />}
+        <Relations tube={tube} />
+        <Lineage tube={tube} />
+        <History recordId={record.id} />
+      </BelowTheFold>
+    </>
+  );
+});
+
 export function SampleScreen(): ReactElement {
-  const { t } = useTranslation(['samples', 'records']);
+  const { t } = useTranslation('samples');
   const { id } = useTubeRoute();
   const query = useTube(id);
   useHistory(id);
@@ -30,8 +66,6 @@ export function SampleScreen(): ReactElement {
     );
   }
   const { record, sync } = tube;
-  // Once it has left, a hold is all that can still reach it, so that takes the place of Edit.
-  const hasLeft = record.destinationSiteId !== null;
   return (
     <DetailScreen
       // Starts again from the top, where the reason and the signature appear.
@@ -43,31 +77,11 @@ export function SampleScreen(): ReactElement {
             <Notice tone="success" message={t('edit.saved')} />
           )}
           <Actions tube={tube} />
-          {hasLeft && <SignedActions tube={record} among={['hold', 'lift_hold']} />}
+          {hasLeft(record) && <SignedActions tube={record} among={['hold', 'lift_hold']} />}
         </>
       }
     >
-      <DetailHead
-        code={record.tubeQr}
-        title={record.tubeQr}
-        subtitle={t('records:subject', { number: record.subjectNumber })}
-      >
-        <StatusBadge status={record.status} />
-        <SyncBadge sync={sync} />
-      </DetailHead>
-      <Warnings tube={tube} />
-      <Waiting tube={record} />
-      <Facts tube={tube} />
-      {sync !== 'setAside' && (
-        <SignedActions
-          tube={record}
-          among={hasLeft ? ['dispose'] : ['hold', 'lift_hold', 'dispose']}
-        />
-      )}
-      {sync !== 'setAside' && <Timeline tube={tube} />}
-      <Relations tube={tube} />
-      <Lineage tube={tube} />
-      <History recordId={id} />
+      <Details tube={tube} />
     </DetailScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Sample } from '@csc/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components';
@@ -8,7 +8,13 @@ import { useNames } from '@/shared/records/names';
 import { EDITABLE, type Edits } from './changes';
 
 /** Old and new, side by side, for each field that changes. */
-export function Comparison({ tube, edits }: { tube: Sample; edits: Edits }): ReactElement {
+export const Comparison = memo(function Comparison({
+  tube,
+  edits,
+}: {
+  tube: Sample;
+  edits: Edits;
+}): ReactElement {
   const { t } = useTranslation('samples');
   const glossary = { names: useNames(), labels: {} };
   return (
@@ -41,4 +47,4 @@ export function Comparison({ tube, edits }: { tube: Sample; edits: Edits }): Rea
       ))}
     </>
   );
-}
+});

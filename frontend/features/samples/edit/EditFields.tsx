@@ -1,5 +1,5 @@
 import { LONGEST_TEXT, type Sample } from '@csc/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components';
@@ -10,7 +10,7 @@ import { VolumeField } from '@/shared/forms/VolumeField';
 import type { EditValues } from './useEditForm';
 import { VisitField } from './VisitField';
 
-export function EditFields({
+export const EditFields = memo(function EditFields({
   tube,
   control,
 }: {
@@ -42,4 +42,4 @@ export function EditFields({
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { DAY_MS, dayOf, offsetOf, SAMPLE_STATUSES, timeAt } from '@csc/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, DayPicker, Field, Sheet } from '@/components';
@@ -9,13 +9,7 @@ import type { Filters } from './queries';
 import { SubjectFilter } from './SubjectFilter';
 import { Toggle, Toggles } from './Toggles';
 
-interface Props extends FilterProps {
-  count: number | undefined;
-  onClose: () => void;
-}
-
-/** Each choice takes effect at once, and the button says how many tubes are left. */
-export function FilterSheet({ filters, onChange, count, onClose }: Props): ReactElement {
+const FilterFields = memo(function FilterFields({ filters, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation(['samples', 'records']);
   const { sampleTypes, expectedTubes, formerExpectedTubes } = useReference();
   const visits = new Set([...expectedTubes, ...formerExpectedTubes].map(({ visit }) => visit));
@@ -27,29 +21,7 @@ export function FilterSheet({ filters, onChange, count, onClose }: Props): React
   ];
   const set = (changed: Filters): void => onChange({ ...filters, ...changed });
   return (
-    <Sheet
-      visible
-      title={t('filters.title')}
-      onClose={onClose}
-      footer={
-        <View className="flex-row flex-wrap gap-3">
-          <Button
-            compact
-            variant="secondary"
-            label={t('filters.clear')}
-            disabled={countFilters(filters) === 0}
-            onPress={() => onChange({})}
-            className="min-h-button grow"
-          />
-          <Button
-            compact
-            label={t('filters.show', { count })}
-            onPress={onClose}
-            className="min-h-button grow basis-48"
-          />
-        </View>
-      }
-    >
+    <>
       <Field label={t('filters.status')}>
         <Toggles
           options={SAMPLE_STATUSES.map((value) => ({ value, label: t(`records:status.${value}`) }))}
@@ -89,6 +61,43 @@ export function FilterSheet({ filters, onChange, count, onClose }: Props): React
         />
         <Toggles options={days} value={filters.day} onChange={(day) => set({ day })} />
       </View>
+    </>
+  );
+});
+
+interface Props extends FilterProps {
+  count: number | undefined;
+  onClose: () => void;
+}
+
+/** Each choice takes effect at once, and the button says how many tubes are left. */
+export function FilterSheet({ filters, onChange, count, onClose }: Props): ReactElement {
+  const { t } = useTranslation('samples');
+  return (
+    <Sheet
+      visible
+      title={t('filters.title')}
+      onClose={onClose}
+      footer={
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            compact
+            variant="secondary"
+            label={t('filters.clear')}
+            disabled={countFilters(filters) === 0}
+            onPress={() => onChange({})}
+            className="min-h-button grow"
+          />
+          <Button
+            compact
+            label={t('filters.show', { count })}
+            onPress={onClose}
+            className="min-h-button grow basis-48"
+          />
+        </View>
+      }
+    >
+      <FilterFields filters={filters} onChange={onChange} />
     </Sheet>
   );
 }

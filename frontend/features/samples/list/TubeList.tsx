@@ -1,7 +1,7 @@
 // Only blocks near the screen are mounted, and each reads its own rows. So memory stays flat however
 // far the user scrolls, and a save or sync reads again only what is in view.
 import type { Sample } from '@csc/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { ErrorState } from '@/components';
 import { listScroller } from '@/components/listScroller';
@@ -15,7 +15,7 @@ import { BLOCK_SIZE, type Matches } from './useMatches';
 
 const USUAL_ROW_HEIGHT = 106;
 
-function Rows({ tubes }: { tubes: readonly Shown<Sample>[] }): ReactElement {
+const Rows = memo(function Rows({ tubes }: { tubes: readonly Shown<Sample>[] }): ReactElement {
   return (
     <View className="gap-2.5 pb-2.5">
       {tubes.map((tube) => (
@@ -23,7 +23,7 @@ function Rows({ tubes }: { tubes: readonly Shown<Sample>[] }): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 interface BlockProps {
   index: number;
