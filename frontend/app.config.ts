@@ -6,7 +6,7 @@ const config: ExpoConfig = {
   name: 'Clinical Sample Collection',
   slug: 'clinical-sample-collection',
   scheme: 'clinicalsamples',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
