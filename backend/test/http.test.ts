@@ -76,7 +76,7 @@ test.each([
 
 test('the reference page documents every call, operation and refusal, from local files', async () => {
   const { body } = await request(server, '/docs/json');
-  expect(Object.keys(body.paths)).toHaveLength(19);
+  expect(Object.keys(body.paths)).toHaveLength(21);
   const { Error: error, ...operations } = body.components.schemas;
   expect(Object.keys(operations)).toEqual(COMMAND_NAMES.filter((name) => !isOnlineOnly(name)));
   expect(operations['sample.collect'].properties.payload.required).toContain('tubeQr');

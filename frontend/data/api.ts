@@ -13,7 +13,7 @@ import { WORK_BETWEEN_PAUSES_MS, type Device } from './device/ports';
 
 const TIMEOUT_MS = 15_000;
 const WORTH_COMPRESSING = 4096;
-const SLICE_BYTES = 32_768;
+const SLICE_BYTES = 8192;
 
 /** The server's own answer, other than success. */
 export class ServerRefusal extends Refusal {

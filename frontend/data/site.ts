@@ -59,17 +59,14 @@ export class SiteData {
   async scan<T>(raw: string, rule: ScanRule<T>, exceptId?: string): Promise<T | Refusal> {
     const code = attempt(() => tidyCode(raw));
     if (code instanceof Refusal) return code;
-    const judge = async (): Promise<T | Refusal> => {
-      const view = await this.read((sql) => viewOfCode(sql, this.reference, code, exceptId));
-      return attempt(() => rule({ ...view, siteId: this.actor.siteId }, code));
-    };
     const { lastSyncAt, online } = this.sync.status.getState();
-    let verdict = await judge();
-    if (lastSyncAt !== null) return verdict;
-    // Even a code that it knows may have tubes that it does not, but only an unknown one waits for the answer.
-    const lookingUp = online && this.sync.headStart.lookUp(code);
-    if (lookingUp && isUnknown(verdict, this.reference)) verdict = await lookingUp.then(judge);
-    return isUnknown(verdict, this.reference) ? new Refusal('site_incomplete') : verdict;
+    const isIncomplete = lastSyncAt === null;
+    if (isIncomplete && online) await this.sync.headStart.lookUp(code);
+    const view = await this.read((sql) => viewOfCode(sql, this.reference, code, exceptId));
+    const verdict = attempt(() => rule({ ...view, siteId: this.actor.siteId }, code));
+    return isIncomplete && isUnknown(verdict, this.reference)
+      ? new Refusal('site_incomplete')
+      : verdict;
   }
 
   /** The clean form of a code, if it has one. A scanned label keeps its own hyphens. */

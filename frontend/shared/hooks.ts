@@ -40,6 +40,11 @@ export function useSyncStatus<T>(select: (status: SyncStatus) => T): T {
   return useStore(useSite().sync.status, select);
 }
 
+/** False until this phone's first sync has ended. */
+export function useHasAllRecords(): boolean {
+  return useSyncStatus(({ lastSyncAt }) => lastSyncAt !== null);
+}
+
 export function useReference(): Reference {
   return useSyncStatus(({ reference }) => reference);
 }
@@ -52,7 +57,10 @@ function useWhileInFront(queryKey: readonly unknown[]): () => boolean {
     const catchUp = (): void =>
       void (
         isInFront() &&
-        client.refetchQueries({ queryKey, exact: true, stale: true }, { cancelRefetch: false })
+        client.refetchQueries(
+          { queryKey, exact: true, predicate: (query) => query.isStaleByTime(Infinity) },
+          { cancelRefetch: false },
+        )
       );
     return watch(catchUp);
   });

@@ -131,8 +131,8 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
     path: '/sync/look-up',
     summary: 'Look up a code',
     description:
-      "For a new phone, ahead of the feed. A subject's or a tube's code gives the subject with all its " +
-      "tubes, and a shipment's gives it with its tubes, as far as the site may see them.",
+      'For a new phone, ahead of the feed. It gives the subject and the shipment that the code belongs ' +
+      'to, each with all its tubes, as far as the site may see them.',
     needsToken: true,
     query: { code: 'As it was scanned.' },
     answer: EARLY_RECORDS,

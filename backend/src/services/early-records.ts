@@ -7,7 +7,8 @@ const tagged = <E extends Entity>(entity: E, records: Records[E][]): Tagged[] =>
   records.map((record) => ({ entity, record }) as Tagged);
 
 function seenFrom(siteId: string, all: Tagged[]): EarlyRecords {
-  const seen = all.filter((one) => audienceOf(one).includes(siteId));
+  const once = new Map(all.map((one) => [one.record.id, one]));
+  const seen = [...once.values()].filter((one) => audienceOf(one).includes(siteId));
   const lists = ENTITIES.map((entity) => [
     KINDS[entity].list,
     seen.filter((one) => one.entity === entity).map(({ record }) => record),
@@ -24,16 +25,23 @@ export async function recordsInUse(
   return seenFrom(siteId, tagged(entity, await store.inUse(siteId, entity, stretch)));
 }
 
-async function around(source: RecordSource, owner: Tagged): Promise<Tagged[]> {
-  const { entity, record } = owner;
-  if (entity === 'shipment')
-    return [owner, ...tagged('sample', await source.samplesWith('shipmentId', [record.id]))];
-  const subjectIds = [entity === 'sample' ? record.subjectId : record.id];
-  const boxId = entity === 'sample' && record.shipmentId;
+async function withTubes(
+  source: RecordSource,
+  entity: 'subject' | 'shipment',
+  id: string | null,
+): Promise<Tagged[]> {
+  if (id === null) return [];
   return [
-    ...tagged('subject', await source.byId('subject', subjectIds)),
-    ...tagged('sample', await source.samplesWith('subjectId', subjectIds)),
-    ...tagged('shipment', boxId ? await source.byId('shipment', [boxId]) : []),
+    ...tagged(entity, await source.byId(entity, [id])),
+    ...tagged('sample', await source.samplesWith(`${entity}Id`, [id])),
+  ];
+}
+
+async function around(source: RecordSource, { entity, record }: Tagged): Promise<Tagged[]> {
+  if (entity !== 'sample') return withTubes(source, entity, record.id);
+  return [
+    ...(await withTubes(source, 'subject', record.subjectId)),
+    ...(await withTubes(source, 'shipment', record.shipmentId)),
   ];
 }
 

@@ -3,36 +3,37 @@ import { ENTITIES, KINDS, type EarlyRecords, type Entity, type Records } from '@
 import type { Api } from '../api';
 import { ChunkedWriter } from '../database/chunked-writer';
 import { LIST, type Database, type Writer } from '../database/database';
-import { storeRecords } from '../database/write-records';
+import { overlayPending, storeRecords } from '../database/write-records';
 
 const PAGE_RECORDS = 1000;
 const MOST_OF_A_KIND = { subject: 20_000, shipment: 1000, sample: 5000 };
-/** A scan may be waiting for the answer. */
-const LOOK_UP_MS = 2000;
+/** A scan waits for the answer, and one step of a job may judge its code several times. */
+const [LOOK_UP_MS, ANSWER_LASTS_MS] = [2000, 3000];
 /** The generation of a record that the feed has yet to bring. */
 const EARLY = 0;
 
-/** Gives the number that were new. What the phone has may be newer, or hold its own work. */
-async function storeIfNew(
+/** Gives the number that were news. */
+async function storeIfNewer(
   sql: Writer,
   entity: Entity,
   records: Records[Entity][],
 ): Promise<number> {
-  const known = await sql.all<{ id: string }>(
-    `select id from ${KINDS[entity].list} where id in ${LIST}`,
+  const known = await sql.all<{ id: string; version: number }>(
+    `select id, coalesce(server_body, body) ->> 'version' as version from ${KINDS[entity].list} where id in ${LIST}`,
     JSON.stringify(records.map(({ id }) => id)),
   );
-  const knownIds = new Set(known.map(({ id }) => id));
-  const fresh = records.filter(({ id }) => !knownIds.has(id));
-  await storeRecords(sql, entity, fresh, EARLY);
-  return fresh.length;
+  const versions = new Map(known.map(({ id, version }) => [id, version]));
+  const newer = records.filter(({ id, version }) => version > (versions.get(id) ?? 0));
+  await storeRecords(sql, entity, newer, EARLY);
+  if (newer.some(({ id }) => versions.has(id))) await overlayPending(sql);
+  return newer.length;
 }
 
-/** At the feed's end: what came early and never again, as the server has been restored since. */
+/** After a restore: what came early, and has left no trace on the server or among its entries here. */
 export async function setAsideStrays(sql: Writer): Promise<void> {
   for (const entity of ENTITIES) {
     await sql.write(
-      `update ${KINDS[entity].list} as r set generation = null, server_body = null, proposed = 1, set_aside = 1
+      `update ${KINDS[entity].list} as r set set_aside = 1
        where generation = ${EARLY} and not exists (select 1 from server_entries where record_id = r.id)`,
     );
   }
@@ -43,9 +44,13 @@ export class HeadStart {
   private readonly api: Api;
   private readonly writer: ChunkedWriter;
   private readonly onStored: () => void;
+  private readonly database: Database;
+  private readonly lookUps = new Map<string, { at: number; done: Promise<void> }>();
+  private readonly subjectIdsWithTubes = new Set<string>();
   private hasFetched = false;
 
   constructor(database: Database, api: Api, onStored: () => void) {
+    this.database = database;
     this.api = api;
     this.writer = new ChunkedWriter(database);
     this.onStored = onStored;
@@ -74,27 +79,55 @@ export class HeadStart {
   }
 
   /** The code's record, with those that the rules judge it by. */
-  async lookUp(code: string): Promise<void> {
-    const found = await this.fetch(`/sync/look-up?code=${encodeURIComponent(code)}`, LOOK_UP_MS);
-    if (found) await this.store(found);
+  lookUp(code: string): Promise<void> {
+    const [last, at] = [this.lookUps.get(code), performance.now()];
+    if (last && at - last.at < ANSWER_LASTS_MS) return last.done;
+    const done = this.fetch(`/sync/look-up?code=${encodeURIComponent(code)}`, LOOK_UP_MS).then(
+      async (found) => {
+        if (found && (await this.store(found)))
+          for (const { id } of found.subjects) this.subjectIdsWithTubes.add(id);
+      },
+    );
+    this.lookUps.set(code, { at, done });
+    return done;
+  }
+
+  hasTubesOf(subjectId: string): boolean {
+    return this.subjectIdsWithTubes.has(subjectId);
+  }
+
+  async idle(): Promise<void> {
+    for (const { done } of this.lookUps.values()) await done;
+  }
+
+  /** Whether any record has come early, and not through the feed. */
+  async hasStrays(): Promise<boolean> {
+    const early = ENTITIES.map(
+      (entity) => `select 1 from ${KINDS[entity].list} where generation = ${EARLY}`,
+    );
+    return (await this.database.all(`${early.join(' union all ')} limit 1`)).length > 0;
   }
 
   private fetch(path: string, timeoutMs?: number): Promise<EarlyRecords | null> {
     return this.api.get<EarlyRecords>(path, timeoutMs).catch(() => null);
   }
 
-  private async store(found: EarlyRecords): Promise<void> {
+  private async store(found: EarlyRecords): Promise<boolean> {
     let stored = 0;
     const steps = ENTITIES.flatMap((entity) =>
       this.writer.stepsFor<Records[Entity]>(
         entity,
         found[KINDS[entity].list],
         async (sql, records) => {
-          stored += await storeIfNew(sql, entity, records);
+          stored += await storeIfNewer(sql, entity, records);
         },
       ),
     );
-    await this.writer.write(steps).catch(() => undefined);
+    const isStored = await this.writer.write(steps).then(
+      () => true,
+      () => false,
+    );
     if (stored > 0) this.onStored();
+    return isStored;
   }
 }

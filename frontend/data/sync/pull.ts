@@ -58,8 +58,10 @@ async function storePage(
     ),
     async (sql) => {
       if (!page.hasMore) {
-        await setAsideStrays(sql);
-        if (isRecheck) await endRecheck(sql, last);
+        if (isRecheck) {
+          await setAsideStrays(sql);
+          await endRecheck(sql, last);
+        }
         await confirmAccepted(sql);
         await settle(sql);
       }

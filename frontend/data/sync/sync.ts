@@ -1,5 +1,5 @@
 // One sync at a time: push, then pull. It also holds what the screens show of that.
-import { Refusal } from '@csc/domain';
+import { MOST_PAGE_ITEMS, Refusal } from '@csc/domain';
 import type { ChainHead, Reference, RefusalCode } from '@csc/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NoAnswer, type Api } from '../api';
@@ -19,8 +19,8 @@ import { Pusher } from './push';
 
 /** A server whose past keeps changing must not hold the phone in one sync for ever. */
 const MOST_ROUNDS = 6;
-/** A feed with fewer items to come is read as soon as a head start would be. */
-const WORTH_A_HEAD_START = 4000;
+/** A head start only delays a feed that will be whole sooner than this. */
+const WORTH_A_HEAD_START_MS = 5000;
 /** During a long pull, screens read again only this often. */
 const SHOW_EVERY_MS = 1000;
 
@@ -58,6 +58,7 @@ export class Sync {
   private readonly puller: Puller;
   private readonly queue = new Queue();
   private mustSettle = true;
+  private mayHaveStrays = true;
   private appliedFindings: readonly ClockFinding[] = [];
   private queued: Promise<void> | null = null;
   private isClosed = false;
@@ -148,6 +149,7 @@ export class Sync {
         return this.announceAnswer({});
       });
       await this.pull();
+      await this.checkHeadStart();
       const held = wereHeld && (await this.parts.database.snapshot(heldSeqs)).length;
       this.status.setState({ held });
       return held >= wereHeld;
@@ -156,6 +158,17 @@ export class Sync {
       await this.recheck(error.values as Partial<ChainHead>);
       return false;
     }
+  }
+
+  /** A record that came early, and that no later pull brings, shows that the server was restored. */
+  private async checkHeadStart(): Promise<void> {
+    if (!this.mayHaveStrays || this.status.getState().lastSyncAt === null) return;
+    await this.headStart.idle();
+    if (await this.headStart.hasStrays()) {
+      await this.pull();
+      if (await this.headStart.hasStrays()) throw new Refusal('past_changed');
+    }
+    this.mayHaveStrays = false;
   }
 
   private async recheck({ number, hash }: Partial<ChainHead>): Promise<void> {
@@ -173,6 +186,7 @@ export class Sync {
 
   private async pull(): Promise<void> {
     let [stored, shown, shownAt] = [0, 0, -Infinity];
+    const startedAt = performance.now();
     const checkOpen = (): void => {
       if (this.isClosed) throw new Refusal('session_ended');
     };
@@ -188,7 +202,9 @@ export class Sync {
         const progress = page.hasMore ? stored / (stored + page.remaining) : null;
         // The same lists, so that no screen redraws for them.
         await this.announceAnswer(hasLists ? { reference, progress } : { progress });
-        if (this.status.getState().lastSyncAt === null && page.remaining > WORTH_A_HEAD_START)
+        const likelyMs = ((shownAt - startedAt) * page.remaining) / stored;
+        const isLong = page.remaining > MOST_PAGE_ITEMS && likelyMs > WORTH_A_HEAD_START_MS;
+        if (isLong && this.status.getState().lastSyncAt === null)
           await this.headStart.fetchInUse(checkOpen);
       });
     } finally {

@@ -145,10 +145,12 @@ test('a save made during a long write goes between two of its chunks, and no ite
   const database = await openDatabase((await phoneOf(null)).device(), 'chunks.db');
   const order = [];
   let saving;
-  await new ChunkedWriter(database).write('number', [...Array(2000).keys()], async (_, part) => {
+  const writer = new ChunkedWriter(database);
+  const steps = writer.stepsFor('number', [...Array(2000).keys()], async (_, part) => {
     saving ??= database.transaction(async () => order.push('save'));
     order.push(...part);
   });
+  await writer.write(steps);
   await saving;
   expect(order.indexOf('save')).toBe(250);
   expect(order.filter((item) => item !== 'save')).toEqual([...Array(2000).keys()]);

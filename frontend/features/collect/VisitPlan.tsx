@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Choices, Field, Notice, Sheet, Text } from '@/components';
-import { useReference } from '@/shared/hooks';
+import { useHasAllRecords, useReference, useSite } from '@/shared/hooks';
 import { Checklist } from '@/shared/schedule/Checklist';
 import { DoseRow } from '@/shared/schedule/DoseRow';
 import { NotDrawnButton } from '@/shared/schedule/NotDrawnButton';
@@ -32,7 +32,10 @@ export function VisitPlan({ subject }: { subject: Subject }): ReactElement | nul
   const isSettled = flow.isChosen || flow.tube !== null;
   const named = (isSettled && chosenRow?.visit) || flow.visit;
   const visit = visits && (visits.find(({ name }) => name === named) ?? currentVisit(visits, now));
-  const next = visit && nextItem(visit, now);
+  const { headStart } = useSite().sync;
+  // Without the subject's earlier tubes, the first row of the first visit would seem to be next.
+  const knowsTubes = useHasAllRecords() || headStart.hasTubesOf(subject.id);
+  const next = visit && knowsTubes ? nextItem(visit, now) : undefined;
 
   const isDifferent = visit !== undefined && next?.row.id !== chosenRow?.id;
   useEffect(() => {
@@ -78,7 +81,7 @@ export function VisitPlan({ subject }: { subject: Subject }): ReactElement | nul
           />
         )}
       </View>
-      <StillDownloading affects="list" />
+      {!knowsTubes && <StillDownloading affects="visit" />}
       {visit.progress === 'done' && (
         <Notice
           small

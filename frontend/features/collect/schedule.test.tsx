@@ -2,6 +2,7 @@ import { instantOf, MINUTE_MS } from '@csc/domain';
 import { screen } from '@testing-library/react-native';
 import { newCode, pass, press, relaunch, server, setOnline, startAs } from '@/test/app';
 import { confirmCard, nextSync, pick, save, scan, see, synced } from '@/test/collect';
+import { startAsNewPhone } from '@/test/newPhone';
 import { onDayOne } from '@/test/schedule';
 
 async function seat(minutesSinceDose) {
@@ -198,4 +199,26 @@ test('a kept tube that had no row is given none by itself', async () => {
   await confirmCard(subject.qrCode);
   await see('Type of the unscheduled draw');
   expect(screen.queryByRole('button', { name: /^Save/ })).toBeNull();
+});
+
+describe('on a new phone, which has the subject but not their Screening tube,', () => {
+  async function seatWith(beforeLookUp) {
+    const { subject } = await onDayOne(null);
+    await startAsNewPhone(beforeLookUp);
+    await press('Collect sample');
+    await scan(subject.qrCode);
+    await pass(2000);
+  }
+
+  test('the card waits for a slow look-up, and the right visit is chosen', async () => {
+    await seatWith(() => new Promise((resolve) => setTimeout(resolve, 1500)));
+    await see('Scan Day 1 · Pre-dose · Blood draw');
+  });
+
+  test('no tube is proposed if the look-up fails', async () => {
+    await seatWith(() => Promise.reject(new TypeError('Cut')));
+    await see(/Check the visit, and choose the tube yourself/);
+    await scan(newCode('VL-'));
+    expect(screen.queryByRole('button', { name: /^Save / })).toBeNull();
+  });
 });

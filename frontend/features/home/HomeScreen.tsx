@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Screen, Text, type IconName } from '@/components';
-import { useSignedIn, useSyncStatus } from '@/shared/hooks';
+import { useSignedIn, useHasAllRecords } from '@/shared/hooks';
 import { SignOutButton } from '@/shared/account/SignOutButton';
 import { CustodyNotices } from './CustodyNotices';
 import { DueLines } from './due/DueLines';
@@ -21,7 +21,7 @@ const TILES = {
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const { user, siteName } = useSignedIn();
-  const hasAllRecords = useSyncStatus(({ lastSyncAt }) => lastSyncAt !== null);
+  const hasAllRecords = useHasAllRecords();
   const tiles = (Object.keys(TILES) as (keyof typeof TILES)[]).filter(
     (tile) => tile !== 'prepare' || user.role === 'lab_tech',
   );

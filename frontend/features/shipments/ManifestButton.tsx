@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components';
 import { printPage } from '@/data/device/print';
 import { useAction } from '@/shared/forms/useAction';
-import { useSite } from '@/shared/hooks';
+import { useHasAllRecords, useSite } from '@/shared/hooks';
 import { useNames } from '@/shared/records/names';
 import { manifestPage } from './manifestPage';
 import { manifestOf } from './queries';
@@ -12,6 +12,7 @@ import { manifestOf } from './queries';
 export function ManifestButton({ shipment }: { shipment: Shipment }): ReactElement {
   const { t } = useTranslation('shipments');
   const site = useSite();
+  const hasAllRecords = useHasAllRecords();
   const names = useNames();
   const print = useAction(async () => {
     const { tubes } = await site.read((sql) => manifestOf(sql, shipment.id));
@@ -24,6 +25,7 @@ export function ManifestButton({ shipment }: { shipment: Shipment }): ReactEleme
         variant="secondary"
         icon="print-outline"
         label={t('manifest.print')}
+        disabled={!hasAllRecords}
         busy={print.busy}
         onPress={print.run}
       />

@@ -12,6 +12,7 @@ import {
   startAs,
   type,
 } from '@/test/app';
+import { startAsNewPhone } from '@/test/newPhone';
 import { camera } from '@/test/device';
 
 const entries = (action) => server.tables.auditEntries.filter((entry) => entry.action === action);
@@ -320,4 +321,13 @@ test('if the first download is cut, nothing is called empty or unknown', async (
   await screen.findByText(/^Still downloading/);
   await camera.show(qrCode);
   await screen.findByText(/^This site’s data has not arrived on this phone yet/);
+});
+
+test('a subject that came ahead of the download says that its tubes and history may lack some', async () => {
+  const { qrCode } = await register();
+  await startAsNewPhone();
+  await press('Subjects', 'tab');
+  await screen.findByText(/some may be missing here/);
+  await press(new RegExp(qrCode));
+  await screen.findByText(/this history may not be whole yet/);
 });

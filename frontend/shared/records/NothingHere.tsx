@@ -1,13 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components';
-import { useSite, useSyncStatus } from '@/shared/hooks';
+import { useSite, useHasAllRecords } from '@/shared/hooks';
 
 /** An empty list says that there is nothing only once this phone has had all of the site's data. */
 export function NothingHere(empty: ComponentProps<typeof EmptyState>): ReactElement {
   const { t } = useTranslation('records');
   const { sync } = useSite();
-  if (useSyncStatus(({ lastSyncAt }) => lastSyncAt !== null)) return <EmptyState {...empty} />;
+  if (useHasAllRecords()) return <EmptyState {...empty} />;
   return (
     <EmptyState
       icon="cloud-download-outline"

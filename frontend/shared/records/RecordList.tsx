@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorState, PagedList } from '@/components';
-import type { Paged } from '@/shared/hooks';
+import { useHasAllRecords, type Paged } from '@/shared/hooks';
 import { explain } from '@/shared/forms/explain';
+import { StillDownloading } from '@/shared/sync/StillDownloading';
 
 interface Props<Row> {
   paged: Paged<Row>;
@@ -17,15 +18,17 @@ export function RecordList<Row extends { record: { id: string } }>({
   header,
   empty,
 }: Props<Row>): ReactElement {
+  const mayLackRows = !useHasAllRecords() && rows.length > 0;
   return (
     <PagedList
       items={rows}
       keyOf={({ record }) => record.id}
       renderItem={renderItem}
       header={
-        (header || error) && (
+        (header || error || mayLackRows) && (
           <>
             {header}
+            {mayLackRows && <StillDownloading affects="list" />}
             {error && <ErrorState message={explain(error)} onRetry={retry} />}
           </>
         )

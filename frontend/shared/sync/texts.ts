@@ -6,6 +6,7 @@ export const sync = {
   downloading: {
     labels: 'Still downloading this site’s records, so a used label may pass as new.',
     history: 'Still downloading this site’s records, so this history may not be whole yet.',
+    visit: 'Still downloading this subject’s tubes. Check the visit, and choose the tube yourself.',
     list: 'Still downloading this site’s records, so some may be missing here.',
   },
   clock: 'This phone’s clock is wrong',

@@ -15,6 +15,7 @@ import {
 import { explain } from '@/shared/forms/explain';
 import { Scanner } from '@/shared/scanner/Scanner';
 import { openScannedTube } from '@/shared/records/tubeRoute';
+import { StillDownloading } from '@/shared/sync/StillDownloading';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { NoTubes } from './NoTubes';
@@ -70,6 +71,7 @@ export function SamplesScreen(): ReactElement {
         !first && <LoadingState />
       )}
       {first?.length === 0 && <NoTubes siteHasTubes={matches.siteHasTubes} onClear={clear} />}
+      {Boolean(first?.length) && <StillDownloading affects="list" />}
       {Boolean(first?.length) && (
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text bold variant="small" aria-live="polite">

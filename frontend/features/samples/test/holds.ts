@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { colleague, pass, press, server, setOnline, signAs } from '@/test/app';
+import { nextSync } from '@/test/collect';
 import { expectNewestEvent, openTube, sees } from './steps';
 
 const stored = ({ sampleId }) => server.tables.samples.find(({ id }) => id === sampleId);
@@ -56,4 +57,16 @@ describe('holds and disposal', () => {
       signature: { meaning: 'disposal', userId: 'central-tech' },
     });
   });
+});
+
+test('a hold that arrives while another screen is in front shows on returning', async () => {
+  const tech = await colleague();
+  const tube = await tech.collect();
+  const [child] = (await tech.save(tech.preparation(tube.sampleId, [1]))).children;
+  await openTube(tube);
+  await press(new RegExp(child.tubeQr));
+  await tech.save(tech.signature('sample.hold', { sampleId: tube.sampleId, reason: 'Cloudy' }));
+  await nextSync();
+  await press('Close');
+  await screen.findAllByText(/Do not test/);
 });
