@@ -7,13 +7,13 @@ import {
   type ErrorBody,
 } from '@csc/domain';
 import { asyncLoop, concatBytes } from '@noble/hashes/utils.js';
-import { Gzip, strToU8 } from 'fflate';
+import { gzipSync, strToU8 } from 'fflate';
 import type { Clock } from './clock';
 import { WORK_BETWEEN_PAUSES_MS, type Device } from './device/ports';
 
 const TIMEOUT_MS = 15_000;
 const WORTH_COMPRESSING = 4096;
-const SLICE_BYTES = 8192;
+const SLICE_BYTES = 16_384;
 
 /** The server's own answer, other than success. */
 export class ServerRefusal extends Refusal {
@@ -52,10 +52,11 @@ export async function pack(json: string): Promise<Packed> {
   const headers = { 'content-type': 'application/json' };
   if (json.length < WORTH_COMPRESSING) return { headers, body: json };
   const [bytes, parts] = [strToU8(json), [] as Uint8Array[]];
-  const gzip = new Gzip({ level: 1 }, (part) => parts.push(part));
-  const slices = Math.ceil(bytes.length / SLICE_BYTES);
-  await asyncLoop(slices, WORK_BETWEEN_PAUSES_MS, (index) =>
-    gzip.push(bytes.subarray(index * SLICE_BYTES, (index + 1) * SLICE_BYTES), index === slices - 1),
+  // Gzip files in a row are one gzip file.
+  await asyncLoop(Math.ceil(bytes.length / SLICE_BYTES), WORK_BETWEEN_PAUSES_MS, (index) =>
+    parts.push(
+      gzipSync(bytes.subarray(index * SLICE_BYTES, (index + 1) * SLICE_BYTES), { level: 1 }),
+    ),
   );
   return { headers: { ...headers, 'content-encoding': 'gzip' }, body: concatBytes(...parts) };
 }

@@ -22,7 +22,7 @@ import { StatusBadge, SyncBadge } from '@/shared/records/badges';
 import { DetailHead, DetailScreen, MissingRecord } from '@/shared/records/DetailScreen';
 import { useNames } from '@/shared/records/names';
 import { ShowQrButton } from '@/shared/records/ShowQrButton';
-import { TubeRow } from '@/shared/records/TubeRow';
+import { TubeRows } from '@/shared/records/TubeRow';
 import { StillDownloading } from '@/shared/sync/StillDownloading';
 import { tubesOfSubject } from './queries';
 import { useSubject } from './useSubject';
@@ -30,7 +30,6 @@ import { Visits } from './Visits';
 import { WithdrawButton } from './WithdrawButton';
 
 const TUBES_A_PAGE = 10;
-const TUBES_IN_VIEW = 2;
 
 function Facts({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation('subjects');
@@ -64,12 +63,10 @@ function useTubes(subjectId: string): Paged<Shown<Sample>> {
 
 function Tubes({ rows, loading, error, retry, loadMore }: Paged<Shown<Sample>>): ReactElement {
   const { t } = useTranslation('subjects');
-  const drawn = rows.map((tube) => <TubeRow key={tube.record.id} tube={tube} />);
   return (
     <View className="gap-2.5">
       <SectionHeading>{t('samples')}</SectionHeading>
-      {drawn.slice(0, TUBES_IN_VIEW)}
-      {drawn.length > TUBES_IN_VIEW && <BelowTheFold>{drawn.slice(TUBES_IN_VIEW)}</BelowTheFold>}
+      <TubeRows tubes={rows} inView={2} />
       {error && <ErrorState message={explain(error)} onRetry={retry} />}
       {rows.length === 0 && !loading && !error && <Text color="quiet">{t('noSamples')}</Text>}
       {loadMore && (

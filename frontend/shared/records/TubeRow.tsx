@@ -1,7 +1,7 @@
 import { showTime, showTimepoint, type Sample } from '@csc/domain';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Text } from '@/components';
+import { BelowTheFold, ListRow, Text } from '@/components';
 import type { Shown } from '@/data/database/read-records';
 import { Flags, StatusBadge } from './badges';
 import { openRecord } from './links';
@@ -46,3 +46,20 @@ export const TubeRow = memo(function TubeRow({ tube, action, badge }: Props): Re
     </ListRow>
   );
 });
+
+/** The first `inView` do not wait for the rest to be drawn. */
+export function TubeRows({
+  tubes,
+  inView,
+}: {
+  tubes: readonly Shown<Sample>[];
+  inView: number;
+}): ReactElement {
+  const rows = tubes.map((tube) => <TubeRow key={tube.record.id} tube={tube} />);
+  return (
+    <>
+      {rows.slice(0, inView)}
+      {rows.length > inView && <BelowTheFold>{rows.slice(inView)}</BelowTheFold>}
+    </>
+  );
+}

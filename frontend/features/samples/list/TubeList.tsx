@@ -9,18 +9,22 @@ import { sizes } from '@/constants/sizes';
 import type { Shown } from '@/data/database/read-records';
 import { useSiteQuery } from '@/shared/hooks';
 import { explain } from '@/shared/forms/explain';
-import { TubeRow } from '@/shared/records/TubeRow';
+import { TubeRows } from '@/shared/records/TubeRow';
 import { tubesAt } from './queries';
 import { BLOCK_SIZE, type Matches } from './useMatches';
 
 const USUAL_ROW_HEIGHT = 106;
 
-const Rows = memo(function Rows({ tubes }: { tubes: readonly Shown<Sample>[] }): ReactElement {
+const Rows = memo(function Rows({
+  tubes,
+  inView = BLOCK_SIZE,
+}: {
+  tubes: readonly Shown<Sample>[];
+  inView?: number;
+}): ReactElement {
   return (
     <View className="gap-2.5 pb-2.5">
-      {tubes.map((tube) => (
-        <TubeRow key={tube.record.id} tube={tube} />
-      ))}
+      <TubeRows tubes={tubes} inView={inView} />
     </View>
   );
 });
@@ -72,7 +76,7 @@ export function TubeList({
       keyExtractor={String}
       renderItem={({ item }) =>
         item === 0 ? (
-          <Rows tubes={first} />
+          <Rows tubes={first} inView={4} />
         ) : (
           <Block index={item} rowids={rowids} heights={heights} />
         )
