@@ -127,7 +127,7 @@ export const ID_LENGTH = 36;
 
 /** For `json_each(?)`, which then has each item's `key` without parsing its `value` again. */
 export function keyed<T>(items: readonly T[], keyOf: (item: T) => string): string {
-  return JSON.stringify(Object.fromEntries(items.map((item) => [keyOf(item), item])));
+  return `{${items.map((item) => `${JSON.stringify(keyOf(item))}:${JSON.stringify(item)}`)}}`;
 }
 
 /** Runs a query that selects a `body` column, and parses it. */

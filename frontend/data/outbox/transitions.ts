@@ -5,6 +5,9 @@ import { LIST, type Writer } from '../database/database';
 import { HAS_COME_BACK } from '../database/write-records';
 import type { OutboxItem } from './items';
 
+/** SQLite keeps in memory all that one statement overwrites. */
+const ITEMS_A_STATEMENT = 1000;
+
 type Objection = Refusal | OperationResult;
 
 const stored = (why: Objection): string =>
@@ -71,15 +74,14 @@ export async function refuse(sql: Writer, item: OutboxItem, why: Objection): Pro
 /** A pull has ended, so the phone has the effect of all that the server accepted before it began. */
 export async function confirmAccepted(sql: Writer): Promise<void> {
   // Unless the server has lost it since, as in a restore: then it goes up again.
-  await sql.write(
-    `update outbox set state = iif(exists (
+  const confirmSome = `update outbox set state = iif(exists (
        select 1 from local_entries e where e.operation_id = outbox.id and ${HAS_COME_BACK}
        -- A call whose answer was lost has no entries of its own.
        union all
        select 1 from (select outbox.record_id, outbox.id as operation_id) e where ${HAS_COME_BACK}
      ), 'confirmed', 'pending')
-     where state = 'accepted'`,
-  );
+     where seq in (select seq from outbox where state = 'accepted' limit ?) returning seq`;
+  while ((await sql.write(confirmSome, ITEMS_A_STATEMENT)).length === ITEMS_A_STATEMENT);
   await sql.write(`update outbox set state = 'checked' where state = 'unanswered'`);
 }
 
