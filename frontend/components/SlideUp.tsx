@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform } from 'react-native';
+import { Animated } from 'react-native';
 
 /** A sheet's entrance. Modal's own slide would drag the scrim up with the sheet. */
 export function SlideUp({ children, fill }: { children: ReactNode; fill?: boolean }): ReactElement {
@@ -8,7 +8,7 @@ export function SlideUp({ children, fill }: { children: ReactNode; fill?: boolea
     const slide = Animated.timing(translateY, {
       toValue: 0,
       duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     });
     slide.start();
     return () => slide.stop();
