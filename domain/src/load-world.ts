@@ -6,7 +6,7 @@ import { Needs, SAMPLE_LINKS, type SampleLink } from './needs';
 import type { Reference, Sample, Subject } from './records';
 import { World, type Question } from './world';
 
-/** Look-ups across all the sites that a database holds. No list is ever empty. */
+/** Look-ups across all the sites that a database holds. No list is empty, and several can be asked at once. */
 export interface RecordSource {
   byId<E extends Entity>(entity: E, ids: string[]): Promise<Records[E][]>;
   byCodeKey(keys: string[]): Promise<Tagged[]>;
@@ -50,7 +50,10 @@ export async function loadWorld(
   const loadLinked = async (link: SampleLink, ids: Iterable<string>): Promise<Sample[]> =>
     keep('sample', await ask(link, ids, (list) => source.samplesWith(link, list)));
 
-  for (const entity of ENTITIES) await loadById(entity, needs.ids[entity]);
+  const [owners] = await Promise.all([
+    ask('code', needs.codeKeys, (keys) => source.byCodeKey(keys)),
+    ...ENTITIES.map((entity) => loadById(entity, needs.ids[entity])),
+  ]);
   world.noteAbsent();
 
   const subjectIds = new Set(
@@ -87,7 +90,6 @@ export async function loadWorld(
     reference.studies.map(({ id }) => subjectNumberKey({ studyId: id, subjectNumber })),
   );
   keep('subject', await ask('number', numberKeys, (keys) => source.byNumberKey(keys)));
-  for (const owner of await ask('code', needs.codeKeys, (keys) => source.byCodeKey(keys)))
-    world.put(owner);
+  for (const owner of owners) world.put(owner);
   return world;
 }

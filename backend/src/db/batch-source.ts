@@ -9,11 +9,12 @@ import {
   type Reference,
   type Tagged,
 } from '@csc/domain';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { BatchSource } from '../services/batch/ports';
 import { sessionFrom } from './accounts';
 import { anyOf } from './bulk';
-import type { Database } from './tables';
+import { gathering } from './gathering';
+import type { Database, Tables } from './tables';
 
 const MOST_RECORDS = 20_000;
 
@@ -23,56 +24,47 @@ const LINK_COLUMNS = {
   shipmentId: 'shipment_id',
 } as const;
 
-export async function referenceOf(db: Database): Promise<Reference> {
-  return (await db.selectFrom('reference_lists').select('lists').executeTakeFirstOrThrow()).lists;
-}
-
 export function batchSourceOf(db: Database): BatchSource {
+  const read = gathering(db);
   async function recordsWhere<E extends Entity>(
     entity: E,
     column: string,
     keys: string[],
     type: 'uuid' | 'text' = 'uuid',
   ): Promise<Records[E][]> {
-    const { rows } = await sql<{ body: Records[E] }>`
+    const rows = await read<object>(sql`
       select body from ${sql.id(KINDS[entity].list)}
-      where ${sql.id(column)} = ${anyOf(type, keys)} limit ${sql.lit(MOST_RECORDS + 1)}`.execute(
-      db,
-    );
+      where ${sql.id(column)} = ${anyOf(type, keys)} limit ${sql.lit(MOST_RECORDS + 1)}`);
     if (rows.length > MOST_RECORDS) {
       const problem = `it concerns over ${MOST_RECORDS} records. Send fewer operations at once.`;
       throw new Refusal('request_too_large', { problem });
     }
-    return rows.map(({ body }) => completed(entity, body));
+    return rows.map((body) => completed(entity, body));
   }
 
   return {
-    reference: () => referenceOf(db),
+    reference: async () =>
+      (await read(sql`select lists as body from reference_lists`))[0] as Reference,
     byId: (entity, ids) => recordsWhere(entity, 'id', ids),
     byNumberKey: (keys) => recordsWhere('subject', 'number_key', keys, 'text'),
     samplesWith: (link, ids) => recordsWhere('sample', LINK_COLUMNS[link], ids),
 
     async byCodeKey(keys) {
-      const codes = await db
-        .selectFrom('codes')
-        .selectAll()
-        .where('key', '=', anyOf('text', keys))
-        .execute();
-      const owners: Tagged[] = [];
-      for (const entity of ENTITIES) {
+      const codes = await read<Selectable<Tables['codes']>>(
+        sql`select to_json(codes) as body from codes where key = ${anyOf('text', keys)}`,
+      );
+      const owners = ENTITIES.map(async (entity) => {
         const ids = codes.filter((code) => code.entity === entity).map((code) => code.record_id);
         const records = ids.length > 0 ? await recordsWhere(entity, 'id', ids) : [];
-        for (const record of records) owners.push({ entity, record } as Tagged);
-      }
-      return owners;
+        return records.map((record) => ({ entity, record }) as Tagged);
+      });
+      return (await Promise.all(owners)).flat();
     },
 
     async verdicts(ids) {
-      const rows = await db
-        .selectFrom('operations')
-        .selectAll()
-        .where('id', '=', anyOf('uuid', ids))
-        .execute();
+      const rows = await read<Selectable<Tables['operations']>>(
+        sql`select to_json(operations) as body from operations where id = ${anyOf('uuid', ids)}`,
+      );
       return rows.map(
         ({ id, site_id, fingerprint, result, operation, context, resolved_by, dated_at }) => ({
           id,

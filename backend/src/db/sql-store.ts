@@ -16,19 +16,17 @@ const LOST_RACE = ['23505', '40P01'];
 const MOST_TRIES = 20;
 const TIMED_OUT = ['55P03', '57014'];
 /** The last one ends a transaction whose server has stopped, so that it holds no site for ever. */
-const TIMEOUTS = sql`set local lock_timeout = '3s'; set local statement_timeout = '60s';
-  set local idle_in_transaction_session_timeout = '60s'`;
+const TIMEOUTS = sql`set_config('lock_timeout', '3s', true), set_config('statement_timeout', '60s', true),
+  set_config('idle_in_transaction_session_timeout', '60s', true)`;
 
 async function lockedWork<T>(
   db: Database,
   siteIds: readonly string[],
   work: (tx: Transaction) => Promise<T>,
 ): Promise<T> {
-  await TIMEOUTS.execute(db);
-  if (siteIds.length > 0) {
-    await sql`select from feed_heads where site_id = ${anyOf('text', siteIds)}
-      order by site_id for no key update`.execute(db);
-  }
+  await sql`select ${TIMEOUTS}, array(
+    select 1 from feed_heads where site_id = ${anyOf('text', siteIds)}
+    order by site_id for no key update)`.execute(db);
   let writing = Promise.resolve();
   const write: Transaction['write'] = async (writes, siteId) => {
     await writing;

@@ -31,18 +31,20 @@ async function withTubes(
   id: string | null,
 ): Promise<Tagged[]> {
   if (id === null) return [];
-  return [
-    ...tagged(entity, await source.byId(entity, [id])),
-    ...tagged('sample', await source.samplesWith(`${entity}Id`, [id])),
-  ];
+  const [records, tubes] = await Promise.all([
+    source.byId(entity, [id]),
+    source.samplesWith(`${entity}Id`, [id]),
+  ]);
+  return [...tagged(entity, records), ...tagged('sample', tubes)];
 }
 
 async function around(source: RecordSource, { entity, record }: Tagged): Promise<Tagged[]> {
   if (entity !== 'sample') return withTubes(source, entity, record.id);
-  return [
-    ...(await withTubes(source, 'subject', record.subjectId)),
-    ...(await withTubes(source, 'shipment', record.shipmentId)),
-  ];
+  const both = await Promise.all([
+    withTubes(source, 'subject', record.subjectId),
+    withTubes(source, 'shipment', record.shipmentId),
+  ]);
+  return both.flat();
 }
 
 /** Another site's code gives nothing, exactly like one that is unused. */

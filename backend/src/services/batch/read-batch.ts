@@ -134,13 +134,14 @@ export async function readBatch(
     name === 'operation.resolve' ? payload : [],
   );
 
-  const verdicts = await loadById(
-    [
-      ...items.map(({ id }) => id),
-      ...resolutions.map(({ refusedOperationId }) => refusedOperationId),
-    ],
-    (ids) => source.verdicts(ids),
-  );
+  const operationIds = [
+    ...items.map(({ id }) => id),
+    ...resolutions.map(({ refusedOperationId }) => refusedOperationId),
+  ];
+  const [verdicts, reference] = await Promise.all([
+    loadById(operationIds, (ids) => source.verdicts(ids)),
+    source.reference(),
+  ]);
   const replays = resolutions.flatMap((resolution) => {
     const id = resolution.refusedOperationId;
     // The refused operation may be in this very batch.
@@ -173,6 +174,6 @@ export async function readBatch(
     seals,
     commands.flatMap((one) => receiptIn(one) ?? []),
   );
-  const world = await loadWorld(source, await source.reference(), [...commands, ...replays]);
+  const world = await loadWorld(source, reference, [...commands, ...replays]);
   return { items, world, verdicts, sessions, receipts, spentReceiptIds: new Set() };
 }
