@@ -122,6 +122,8 @@ const PAGE_REST = v.object({
   /** In the order in which the server recorded them. */
   auditEntries: v.array(AUDIT_ENTRY),
   cursor: text,
+  /** The `cursor` that the next page of this size will have, unless that page or the one after is the last. */
+  cursorAhead: v.nullish(text),
   hasMore: v.boolean(),
   /** How many records and entries come after this page. */
   remaining: v.number(),

@@ -51,6 +51,7 @@ export class Feeds {
       reference: resumed && after.referenceVersion === after.token ? null : DEMO_REFERENCE,
       resumed,
       cursor: this.cursorAt(siteId, start + ids.length),
+      tokenAhead: this.head(siteId).token,
       remaining: feed.length - start - ids.length,
     };
   }

@@ -76,6 +76,9 @@ export function feedOf(db: Database): Pick<Store, 'chainAt' | 'feedHead' | 'feed
 
     // One statement, and so one snapshot.
     async feedPage(siteId, after, mostItems) {
+      const tokenAt = (place: RawBuilder<unknown>): RawBuilder<unknown> =>
+        sql`coalesce((select token from feed_slices where site_id = ${siteId} and position >= ${place}
+          order by position limit 1), '')`;
       const { rows } = await sql<PageRow>`
         with mark as materialized (
           select from (
@@ -103,8 +106,7 @@ export function feedOf(db: Database): Pick<Store, 'chainAt' | 'feedHead' | 'feed
             then (select lists from reference_lists) end as reference,
           exists (table mark) as resumed,
           finish::float8 as position, reference_version as "referenceVersion",
-          coalesce((select token from feed_slices where site_id = ${siteId} and position >= finish
-            order by position limit 1), '') as token,
+          ${tokenAt(sql`finish`)} as token, ${tokenAt(sql`finish + ${mostItems}`)} as "tokenAhead",
           (head - finish)::float8 as remaining
         from page, (select reference_version from installation limit 1) version`.execute(db);
       const { position, token, referenceVersion, ...page } = rows[0] as PageRow;

@@ -39,18 +39,26 @@ function cursorIn(text: string): Cursor {
   return position ? { position: Number(position), token, referenceVersion } : BEGINNING;
 }
 
+interface PageRequest {
+  readonly since: string;
+  readonly limit: number;
+}
+
 function jsonOf(
   page: FeedPage,
-  restarted: boolean,
+  { since, limit }: PageRequest,
   { chainHead, witnessedHash }: FeedHead,
 ): string {
-  const { cursor, reference, remaining, resumed, ...lists } = page;
+  const { cursor, reference, remaining, resumed, tokenAhead, ...lists } = page;
+  const ahead = { ...cursor, position: cursor.position + limit, token: tokenAhead };
   const rest = JSON.stringify({
     ...referenceIn(reference ?? {}),
     cursor: textOf(cursor),
+    // The last page must be read last, since a record that changes meanwhile moves to the feed's end.
+    cursorAhead: remaining > 2 * limit ? textOf(ahead) : null,
     hasMore: remaining > 0,
     remaining,
-    restarted,
+    restarted: since !== '' && !resumed,
     chainHead,
     witnessedHash,
   });
@@ -62,7 +70,7 @@ function jsonOf(
 export async function changesSince(
   services: Services,
   token: string,
-  { since, limit, ...asker }: Asker & { since: string; limit: number },
+  { since, limit, ...asker }: Asker & PageRequest,
 ): Promise<string> {
   const { store, now } = services;
   const head = await store.feedHead(hashOfToken(token), now(), asker);
@@ -73,7 +81,7 @@ export async function changesSince(
   if (head.mustChangePassword) throw new Refusal('password_change_required');
   const page =
     since === textOf(head)
-      ? { ...NO_ITEMS, reference: null, resumed: true, cursor: head, remaining: 0 }
+      ? { ...NO_ITEMS, reference: null, resumed: true, cursor: head, tokenAhead: '', remaining: 0 }
       : await store.feedPage(head.siteId, cursorIn(since), limit);
-  return jsonOf(page, since !== '' && !page.resumed, head);
+  return jsonOf(page, { since, limit }, head);
 }

@@ -56,6 +56,8 @@ export interface FeedPage extends Readonly<Record<RecordList, string>> {
   /** False when the feed has no such mark, and the page starts from the beginning. */
   readonly resumed: boolean;
   readonly cursor: Cursor;
+  /** That of the place as many items further on. */
+  readonly tokenAhead: string;
   readonly remaining: number;
 }
 

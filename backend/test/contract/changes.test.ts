@@ -94,3 +94,16 @@ test.each([1, 7, 333])('pages of %i items together hold what whole pages do', as
   ).toBeLessThanOrEqual(limit);
   expect(pages.at(-1).cursor).toBe(whole.cursor);
 });
+
+test('a page foretells the next one’s cursor, but never lets the last page be asked for early', async () => {
+  const { hillview } = users;
+  const pages = [{ ...(await hillview.pull()), hasMore: true }];
+  for (let count = 0; count < 5; count++) await hillview.collect();
+  while (pages.at(-1).hasMore)
+    pages.push((await hillview.get(`/sync/changes?limit=3&since=${pages.at(-1).cursor}`)).body);
+  expect(pages.length).toBeGreaterThan(6);
+  expect(pages.slice(1).map(({ cursorAhead }) => cursorAhead)).toEqual([
+    ...pages.slice(2, -2).map(({ cursor }) => cursor),
+    ...Array(3).fill(null),
+  ]);
+});
