@@ -215,6 +215,13 @@ describe('on a new phone, which has the subject but not their Screening tube,', 
     await see('Scan Day 1 · Pre-dose · Blood draw');
   });
 
+  test('two labels are not offered as unused without a word of the download', async () => {
+    await seatWith();
+    await scan(newCode('VL-'), newCode('VL-'));
+    await see('More than one code is in view');
+    await see(/a used label may pass as new/);
+  });
+
   test('no tube is proposed if the look-up fails', async () => {
     await seatWith(() => Promise.reject(new TypeError('Cut')));
     await see(/Check the visit, and choose the tube yourself/);

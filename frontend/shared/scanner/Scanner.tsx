@@ -114,7 +114,9 @@ export function Scanner<T>({
               onScanAgain={() => scanning.scanAgain()}
             />
           )}
-          {!hasVerdict && <StillDownloading affects="labels" />}
+          {(!hasVerdict || inView?.refusal === null || outcome?.kind === 'several') && (
+            <StillDownloading affects="labels" />
+          )}
           {inView && <InViewNotice {...inView} offer={offer} onChoose={choose} />}
         </>
       )}
