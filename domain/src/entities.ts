@@ -82,3 +82,15 @@ export function completed<E extends Entity>(entity: E, body: object): Records[E]
   const isWhole = DEFAULTS[entity].every(([field]) => field in body);
   return isWhole ? (body as Records[E]) : Object.assign({ ...BLANKS[entity] }, body);
 }
+
+const DEFAULT_OF = perEntity((entity) => new Map<string, unknown>(DEFAULTS[entity]));
+
+/** The reverse of `completed`, which halves a usual tube. */
+export function withoutDefaults(entity: Entity, record: Records[Entity]): { id: string } {
+  const [defaults, body] = [DEFAULT_OF[entity], {} as Record<string, unknown>];
+  for (const field in record) {
+    const value = record[field as keyof typeof record];
+    if (value !== defaults.get(field)) body[field] = value;
+  }
+  return body as { id: string };
+}

@@ -1,7 +1,7 @@
 // Adding a command or a field must work, or fail loudly.
 import * as v from 'valibot';
 import { afterEach, expect, test, vi } from 'vitest';
-import { COMMANDS, completed, decide, loadWorld, parseCommand } from '../src';
+import { COMMANDS, completed, decide, loadWorld, parseCommand, withoutDefaults } from '../src';
 import { fromAuditValue, toAuditValue } from '../src/trail';
 import { idOf, REFERENCE, Study, technicianAt } from './study';
 
@@ -45,3 +45,14 @@ test('a body stored before a field existed reads with that field’s default', (
   const { parentReplaced, replacedBySampleId, ...older } = tube;
   expect(completed('sample', older)).toEqual(tube);
 });
+
+test.each([null, 0, -20])(
+  'a body without its defaults reads whole, with a temperature of %s',
+  (storageTempC) => {
+    const study = new Study();
+    const tube = { ...study.get(study.collect()), storageTempC, parentReplaced: true };
+    const body = withoutDefaults('sample', tube);
+    expect(body).not.toHaveProperty('replacedBySampleId');
+    expect(completed('sample', JSON.parse(JSON.stringify(body)))).toEqual(tube);
+  },
+);

@@ -59,14 +59,15 @@ export class SiteData {
   async scan<T>(raw: string, rule: ScanRule<T>, exceptId?: string): Promise<T | Refusal> {
     const code = attempt(() => tidyCode(raw));
     if (code instanceof Refusal) return code;
-    const { lastSyncAt, online } = this.sync.status.getState();
-    const isIncomplete = lastSyncAt === null;
-    if (isIncomplete && online) await this.sync.headStart.lookUp(code);
-    const view = await this.read((sql) => viewOfCode(sql, this.reference, code, exceptId));
-    const verdict = attempt(() => rule({ ...view, siteId: this.actor.siteId }, code));
-    return isIncomplete && isUnknown(verdict, this.reference)
-      ? new Refusal('site_incomplete')
-      : verdict;
+    const { sync } = this;
+    if (!sync.hasAllRecords && sync.status.getState().online) await sync.headStart.lookUp(code);
+    return this.read(async (sql) => {
+      const view = await viewOfCode(sql, this.reference, code, exceptId);
+      const verdict = attempt(() => rule({ ...view, siteId: this.actor.siteId }, code));
+      return !sync.hasAllRecords && isUnknown(verdict, this.reference)
+        ? new Refusal('site_incomplete')
+        : verdict;
+    });
   }
 
   /** The clean form of a code, if it has one. A scanned label keeps its own hyphens. */

@@ -6,6 +6,7 @@ const FIRST_ITEMS = 250;
 const LEAST_ITEMS = 50;
 /** What interrupts is usually the first of several reads, with a screen to draw between them. */
 const GIVE_WAY_MS = 15;
+const MOST_PAUSES = 6;
 
 /** It leaves the database fit to be read. */
 export type Step = (sql: Writer) => Promise<void>;
@@ -36,14 +37,16 @@ export class ChunkedWriter {
     });
   }
 
-  async write(steps: readonly Step[], { givesWay = false } = {}): Promise<void> {
+  /** `givesWay` leaves the thread and the database to the user for as long as they are busy. */
+  async write(of: LongWrite, steps: readonly Step[], { givesWay = false } = {}): Promise<void> {
     const { database } = this;
-    const whole: LongWrite = {};
     for (const step of steps) {
-      const ownTurn = database.asked + 1;
-      await database.step(whole, step, step === steps.at(-1));
-      if (givesWay && database.asked > ownTurn)
+      let asked = database.asked + 1;
+      await database.step(of, step);
+      for (let pauses = 0; givesWay && database.asked > asked && pauses < MOST_PAUSES; pauses++) {
+        asked = database.asked;
         await new Promise((resolve) => setTimeout(resolve, GIVE_WAY_MS));
+      }
     }
   }
 }

@@ -13,18 +13,24 @@ export interface Writer extends Sql {
   write<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
 }
 
-/** `failure` is set if its steps so far were lost while it was not its turn. */
 export interface LongWrite {
+  /** A user waits for it, so it leaves the commit to any other long write that is under way. */
+  readonly isUrgent?: boolean;
+  /** Set if some of its steps were rolled back. */
   failure?: unknown;
 }
+
+/** Commits are dear, but a save has to wait for the commit of this much work. */
+const UNCOMMITTED_MS = 200;
 
 const SELECT = /^\s*(select\b|with\b(?![^]*\)\s*(insert|update|delete|replace)\b))/i;
 
 export class Database implements Writer {
   private readonly connection: SqlConnection;
   private readonly queue = new Queue();
-  /** The long write whose transaction is open between two of its steps. */
-  private unfinished: LongWrite | null = null;
+  /** The transaction that is open between the steps of long writes. */
+  private unfinished: { readonly since: number; readonly of: Set<LongWrite> } | null = null;
+  private readonly underWay = new Set<LongWrite>();
   private readonly reader: Sql;
   private readonly writer: Writer & { script(sql: string): Promise<void> };
 
@@ -66,29 +72,37 @@ export class Database implements Writer {
   }
 
   transaction<T>(work: (sql: Database['writer']) => Promise<T>): Promise<T> {
-    return this.step({}, work, true);
-  }
-
-  /** Commits are dear, so a long write has one, unless another write comes between its steps. Reads need none. */
-  step<T>(
-    of: LongWrite,
-    work: (sql: Database['writer']) => Promise<T>,
-    isLast: boolean,
-  ): Promise<T> {
     return this.queue.run(async () => {
-      if ('failure' in of) throw of.failure;
-      if (this.unfinished !== of) {
-        await this.commitUnfinished();
-        await this.connection.execAsync('begin immediate');
-      }
-      this.unfinished = null;
+      await this.commitUnfinished();
+      await this.connection.execAsync('begin immediate');
       return this.orRollBack(async () => {
         const result = await work(this.writer);
-        if (isLast) await this.connection.execAsync('commit');
-        else this.unfinished = of;
+        await this.connection.execAsync('commit');
         return result;
       });
     });
+  }
+
+  /** Reads see a step at once. It is committed by a later step, by `finish`, or before a save. */
+  step(of: LongWrite, work: (sql: Writer) => Promise<void>): Promise<void> {
+    this.underWay.add(of);
+    return this.queue.run(async () => {
+      const age = performance.now() - (this.unfinished?.since ?? Infinity);
+      if (age > UNCOMMITTED_MS && !of.isUrgent) await this.commitUnfinished();
+      if ('failure' in of) throw of.failure;
+      if (!this.unfinished) await this.connection.execAsync('begin immediate');
+      this.unfinished ??= { since: performance.now(), of: new Set() };
+      this.unfinished.of.add(of);
+      await this.orRollBack(() => work(this.writer));
+    });
+  }
+
+  /** Every long write ends with this, even one that is cut short. */
+  async finish(write: LongWrite): Promise<void> {
+    if (!this.underWay.delete(write)) return;
+    if (!write.isUrgent || this.underWay.size === 0)
+      await this.queue.run(() => this.commitUnfinished());
+    if ('failure' in write) throw write.failure;
   }
 
   /** Rises with each read or write that is asked for. */
@@ -101,12 +115,9 @@ export class Database implements Writer {
   }
 
   private async commitUnfinished(): Promise<void> {
-    const { unfinished } = this;
-    if (!unfinished) return;
+    if (!this.unfinished) return;
+    await this.orRollBack(() => this.connection.execAsync('commit')).catch(() => undefined);
     this.unfinished = null;
-    await this.orRollBack(() => this.connection.execAsync('commit')).catch(
-      (error) => (unfinished.failure = error),
-    );
   }
 
   private async orRollBack<T>(work: () => Promise<T>): Promise<T> {
@@ -115,6 +126,8 @@ export class Database implements Writer {
     } catch (error) {
       // SQLite has already rolled back after some errors, such as a full disk.
       await this.connection.execAsync('rollback').catch(() => undefined);
+      for (const write of this.unfinished?.of ?? []) write.failure = error;
+      this.unfinished = null;
       throw error;
     }
   }

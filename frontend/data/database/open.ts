@@ -13,7 +13,7 @@ export async function openDatabase(
   try {
     await connection.execAsync(
       `pragma page_size = 16384; pragma journal_mode = wal; pragma synchronous = full;
-       pragma cache_size = -48000; pragma temp_store = memory`,
+       pragma cache_size = -24000; pragma temp_store = memory`,
     );
     const [row] = await database.all<{ user_version: number }>('select * from pragma_user_version');
     const version = row?.user_version ?? 0;

@@ -8,6 +8,7 @@ import {
   searchKeyOf,
   sortKeyOf,
   subjectNumberKey,
+  withoutDefaults,
 } from '@csc/domain';
 import type { AuditEntry, Entity, Records, Subject, Tagged } from '@csc/domain';
 import { bodies, keyed, LIST, recordsFrom, type Writer } from './database';
@@ -31,10 +32,11 @@ async function indexSubjects(sql: Writer, subjects: readonly Subject[]): Promise
     id,
     searchKeyOf(number),
     sortKeyOf(number),
+    number,
   ]);
   await sql.write(
     `update subjects set search_key = value ->> 1, sort_key = value ->> 2
-     from json_each(?) given where subjects.id = given.value ->> 0`,
+     from json_each(?) given where subjects.id = given.value ->> 0 and subject_number = given.value ->> 3`,
     JSON.stringify(numbers),
   );
 }
@@ -49,26 +51,44 @@ export async function indexOlderSubjects(sql: Writer): Promise<void> {
   if (subjects.length > 0) await indexSubjects(sql, subjects);
 }
 
-/** `generation` is null for a proposal, which keeps the server's version to return to. */
+/** The generation of a record that was fetched ahead of the feed. */
+export const EARLY = 0;
+
+const bodiesById = (entity: Entity, records: readonly Records[Entity][]): string =>
+  keyed(
+    records.map((record) => withoutDefaults(entity, record)),
+    ({ id }) => id,
+  );
+
+/** What was fetched ahead and a page of the feed can pass each other on the way. */
+const IS_NEWS = `excluded.proposed or ${EARLY} not in (excluded.generation, coalesce(generation, 1))
+  or excluded.body ->> 'version' >= (coalesce(server_body, body) ->> 'version') + (excluded.generation = ${EARLY})`;
+
+/**
+ * `generation` is null for a proposal, which keeps the server's version to return to. Gives the number
+ * of early records that were news.
+ */
 export async function storeRecords(
   sql: Writer,
   entity: Entity,
   records: readonly Records[Entity][],
   generation: number | null,
-): Promise<void> {
-  if (records.length === 0) return;
-  await sql.write(
+): Promise<number> {
+  if (records.length === 0) return 0;
+  const news = await sql.write(
     `insert into ${KINDS[entity].list} (id, body, generation, proposed)
      select key, value, ?, ? from json_each(?) where true
      on conflict (id) do update set
        server_body = case when not excluded.proposed then null when proposed then server_body else body end,
        generation = coalesce(excluded.generation, generation),
-       body = excluded.body, proposed = excluded.proposed, set_aside = 0`,
+       body = excluded.body, proposed = excluded.proposed, set_aside = 0
+     where ${IS_NEWS} ${generation === EARLY ? 'returning 1' : ''}`,
     generation,
     Number(generation === null),
-    keyed(records, ({ id }) => id),
+    bodiesById(entity, records),
   );
   if (entity === 'subject') await indexSubjects(sql, records as Subject[]);
+  return news.length;
 }
 
 /** Leaves each record showing as it did, until it is known what a restored server lost of it. */
@@ -81,9 +101,9 @@ export async function storeBehind(
   const known = await sql.write<{ id: string }>(
     `update ${KINDS[entity].list} as r set generation = ?, set_aside = 0, proposed = r.body <> given.value,
        server_body = nullif(given.value, r.body)
-     from json_each(?) given where r.id = given.value ->> 'id' returning id`,
+     from json_each(?) given where r.id = given.key returning id`,
     generation,
-    JSON.stringify(records),
+    bodiesById(entity, records),
   );
   const knownIds = new Set(known.map(({ id }) => id));
   await storeRecords(

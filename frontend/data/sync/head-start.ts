@@ -1,33 +1,17 @@
 // The feed runs from the oldest record to the newest, so a new phone fetches today's work ahead of it.
-import { ENTITIES, KINDS, type EarlyRecords, type Entity, type Records } from '@csc/domain';
+import { ENTITIES, KINDS, MOST_PAGE_ITEMS } from '@csc/domain';
+import type { EarlyRecords, Entity, Records } from '@csc/domain';
 import type { Api } from '../api';
 import { ChunkedWriter } from '../database/chunked-writer';
-import { LIST, type Database, type Writer } from '../database/database';
-import { overlayPending, storeRecords } from '../database/write-records';
+import type { Database, LongWrite, Writer } from '../database/database';
+import { EARLY, overlayPending, storeRecords } from '../database/write-records';
 
+/** A head start only delays a feed that will be whole sooner than this. */
+const WORTHWHILE_MS = 5000;
 const PAGE_RECORDS = 1000;
 const MOST_OF_A_KIND = { subject: 20_000, shipment: 1000, sample: 5000 };
 /** A scan waits for the answer, and one step of a job may judge its code several times. */
 const [LOOK_UP_MS, ANSWER_LASTS_MS] = [2000, 3000];
-/** The generation of a record that the feed has yet to bring. */
-const EARLY = 0;
-
-/** Gives the number that were news. */
-async function storeIfNewer(
-  sql: Writer,
-  entity: Entity,
-  records: Records[Entity][],
-): Promise<number> {
-  const known = await sql.all<{ id: string; version: number }>(
-    `select id, coalesce(server_body, body) ->> 'version' as version from ${KINDS[entity].list} where id in ${LIST}`,
-    JSON.stringify(records.map(({ id }) => id)),
-  );
-  const versions = new Map(known.map(({ id, version }) => [id, version]));
-  const newer = records.filter(({ id, version }) => version > (versions.get(id) ?? 0));
-  await storeRecords(sql, entity, newer, EARLY);
-  if (newer.some(({ id }) => versions.has(id))) await overlayPending(sql);
-  return newer.length;
-}
 
 /** After a restore: what came early, and has left no trace on the server or among its entries here. */
 export async function setAsideStrays(sql: Writer): Promise<void> {
@@ -46,7 +30,8 @@ export class HeadStart {
   private readonly onStored: () => void;
   private readonly database: Database;
   private readonly lookUps = new Map<string, { at: number; done: Promise<void> }>();
-  private readonly subjectIdsWithTubes = new Set<string>();
+  /** By the id of each subject whose tubes they stored. */
+  private readonly writes = new Map<string, LongWrite>();
   private hasFetched = false;
 
   constructor(database: Database, api: Api, onStored: () => void) {
@@ -56,9 +41,13 @@ export class HeadStart {
     this.onStored = onStored;
   }
 
-  /** Subjects, open shipments and the newest unshipped tubes. */
-  async fetchInUse(checkOpen: () => void): Promise<void> {
-    if (this.hasFetched) return;
+  /** Subjects, open shipments and the newest unshipped tubes, unless the rest of the feed is short. */
+  async fetchInUse(
+    rest: { items: number; msAnItem: number },
+    checkOpen: () => void,
+  ): Promise<void> {
+    const isLong = rest.items > MOST_PAGE_ITEMS && rest.items * rest.msAnItem > WORTHWHILE_MS;
+    if (this.hasFetched || !isLong) return;
     this.hasFetched = true;
     for (const entity of ENTITIES) {
       const pageBefore = (id?: string): Promise<EarlyRecords | null> =>
@@ -71,7 +60,7 @@ export class HeadStart {
         const isLast = records.length < PAGE_RECORDS || count >= MOST_OF_A_KIND[entity];
         [page] = await Promise.all([
           isLast ? null : pageBefore(records.at(-1)?.id),
-          this.store(page),
+          this.store(page, {}),
         ]);
         checkOpen();
       }
@@ -84,8 +73,10 @@ export class HeadStart {
     if (last && at - last.at < ANSWER_LASTS_MS) return last.done;
     const done = this.fetch(`/sync/look-up?code=${encodeURIComponent(code)}`, LOOK_UP_MS).then(
       async (found) => {
-        if (found && (await this.store(found)))
-          for (const { id } of found.subjects) this.subjectIdsWithTubes.add(id);
+        if (!found) return;
+        const write = { isUrgent: true };
+        await this.store(found, write);
+        for (const { id } of found.subjects) this.writes.set(id, write);
       },
     );
     this.lookUps.set(code, { at, done });
@@ -93,7 +84,8 @@ export class HeadStart {
   }
 
   hasTubesOf(subjectId: string): boolean {
-    return this.subjectIdsWithTubes.has(subjectId);
+    const write = this.writes.get(subjectId);
+    return write !== undefined && !('failure' in write);
   }
 
   async idle(): Promise<void> {
@@ -112,22 +104,23 @@ export class HeadStart {
     return this.api.get<EarlyRecords>(path, timeoutMs).catch(() => null);
   }
 
-  private async store(found: EarlyRecords): Promise<boolean> {
+  private async store(found: EarlyRecords, write: LongWrite): Promise<void> {
     let stored = 0;
     const steps = ENTITIES.flatMap((entity) =>
       this.writer.stepsFor<Records[Entity]>(
         entity,
         found[KINDS[entity].list],
         async (sql, records) => {
-          stored += await storeIfNewer(sql, entity, records);
+          const news = await storeRecords(sql, entity, records, EARLY);
+          if (news > 0) await overlayPending(sql);
+          stored += news;
         },
       ),
     );
-    const isStored = await this.writer.write(steps).then(
-      () => true,
-      () => false,
-    );
+    await this.writer
+      .write(write, steps)
+      .finally(() => this.database.finish(write))
+      .catch((error) => (write.failure = error));
     if (stored > 0) this.onStored();
-    return isStored;
   }
 }

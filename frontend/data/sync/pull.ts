@@ -1,17 +1,15 @@
 // Brings the site's feed down a page at a time.
-import { ENTITIES, KINDS, LIST_NAMES, MOST_PAGE_ITEMS, referenceIn, Refusal } from '@csc/domain';
+import { ENTITIES, KINDS, LIST_NAMES, MOST_PAGE_ITEMS, referenceIn } from '@csc/domain';
 import type { AuditEntry, ChangesPage, Entity, Records } from '@csc/domain';
 import type { Api } from '../api';
 import { ChunkedWriter, type Step } from '../database/chunked-writer';
-import { ID_LENGTH, keyed, type Database, type Writer } from '../database/database';
+import { ID_LENGTH, keyed, type Database, type LongWrite, type Writer } from '../database/database';
 import { overlayPending, storeBehind, storeRecords } from '../database/write-records';
 import { confirmAccepted } from '../outbox/transitions';
+import { Feed } from './feed';
 import { setAsideStrays } from './head-start';
 import { endRecheck, noteReturned, settle } from './lost';
-import { Portion } from './portion';
 import { movePosition, type FeedPosition } from './position';
-
-const LEAST_PAGE_ITEMS = 25;
 
 /** An older server leaves out the lists that it does not have. */
 const recordsOn = (page: ChangesPage, entity: Entity): readonly Records[Entity][] =>
@@ -41,6 +39,7 @@ async function storeEntries(
 /** The cursor commits last. Storing the rest twice does no harm. */
 async function storePage(
   writer: ChunkedWriter,
+  whole: LongWrite,
   page: ChangesPage,
   last: FeedPosition,
 ): Promise<FeedPosition> {
@@ -74,17 +73,18 @@ async function storePage(
       });
     },
   ];
-  await writer.write(steps, { givesWay: page.remaining > MOST_PAGE_ITEMS });
+  await writer.write(whole, steps, { givesWay: page.remaining > MOST_PAGE_ITEMS });
   return position;
 }
 
 export class Puller {
-  private readonly api: Api;
+  private readonly database: Database;
+  private readonly feed: Feed;
   private readonly writer: ChunkedWriter;
-  private readonly portion = new Portion(LEAST_PAGE_ITEMS, MOST_PAGE_ITEMS);
 
   constructor(database: Database, api: Api) {
-    this.api = api;
+    this.database = database;
+    this.feed = new Feed(api);
     this.writer = new ChunkedWriter(database);
   }
 
@@ -94,43 +94,25 @@ export class Puller {
     mustSettle: boolean,
     onPage: (position: FeedPosition, page: ChangesPage) => Promise<void>,
   ): Promise<void> {
-    let position = from;
-    let page: ChangesPage | null = await this.fetchPage(from.cursor, from.witness);
-    // An older app, or an older server, left a list out of the pages so far.
-    const hasSkipped =
-      from.cursor !== null && listsOn(page).some((name) => !from.lists.includes(name));
-    if (hasSkipped) page = await this.fetchPage(null, from.witness);
-    else if (
-      page.cursor === from.cursor &&
-      page.chainHead?.hash === from.witness?.hash &&
-      !mustSettle
-    )
-      return;
-    while (page) {
-      const current: ChangesPage = page;
-      // The next page travels while this one is stored; its failure is met when it is awaited.
-      const next: Promise<ChangesPage> | null = current.hasMore
-        ? this.fetchPage(current.cursor, current.chainHead)
-        : null;
-      next?.catch(() => undefined);
-      position = await storePage(this.writer, current, position);
-      await onPage(position, current);
-      page = await next;
+    const whole: LongWrite = {};
+    let [position, hasSkipped] = [from, false];
+    try {
+      await this.feed.read(from, async (page) => {
+        if (position === from) {
+          // An older app, or an older server, left a list out of the pages so far.
+          hasSkipped =
+            from.cursor !== null && listsOn(page).some((name) => !from.lists.includes(name));
+          const isNews = page.cursor !== from.cursor || page.chainHead?.hash !== from.witness?.hash;
+          if (hasSkipped || !(isNews || mustSettle)) return false;
+        }
+        position = await storePage(this.writer, whole, page, position);
+        if (!page.hasMore) await this.database.finish(whole);
+        await onPage(position, page);
+        return true;
+      });
+    } finally {
+      await this.database.finish(whole);
     }
-  }
-
-  /** The server is not told the hash that is expected of it. */
-  private async fetchPage(
-    cursor: string | null,
-    witness: FeedPosition['witness'],
-  ): Promise<ChangesPage> {
-    const { size } = this.portion;
-    const query = `since=${encodeURIComponent(cursor ?? '')}&limit=${size}&witness=${witness?.number ?? 0}`;
-    const page = await this.portion.measure(size, () =>
-      this.api.get<ChangesPage>(`/sync/changes?${query}`),
-    );
-    if (witness && page.witnessedHash !== witness.hash) throw new Refusal('past_changed', witness);
-    if (page.restarted) throw new Refusal('past_changed');
-    return page;
+    if (hasSkipped) await this.pullAll({ ...from, cursor: null }, mustSettle, onPage);
   }
 }

@@ -1,5 +1,5 @@
 // One sync at a time: push, then pull. It also holds what the screens show of that.
-import { MOST_PAGE_ITEMS, Refusal } from '@csc/domain';
+import { Refusal } from '@csc/domain';
 import type { ChainHead, Reference, RefusalCode } from '@csc/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NoAnswer, type Api } from '../api';
@@ -19,8 +19,6 @@ import { Pusher } from './push';
 
 /** A server whose past keeps changing must not hold the phone in one sync for ever. */
 const MOST_ROUNDS = 6;
-/** A head start only delays a feed that will be whole sooner than this. */
-const WORTH_A_HEAD_START_MS = 5000;
 /** During a long pull, screens read again only this often. */
 const SHOW_EVERY_MS = 1000;
 
@@ -82,6 +80,11 @@ export class Sync {
       reference: position.reference,
       revision: 0,
     }));
+  }
+
+  /** False until this phone's first sync has ended. */
+  get hasAllRecords(): boolean {
+    return this.status.getState().lastSyncAt !== null;
   }
 
   /** Never rejects: the outcome is in `status`. Requests made while one waits share it. */
@@ -162,7 +165,7 @@ export class Sync {
 
   /** A record that came early, and that no later pull brings, shows that the server was restored. */
   private async checkHeadStart(): Promise<void> {
-    if (!this.mayHaveStrays || this.status.getState().lastSyncAt === null) return;
+    if (!this.mayHaveStrays || !this.hasAllRecords) return;
     await this.headStart.idle();
     if (await this.headStart.hasStrays()) {
       await this.pull();
@@ -202,10 +205,8 @@ export class Sync {
         const progress = page.hasMore ? stored / (stored + page.remaining) : null;
         // The same lists, so that no screen redraws for them.
         await this.announceAnswer(hasLists ? { reference, progress } : { progress });
-        const likelyMs = ((shownAt - startedAt) * page.remaining) / stored;
-        const isLong = page.remaining > MOST_PAGE_ITEMS && likelyMs > WORTH_A_HEAD_START_MS;
-        if (isLong && this.status.getState().lastSyncAt === null)
-          await this.headStart.fetchInUse(checkOpen);
+        const rest = { items: page.remaining, msAnItem: (shownAt - startedAt) / stored };
+        if (!this.hasAllRecords) await this.headStart.fetchInUse(rest, checkOpen);
       });
     } finally {
       if (stored > shown) this.announceChange({});

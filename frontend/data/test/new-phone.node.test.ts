@@ -1,5 +1,6 @@
 import { asActiveSubject, asRecord, MOST_OPERATIONS } from '@csc/domain';
 import { expect, test } from 'vitest';
+import { networks, onlyFor } from './networks';
 import { collect, edit, newCode, prepare, useClinic } from './stories';
 
 const { server, clinic, phoneOf } = useClinic();
@@ -108,6 +109,54 @@ test('a record that is newer than the feed’s last page is not taken for lost',
   expect(phone.status).toMatchObject({ hasPastChanged: false, problem: null });
 });
 
+test('a page that was on its way does not put back what a look-up has since changed', async () => {
+  const colleague = await clinic.colleague();
+  const tube = await colleague.collect();
+  const { phone, finish } = await newPhone();
+  await colleague.save(colleague.invalidation(tube.sampleId));
+  await phone.site.scan(tube.tubeQr, asTube);
+  phone.network = networks.offline;
+  await finish();
+  expect((await phone.shown('sample', tube.sampleId)).record.status).toBe('Invalid');
+});
+
+test('a code is unknown if the feed became whole while it was looked up', async () => {
+  await (await clinic.colleague()).collect();
+  const { phone, finish } = await newPhone();
+  phone.network = onlyFor('look-up', async (deliver) => {
+    void finish();
+    await expect.poll(() => phone.status.lastSyncAt).not.toBeNull();
+    return deliver();
+  });
+  expect(await phone.site.scan(newCode('TUB-'), asTube)).toMatchObject({ code: 'tube_unknown' });
+  await finish();
+});
+
+test('pages that are answered out of order, while a colleague edits, give the server’s records', async () => {
+  const colleague = await clinic.colleague();
+  const tubes = [];
+  for (let count = 0; count < 8; count++) tubes.push(await colleague.collect());
+  const phone = await phoneOf(null);
+  let [asked, overtaken] = [0, 0];
+  phone.network = onlyFor('/sync/changes', async (_, url, init) => {
+    const turn = ++asked;
+    if (turn % 2 === 0) {
+      await new Promise((resolve) => setTimeout(resolve, 20));
+      if (asked > turn) overtaken++;
+      for (const { sampleId } of tubes.splice(1, 1))
+        await colleague.save(colleague.edit(sampleId, { volumeMl: { from: 5, to: 4 } }));
+    }
+    return server.fetch(url.replace(/limit=\d+/, 'limit=3'), init);
+  });
+  await phone.signIn(clinic.tech);
+  expect(overtaken).toBeGreaterThan(0);
+  const { samples, auditEntries } = await colleague.pull();
+  for (const tube of samples) expect((await phone.shown('sample', tube.id)).record).toEqual(tube);
+  expect(phone.onDisk('select id from server_entries order by rowid')).toEqual(
+    auditEntries.map(({ id }) => ({ id })),
+  );
+});
+
 test('a page whose first steps are lost in another write’s commit is pulled again', async () => {
   const phone = await phoneOf(clinic.tech);
   const tube = await (await clinic.colleague()).collect();
@@ -124,4 +173,21 @@ test('a page whose first steps are lost in another write’s commit is pulled ag
   expect(await phone.site.recall('job')).toBe('kept');
   await phone.sync();
   expect(await phone.shown('sample', tube.sampleId)).toMatchObject({ sync: 'synced' });
+});
+
+test('pages that a full disk takes back with a later one are pulled again', async () => {
+  const phone = await phoneOf(clinic.tech);
+  const colleague = await clinic.colleague();
+  const tubes = [await colleague.collect(), await colleague.collect(), await colleague.collect()];
+  phone.network = (_, url, init) => server.fetch(url.replace(/limit=\d+/, 'limit=2'), init);
+  let stored = 0;
+  phone.beforeUse = (what) => {
+    if (what.startsWith('insert into samples') && ++stored === 3)
+      throw new Error('database or disk is full');
+  };
+  await phone.sync();
+  expect(phone.status.problem).toBe('storage_failed');
+  await phone.sync();
+  for (const { sampleId } of tubes) expect(await phone.history(sampleId)).toHaveLength(1);
+  expect(phone.onDisk('select id from samples')).toHaveLength(3);
 });

@@ -150,7 +150,7 @@ test('a save made during a long write goes between two of its chunks, and no ite
     saving ??= database.transaction(async () => order.push('save'));
     order.push(...part);
   });
-  await writer.write(steps);
+  await writer.write({}, steps);
   await saving;
   expect(order.indexOf('save')).toBe(250);
   expect(order.filter((item) => item !== 'save')).toEqual([...Array(2000).keys()]);

@@ -11,7 +11,6 @@ const FIELDS = [
   'parentSampleId',
   'status',
   'drawnAt',
-  'outOfWindow',
 ];
 
 /** Only the fields that a checklist needs, since a subject can have hundreds. */
@@ -22,7 +21,8 @@ export function scheduledDraws(
 ): Promise<(ListedDraw & { subjectId: string })[]> {
   return bodies(
     sql,
-    `select json_object(${FIELDS.map((field) => `'${field}', body -> '${field}'`)}) as body
+    `select json_object(${FIELDS.map((field) => `'${field}', body -> '${field}'`)},
+       'outOfWindow', json(coalesce(body -> 'outOfWindow', 'false'))) as body
      from samples indexed by samples_by_subject
      where subject_id in ${LIST} and parent_id is null and not set_aside and collected_at >= ?
        and instr(body, '"visit":"') order by collected_at`,
