@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { Client, signIn, startServer } from './support';
 import { temporaryDirectory } from './support/backend';
@@ -38,6 +39,31 @@ test('a data directory in use gives one clear line, even while its owner is susp
   const owner = await start();
   process.kill(owner.pid, 'SIGSTOP');
   await expect(start()).rejects.toThrow(/^The data directory .* is in use by another process.*\n$/);
+});
+
+test('a request that is under way at a stop is answered, and its connection then ends', async () => {
+  const server = await start();
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  socket.write(
+    'POST /auth/sign-in HTTP/1.1\r\nhost: localhost\r\ncontent-type: application/json\r\ncontent-length: 2\r\nexpect: 100-continue\r\n\r\n',
+  );
+  await once(socket, 'readable');
+  const stopped = server.stop();
+  await expect
+    .poll(
+      () =>
+        fetch(server.url).then(
+          ({ body }) => body.cancel(),
+          () => 'refused',
+        ),
+      { timeout: 30_000 },
+    )
+    .toBe('refused');
+  socket.write('{}');
+  const answer = text(socket);
+  await expect.poll(() => socket.closed, { timeout: 30_000 }).toBe(true);
+  expect(await answer).toMatch(/HTTP\/1.1 4\d\d [^]*"code"/);
+  expect(await stopped).toBe(0);
 });
 
 test('a taken port gives one clear line', async () => {

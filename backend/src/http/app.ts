@@ -63,6 +63,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     clientErrorHandler: (error, socket) => onClientError(error, socket, now()),
   });
   app.setErrorHandler(onError);
+  // Or a connection that is busy now would be kept alive, and hold up the stop for over a minute.
+  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
   app.addHook('onSend', (_, reply, payload, done) => {
     reply.header(SERVER_TIME_HEADER, now());
     done(null, payload);

@@ -86,7 +86,9 @@ export const SYNC_ENDPOINTS: Endpoint[] = [
     summary: "Download a page of what the user's site may see",
     description:
       'Ask again with `cursor` while `hasMore`. The reference lists are filled on the first page ' +
-      'and whenever one changes. `restarted` says that `since` was not from this database.',
+      'and whenever one changes. `restarted` says that `since` was not from this database. ' +
+      '`cursorAhead`, if given, is the `cursor` that the next page of this `limit` will have, so ' +
+      'two pages can be asked for at once.',
     needsToken: true,
     query: {
       since: 'The `cursor` of the last page. Leave it out to start from the beginning.',
