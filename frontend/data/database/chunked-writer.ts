@@ -5,8 +5,8 @@ const CHUNK_MS = 10;
 const FIRST_ITEMS = 250;
 const LEAST_ITEMS = 50;
 /** What interrupts is usually the first of several reads, with a screen to draw between them. */
-const GIVE_WAY_MS = 15;
-const MOST_PAUSES = 6;
+const GIVE_WAY_MS = 20;
+const MOST_PAUSES = 5;
 
 /** It leaves the database fit to be read. */
 export type Step = (sql: Writer) => Promise<void>;
@@ -40,13 +40,18 @@ export class ChunkedWriter {
   /** `givesWay` leaves the thread and the database to the user for as long as they are busy. */
   async write(of: LongWrite, steps: readonly Step[], { givesWay = false } = {}): Promise<void> {
     const { database } = this;
-    for (const step of steps) {
+    async function takeTurn(turn: () => Promise<void>): Promise<void> {
       let asked = database.asked + 1;
-      await database.step(of, step);
-      for (let pauses = 0; givesWay && database.asked > asked && pauses < MOST_PAUSES; pauses++) {
+      await turn();
+      for (let pauses = 0; !of.isUrgent && pauses < MOST_PAUSES; pauses++) {
+        if (!database.hasUrgentWrite && !(givesWay && database.asked > asked)) return;
         asked = database.asked;
         await new Promise((resolve) => setTimeout(resolve, GIVE_WAY_MS));
       }
+    }
+    for (const step of steps) {
+      if (database.isCommitDue(of)) await takeTurn(() => database.commitSteps());
+      await takeTurn(() => database.step(of, step));
     }
   }
 }

@@ -14,14 +14,15 @@ export interface Writer extends Sql {
 }
 
 export interface LongWrite {
-  /** A user waits for it, so it leaves the commit to any other long write that is under way. */
+  /** A user waits for it, so other long writes give way to it, and commit for it. */
   readonly isUrgent?: boolean;
+  hasMetSave?: boolean;
   /** Set if some of its steps were rolled back. */
   failure?: unknown;
 }
 
 /** Commits are dear, but a save has to wait for the commit of this much work. */
-const UNCOMMITTED_MS = 200;
+const UNCOMMITTED_MS = { alone: 200, amongSaves: 50 };
 
 const SELECT = /^\s*(select\b|with\b(?![^]*\)\s*(insert|update|delete|replace)\b))/i;
 
@@ -36,20 +37,20 @@ export class Database implements Writer {
 
   constructor(connection: SqlConnection) {
     this.connection = connection;
+    const all = async <Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> => {
+      if (!SELECT.test(sql)) throw new Error('A query can only read.');
+      return connection.getAllAsync(sql, params);
+    };
     this.reader = {
-      all: async <Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> => {
-        if (!SELECT.test(sql)) throw new Error('A query can only read.');
-        try {
-          return await connection.getAllAsync(sql, params);
-        } catch (error) {
-          // SQLite may have rolled back for it, which only a commit shows.
+      all: <Row>(sql: string, ...params: SqlValue[]) =>
+        all<Row>(sql, ...params).catch(async (error) => {
+          // SQLite may have rolled back a long write for it, which only a commit shows.
           await this.commitUnfinished();
           throw error;
-        }
-      },
+        }),
     };
     this.writer = {
-      ...this.reader,
+      all,
       write: (sql, ...params) => connection.getAllAsync(sql, params),
       script: (sql) => connection.execAsync(sql),
     };
@@ -72,6 +73,7 @@ export class Database implements Writer {
   }
 
   transaction<T>(work: (sql: Database['writer']) => Promise<T>): Promise<T> {
+    for (const write of this.underWay) write.hasMetSave = true;
     return this.queue.run(async () => {
       await this.commitUnfinished();
       await this.connection.execAsync('begin immediate');
@@ -83,12 +85,10 @@ export class Database implements Writer {
     });
   }
 
-  /** Reads see a step at once. It is committed by a later step, by `finish`, or before a save. */
+  /** Reads see a step at once. It is committed by `commitSteps`, by `finish`, or before a save. */
   step(of: LongWrite, work: (sql: Writer) => Promise<void>): Promise<void> {
     this.underWay.add(of);
     return this.queue.run(async () => {
-      const age = performance.now() - (this.unfinished?.since ?? Infinity);
-      if (age > UNCOMMITTED_MS && !of.isUrgent) await this.commitUnfinished();
       if ('failure' in of) throw of.failure;
       if (!this.unfinished) await this.connection.execAsync('begin immediate');
       this.unfinished ??= { since: performance.now(), of: new Set() };
@@ -97,12 +97,29 @@ export class Database implements Writer {
     });
   }
 
+  isCommitDue({ isUrgent, hasMetSave }: LongWrite): boolean {
+    const age = performance.now() - (this.unfinished?.since ?? Infinity);
+    return !isUrgent && age > UNCOMMITTED_MS[hasMetSave ? 'amongSaves' : 'alone'];
+  }
+
+  commitSteps(): Promise<void> {
+    return this.queue.run(() => this.commitUnfinished());
+  }
+
   /** Every long write ends with this, even one that is cut short. */
   async finish(write: LongWrite): Promise<void> {
     if (!this.underWay.delete(write)) return;
-    if (!write.isUrgent || this.underWay.size === 0)
-      await this.queue.run(() => this.commitUnfinished());
+    if (!write.isUrgent || this.underWay.size === 0) await this.commitSteps();
     if ('failure' in write) throw write.failure;
+  }
+
+  /** For a write whose data is still on its way. */
+  expect(write: LongWrite): void {
+    this.underWay.add(write);
+  }
+
+  get hasUrgentWrite(): boolean {
+    return [...this.underWay].some(({ isUrgent }) => isUrgent);
   }
 
   /** Rises with each read or write that is asked for. */

@@ -1,6 +1,17 @@
-import type { Device } from '../device/ports';
+import type { Device, SqlConnection } from '../device/ports';
+import { Queue } from '../queue';
 import { Database } from './database';
 import { MIGRATIONS } from './migrations';
+
+/** A query may ask for several things at once, but a prepared statement has only one cursor. */
+function oneCallAtATime(connection: SqlConnection): SqlConnection {
+  const queue = new Queue();
+  return {
+    execAsync: (sql) => queue.run(() => connection.execAsync(sql)),
+    getAllAsync: (sql, params) => queue.run(() => connection.getAllAsync(sql, params)),
+    closeAsync: () => queue.run(() => connection.closeAsync()),
+  };
+}
 
 /** Opens a database and brings it to the current version, each step all or nothing. */
 export async function openDatabase(
@@ -8,7 +19,7 @@ export async function openDatabase(
   name: string,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Database> {
-  const connection = await device.openDatabase(name);
+  const connection = oneCallAtATime(await device.openDatabase(name));
   const database = new Database(connection);
   try {
     await connection.execAsync(

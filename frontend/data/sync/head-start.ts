@@ -71,12 +71,12 @@ export class HeadStart {
   lookUp(code: string): Promise<void> {
     const [last, at] = [this.lookUps.get(code), performance.now()];
     if (last && at - last.at < ANSWER_LASTS_MS) return last.done;
+    const write = { isUrgent: true };
+    this.database.expect(write);
     const done = this.fetch(`/sync/look-up?code=${encodeURIComponent(code)}`, LOOK_UP_MS).then(
       async (found) => {
-        if (!found) return;
-        const write = { isUrgent: true };
         await this.store(found, write);
-        for (const { id } of found.subjects) this.writes.set(id, write);
+        for (const { id } of found?.subjects ?? []) this.writes.set(id, write);
       },
     );
     this.lookUps.set(code, { at, done });
@@ -104,12 +104,12 @@ export class HeadStart {
     return this.api.get<EarlyRecords>(path, timeoutMs).catch(() => null);
   }
 
-  private async store(found: EarlyRecords, write: LongWrite): Promise<void> {
+  private async store(found: EarlyRecords | null, write: LongWrite): Promise<void> {
     let stored = 0;
     const steps = ENTITIES.flatMap((entity) =>
       this.writer.stepsFor<Records[Entity]>(
         entity,
-        found[KINDS[entity].list],
+        found?.[KINDS[entity].list] ?? [],
         async (sql, records) => {
           const news = await storeRecords(sql, entity, records, EARLY);
           if (news > 0) await overlayPending(sql);

@@ -191,3 +191,23 @@ test('pages that a full disk takes back with a later one are pulled again', asyn
   for (const { sampleId } of tubes) expect(await phone.history(sampleId)).toHaveLength(1);
   expect(phone.onDisk('select id from samples')).toHaveLength(3);
 });
+
+test('a read that fails within a step of a pull leaves the phone’s own edit showing', async () => {
+  const colleague = await clinic.colleague();
+  const tube = await colleague.collect();
+  const phone = await phoneOf(clinic.tech);
+  await colleague.save(colleague.edit(tube.sampleId, { comments: { from: '', to: 'Cloudy' } }));
+  phone.network = onlyFor('/sync/changes', async (deliver) => {
+    await edit(phone, tube, { volumeMl: { from: 5, to: 4 } });
+    let last = '';
+    phone.beforeUse = (what) => {
+      const followsTube = last.startsWith('insert into samples');
+      last = what;
+      if (followsTube) throw new Error('disk I/O error');
+    };
+    return deliver();
+  });
+  await phone.sync();
+  expect(phone.status.problem).toBe('storage_failed');
+  expect((await phone.shown('sample', tube.sampleId)).record.volumeMl).toBe(4);
+});
