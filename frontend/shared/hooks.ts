@@ -72,14 +72,15 @@ export function useSiteQuery<T>(
   key: readonly unknown[],
   query: (sql: Sql) => Promise<T>,
   /** `keepPrevious` leaves the old answer up while that of a new key loads. */
-  { keepPrevious = false } = {},
+  { keepPrevious = false, isWanted = true } = {},
 ): UseQueryResult<T> {
   const site = useSite();
+  const isInFront = useWhileInFront(key);
   return useQuery({
     queryKey: key,
     queryFn: () => site.read(query),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    enabled: useWhileInFront(key),
+    enabled: isWanted && isInFront,
   });
 }
 

@@ -54,8 +54,9 @@ const Details = memo(function Details({ tube }: { tube: TubeFacts }): ReactEleme
 export function SampleScreen(): ReactElement {
   const { t } = useTranslation('samples');
   const { id } = useTubeRoute();
-  const query = useTube(id);
+  // First, or it would wait for the tube to be drawn.
   useHistory(id);
+  const query = useTube(id);
   const wasJustEdited = useWasJustEdited(id);
   const tube = query.data;
   if (!tube) {

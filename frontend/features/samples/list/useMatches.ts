@@ -29,9 +29,13 @@ export function useMatches(search: Search): Matches {
     }),
     { keepPrevious: true },
   );
-  const all = useSiteQuery(['samples', 'all', search], (sql) => findTubes(sql, search));
   const first = head.data?.tubes;
-  const isShort = first && first.length < BLOCK_SIZE && !head.isPlaceholderData;
+  const isCurrent = first !== undefined && !head.isPlaceholderData;
+  const isShort = isCurrent && first.length < BLOCK_SIZE;
+  const all = useSiteQuery(['samples', 'all', search], (sql) => findTubes(sql, search), {
+    // A search mostly finds a few tubes, and counting those again would hold up the next key.
+    isWanted: search.text === '' || (isCurrent && !isShort),
+  });
   return {
     first,
     rowids: (!isShort && all.data) || NONE,
