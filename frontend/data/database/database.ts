@@ -37,27 +37,21 @@ export class Database implements Writer {
 
   constructor(connection: SqlConnection) {
     this.connection = connection;
-    const all = async <Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> => {
-      if (!SELECT.test(sql)) throw new Error('A query can only read.');
-      return connection.getAllAsync(sql, params);
-    };
     this.reader = {
-      all: <Row>(sql: string, ...params: SqlValue[]) =>
-        all<Row>(sql, ...params).catch(async (error) => {
-          // SQLite may have rolled back a long write for it, which only a commit shows.
-          await this.commitUnfinished();
-          throw error;
-        }),
+      all: async (sql, ...params) => {
+        if (!SELECT.test(sql)) throw new Error('A query can only read.');
+        return connection.getAllAsync(sql, params);
+      },
     };
     this.writer = {
-      all,
+      ...this.reader,
       write: (sql, ...params) => connection.getAllAsync(sql, params),
       script: (sql) => connection.execAsync(sql),
     };
   }
 
   all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
-    return this.queue.run(() => this.reader.all<Row>(sql, ...params));
+    return this.snapshot((reader) => reader.all<Row>(sql, ...params));
   }
 
   write<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
@@ -69,7 +63,15 @@ export class Database implements Writer {
 
   /** Several reads with no write between them. */
   snapshot<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    return this.queue.run(() => work(this.reader));
+    return this.queue.run(async () => {
+      try {
+        return await work(this.reader);
+      } catch (error) {
+        // SQLite may have rolled back a long write for it, which only a commit shows.
+        await this.commitUnfinished();
+        throw error;
+      }
+    });
   }
 
   transaction<T>(work: (sql: Database['writer']) => Promise<T>): Promise<T> {

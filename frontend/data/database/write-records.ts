@@ -98,11 +98,15 @@ export async function storeBehind(
   records: readonly Records[Entity][],
   generation: number,
 ): Promise<void> {
+  // A body may hold its defaults or not. What came early is of the restored server, and may be newer.
   const known = await sql.write<{ id: string }>(
-    `update ${KINDS[entity].list} as r set generation = ?, set_aside = 0, proposed = r.body <> given.value,
-       server_body = nullif(given.value, r.body)
-     from json_each(?) given where r.id = given.key returning id`,
+    `update ${KINDS[entity].list} as r set generation = ?1, set_aside = 0, (proposed, server_body) = (
+       select differs, iif(differs, given.value, null) from (
+         select r.body <> given.value and json_patch(?2, r.body) <> json_patch(?2, given.value) as differs))
+     from json_each(?3) given where r.id = given.key and generation is not ${EARLY} returning id`,
     generation,
+    // A patch's nulls are dropped, so these must be too.
+    JSON.stringify(completed(entity, {}), (_, value) => value ?? undefined),
     bodiesById(entity, records),
   );
   const knownIds = new Set(known.map(({ id }) => id));

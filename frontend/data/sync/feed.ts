@@ -10,8 +10,7 @@ const QUICK_PAGE_MS = 1500;
 
 type Place = Pick<FeedPosition, 'cursor' | 'witness'>;
 
-interface Request {
-  readonly cursor: Place['cursor'];
+interface Request extends Place {
   readonly size: number;
   readonly page: Promise<ChangesPage>;
   isQuick: boolean;
@@ -32,8 +31,10 @@ export class Feed {
       const current: Request = next;
       const page = await current.page;
       const { cursor, cursorAhead, chainHead: witness, hasMore } = page;
+      // Every page's witness has to be checked, or a restore between two pages would go unseen.
       if (!hasMore) next = null;
-      else next = ahead?.cursor === cursor ? ahead : this.ask({ cursor, witness });
+      else if (ahead?.cursor === cursor && ahead.witness?.hash === witness?.hash) next = ahead;
+      else next = this.ask({ cursor, witness });
       const isSteady: boolean =
         current.isQuick && [next?.size, this.portion.size].every((size) => size === current.size);
       ahead = cursorAhead && isSteady ? this.ask({ cursor: cursorAhead, witness }) : null;
@@ -45,6 +46,7 @@ export class Feed {
     const [{ size }, askedAt] = [this.portion, performance.now()];
     const request: Request = {
       cursor: place.cursor,
+      witness: place.witness,
       size,
       page: this.fetch(place, size),
       isQuick: false,

@@ -13,12 +13,24 @@ const MOST_OF_A_KIND = { subject: 20_000, shipment: 1000, sample: 5000 };
 /** A scan waits for the answer, and one step of a job may judge its code several times. */
 const [LOOK_UP_MS, ANSWER_LASTS_MS] = [2000, 3000];
 
-/** After a restore: what came early, and has left no trace on the server or among its entries here. */
+const EARLY_BEFORE_RESTORE = -1;
+
+/** As a recheck begins, so that what is fetched during it can be told apart. */
+export async function doubtEarlyRecords(sql: Writer): Promise<void> {
+  for (const entity of ENTITIES) {
+    await sql.write(
+      `update ${KINDS[entity].list} set generation = ${EARLY_BEFORE_RESTORE} where generation = ${EARLY}`,
+    );
+  }
+}
+
+/** As a recheck ends: what came early, and has left no trace on the server or among its entries here. */
 export async function setAsideStrays(sql: Writer): Promise<void> {
   for (const entity of ENTITIES) {
     await sql.write(
       `update ${KINDS[entity].list} as r set set_aside = 1
-       where generation = ${EARLY} and not exists (select 1 from server_entries where record_id = r.id)`,
+       where generation = ${EARLY_BEFORE_RESTORE}
+         and not exists (select 1 from server_entries where record_id = r.id)`,
     );
   }
 }
@@ -29,7 +41,10 @@ export class HeadStart {
   private readonly writer: ChunkedWriter;
   private readonly onStored: () => void;
   private readonly database: Database;
-  private readonly lookUps = new Map<string, { at: number; done: Promise<void> }>();
+  private readonly lookUps = new Map<
+    string,
+    { at: number; write: LongWrite; done: Promise<void> }
+  >();
   /** By the id of each subject whose tubes they stored. */
   private readonly writes = new Map<string, LongWrite>();
   private hasFetched = false;
@@ -70,7 +85,7 @@ export class HeadStart {
   /** The code's record, with those that the rules judge it by. */
   lookUp(code: string): Promise<void> {
     const [last, at] = [this.lookUps.get(code), performance.now()];
-    if (last && at - last.at < ANSWER_LASTS_MS) return last.done;
+    if (last && at - last.at < ANSWER_LASTS_MS && !('failure' in last.write)) return last.done;
     const write = { isUrgent: true };
     this.database.expect(write);
     const done = this.fetch(`/sync/look-up?code=${encodeURIComponent(code)}`, LOOK_UP_MS).then(
@@ -79,7 +94,7 @@ export class HeadStart {
         for (const { id } of found?.subjects ?? []) this.writes.set(id, write);
       },
     );
-    this.lookUps.set(code, { at, done });
+    this.lookUps.set(code, { at, write, done });
     return done;
   }
 
@@ -92,12 +107,14 @@ export class HeadStart {
     for (const { done } of this.lookUps.values()) await done;
   }
 
-  /** Whether any record has come early, and not through the feed. */
-  async hasStrays(): Promise<boolean> {
+  /** The id and version of each record that has come early, and not through the feed. */
+  async strays(): Promise<string[]> {
     const early = ENTITIES.map(
-      (entity) => `select 1 from ${KINDS[entity].list} where generation = ${EARLY}`,
+      (entity) => `select id || (coalesce(server_body, body) ->> 'version') as key
+        from ${KINDS[entity].list} where generation = ${EARLY}`,
     );
-    return (await this.database.all(`${early.join(' union all ')} limit 1`)).length > 0;
+    const rows = await this.database.all<{ key: string }>(early.join(' union all '));
+    return rows.map(({ key }) => key);
   }
 
   private fetch(path: string, timeoutMs?: number): Promise<EarlyRecords | null> {

@@ -3,12 +3,14 @@ import { ENTITIES, KINDS, Refusal, type AuditEntry } from '@csc/domain';
 import { bodies, LIST, type Sql, type Writer } from '../database/database';
 import {
   dropProposals,
+  EARLY,
   markSetAside,
   overlayPending,
   withdrawProposal,
 } from '../database/write-records';
 import { itemsWhere } from '../outbox/items';
 import { confirmReturned, refuse, sendAgain } from '../outbox/transitions';
+import { doubtEarlyRecords, setAsideStrays } from './head-start';
 import { movePosition, readPosition, type FeedPosition } from './position';
 
 /** More than any phone has entries. What was lost last comes first, as the rest was waiting for it. */
@@ -16,6 +18,7 @@ const POSITIONS_A_RESTORE = 2 ** 32;
 
 export async function beginRecheck(sql: Writer): Promise<FeedPosition> {
   const { generation, recheckedUpTo } = await readPosition(sql);
+  await doubtEarlyRecords(sql);
   // If one is cut short by another restore, what it had yet to read again goes back to the end.
   await sql.write(
     'insert or replace into server_entries select * from server_entries where rowid <= ? order by rowid',
@@ -38,6 +41,7 @@ export async function endRecheck(
   sql: Writer,
   { recheckedUpTo, generation }: FeedPosition,
 ): Promise<void> {
+  await setAsideStrays(sql);
   // An action that is back already may have been decided into other entries, so none is awaited.
   const lost = await sql.write<{ operation_id: string }>(
     `insert into lost_entries
@@ -57,7 +61,8 @@ export async function endRecheck(
   );
   for (const entity of ENTITIES) {
     await sql.write(
-      `update ${KINDS[entity].list} set generation = null, server_body = null, proposed = 1 where generation < ?`,
+      `update ${KINDS[entity].list} set generation = null, server_body = null, proposed = 1
+       where generation < ? and generation <> ${EARLY}`,
       generation,
     );
   }

@@ -7,7 +7,6 @@ import { ID_LENGTH, keyed, type Database, type LongWrite, type Writer } from '..
 import { overlayPending, storeBehind, storeRecords } from '../database/write-records';
 import { confirmAccepted } from '../outbox/transitions';
 import { Feed } from './feed';
-import { setAsideStrays } from './head-start';
 import { endRecheck, noteReturned, settle } from './lost';
 import { movePosition, type FeedPosition } from './position';
 
@@ -57,10 +56,7 @@ async function storePage(
     ),
     async (sql) => {
       if (!page.hasMore) {
-        if (isRecheck) {
-          await setAsideStrays(sql);
-          await endRecheck(sql, last);
-        }
+        if (isRecheck) await endRecheck(sql, last);
         await confirmAccepted(sql);
         await settle(sql);
       }

@@ -165,13 +165,17 @@ export class Sync {
 
   /** A record that came early, and that no later pull brings, shows that the server was restored. */
   private async checkHeadStart(): Promise<void> {
-    if (!this.mayHaveStrays || !this.hasAllRecords) return;
-    await this.headStart.idle();
-    if (await this.headStart.hasStrays()) {
+    if (!this.mayHaveStrays) return;
+    // Until then more look-ups can begin, so a later sync checks again.
+    const isFinal = this.hasAllRecords;
+    if (isFinal) await this.headStart.idle();
+    const strays = new Set(await this.headStart.strays());
+    if (strays.size > 0) {
       await this.pull();
-      if (await this.headStart.hasStrays()) throw new Refusal('past_changed');
+      if ((await this.headStart.strays()).some((one) => strays.has(one)))
+        throw new Refusal('past_changed');
     }
-    this.mayHaveStrays = false;
+    this.mayHaveStrays = !isFinal;
   }
 
   private async recheck({ number, hash }: Partial<ChainHead>): Promise<void> {

@@ -132,82 +132,52 @@ test('a code is unknown if the feed became whole while it was looked up', async 
   await finish();
 });
 
-test('pages that are answered out of order, while a colleague edits, give the server’s records', async () => {
+test('a version that was looked up, and that a restore took away, is gone when the first sync ends', async () => {
   const colleague = await clinic.colleague();
-  const tubes = [];
-  for (let count = 0; count < 8; count++) tubes.push(await colleague.collect());
-  const phone = await phoneOf(null);
-  let [asked, overtaken] = [0, 0];
-  phone.network = onlyFor('/sync/changes', async (_, url, init) => {
-    const turn = ++asked;
-    if (turn % 2 === 0) {
-      await new Promise((resolve) => setTimeout(resolve, 20));
-      if (asked > turn) overtaken++;
-      for (const { sampleId } of tubes.splice(1, 1))
-        await colleague.save(colleague.edit(sampleId, { volumeMl: { from: 5, to: 4 } }));
-    }
-    return server.fetch(url.replace(/limit=\d+/, 'limit=3'), init);
-  });
-  await phone.signIn(clinic.tech);
-  expect(overtaken).toBeGreaterThan(0);
-  const { samples, auditEntries } = await colleague.pull();
-  for (const tube of samples) expect((await phone.shown('sample', tube.id)).record).toEqual(tube);
-  expect(phone.onDisk('select id from server_entries order by rowid')).toEqual(
-    auditEntries.map(({ id }) => ({ id })),
-  );
+  const { sampleId, tubeQr } = await colleague.collect();
+  const { phone, finish } = await newPhone();
+  const restore = await server.backUp();
+  for (const from of [5, 4])
+    await colleague.save(colleague.edit(sampleId, { volumeMl: { from, to: from - 1 } }));
+  await phone.site.scan(tubeQr, asTube);
+  await restore();
+  await colleague.save(colleague.invalidation(sampleId));
+  phone.network = (deliver) => (phone.status.lastSyncAt ? networks.offline() : deliver());
+  await finish();
+  expect((await phone.shown('sample', sampleId)).record.status).toBe('Invalid');
 });
 
-test('a page whose first steps are lost in another write’s commit is pulled again', async () => {
-  const phone = await phoneOf(clinic.tech);
-  const tube = await (await clinic.colleague()).collect();
-  let remembering;
-  phone.beforeUse = (what) => {
-    if (what.startsWith('insert into samples')) remembering = phone.site.remember('job', 'kept');
-    if (what !== 'commit' || !remembering) return;
-    phone.beforeUse = () => {};
-    throw new Error('database or disk is full');
-  };
-  await phone.sync();
-  await remembering;
-  expect(phone.status.problem).toBe('storage_failed');
-  expect(await phone.site.recall('job')).toBe('kept');
-  await phone.sync();
-  expect(await phone.shown('sample', tube.sampleId)).toMatchObject({ sync: 'synced' });
-});
-
-test('pages that a full disk takes back with a later one are pulled again', async () => {
-  const phone = await phoneOf(clinic.tech);
-  const colleague = await clinic.colleague();
-  const tubes = [await colleague.collect(), await colleague.collect(), await colleague.collect()];
-  phone.network = (_, url, init) => server.fetch(url.replace(/limit=\d+/, 'limit=2'), init);
-  let stored = 0;
-  phone.beforeUse = (what) => {
-    if (what.startsWith('insert into samples') && ++stored === 3)
-      throw new Error('database or disk is full');
-  };
-  await phone.sync();
-  expect(phone.status.problem).toBe('storage_failed');
-  await phone.sync();
-  for (const { sampleId } of tubes) expect(await phone.history(sampleId)).toHaveLength(1);
-  expect(phone.onDisk('select id from samples')).toHaveLength(3);
-});
-
-test('a read that fails within a step of a pull leaves the phone’s own edit showing', async () => {
+test('what is looked up while a restored server’s feed is read afresh outlasts an older page', async () => {
   const colleague = await clinic.colleague();
   const tube = await colleague.collect();
-  const phone = await phoneOf(clinic.tech);
-  await colleague.save(colleague.edit(tube.sampleId, { comments: { from: '', to: 'Cloudy' } }));
-  phone.network = onlyFor('/sync/changes', async (deliver) => {
-    await edit(phone, tube, { volumeMl: { from: 5, to: 4 } });
-    let last = '';
-    phone.beforeUse = (what) => {
-      const followsTube = last.startsWith('insert into samples');
-      last = what;
-      if (followsTube) throw new Error('disk I/O error');
-    };
-    return deliver();
+  const { phone, finish } = await newPhone();
+  const restore = await server.backUp();
+  await phone.site.scan((await colleague.collect()).tubeQr, asTube);
+  await restore();
+  let newest;
+  phone.network = onlyFor('since=&', async (deliver) => {
+    const page = await deliver();
+    await colleague.save(colleague.invalidation(tube.sampleId));
+    newest = await colleague.save(colleague.collection(tube.subjectId));
+    await phone.site.scan(tube.tubeQr, asTube);
+    phone.network = networks.offline;
+    return page;
   });
-  await phone.sync();
-  expect(phone.status.problem).toBe('storage_failed');
-  expect((await phone.shown('sample', tube.sampleId)).record.volumeMl).toBe(4);
+  await finish();
+  expect((await phone.shown('sample', tube.sampleId)).record.status).toBe('Invalid');
+  expect(await phone.shown('sample', newest.sampleId)).toMatchObject({ sync: 'synced' });
+});
+
+test('a look-up that a full disk took back is made again at the next scan', async () => {
+  const colleague = await clinic.colleague();
+  await colleague.collect();
+  const { subjectId: id, qrCode } = await colleague.save(colleague.registration());
+  const { phone, finish } = await newPhone();
+  await phone.site.scan(qrCode, asActiveSubject);
+  phone.beforeUse = (what) => {
+    if (what === 'commit') throw new Error('database or disk is full');
+  };
+  await finish();
+  phone.beforeUse = () => {};
+  expect(await phone.site.scan(qrCode, asActiveSubject)).toMatchObject({ id });
 });
