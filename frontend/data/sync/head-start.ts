@@ -3,7 +3,7 @@ import { ENTITIES, KINDS, MOST_PAGE_ITEMS } from '@csc/domain';
 import type { EarlyRecords, Entity, Records } from '@csc/domain';
 import type { Api } from '../api';
 import { ChunkedWriter } from '../database/chunked-writer';
-import type { Database, LongWrite, Writer } from '../database/database';
+import type { Database, LongWrite } from '../database/database';
 import { EARLY, overlayPending, storeRecords } from '../database/write-records';
 
 /** A head start only delays a feed that will be whole sooner than this. */
@@ -12,28 +12,6 @@ const PAGE_RECORDS = 1000;
 const MOST_OF_A_KIND = { subject: 20_000, shipment: 1000, sample: 5000 };
 /** A scan waits for the answer, and one step of a job may judge its code several times. */
 const [LOOK_UP_MS, ANSWER_LASTS_MS] = [2000, 3000];
-
-const EARLY_BEFORE_RESTORE = -1;
-
-/** As a recheck begins, so that what is fetched during it can be told apart. */
-export async function doubtEarlyRecords(sql: Writer): Promise<void> {
-  for (const entity of ENTITIES) {
-    await sql.write(
-      `update ${KINDS[entity].list} set generation = ${EARLY_BEFORE_RESTORE} where generation = ${EARLY}`,
-    );
-  }
-}
-
-/** As a recheck ends: what came early, and has left no trace on the server or among its entries here. */
-export async function setAsideStrays(sql: Writer): Promise<void> {
-  for (const entity of ENTITIES) {
-    await sql.write(
-      `update ${KINDS[entity].list} as r set set_aside = 1
-       where generation = ${EARLY_BEFORE_RESTORE}
-         and not exists (select 1 from server_entries where record_id = r.id)`,
-    );
-  }
-}
 
 /** A failure here is passed over: the feed brings the same records, and reports what is wrong. */
 export class HeadStart {

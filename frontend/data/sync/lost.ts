@@ -10,7 +10,6 @@ import {
 } from '../database/write-records';
 import { itemsWhere } from '../outbox/items';
 import { confirmReturned, refuse, sendAgain } from '../outbox/transitions';
-import { doubtEarlyRecords, setAsideStrays } from './head-start';
 import { movePosition, readPosition, type FeedPosition } from './position';
 
 /** More than any phone has entries. What was lost last comes first, as the rest was waiting for it. */
@@ -18,7 +17,13 @@ const POSITIONS_A_RESTORE = 2 ** 32;
 
 export async function beginRecheck(sql: Writer): Promise<FeedPosition> {
   const { generation, recheckedUpTo } = await readPosition(sql);
-  await doubtEarlyRecords(sql);
+  // So that only what the restored server gives counts as early.
+  for (const entity of ENTITIES) {
+    await sql.write(
+      `update ${KINDS[entity].list} set generation = ? where generation = ${EARLY}`,
+      generation,
+    );
+  }
   // If one is cut short by another restore, what it had yet to read again goes back to the end.
   await sql.write(
     'insert or replace into server_entries select * from server_entries where rowid <= ? order by rowid',
@@ -41,7 +46,6 @@ export async function endRecheck(
   sql: Writer,
   { recheckedUpTo, generation }: FeedPosition,
 ): Promise<void> {
-  await setAsideStrays(sql);
   // An action that is back already may have been decided into other entries, so none is awaited.
   const lost = await sql.write<{ operation_id: string }>(
     `insert into lost_entries
@@ -59,9 +63,13 @@ export async function endRecheck(
     sql,
     lost.map((entry) => entry.operation_id),
   );
+  // One that came ahead of its entries has left no trace to wait for.
   for (const entity of ENTITIES) {
     await sql.write(
-      `update ${KINDS[entity].list} set generation = null, server_body = null, proposed = 1
+      `update ${KINDS[entity].list} as r set generation = null, server_body = null, proposed = 1,
+         set_aside = not exists (
+           select 1 from lost_entries where record_id = r.id
+           union all select 1 from local_entries where record_id = r.id and body ->> 'action' = 'create')
        where generation < ? and generation <> ${EARLY}`,
       generation,
     );

@@ -137,7 +137,7 @@ function withoutStrayMark({ foundAtSiteId, ...record }) {
   return { ...record, problem: record.problem === 'stray' ? null : record.problem };
 }
 
-/** One site cannot order its work against what it cannot see of another's, so versions may differ. */
+/** One site cannot order its work against what it cannot see of another's, so versions and the order of causes may differ. */
 function outcomeOf(feeds) {
   const { auditEntries, ...lists } = joinFeeds(feeds);
   const actions = auditEntries
@@ -152,7 +152,7 @@ function outcomeOf(feeds) {
   const records = recordsIn(lists).map(
     ({ record: { version, updatedAt, sentAt, receivedAt, ...rest } }) => [
       rest.id,
-      withoutStrayMark(rest),
+      { ...withoutStrayMark(rest), causes: new Set(rest.causes) },
     ],
   );
   return { actions: [...new Set(actions)].sort(), records: Object.fromEntries(records) };

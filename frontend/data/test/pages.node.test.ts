@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { onlyFor } from './networks';
+import { networks, onlyFor } from './networks';
 import { collect, edit, useClinic } from './stories';
 
 const { server, clinic, phoneOf } = useClinic();
@@ -141,4 +141,20 @@ test('reading afresh takes no tube for changed because it was stored with its de
   await phone.sync();
   expect(phone.status.hasPastChanged).toBe(true);
   expect(phone.onDisk('select body from samples')).toEqual([{ body }]);
+});
+
+test('a record that came a page ahead of its entries, and that a restore took away, is set aside', async () => {
+  const colleague = await clinic.colleague();
+  const phone = await phoneOf(clinic.tech);
+  const restore = await server.backUp();
+  const { subjectId } = await colleague.save(colleague.registration());
+  phone.network = (_, url, init) => {
+    phone.network = networks.offline;
+    return pageOf(1, url, init);
+  };
+  await phone.sync();
+  expect(await phone.shown('subject', subjectId)).toMatchObject({ sync: 'synced' });
+  await restore();
+  await phone.reconnect();
+  expect(await phone.shown('subject', subjectId)).toMatchObject({ sync: 'setAside' });
 });
