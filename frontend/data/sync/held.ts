@@ -1,6 +1,7 @@
 // After a restore, work goes up in the order in which it first happened, whichever phones did it.
-import type { AuditEntry } from '@csc/domain';
+import { instantOf, type AuditEntry } from '@csc/domain';
 import { bodies, type Sql } from '../database/database';
+import { contextOf } from '../outbox/author';
 import { idsIn, itemsWhere } from '../outbox/items';
 
 /** What an action changed, and what it relied on. Two that only rely on one thing have no order. */
@@ -88,14 +89,22 @@ export async function heldSeqs(sql: Sql): Promise<number[]> {
   const line = new Line();
   for (const footprint of lost.values()) line.join(footprint);
   const held: number[] = [];
-  for (const { id, seq, operation } of await itemsWhere(
+  let lastHeldAt = -Infinity;
+  for (const { id, seq, name, author, operation } of await itemsWhere(
     sql,
-    `state = 'pending' and name not glob 'session.*'`,
+    `state = 'pending' and (name not glob 'session.*' or name = 'session.sign_out')`,
   )) {
+    const savedAt = instantOf(contextOf(operation, author).correctedTime);
+    if (name === 'session.sign_out') {
+      // A clock was set back, and the server would refuse that work as done after the sign-out.
+      if (savedAt < lastHeldAt) held.push(seq);
+      continue;
+    }
     const footprint = lost.get(id) ?? own.get(id) ?? { changes: new Set(), needs: new Set() };
     for (const named of idsIn(operation.payload)) footprint.needs.add(named);
     if (line.hasAnyAheadOf(footprint)) {
       held.push(seq);
+      lastHeldAt = Math.max(lastHeldAt, savedAt);
       if (!lost.has(id)) line.join(footprint);
     } else line.leave(footprint);
   }

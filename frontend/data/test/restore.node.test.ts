@@ -257,3 +257,22 @@ test('a phone notices a past that was rewritten with new hashes', async () => {
   await second.sync();
   expect(second.status).toMatchObject({ hasPastChanged: true, problem: null });
 });
+
+test('a sign-out that a clock set back has dated too early does not overtake work that waits', async () => {
+  const { first, second, tube, restore } = await backedUp();
+  await edit(first, tube, { volumeMl: { from: 5, to: 4 } });
+  await syncEach(first, second);
+  second.network = networks.offline;
+  second.sleep(180 * MINUTE_MS);
+  await edit(second, tube, { volumeMl: { from: 4, to: 3 } });
+  second.clockErrorMs = -60 * MINUTE_MS;
+  await second.signOut();
+  second.network = networks.good;
+  await second.signIn(clinic.tech);
+  await restore();
+  await second.signOut();
+  await second.signIn(clinic.tech);
+  await syncEach(first, second);
+  expect(await onServer(tube)).toMatchObject({ volumeMl: 3 });
+  expect(await second.outbox()).toEqual([]);
+});
