@@ -53,6 +53,8 @@ export class Tables implements BatchSource {
     return [...this.records.sample.values()].filter((sample) => wanted.has(sample[link]));
   }
 
+  async readsBegun(): Promise<void> {}
+
   async entryIdsOf(recordIds: string[]): Promise<string[]> {
     const wanted = new Set(recordIds);
     return [...this.entries.values()]

@@ -1,4 +1,5 @@
 // The look-ups that deciding a batch needs.
+import { setImmediate } from 'node:timers/promises';
 import {
   completed,
   ENTITIES,
@@ -45,6 +46,7 @@ export function batchSourceOf(db: Database): BatchSource {
   return {
     reference: async () =>
       (await read(sql`select lists as body from reference_lists`))[0] as Reference,
+    readsBegun: () => setImmediate(),
     byId: (entity, ids) => recordsWhere(entity, 'id', ids),
     byNumberKey: (keys) => recordsWhere('subject', 'number_key', keys, 'text'),
     samplesWith: (link, ids) => recordsWhere('sample', LINK_COLUMNS[link], ids),

@@ -29,10 +29,10 @@ async function lockedWork<T>(
     order by site_id for no key update)`.execute(db);
   let writing = Promise.resolve();
   const write: Transaction['write'] = async (writes, siteId) => {
-    await writing;
-    writing = writeBatch(db, writes, siteId);
+    const last = writing;
+    writing = writeBatch(db, writes, siteId, last);
     // One turn of the event loop puts the statement on the wire.
-    await Promise.race([writing, setImmediate()]);
+    await Promise.race([writing, last.then(() => setImmediate())]);
   };
   try {
     return await work({ ...batchSourceOf(db), ...signInStepsOf(db), write });

@@ -97,10 +97,12 @@ function spendingOf(receipts: BatchWrites['spentReceipts']): RawBuilder<unknown>
     on conflict (id) do update set spent = true`;
 }
 
+/** The statement is made at once, and sent when `after` has ended. */
 export async function writeBatch(
   db: Database,
   writes: BatchWrites,
   siteId: string | null,
+  after?: Promise<void>,
 ): Promise<void> {
   const steps = [
     ...insertAll('codes', CODE_COLUMNS, writes.newCodes),
@@ -111,8 +113,10 @@ export async function writeBatch(
   if (writes.endedSessions.length > 0) steps.push(endingOfSessions(writes.endedSessions));
   if (writes.spentReceipts.length > 0) steps.push(spendingOf(writes.spentReceipts));
   const calls = [...trailCall(writes, siteId), ...feedCalls(writes)];
-  if (steps.length + calls.length === 0) return;
+  if (steps.length + calls.length === 0) return after;
   const named = steps.map((step, index) => sql`${sql.id(`step_${index}`)} as (${step})`);
   const first = named.length > 0 ? sql`with ${sql.join(named)}` : sql``;
-  await sql`${first} select ${sql.join(calls)}`.execute(db);
+  const statement = sql`${first} select ${sql.join(calls)}`.compile(db);
+  await after;
+  await db.executeQuery(statement);
 }

@@ -23,7 +23,6 @@ import {
 } from '@csc/domain';
 import type { Seals } from '../seals';
 import {
-  authorOf,
   claimedInstantOf,
   correctedTimeOf,
   hasFirstReleaseRules,
@@ -131,14 +130,15 @@ export class BatchDecider {
     return this.verdicts.get(id) ?? this.batch.verdicts.get(id);
   }
 
-  private decideItem({ operation, command, content, fingerprint }: Item): {
+  private decideItem({ operation, command, content, fingerprint, sessionId }: Item): {
     decision: Decision;
     context: Context | null;
   } {
     let context: Context | null = null;
     const outcome = attempt(() => {
       if (operation instanceof Refusal) throw operation;
-      const author = authorOf(operation, content, this.upload, this.batch.sessions);
+      if (sessionId instanceof Refusal) throw sessionId;
+      const author = this.batch.sessions.get(sessionId) as Session;
       const sealed = this.seals.open<SealedVerdict>('verdict', operation.verdict);
       const once =
         sealed?.id === operation.id && sealed.fingerprint === fingerprint ? sealed : undefined;

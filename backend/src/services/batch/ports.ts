@@ -63,6 +63,8 @@ export interface BatchSource extends RecordSource {
   receipts(ids: string[]): Promise<(PasswordReceipt & { spent: boolean })[]>;
   /** Oldest first. */
   entryIdsOf(recordIds: string[]): Promise<string[]>;
+  /** Ends once the reads asked for so far go on without this thread. */
+  readsBegun(): Promise<void>;
 }
 
 /** The ids of what a site gets to see, with entries in the order in which they were recorded. */

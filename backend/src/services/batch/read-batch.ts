@@ -16,23 +16,29 @@ import {
   uuid,
   type Command,
   type Operation,
+  type Payload,
   type RefusedOperation,
   type World,
 } from '@csc/domain';
 import type { Seals } from '../seals';
-import { claimedSessionId } from './authorship';
+import { authorOf, claimedSessionId } from './authorship';
 import type { BatchSource, KeptRefusal, PasswordReceipt, Session, Upload, Verdict } from './ports';
 
 type Channel = Upload['channel'];
 
-export interface Item {
+interface Parsed {
   readonly raw: unknown;
   /** Null when the operation has no usable id to keep a verdict under. */
   readonly id: string | null;
-  readonly content: string;
-  readonly fingerprint: string;
   readonly operation: Operation | Refusal;
   readonly command: Command | Refusal;
+}
+
+export interface Item extends Parsed {
+  readonly content: string;
+  readonly fingerprint: string;
+  /** The id of its author's session. */
+  readonly sessionId: string | Refusal;
 }
 
 export interface Batch {
@@ -59,18 +65,29 @@ function commandOf(operation: Operation, channel: Channel): Command {
   return command;
 }
 
-function readItem(raw: unknown, channel: Channel): Item {
+function parse(raw: unknown, channel: Channel): Parsed {
   const operation = attempt(() => parseShape(OPERATION, raw));
   const isMalformed = operation instanceof Refusal;
-  const content = isMalformed ? canonicalJson(raw ?? null) : contentOf(operation);
   return {
     raw,
     id: isMalformed ? idIn(Object(raw).id) : operation.id,
-    content,
-    fingerprint: hash('sha256', content).slice(0, 32),
     operation,
     command: isMalformed ? operation : attempt(() => commandOf(operation, channel)),
   };
+}
+
+function checkProof(
+  { raw, id, operation, command }: Parsed,
+  upload: Upload,
+  sessions: Batch['sessions'],
+): Item {
+  const isMalformed = operation instanceof Refusal;
+  const content = isMalformed ? canonicalJson(raw ?? null) : contentOf(operation);
+  const fingerprint = hash('sha256', content).slice(0, 32);
+  const sessionId = isMalformed
+    ? operation
+    : attempt(() => authorOf(operation, content, upload, sessions).id);
+  return { raw, id, operation, command, content, fingerprint, sessionId };
 }
 
 export function originalOf({
@@ -123,26 +140,17 @@ async function readReceipts(
   return receipts;
 }
 
-export async function readBatch(
+/** The commands that the batch's resolutions will run. */
+async function readReplays(
   source: BatchSource,
-  seals: Seals,
-  { caller, operations, vouchers, channel }: Upload,
-): Promise<Batch> {
-  const items = operations.map((raw) => readItem(raw, channel));
-  const commands = items.flatMap(({ command }) => (command instanceof Refusal ? [] : command));
-  const resolutions = commands.flatMap(({ name, payload }) =>
-    name === 'operation.resolve' ? payload : [],
+  items: readonly Parsed[],
+  resolutions: readonly Payload<'operation.resolve'>[],
+): Promise<Command[]> {
+  const verdicts = await loadById(
+    resolutions.map(({ refusedOperationId }) => refusedOperationId),
+    (ids) => source.verdicts(ids),
   );
-
-  const operationIds = [
-    ...items.map(({ id }) => id),
-    ...resolutions.map(({ refusedOperationId }) => refusedOperationId),
-  ];
-  const [verdicts, reference] = await Promise.all([
-    loadById(operationIds, (ids) => source.verdicts(ids)),
-    source.reference(),
-  ]);
-  const replays = resolutions.flatMap((resolution) => {
+  return resolutions.flatMap((resolution) => {
     const id = resolution.refusedOperationId;
     // The refused operation may be in this very batch.
     const kept = verdicts.get(id)?.refusal ?? {
@@ -155,7 +163,14 @@ export async function readBatch(
     const first = attempt(() => parseCommand(replay.name, originalOf(kept).payload));
     return first instanceof Refusal ? replay : [replay, first];
   });
+}
 
+async function readSessions(
+  source: BatchSource,
+  seals: Seals,
+  items: readonly Parsed[],
+  { caller, vouchers }: Upload,
+): Promise<Batch['sessions']> {
   const sessionIds = items.map(({ operation }) =>
     operation instanceof Refusal ? null : claimedSessionId(operation),
   );
@@ -169,11 +184,35 @@ export async function readBatch(
     if (lost && !sessions.has(lost.id) && sessionIds.includes(lost.id))
       sessions.set(lost.id, { ...lost, proofKey: seals.keyFor('proofs', lost.id) });
   }
+  return sessions;
+}
+
+export async function readBatch(source: BatchSource, seals: Seals, upload: Upload): Promise<Batch> {
+  const meanwhile = <T>(work: () => T): Promise<T> => source.readsBegun().then(work);
+  const [reference, parsed] = await Promise.all([
+    source.reference(),
+    meanwhile(() => upload.operations.map((raw) => parse(raw, upload.channel))),
+  ]);
+  const commands = parsed.flatMap(({ command }) => (command instanceof Refusal ? [] : command));
+  const resolutions = commands.flatMap(({ name, payload }) =>
+    name === 'operation.resolve' ? payload : [],
+  );
+  const replays = await readReplays(source, parsed, resolutions);
+  const sessions = await readSessions(source, seals, parsed, upload);
   const receipts = await readReceipts(
     source,
     seals,
     commands.flatMap((one) => receiptIn(one) ?? []),
   );
-  const world = await loadWorld(source, reference, [...commands, ...replays]);
+
+  const operationIds = [
+    ...parsed.map(({ id }) => id),
+    ...resolutions.map(({ refusedOperationId }) => refusedOperationId),
+  ];
+  const [verdicts, world, items] = await Promise.all([
+    loadById(operationIds, (ids) => source.verdicts(ids)),
+    loadWorld(source, reference, [...commands, ...replays]),
+    meanwhile(() => parsed.map((one) => checkProof(one, upload, sessions))),
+  ]);
   return { items, world, verdicts, sessions, receipts, spentReceiptIds: new Set() };
 }
