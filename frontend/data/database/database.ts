@@ -16,13 +16,13 @@ export interface Writer extends Sql {
 export interface LongWrite {
   /** A user waits for it, so other long writes give way to it, and commit for it. */
   readonly isUrgent?: boolean;
-  hasMetSave?: boolean;
+  hasMetUser?: boolean;
   /** Set if some of its steps were rolled back. */
   failure?: unknown;
 }
 
-/** Commits are dear, but a save has to wait for the commit of this much work. */
-const UNCOMMITTED_MS = { alone: 200, amongSaves: 50 };
+/** Commits are dear, but a scan or save has to wait for the commit of this much work. */
+const UNCOMMITTED_MS = { alone: 200, besideUser: 50 };
 
 const SELECT = /^\s*(select\b|with\b(?![^]*\)\s*(insert|update|delete|replace)\b))/i;
 
@@ -75,7 +75,7 @@ export class Database implements Writer {
   }
 
   transaction<T>(work: (sql: Database['writer']) => Promise<T>): Promise<T> {
-    for (const write of this.underWay) write.hasMetSave = true;
+    this.noteUser();
     return this.queue.run(async () => {
       await this.commitUnfinished();
       await this.connection.execAsync('begin immediate');
@@ -99,9 +99,9 @@ export class Database implements Writer {
     });
   }
 
-  isCommitDue({ isUrgent, hasMetSave }: LongWrite): boolean {
+  isCommitDue({ isUrgent, hasMetUser }: LongWrite): boolean {
     const age = performance.now() - (this.unfinished?.since ?? Infinity);
-    return !isUrgent && age > UNCOMMITTED_MS[hasMetSave ? 'amongSaves' : 'alone'];
+    return !isUrgent && age > UNCOMMITTED_MS[hasMetUser ? 'besideUser' : 'alone'];
   }
 
   commitSteps(): Promise<void> {
@@ -115,8 +115,9 @@ export class Database implements Writer {
     if ('failure' in write) throw write.failure;
   }
 
-  /** For a write whose data is still on its way. */
+  /** For an urgent write whose data is still on its way. */
   expect(write: LongWrite): void {
+    this.noteUser();
     this.underWay.add(write);
   }
 
@@ -131,6 +132,10 @@ export class Database implements Writer {
 
   close(): Promise<void> {
     return this.queue.run(() => this.commitUnfinished().then(() => this.connection.closeAsync()));
+  }
+
+  private noteUser(): void {
+    for (const write of this.underWay) write.hasMetUser = true;
   }
 
   private async commitUnfinished(): Promise<void> {
